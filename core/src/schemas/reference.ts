@@ -1,0 +1,24 @@
+import { z } from "zod";
+import { fySchema, sourceSchema } from "./common";
+
+export const oftenMissedSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  reason: z.string(),
+  /** A deduction of one of these kinds shows that the user is not missing it. */
+  itemKinds: z.array(z.string()),
+  source: sourceSchema,
+});
+export type OftenMissed = z.infer<typeof oftenMissedSchema>;
+
+/** `GET /reference`: the part of the server's tax data that screens show. The phone caches it. */
+export const referenceSchema = z.object({
+  occupations: z.array(z.object({ id: z.string(), name: z.string() })),
+  /** For this user's occupation. */
+  oftenMissed: z.array(oftenMissedSchema),
+  /** Only the years known to have one. */
+  standardDeductions: z.array(z.object({ fy: fySchema, cents: z.int() })),
+  /** Whether the operator has set an AI provider. */
+  aiEnabled: z.boolean(),
+});
+export type Reference = z.infer<typeof referenceSchema>;

@@ -1,0 +1,51 @@
+import { z } from "zod";
+import { fySchema, idSchema, momentSchema } from "./common";
+import { CLAIM_CATEGORIES } from "./deduction";
+
+const levelSchema = z.enum(["low", "medium", "high"]);
+
+export const auditInputSchema = z.object({ fy: fySchema });
+
+export const auditIssueSchema = z.object({
+  documentId: idSchema,
+  relatedDocumentIds: z.array(idSchema),
+  severity: levelSchema,
+  message: z.string(),
+});
+export type AuditIssue = z.infer<typeof auditIssueSchema>;
+
+export const auditReportSchema = z.object({
+  id: idSchema,
+  fy: fySchema,
+  score: z.int().min(0).max(100),
+  band: levelSchema,
+  issues: z.array(auditIssueSchema),
+  createdAt: momentSchema,
+});
+export type AuditReport = z.infer<typeof auditReportSchema>;
+
+export const claimRowSchema = z.object({
+  documentId: idSchema,
+  category: z.enum(CLAIM_CATEGORIES),
+  date: z.iso.date(),
+  merchant: z.string(),
+  abn: z.string().nullable(),
+  description: z.string(),
+  totalCents: z.int().nullable(),
+  baseCents: z.int(),
+  /** The base is a year's decline in value, not a price. */
+  depreciated: z.boolean(),
+  workUsePct: z.int(),
+  deductibleCents: z.int(),
+});
+export type ClaimRow = z.infer<typeof claimRowSchema>;
+
+export const exportInputSchema = z.object({ fy: fySchema, format: z.enum(["pdf", "csv", "xlsx"]) });
+export type ExportInput = z.infer<typeof exportInputSchema>;
+
+export const exportJobSchema = exportInputSchema.extend({
+  id: idSchema,
+  status: z.literal("ready"),
+  rows: z.array(claimRowSchema),
+});
+export type ExportJob = z.infer<typeof exportJobSchema>;

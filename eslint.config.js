@@ -1,0 +1,43 @@
+import js from "@eslint/js";
+import reactHooks from "eslint-plugin-react-hooks";
+import globals from "globals";
+import tseslint from "typescript-eslint";
+
+const noServer = { group: ["**/server/**", "@tax-receipts/server"], message: "Shared code belongs in core/." };
+const noMobile = { group: ["**/mobile/**", "@tax-receipts/mobile"], message: "Shared code belongs in core/." };
+const noAiSdk = { group: ["openai", "openai/*"], message: "Only services/ai/client.ts talks to the AI provider." };
+const noIo = { group: ["node:*", "react*", "expo*"], message: "core/ does no I/O and runs on both sides." };
+const noDatabase = { group: ["**/db/**", "drizzle-orm", "drizzle-orm/*"], message: "Routes call services." };
+const noRoutes = { group: ["**/routes/**", "express"], message: "Services know nothing of HTTP." };
+
+const restrict = (files, ...patterns) => ({ files, rules: { "no-restricted-imports": ["error", { patterns }] } });
+
+export default tseslint.config(
+  { ignores: ["**/dist/", "**/.expo/", "mobile/android/", "mobile/ios/"] },
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
+      "no-restricted-syntax": [
+        "error",
+        { selector: "ImportExpression[source.value=/^openai/]", message: noAiSdk.message },
+      ],
+    },
+  },
+  { files: ["mobile/**"], ...reactHooks.configs.flat.recommended },
+  { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
+  {
+    // Jest's mocks and Expo's config plugins are CommonJS.
+    files: ["mobile/__tests__/**", "mobile/plugins/**", "mobile/*.js"],
+    languageOptions: { globals: globals.jest },
+    rules: { "@typescript-eslint/no-require-imports": "off" },
+  },
+  restrict(["core/src/**"], noServer, noMobile, noAiSdk, noIo),
+  restrict(["mobile/{app,components,lib}/**"], noServer, noAiSdk),
+  restrict(["server/src/**"], noMobile, noAiSdk),
+  restrict(["server/src/routes/**"], noMobile, noAiSdk, noDatabase),
+  restrict(["server/src/services/**"], noMobile, noAiSdk, noRoutes),
+  restrict(["server/src/services/ai/client.ts"], noMobile, noRoutes),
+);

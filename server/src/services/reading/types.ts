@@ -1,0 +1,56 @@
+import type { CalendarDate, Document, FieldName, LineItem, MimeType } from "@tax-receipts/core";
+
+/** A run of text that stands apart from its neighbours. Positions are fractions of the width of the page's text. */
+export interface TextCell {
+  text: string;
+  left: number;
+  right: number;
+  /** In the same unit as `left` and `right`, so a heading stands out from the body. */
+  height: number;
+  /** From 0 to 1. Text from a PDF's own text layer has 1. */
+  confidence: number;
+}
+
+/** Cells that share a line on the straightened page, left to right. */
+export interface TextRow {
+  /** From 1. */
+  page: number;
+  /** Distance from the top of the page's text, in the cells' unit. */
+  top: number;
+  cells: TextCell[];
+}
+
+/** What a receipt says, not yet masked. */
+export interface ReceiptFields extends Pick<
+  Document,
+  "merchant" | "docDate" | "totalCents" | "gstCents" | "abn" | "foreign" | "isRefund"
+> {
+  lineItems: Omit<LineItem, "id">[];
+  doubtfulFields: FieldName[];
+  /** The invoice or order number, which ties an invoice to its later payment receipt. */
+  reference: string | null;
+  /** It asks for payment rather than recording one. */
+  isUnpaid: boolean;
+}
+
+export interface ReceiptFile {
+  bytes: Uint8Array;
+  mimeType: MimeType;
+}
+
+export interface Reading {
+  /** The rows, one a line, not yet masked. */
+  text: string;
+  pageCount: number;
+  fields: ReceiptFields;
+}
+
+/** `read` and `preview` reject with an `AnalysisError`. */
+export interface Reader {
+  /** How many documents it is worth reading at once. */
+  readonly concurrency: number;
+  read(file: ReceiptFile, today: CalendarDate): Promise<Reading>;
+  /** A JPEG of one page, upright, at most `width` pixels wide. */
+  preview(file: ReceiptFile, view: { page: number; width: number }): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
