@@ -1,0 +1,30 @@
+import i18next from "i18next";
+import auth from "./en-AU/auth.json";
+import capture from "./en-AU/capture.json";
+import chat from "./en-AU/chat.json";
+import common from "./en-AU/common.json";
+import deductions from "./en-AU/deductions.json";
+import documents from "./en-AU/documents.json";
+import home from "./en-AU/home.json";
+import inbox from "./en-AU/inbox.json";
+import paywall from "./en-AU/paywall.json";
+import review from "./en-AU/review.json";
+import settings from "./en-AU/settings.json";
+
+const translation = { auth, capture, chat, common, deductions, documents, home, inbox, paywall, review, settings };
+
+declare module "i18next" {
+  interface CustomTypeOptions {
+    resources: { translation: typeof translation };
+  }
+}
+
+void i18next.init({
+  lng: "en-AU",
+  resources: { "en-AU": { translation } },
+  initAsync: false,
+  // React renders strings as text, so escaping here would show "&amp;".
+  interpolation: { escapeValue: false },
+});
+
+export const { t } = i18next;

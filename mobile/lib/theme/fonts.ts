@@ -1,0 +1,7 @@
+// Each is imported by its own path, since the packages' indexes would bundle every weight and icon set.
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+
+export const fonts = { Inter_400Regular, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };
