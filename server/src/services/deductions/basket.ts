@@ -1,0 +1,79 @@
+// Sorts a receipt's lines into the groups that each become one suggestion.
+import { type Deduction, INSTANT_CLAIM_LIMIT_CENTS, lineCosts, linesOf, sumCents } from "@tax-receipts/core";
+import { resolveOccupation } from "../tax-data";
+import { identifierFor, type Thing } from "./identify";
+import { judge, type Verdict } from "./judge";
+import type { Purchase } from "./types";
+
+export interface Entry extends Verdict {
+  /** Empty when the receipt has no line items. */
+  lineItemIds: string[];
+  label: string;
+  costCents: number;
+  quantity: number;
+  /** The verdict follows the user's last choice. */
+  remembered: boolean;
+}
+
+/** The dearest entry comes first. */
+export type Group = [Entry, ...Entry[]];
+
+export const costOf = (group: Group) => sumCents(group.map((entry) => entry.costCents));
+
+export const isDearEquipment = ({ life, category, costCents, quantity }: Entry) =>
+  life !== null && category !== "none" && costCents > INSTANT_CLAIM_LIMIT_CENTS * quantity;
+
+/** The same item keeps its category and work use. Another of its kind keeps only the work use. */
+function lastChoice({ kind, category }: Verdict, label: string, pastChoices: Deduction[]) {
+  const isSameKind = (past: Deduction) =>
+    kind.id !== "unknown" && past.category === category && past.itemKinds.includes(kind.id);
+  const past = pastChoices.find((choice) => choice.label === label || isSameKind(choice));
+  return past ? { category: past.category, workUsePct: past.workUsePct, remembered: true } : { remembered: false };
+}
+
+function entriesOf({ document, text, taxpayer, pastChoices }: Purchase): Entry[] {
+  const occupation = resolveOccupation(taxpayer);
+  const identify = identifierFor(document.merchant, text);
+  const entry = (thing: Thing, bought: Pick<Entry, "lineItemIds" | "label" | "costCents" | "quantity">): Entry => {
+    const verdict = judge(thing, occupation);
+    return { ...verdict, ...bought, ...lastChoice(verdict, bought.label, pastChoices) };
+  };
+
+  const charged = document.lineItems.filter((item) => item.amountCents > 0);
+  const lines = charged.map((item) => ({ item, thing: identify.line(item.description) }));
+  const goods = lines.filter(({ thing }) => thing.kind.id !== "surcharge");
+  if (!goods.length) {
+    const thing = identify.whole();
+    const label = thing.evidence === "shop" ? (document.merchant ?? thing.kind.name) : thing.kind.name;
+    return [entry(thing, { lineItemIds: [], label, costCents: document.totalCents ?? 0, quantity: 1 })];
+  }
+
+  // Shipping and surcharges are part of the cost of the dearest thing bought.
+  const taken = new Set(document.deductions.flatMap(linesOf));
+  const extras = lines.filter((line) => !goods.includes(line) && !taken.has(line.item.id)).map(({ item }) => item.id);
+  const costOfLines = lineCosts(document);
+  return goods
+    .sort((a, b) => b.item.amountCents - a.item.amountCents)
+    .flatMap(({ item, thing }, rank) => {
+      if (taken.has(item.id)) return [];
+      const lineItemIds = rank === 0 ? [item.id, ...extras] : [item.id];
+      const costCents = document.totalCents === null ? item.amountCents : costOfLines(lineItemIds);
+      const known = goods.length === 1 && thing.kind.id === "unknown" ? identify.whole() : thing;
+      return entry(known, { lineItemIds, label: item.description, costCents, quantity: item.quantity });
+    });
+}
+
+function groupKey(entry: Entry): string {
+  if (entry.category === "none") return "none";
+  if (isDearEquipment(entry)) return entry.lineItemIds.join();
+  return [entry.category, entry.confidence, entry.workUsePct, entry.kind.onTopOfStandard].join();
+}
+
+export function groupsOf(purchase: Purchase): Group[] {
+  const groups = new Map<string, Group>();
+  for (const entry of entriesOf(purchase)) {
+    const key = groupKey(entry);
+    if (!groups.get(key)?.push(entry)) groups.set(key, [entry]);
+  }
+  return [...groups.values()];
+}

@@ -1,0 +1,71 @@
+import { type Basis, type Document, linesOf, storableText } from "@tax-receipts/core";
+import { costOf, type Group, groupsOf, isDearEquipment } from "./basket";
+import { explain, type Notes } from "./reasons";
+import type { Purchase, Suggestion, Taxpayer } from "./types";
+
+const NAMED_IN_LABEL = 2;
+
+function labelOf(group: Group): string {
+  const named = group.slice(0, NAMED_IN_LABEL).map((entry) => entry.label);
+  const more = group.length - named.length;
+  return storableText(named.join(", ") + (more ? ` and ${more} more` : ""), 200);
+}
+
+const refund = (taxpayer: Taxpayer): Suggestion => ({
+  category: "none",
+  basis: { kind: "remainder" },
+  workUsePct: 0,
+  confidence: "medium",
+  label: "Refund",
+  ...explain({ ruleId: "refund", category: "none" }, taxpayer),
+  itemKinds: [],
+  equipment: null,
+  onTopOfStandard: false,
+});
+
+const hasDoubtfulAmounts = ({ totalCents, foreign, doubtfulFields, lineItems }: Document) =>
+  (totalCents === null && !foreign) ||
+  doubtfulFields.includes("totalCents") ||
+  (doubtfulFields.includes("lineItems") && lineItems.length > 0);
+
+function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Purchase): Suggestion {
+  // Private lines share one suggestion, which is only as sure as the least sure of them.
+  const lead =
+    group.find(({ confidence }) => confidence === "low") ??
+    group.find(({ confidence }) => confidence === "medium") ??
+    group[0];
+  const isDoubtful = hasDoubtfulAmounts(document);
+  const isClaim = lead.category !== "none";
+  const coversAll = groups.length === 1 && !document.deductions.some((own) => linesOf(own).length);
+  const lineItemIds = group.flatMap((entry) => entry.lineItemIds);
+  const basis: Basis = coversAll || !lineItemIds.length ? { kind: "remainder" } : { kind: "lines", lineItemIds };
+
+  const notes: Notes = {
+    doubtful: isDoubtful && isClaim,
+    depreciated: isDearEquipment(lead),
+    lifeAssumed: isDearEquipment(lead) && lead.life?.lifeAssumed === true,
+    hidden:
+      lead.workUsePct > 0 && groups.some((other) => other[0].category === "none" && costOf(other) > costOf(group)),
+    remembered: lead.remembered && isClaim,
+  };
+  return {
+    category: lead.category,
+    basis,
+    workUsePct: lead.workUsePct,
+    confidence: isDoubtful && lead.confidence === "high" ? "medium" : lead.confidence,
+    label: labelOf(group),
+    ...explain(lead, taxpayer, notes),
+    itemKinds: [...new Set(group.map((entry) => entry.kind.id))],
+    equipment: group.length === 1 && lead.life ? { ...lead.life, quantity: lead.quantity } : null,
+    onTopOfStandard: isClaim && lead.kind.onTopOfStandard,
+  };
+}
+
+/** What the rules make of the part of a receipt that the user has not already decided. */
+export function suggestDeductions(purchase: Purchase): Suggestion[] {
+  const { document, taxpayer } = purchase;
+  if (document.deductions.some(({ basis, carried }) => basis.kind === "remainder" && !carried)) return [];
+  if (document.isRefund) return [refund(taxpayer)];
+  const groups = groupsOf(purchase);
+  return groups.map((group) => suggestionFor(group, groups, purchase));
+}

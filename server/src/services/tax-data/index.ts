@@ -1,0 +1,4 @@
+export * from "./occupations";
+export * from "./rates";
+export type { Rates } from "./schemas";
+export * from "./sources";

@@ -1,0 +1,51 @@
+import type { ClaimCategory, Reference } from "@tax-receipts/core";
+import type { Taxpayer } from "../deductions/types";
+import { lookupIn, readData, readFolder } from "./files";
+import { standardDeductions } from "./rates";
+import { byId, missedSchema, occupationSchema } from "./schemas";
+import { sourceFor } from "./sources";
+import { bestMatch, termIndex } from "./terms";
+
+/** The occupation that holds the general rules. */
+const OTHER = "other";
+
+const missedFor = lookupIn(readData("often-missed.json", byId(missedSchema)), "often missed claim");
+
+export const occupations = readFolder("occupations", occupationSchema)
+  .map((occupation) => ({
+    ...occupation,
+    source: sourceFor(occupation.source),
+    oftenMissed: occupation.oftenMissed.map((id) => ({
+      id,
+      ...missedFor(id),
+      source: sourceFor(missedFor(id).source),
+    })),
+  }))
+  .sort((a, b) => Number(a.id === OTHER) - Number(b.id === OTHER) || a.name.localeCompare(b.name));
+export type Occupation = (typeof occupations)[number];
+
+const occupationFor = lookupIn(Object.fromEntries(occupations.map((entry) => [entry.id, entry])), "occupation");
+const findAliases = termIndex(occupations.map(({ id, aliases }) => [id, aliases]));
+
+export const isOccupation = (id: string) => occupations.some((occupation) => occupation.id === id);
+
+/** The occupation that some free text names. */
+export function findOccupation(text: string): Occupation | undefined {
+  const match = bestMatch(findAliases(text));
+  return match && occupationFor(match.id);
+}
+
+export function resolveOccupation({ occupation, occupationOther }: Taxpayer): Occupation {
+  if (occupation !== OTHER && isOccupation(occupation)) return occupationFor(occupation);
+  return findOccupation(occupationOther ?? "") ?? occupationFor(OTHER);
+}
+
+/** An estimate, never to be shown as the tax office's figure. */
+export const benchmarkCents = (taxpayer: Taxpayer, category: ClaimCategory) =>
+  resolveOccupation(taxpayer).estimatedBenchmarkDollars[category] * 100;
+
+export const referenceFor = (taxpayer: Taxpayer | null): Omit<Reference, "aiEnabled"> => ({
+  occupations: occupations.map(({ id, name }) => ({ id, name })),
+  oftenMissed: taxpayer ? resolveOccupation(taxpayer).oftenMissed : [],
+  standardDeductions,
+});

@@ -1,0 +1,82 @@
+import { categorySchema, CLAIM_CATEGORIES, oftenMissedSchema } from "@tax-receipts/core";
+import { z } from "zod";
+
+const id = z.string().regex(/^[a-z][a-z0-9-]{0,59}$/);
+const ids = z.array(id).default([]);
+const cents = z.int().positive();
+export const byId = <Schema extends z.ZodType>(schema: Schema) => z.record(id, schema);
+
+/** Rows of comma-separated terms, as `termIndex` reads them. */
+export const termsSchema = z.array(z.string().min(1));
+
+/** How well a kind of thing fits a line of work, best first. */
+export const STANDINGS = ["clear", "likely", "possible", "unrelated"] as const;
+const standingSchema = z.enum(STANDINGS);
+export type Standing = z.infer<typeof standingSchema>;
+
+export const ruleSchema = z.strictObject({
+  /** One sentence. In it and in `check`, `{work}` stands for the line of work. */
+  says: z.string().endsWith("."),
+  /** A clause that tells the user what to check. */
+  check: z.string().optional(),
+  source: id,
+});
+export type Rule = z.infer<typeof ruleSchema>;
+
+export const kindSchema = z.strictObject({
+  name: z.string(),
+  category: categorySchema,
+  rule: id,
+  /** For an occupation that does not list this kind. */
+  standing: standingSchema,
+  /** Set where the topic decides, as for a course: the standing when it is the occupation's own. */
+  onOwnSubject: standingSchema.optional(),
+  /** `mixed` is seldom all for work. `trip` depends on where the user was going. */
+  use: z.enum(["mixed", "trip"]).optional(),
+  /** Set on equipment. */
+  lifeYears: z.union([z.number().positive(), z.literal("unknown")]).optional(),
+  onTopOfStandard: z.boolean().default(false),
+});
+export type Kind = z.infer<typeof kindSchema> & { id: string };
+
+/** Words that turn one kind of thing into another, as a logo does a shirt. */
+export const modifierSchema = z.strictObject({
+  /** Kinds, or whole categories. */
+  of: z.array(z.string()),
+  becomes: id,
+  terms: termsSchema,
+});
+
+export const cuesSchema = z.strictObject({ upkeep: termsSchema, workTrip: termsSchema, boilerplate: termsSchema });
+
+export const missedSchema = oftenMissedSchema.omit({ id: true }).extend({ source: id });
+
+export const occupationSchema = z.strictObject({
+  id,
+  name: z.string(),
+  /** Completes "your work in …". */
+  work: z.string(),
+  aliases: termsSchema,
+  source: id,
+  claimable: z.array(z.string()),
+  wronglyClaimed: z.array(z.string()),
+  oftenMissed: ids,
+  subjects: z.strictObject({ own: ids, near: ids }),
+  kinds: z.strictObject({ clear: ids, likely: ids, possible: ids, unrelated: ids }),
+  /** A year's usual claim. These are our estimates: the tax office publishes none by occupation and label. */
+  estimatedBenchmarkDollars: z.record(z.enum(CLAIM_CATEGORIES), z.int().positive()),
+});
+
+const yearRatesSchema = z.strictObject({
+  carCentsPerKm: cents.optional(),
+  homeCentsPerHour: cents.optional(),
+  laundryWithoutReceiptsCents: cents.optional(),
+  workClaimsWithoutReceiptsCents: cents.optional(),
+  standardDeductionCents: cents.optional(),
+});
+export type Rates = z.infer<typeof yearRatesSchema>;
+
+export const ratesSchema = z.strictObject({
+  sources: z.record(yearRatesSchema.keyof(), id),
+  years: z.record(z.string().regex(/^\d{4}$/), yearRatesSchema),
+});

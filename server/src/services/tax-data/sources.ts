@@ -1,0 +1,7 @@
+import { sourceSchema } from "@tax-receipts/core";
+import { lookupIn, readData } from "./files";
+import { byId } from "./schemas";
+
+export const sources = readData("sources.json", byId(sourceSchema));
+
+export const sourceFor = lookupIn(sources, "source");
