@@ -1,0 +1,70 @@
+import { readFileSync } from "node:fs";
+import { createRequire } from "node:module";
+import { init } from "@embedpdf/pdfium";
+import { AnalysisError } from "../../analysis-error";
+
+const PASSWORD_ERRORS = [4, 5];
+
+const wasm = readFileSync(createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"));
+export const pdfium = await init({ wasmBinary: new Uint8Array(wasm).buffer });
+pdfium.PDFiumExt_Init();
+
+const { malloc, free } = pdfium.pdfium.wasmExports;
+/** Fetched at each use, because the view is replaced when the memory grows. */
+export const heap = () => (pdfium.pdfium as unknown as { HEAPU8: Uint8Array }).HEAPU8;
+
+const scratch = malloc(6 * 4);
+
+/** The floats that a PDFium function writes at the address it is given. */
+export function readFloats(write: (address: number) => unknown) {
+  write(scratch);
+  return [...new Float32Array(heap().buffer, scratch, 6)] as [number, number, number, number, number, number];
+}
+
+export function withDocument<Result>(bytes: Uint8Array, use: (document: number) => Result): Result {
+  const address = malloc(bytes.length);
+  heap().set(bytes, address);
+  const document = pdfium.FPDF_LoadMemDocument(address, bytes.length, "");
+  try {
+    if (document) return use(document);
+    throw new AnalysisError(PASSWORD_ERRORS.includes(pdfium.FPDF_GetLastError()) ? "pdf_locked" : "file_broken");
+  } finally {
+    pdfium.FPDF_CloseDocument(document);
+    free(address);
+  }
+}
+
+function withBarePage<Result>(document: number, index: number, use: (page: number) => Result): Result {
+  const page = pdfium.FPDF_LoadPage(document, index);
+  if (!page) throw new AnalysisError("file_broken");
+  try {
+    return use(page);
+  } finally {
+    pdfium.FPDF_ClosePage(page);
+  }
+}
+
+/** Draws what was typed into a form onto the page itself, in memory only. */
+function flattenForm(document: number, index: number): void {
+  const info = pdfium.PDFiumExt_OpenFormFillInfo();
+  const form = pdfium.PDFiumExt_InitFormFillEnvironment(document, info);
+  try {
+    withBarePage(document, index, (page) => {
+      pdfium.FORM_OnAfterLoadPage(page, form);
+      pdfium.FPDFPage_Flatten(page, 0);
+      pdfium.FORM_OnBeforeClosePage(page, form);
+    });
+  } finally {
+    pdfium.PDFiumExt_ExitFormFillEnvironment(form);
+    pdfium.PDFiumExt_CloseFormFillInfo(info);
+  }
+}
+
+export function withPage<Result>(document: number, index: number, use: (page: number) => Result): Result {
+  if (pdfium.FPDF_GetFormType(document)) flattenForm(document, index);
+  return withBarePage(document, index, use);
+}
+
+export function pageSize(page: number) {
+  return { width: pdfium.FPDF_GetPageWidthF(page), height: pdfium.FPDF_GetPageHeightF(page) };
+}

@@ -1,0 +1,6 @@
+// The reader's process and its threads start here, because neither inherits the server's TypeScript loader.
+import { workerData } from "node:worker_threads";
+import { register } from "tsx/esm/api";
+
+register();
+await import(workerData ?? process.argv[2]);
