@@ -1,29 +1,66 @@
-import { parseAmount, type CalendarDate } from "@tax-receipts/core";
+import type { CalendarDate, FieldName } from "@tax-receipts/core";
 import type { ReceiptFields, TextRow } from "../types";
+import { findAbn } from "./abn";
+import { findCurrency, isAmerican } from "./currency";
+import { findDate } from "./date";
+import { findEntries } from "./entries";
+import { findGst } from "./gst";
+import { itemSums } from "./item-sums";
+import { describeItems } from "./items";
+import { toLines, type Line } from "./lines";
+import { splitMailHeader } from "./mail-header";
+import { findMerchant } from "./merchant";
+import { withoutOverlaps } from "./overlap";
+import { findReference } from "./reference";
+import { isRefund, isUnpaid } from "./status";
+import { findTotal } from "./total";
 
-/** What the rows say, and the indexes of rows that are worth a closer look. */
+const MAX_DOUBTFUL_ROWS = 12;
+
+/** What the rows say, and the indexes of scanned rows that are worth a second, closer look. */
 export function extractFields(rows: TextRow[], today: CalendarDate): { fields: ReceiptFields; doubtfulRows: number[] } {
-  const texts = rows.map((row) => row.cells.map((cell) => cell.text).join(" "));
-  const priced = texts.flatMap((text) => {
-    const [, description = "", amount] = /^(.{1,200}?) \$?([\d,]{1,7}\.\d\d)$/.exec(text) ?? [];
-    return amount ? [{ description, amountCents: parseAmount(amount) ?? 0, quantity: 1 }] : [];
-  });
-  const totalAt = priced.findIndex(({ description }) => /^total/i.test(description));
-  const docDate = /\d\d\/\d\d\/\d{4}/.exec(texts.join("\n"))?.[0].split("/").reverse().join("-");
-  return {
-    fields: {
-      merchant: texts[0] ?? null,
-      docDate: docDate && docDate <= today && Date.parse(docDate) ? docDate : null,
-      totalCents: priced[totalAt]?.amountCents ?? null,
-      gstCents: null,
-      abn: null,
-      foreign: null,
-      isRefund: false,
-      lineItems: priced.slice(0, Math.max(0, totalAt)),
-      doubtfulFields: [],
-      reference: null,
-      isUnpaid: false,
-    },
-    doubtfulRows: [],
+  const { header: mail, body: lines } = splitMailHeader(withoutOverlaps(toLines(rows)));
+  const entries = findEntries(lines);
+  const items = itemSums(entries);
+  const total = findTotal(entries, items);
+  const currency = findCurrency(lines, entries, total?.entries ?? []);
+  const isForeign = currency !== "AUD";
+  const gst = isForeign ? { cents: null } : findGst(entries, total?.cents ?? null);
+  const merchant = findMerchant(lines, entries, mail);
+  const abn = findAbn(lines, merchant);
+  // A receipt cannot be mailed before the purchase, so a later date in it is a delivery or an event.
+  const mailedOn = mail?.date && mail.date <= today ? mail.date : null;
+  const date = findDate(lines, mailedOn ?? today, isAmerican(lines, currency));
+  const charges = total?.charges ?? items.listed;
+
+  const doubts: [FieldName, boolean][] = [
+    ["docDate", date.isDoubtful],
+    ["totalCents", !!total?.isDoubtful],
+    ["gstCents", gst.cents !== null && !!gst.doubtful],
+    ["lineItems", charges.length > 0 && !total?.charges],
+  ];
+  const fields: ReceiptFields = {
+    merchant: merchant?.name ?? null,
+    docDate: date.date ?? mailedOn,
+    totalCents: total && !isForeign ? total.cents : null,
+    gstCents: gst.cents,
+    abn: abn.abn,
+    foreign: total && isForeign ? { currency, totalCents: total.cents } : null,
+    isRefund: isRefund(lines, entries, total),
+    lineItems: describeItems(lines, entries, charges),
+    doubtfulFields: doubts.filter(([, isDoubtful]) => isDoubtful).map(([name]) => name),
+    reference: findReference(lines),
+    isUnpaid: isUnpaid(lines, entries, total),
   };
+
+  const sums = entries.filter(({ role }) => ["total", "subtotal", "due", "payment", "change"].includes(role));
+  const suspects: Line[] = [
+    ...(!total || total.isDoubtful ? sums.map(({ line }) => line) : []),
+    ...(!date.date || date.isDoubtful ? date.lines : []),
+    ...(gst.doubtful ? [gst.doubtful.line] : []),
+    ...abn.misread,
+    ...(total?.charges || isForeign ? [] : charges.map(({ entry }) => entry.line)),
+  ];
+  const doubtfulRows = new Set(suspects.filter(({ isExact }) => !isExact).map(({ row }) => row));
+  return { fields, doubtfulRows: [...doubtfulRows].slice(0, MAX_DOUBTFUL_ROWS) };
 }

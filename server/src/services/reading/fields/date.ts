@@ -1,0 +1,100 @@
+import type { CalendarDate } from "@tax-receipts/core";
+import words from "../../../../data/reading/dates.json";
+import { labelsOf, spotsOf, type Line, type Spot } from "./lines";
+import { anyOf, best, containing } from "./words";
+
+export interface FoundDate {
+  date: CalendarDate | null;
+  isDoubtful: boolean;
+  /** Lines that print the date, or something like one. */
+  lines: Line[];
+}
+
+const MONTH = `(?<name>${anyOf([...words.months, ...words.months.map((month) => month.slice(0, 3)), "sept", "0ct", "n0v"])})`;
+// OCR may run the time on to the year: "02/11/2610:38".
+const END = String.raw`(?:(?![\d:]|[.,/]\d)|(?=\d\d?[:.]\d\d))`;
+const YEAR = String.raw`(?<year>20\d\d|\d\d)${END}`;
+const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th)?`;
+const FORMATS = [
+  String.raw`(?<!\d)(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)${END}`,
+  String.raw`(?<![\d$]|\d[/.])(?<day>\d\d?) ?(?<mark>[-/.]) ?(?<month>\d\d?) ?(?:\k<mark>|[-/.](?=20\d\d)) ?${YEAR}`,
+  String.raw`(?<![\d$]|\d[:.])${DAY}(?: of |[-/., ]{0,2})${MONTH}[-/.,' ]{0,3}${YEAR}`,
+  String.raw`(?<![a-z])${MONTH}[-/. ]{0,2}${DAY}(?:[-/,. ]{1,2}|(?=20\d\d))(?<year>20\d\d)${END}`,
+  String.raw`(?<!\d)(?<year>20\d\d)[-/ ]${MONTH}[-/ ](?<day>\d\d?)${END}`,
+  String.raw`(?<=date\W{0,3})(?<day>\d\d)[ 17]?(?<month>\d\d)[ /17]?(?<year>20\d\d)${END}`,
+  String.raw`(?<=date\W{0,3})(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)${END}`,
+].map((format) => new RegExp(format, "gi"));
+
+/** Checked in this order. A date whose label scores 0 is never the purchase date. */
+const LABEL_SCORES: [RegExp, number][] = [
+  [containing("due, next, previous, last, original"), 0],
+  [containing(words.issued), 8],
+  [containing(words.visit), 2],
+  [containing(words.other), 0],
+  [containing(words.paid), 6],
+  [containing(words.plain), 5],
+];
+const UNLABELLED_SCORE = 3;
+const MAX_LABEL_LENGTH = 40;
+const TIME = /\d:\d\d/;
+const SPAN_STARTS = /^ ?(?:-|to|until|through) ?(?:\d\d?[-/. ]?(?:\d\d?[-/.]|[a-z]{3})|[a-z]{3,9} \d|20\d\d-)/i;
+const SPAN_ENDS = /(?:\d|\d [a-z]{3,9}) ?(?: -|to|until|through) ?$/i;
+
+function calendarDate(year: number, month: number, day: number): CalendarDate | null {
+  const date = new Date(Date.UTC(year < 100 ? 2000 + year : year, month - 1, day));
+  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null;
+}
+
+/** The dates in a text. One that cannot be a real day, perhaps through a misread digit, is null. */
+export function datesIn(text: string, isAmerican = false): { date: CalendarDate | null; start: number; end: number }[] {
+  if (!/\d\d/.test(text)) return [];
+  const found = FORMATS.flatMap((format) =>
+    [...text.matchAll(format)].map(({ 0: printed, index: start, groups = {} }) => {
+      const name = groups.name?.toLowerCase().replace("0", "o");
+      const month = name ? words.months.findIndex((full) => full.startsWith(name)) + 1 : Number(groups.month);
+      const [year, day] = [Number(groups.year), Number(groups.day)];
+      const dayFirst = calendarDate(year, month, day);
+      const monthFirst = groups.mark ? calendarDate(year, day, month) : null;
+      return {
+        date: isAmerican ? (monthFirst ?? dayFirst) : (dayFirst ?? monthFirst),
+        start,
+        end: start + printed.length,
+      };
+    }),
+  ).sort((a, b) => a.start - b.start);
+  return found.filter(({ start }, index) => start >= (found[index - 1]?.end ?? 0));
+}
+
+function scoreOf(lines: Line[], spot: Spot, before: string, after: string): number {
+  if (SPAN_STARTS.test(after) || SPAN_ENDS.test(before)) return 0;
+  const hasTime = Number(TIME.test(spot.line.text));
+  for (const label of labelsOf(lines, spot, before.slice(-MAX_LABEL_LENGTH))) {
+    const score = LABEL_SCORES.find(([pattern]) => pattern.test(label))?.[1];
+    if (score !== undefined) return score && score + hasTime;
+  }
+  const isInSentence = before.length + after.length > MAX_LABEL_LENGTH;
+  return UNLABELLED_SCORE + hasTime - (isInSentence && !hasTime ? 2 : 0);
+}
+
+/** The date of issue or purchase, never one after `latest`. */
+export function findDate(lines: Line[], latest: CalendarDate, isAmerican: boolean): FoundDate {
+  const mentions = spotsOf(lines)
+    .flatMap((spot) => {
+      const { text } = spot.cell;
+      return datesIn(text, isAmerican).map(({ date, start, end }, index, all) => {
+        const before = text.slice(index ? (all[index - 1]?.end ?? 0) - 1 : 0, start);
+        return { date, line: spot.line, score: scoreOf(lines, spot, before, text.slice(end)) };
+      });
+    })
+    .filter(({ score }) => score > 0);
+  const possible = mentions.filter(({ date }) => date && date <= latest);
+  const counts = new Map<CalendarDate | null, number>();
+  for (const { date } of possible) counts.set(date, (counts.get(date) ?? 0) + 1);
+  const winner = best(possible, ({ date, score }) => score + Math.min(3, counts.get(date) ?? 0) * 0.6);
+  if (!winner) return { date: null, isDoubtful: false, lines: mentions.map(({ line }) => line) };
+  // A better-labelled date that cannot be right, or an equally good one that differs, may be the true one misread.
+  const rivals = mentions.filter(
+    ({ date, score, line }) => date !== winner.date && score >= winner.score + Number(line.isExact),
+  );
+  return { date: winner.date, isDoubtful: rivals.length > 0, lines: [winner, ...rivals].map(({ line }) => line) };
+}

@@ -1,0 +1,158 @@
+import { findAmounts, guessAmount, type Amount } from "./amounts";
+import { readLabel, type Label } from "./labels";
+import { neighbour, type Line, type Spot } from "./lines";
+import { best, hasWord } from "./words";
+
+/** An amount with what the receipt calls it. */
+export interface Entry extends Label, Pick<Amount, "cents" | "alternatives" | "isGuess"> {
+  line: Line;
+  at: number;
+  /** The line's cells before its amounts. */
+  labelCells: string[];
+  /** Every amount that shares the label, such as unit price, GST and line total. */
+  columns: number[];
+  /** It stands in the middle of a sentence. */
+  isInProse: boolean;
+}
+
+type Placed = Amount & { spot: Spot };
+
+/** Amounts that follow one another with no words in between. */
+interface Group {
+  labelCells: string[];
+  amounts: Placed[];
+}
+
+const TAX_TABLE_LINES = 6;
+/** No country's sales tax is a larger part of the total. */
+const MAX_TAX_SHARE = 0.22;
+const TAX_CODE = /^\W*(?:gst(?: ?free| on \w+)?|(?:inc|ex)l?\.? ?gst|free?|n-?t|zrl|each|ea|aud|usd|nzd|myr)\W*$/i;
+
+const isWording = (text: string) => hasWord(text) && !TAX_CODE.test(text);
+
+/** The line's labelled amounts, and the text after the last of them. */
+function groupsOf(line: Line, at: number): { groups: Group[]; rest: string } {
+  const groups: Group[] = [];
+  let texts: string[] = [];
+  line.cells.forEach((cell, column) => {
+    const found = findAmounts(cell.text, line.isExact);
+    const mayGuess = !line.isExact && !found.length && !groups.length && column > 0 && cell.right > 0.8;
+    let from = 0;
+    for (const amount of mayGuess ? guessAmount(cell.text) : found.filter(({ isRate }) => !isRate)) {
+      const labelCells = [...texts, cell.text.slice(from, amount.start).trim()].filter(Boolean);
+      const placed = { ...amount, spot: { line, at, cell, column } };
+      const last = groups.at(-1);
+      if (last && !labelCells.some(isWording)) last.amounts.push(placed);
+      else groups.push({ labelCells, amounts: [placed] });
+      [texts, from] = [[], amount.end];
+    }
+    texts.push(cell.text.slice(from).trim());
+  });
+  return { groups, rest: texts.join(" ") };
+}
+
+/** A sum's label is often the nearest cell alone, with another column's text further left. */
+function labelOf({ labelCells, amounts }: Group, isExact: boolean): Label {
+  const whole = readLabel(labelCells.join(" "), isExact);
+  const nearest = labelCells.findLast(hasWord) ?? "";
+  const isTaxColumn = TAX_CODE.test(nearest) && /^[\d.]+$/.test(labelCells[labelCells.indexOf(nearest) - 1] ?? "");
+  if (isTaxColumn || amounts.length > 1 || labelCells.filter(hasWord).length < 2) return whole;
+  const near = readLabel(nearest, isExact);
+  const continues = whole.isPlain && !labelCells.some((text) => /\d/.test(text) && text !== nearest);
+  return near.isPlain && near.role !== "item" && !continues ? near : whole;
+}
+
+function toEntry(label: Label, { labelCells, amounts }: Group, isInProse = false): Entry[] {
+  const isSum = label.role === "total" || label.role === "subtotal";
+  const amount = isSum ? best(amounts, ({ cents }) => Math.abs(cents)) : amounts.at(-1);
+  if (!amount) return [];
+  const { cents, alternatives, isGuess, spot } = amount;
+  const columns = amounts.map((other) => other.cents);
+  return [{ ...label, cents, alternatives, isGuess, line: spot.line, at: spot.at, labelCells, columns, isInProse }];
+}
+
+/** Amounts under their labels, as in the boxes at the top of a bill. */
+function stackedEntries(lines: Line[], { amounts }: Group): Entry[] {
+  return amounts.flatMap((amount) => {
+    const { spot } = amount;
+    const lineAbove = lines[spot.at - 1];
+    const loneLabel = amounts.length === 1 && lineAbove?.cells.length === 1 ? lineAbove : undefined;
+    const text = (loneLabel ?? neighbour(lines, spot, -1)?.cell)?.text ?? "";
+    const label = readLabel(text, spot.line.isExact);
+    const isLabel = label.role !== "item" && label.isPlain && !findAmounts(text, true).length;
+    return isLabel ? toEntry(label, { labelCells: [text], amounts: [amount] }) : [];
+  });
+}
+
+function entriesOf(lines: Line[], line: Line, at: number): Entry[] {
+  const { groups, rest } = groupsOf(line, at);
+  const [first, last] = [groups[0], groups.at(-1)];
+  if (!first || !last) return [];
+  if (groups.length === 1 && !first.labelCells.some((text) => /[\p{L}\d]/u.test(text)) && !isWording(rest)) {
+    const stacked = stackedEntries(lines, first);
+    if (stacked.length) return stacked;
+  }
+  const firstLabel = labelOf(first, line.isExact);
+  const endsInAmount = !isWording(rest) && last.amounts.at(-1)?.start === 0;
+  if (groups.length > 1 && endsInAmount) {
+    // An amount within the label, as in "Total (includes $3.45 GST)" or "Tutoring at $70 an hour".
+    const merged = {
+      labelCells: line.cells.slice(0, last.amounts[0]?.spot.column).map(({ text }) => text),
+      amounts: last.amounts,
+    };
+    if (labelOf(last, line.isExact).role === "item") return toEntry(firstLabel, merged);
+  }
+  return groups.flatMap((group, index) => {
+    const ending = group.amounts.at(-1);
+    const after = ending?.spot.cell.text.slice(ending.end, groups[index + 1] ? ending.end + 8 : undefined) ?? "";
+    const label = labelOf(group, line.isExact);
+    if (!/\p{L}{3}/u.test(after) || /^ ?(?:zrl|aud|usd)\b/i.test(after)) return toEntry(label, group);
+    const isNamed = label.isPlain && label.role !== "item";
+    return toEntry(
+      isNamed ? label : readLabel(`${group.labelCells.at(-1) ?? ""} ${after}`, line.isExact),
+      group,
+      !isNamed,
+    );
+  });
+}
+
+/** "Total incl. GST" names the total on one receipt and the tax on another. Its size tells which. */
+function withTaxToldApart(entries: Entry[]): Entry[] {
+  const sums = entries.filter(
+    ({ role, isGuess }) => !isGuess && ["total", "subtotal", "newCharges", "due", "payment"].includes(role),
+  );
+  const largest = Math.abs(best(sums, ({ cents }) => Math.abs(cents))?.cents ?? 0);
+  const printedElsewhere = new Set(sums.filter(({ concepts }) => !concepts.has("tax")).map(({ cents }) => cents));
+  return entries.map((entry) => {
+    const { role, concepts, cents } = entry;
+    const mayBeTax = (role === "total" || role === "newCharges") && concepts.has("tax") && !printedElsewhere.has(cents);
+    const isSmall = Math.abs(cents) <= largest * MAX_TAX_SHARE;
+    return mayBeTax && (isSmall || !(concepts.has("total") || concepts.has("amount") || concepts.has("charges")))
+      ? { ...entry, role: "tax" }
+      : entry;
+  });
+}
+
+function isTaxTableHeading({ text, isExact }: Line): boolean {
+  if (!/summ|anal|break/i.test(text)) return false;
+  const { concepts } = readLabel(text, isExact);
+  return concepts.has("summary") && concepts.has("tax");
+}
+
+/** Every amount on the receipt, in reading order. */
+export function findEntries(lines: Line[]): Entry[] {
+  let taxTableEnd = -1;
+  const entries = lines.flatMap((line, at) => {
+    if (isTaxTableHeading(line)) taxTableEnd = at + TAX_TABLE_LINES;
+    return entriesOf(lines, line, at).map((entry): Entry => {
+      const isTaxRow = at <= taxTableEnd && entry.columns.length > 1;
+      return isTaxRow ? { ...entry, role: "tax" } : entry;
+    });
+  });
+  return withTaxToldApart(entries);
+}
+
+export const withRole = (entries: Entry[], ...roles: Entry["role"][]) =>
+  entries.filter((entry) => roles.includes(entry.role) && !entry.isGuess);
+
+export const sizeOf = (entry: Pick<Entry, "cents">) => Math.abs(entry.cents);

@@ -1,0 +1,116 @@
+import { sumCents } from "@tax-receipts/core";
+import { sizeOf, withRole, type Entry } from "./entries";
+import { best } from "./words";
+
+/** A line that was charged for, with the reading of its amount that was chosen. */
+export interface Charge {
+  entry: Entry;
+  cents: number;
+}
+
+const MAX_TAX_LINES = 4;
+const BARE_RATE = /^(?:qty:? ?)?[\d.]+ ?[x×*]$/i;
+
+const isCharge = ({ role, isGuess, isInProse, labelCells, columns }: Entry) =>
+  (role === "item" || role === "discount") &&
+  !isGuess &&
+  !isInProse &&
+  !(columns.length === 1 && BARE_RATE.test(labelCells.join(" ")));
+
+/** A product whose name reads like a sum ("Cash book", "Gift card"), or whose amount is damaged. */
+const mayBeCharge = (entry: Entry) => !entry.isPlain || entry.role === "item" || entry.role === "prepaid";
+
+/** Tables put the line's total last, or before a column of GST or a running balance. */
+const COLUMN_CHOICES: ((entry: Entry) => number | undefined)[] = [
+  ({ cents }) => cents,
+  ({ columns }) => columns.at(-2),
+  ({ columns }) => best(columns, Math.abs),
+  ({ columns }) => columns[0],
+];
+
+function toCharge(entry: Entry, cents = entry.cents): Charge {
+  return { entry, cents: entry.role === "discount" ? -Math.abs(cents) : cents };
+}
+
+/** A refund prints its items with a minus, or without. */
+const upright = (charges: Charge[]) =>
+  sumCents(charges.map(({ cents }) => cents)) < 0
+    ? charges.map((charge) => ({ ...charge, cents: -charge.cents }))
+    : charges;
+
+/** The longest unbroken run of charges that adds up to one of the sums. */
+function runAddingTo(charges: Charge[], sums: number[]): Charge[] {
+  const startOf = new Map([[0, 0]]);
+  let [running, from, to] = [0, 0, 0];
+  charges.forEach(({ cents }, index) => {
+    running += cents;
+    for (const sum of sums) {
+      const start = startOf.get(running - sum);
+      if (start !== undefined && index + 1 - start > to - from) [from, to] = [start, index + 1];
+    }
+    if (!startOf.has(running)) startOf.set(running, index + 1);
+  });
+  return charges.slice(from, to);
+}
+
+/** The charges with one of them read another way or left out, if that makes them add up. */
+function mendedToAdd(charges: Charge[], sums: number[]): Charge[] | undefined {
+  const listed = sumCents(charges.map(({ cents }) => cents));
+  for (const leaveOut of [false, true]) {
+    for (const [index, { entry, cents }] of charges.entries()) {
+      const readings = leaveOut ? [0] : [...entry.alternatives, ...entry.columns, -cents];
+      const mended = readings.find((reading) => sums.includes(listed - cents + reading));
+      if (mended !== undefined && charges.length > 1 + Number(leaveOut))
+        return charges.with(index, { entry, cents: mended }).filter((charge) => charge.cents);
+    }
+  }
+}
+
+export interface ItemSums {
+  /** The charges printed above the total, whether or not they add up. */
+  listed: Charge[];
+  /** The charges that make up this total, with or without its tax and rounding. */
+  addingTo(totalCents: number): Charge[] | undefined;
+}
+
+export function itemSums(entries: Entry[]): ItemSums {
+  const priced = entries.filter(({ columns }) => columns.some(Boolean));
+  const charges = priced.filter(isCharge);
+  const firstAt = charges[0]?.at ?? 0;
+  const endAt =
+    withRole(entries, "total", "newCharges", "due", "payment").find(({ at, isPlain }) => isPlain && at > firstAt)?.at ??
+    Infinity;
+  const listed = upright(charges.filter(({ at }) => at < endAt).map((entry) => toCharge(entry))).filter(
+    ({ cents }) => cents,
+  );
+  const selections = [
+    charges,
+    // Some tills print what was saved under a price that is already lower, or add up the discounts again.
+    charges.filter(({ role }) => role !== "discount"),
+    charges.filter(({ concepts }) => !concepts.has("total")),
+    priced.filter((entry) => isCharge(entry) || (entry.at < endAt && mayBeCharge(entry))),
+  ];
+  const readings = selections.flatMap((selection) =>
+    COLUMN_CHOICES.map((choose) =>
+      selection.map((entry) => toCharge(entry, choose(entry))).filter(({ cents }) => cents),
+    ),
+  );
+  const taxes = withRole(entries, "tax").slice(0, MAX_TAX_LINES).map(sizeOf);
+  const rounding = sizeOf(withRole(entries, "rounding")[0] ?? { cents: 0 });
+
+  function addingTo(totalCents: number) {
+    const withTax = [totalCents, totalCents - rounding, totalCents + rounding];
+    const sums = [...new Set([0, ...taxes, sumCents(taxes)].flatMap((tax) => withTax.map((sum) => sum - tax)))].filter(
+      (sum) => sum > 0,
+    );
+    const signed = [...sums, ...(charges.every(({ cents }) => cents < 0) ? sums.map((sum) => -sum) : [])];
+    const runs = readings.map((reading) => runAddingTo(reading, signed));
+    const run =
+      runs.find(({ length }) => length >= Math.max(1, listed.length)) ?? best(runs, ({ length }) => length) ?? [];
+    if (run.length && run.length >= listed.length) return upright(run);
+    // A single line that equals the total, among others that do not add up, is the total under another name.
+    const isEnough = run.length > 1 || (run.length === 1 && (listed.length <= 2 || run[0]?.entry.line.isExact));
+    return mendedToAdd(listed, sums) ?? (isEnough ? upright(run) : undefined);
+  }
+  return { listed, addingTo };
+}

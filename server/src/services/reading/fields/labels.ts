@@ -1,0 +1,117 @@
+import vocabulary from "../../../../data/reading/amount-labels.json";
+import { differsByOneLetter } from "./words";
+
+export type Concept = keyof typeof vocabulary;
+
+export type Role =
+  | "item"
+  | "discount"
+  | "subtotal"
+  | "total"
+  | "newCharges"
+  | "due"
+  | "tax"
+  | "rounding"
+  | "payment"
+  | "prepaid"
+  | "change"
+  | "cashOut"
+  | "aside";
+
+export interface Label {
+  role: Role;
+  concepts: Set<Concept>;
+  /** Every word is one that tills use for sums. "Total Care mouthwash" is not plain, and may be an item after all. */
+  isPlain: boolean;
+}
+
+const CONCEPTS = new Map(
+  Object.entries(vocabulary).flatMap(([concept, words]) => words.split(" ").map((word) => [word, concept as Concept])),
+);
+const LONG_WORDS = [...CONCEPTS.keys()].filter((word) => word.length >= 5);
+const MAX_GLUED_LENGTH = 32;
+const MONTH_OR_DAY = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|(?:st|nd|rd|th|x+)$)/;
+
+/** The known words that OCR ran together, or null when the letters hold anything else. */
+function unglued(letters: string): string[] | null {
+  const splits: (string[] | undefined)[] = [[]];
+  for (let end = 2; end <= letters.length; end++) {
+    for (let start = 0; start < end - 1 && !splits[end]; start++) {
+      const [head, word] = [splits[start], letters.slice(start, end)];
+      if (head && CONCEPTS.has(word)) splits[end] = [...head, word];
+    }
+  }
+  const words = splits[letters.length];
+  return words?.some((word) => word.length > 3 || CONCEPTS.get(word) === "tax") ? words : null;
+}
+
+function conceptsOfWord(word: string, isExact: boolean): (Concept | undefined)[] {
+  if (CONCEPTS.has(word)) return [CONCEPTS.get(word)];
+  if (word.length === 1 || (word.length <= 9 && MONTH_OR_DAY.test(word))) return ["filler"];
+  if (isExact || word.length > MAX_GLUED_LENGTH) return [undefined];
+  const words = unglued(word) ?? [LONG_WORDS.find((known) => word.length > 3 && differsByOneLetter(word, known))];
+  return words.map((known) => CONCEPTS.get(known ?? ""));
+}
+
+const wordsOf = (text: string) =>
+  text
+    .toLowerCase()
+    .replace(/\b([gb])[./]([sf])\b(?:\.(t))?/g, "$1$2$3")
+    .replace(/(?<=[a-z])0(?=[a-z])/g, "o")
+    .replace(/(?<=[a-z]{2})1(?!\d|%)/g, "l")
+    .replace(/\b(?:[6c]st|g5t)\b/g, "gst")
+    .match(/\p{L}+/gu) ?? [];
+
+type Has = (...anyOf: Concept[]) => boolean;
+
+/** The role of a label whose words are all known. Earlier rules win. */
+function plainRole(has: Has): Role {
+  if (has("aside")) return "aside";
+  if (has("rounding")) return has("total", "after") || (has("final") && has("amount")) ? "total" : "rounding";
+  if (has("out")) return "cashOut";
+  if (has("change") && !has("fee")) return "change";
+  if (has("discount"))
+    return has("excluding", "sub")
+      ? "subtotal"
+      : has("after")
+        ? "total"
+        : has("paid", "prepaid")
+          ? "prepaid"
+          : "discount";
+  if (has("fee") && !(has("total") && has("including"))) return "item";
+  if (has("prepaid")) return "prepaid";
+  if (has("excluding")) return has("total", "sub", "amount", "charges") ? "subtotal" : "aside";
+  if (has("tax") && !has("including", "final", "after")) return "tax";
+  if (has("sub")) return "subtotal";
+  if (has("current") && has("charges", "amount")) return "newCharges";
+  if (has("cash", "card")) return "payment";
+  if (has("count") && !has("tax")) return has("total") ? "subtotal" : "aside";
+  if (has("total", "refund")) return "total";
+  if (has("paid")) return "payment";
+  if (has("due")) return "due";
+  if (has("tax", "final")) return "total";
+  return has("amount") ? "subtotal" : "item";
+}
+
+/** The role of a label with other words in it, which is mostly an item's description. */
+function looseRole(has: Has, words: (Concept | undefined)[]): Role {
+  const telling = words.filter((concept) => concept !== "filler");
+  const [first, last] = [telling[0], telling.at(-1)];
+  const isSum = [first, last].some((concept) => concept === "total" || concept === "sub");
+  if (isSum) return has("fee", "discount") ? "aside" : plainRole(has);
+  if (has("discount") && (first === "discount" || last === "discount")) return "discount";
+  if (has("fee")) return "item";
+  if (has("aside") && (first === "aside" || has("due", "paid", "amount"))) return "aside";
+  if (first === "paid" || first === "card" || first === "cash" || (has("card") && has("paid"))) return "payment";
+  if (first === "rounding" || last === "rounding") return "rounding";
+  return has("due") && has("amount") ? "due" : "item";
+}
+
+/** What the words beside an amount say that it is. */
+export function readLabel(text: string, isExact: boolean): Label {
+  const words = wordsOf(text).flatMap((word) => conceptsOfWord(word, isExact));
+  const concepts = new Set(words.filter((concept) => concept !== undefined));
+  const has: Has = (...anyOf) => anyOf.some((concept) => concepts.has(concept));
+  const isPlain = !words.includes(undefined);
+  return { role: isPlain ? plainRole(has) : looseRole(has, words), concepts, isPlain };
+}

@@ -1,0 +1,79 @@
+import type { TextCell, TextRow } from "../types";
+
+export interface Line extends TextRow {
+  /** Its index among the reader's rows. */
+  row: number;
+  text: string;
+  /** From a PDF's own text, so no character is misread. */
+  isExact: boolean;
+}
+
+/** A cell with its place: `lines[at].cells[column]`. */
+export interface Spot {
+  line: Line;
+  at: number;
+  cell: TextCell;
+  column: number;
+}
+
+// No receipt prints more. With these bounds, no pattern's cost can grow with the size of the input.
+const MAX_CELL_LENGTH = 240;
+const MAX_CELLS = 16;
+
+const NUMBER_WITH_SLIPS = /(?<![a-z\d])[\dOIl]+(?:[.,/:-][\dOIl]+)+(?<![Il])(?![a-z])/gi;
+
+const tidied = (text: string) =>
+  text
+    .slice(0, MAX_CELL_LENGTH)
+    .normalize("NFKC")
+    .replace(/\p{Cf}/gu, "")
+    .replace(/[−–—]/g, "-")
+    .replace(/[._=*-]{3,}(?!\d{4}\b)|\s/g, " ")
+    .replace(/ +/g, " ")
+    .trim();
+
+const withDigitsMended = (text: string) =>
+  text
+    .replace(NUMBER_WITH_SLIPS, (run) => (/\d/.test(run) ? run.replace(/o/gi, "0").replace(/[Il]/g, "1") : run))
+    .replace(/(?<=\d)(?: ?\. | \.|, )(?=\d\d(?![\d:/.]| [a-z]{3}))/gi, ".");
+
+export function toLines(rows: TextRow[]): Line[] {
+  return rows.flatMap(({ cells: printed, ...place }, row) => {
+    const isExact = printed.every((cell) => cell.confidence === 1);
+    const cells = printed
+      .slice(-MAX_CELLS)
+      .map((cell) => ({ ...cell, text: isExact ? tidied(cell.text) : withDigitsMended(tidied(cell.text)) }))
+      .filter((cell) => cell.text);
+    return cells.length ? [{ ...place, row, cells, isExact, text: cells.map((cell) => cell.text).join(" ") }] : [];
+  });
+}
+
+export const spotsOf = (lines: Line[]): Spot[] =>
+  lines.flatMap((line, at) => line.cells.map((cell, column) => ({ line, at, cell, column })));
+
+/** The next cell up (-1) or down (1) in the same block of text. Other columns may put lines in between. */
+export function neighbour(lines: Line[], from: Spot, step: 1 | -1): Spot | undefined {
+  for (const at of [from.at + step, from.at + 2 * step, from.at + 3 * step]) {
+    const line = lines[at];
+    if (line?.page !== from.line.page) return;
+    const column = line.cells.findIndex((cell) => cell.left < from.cell.right && cell.right > from.cell.left);
+    const cell = line.cells[column];
+    if (!cell) continue;
+    const isClose = Math.abs(line.top - from.line.top) < 3.2 * Math.max(cell.height, from.cell.height);
+    return isClose ? { line, at, cell, column } : undefined;
+  }
+}
+
+/** Up to `count` cells that go on from this one, nearest first. */
+export function neighbours(lines: Line[], from: Spot, step: 1 | -1, count: number): Spot[] {
+  const next = count > 0 && neighbour(lines, from, step);
+  return next ? [next, ...neighbours(lines, next, step, count - 1)] : [];
+}
+
+/** The texts that may name a value, likeliest first: before it in its cell, to its left, and above it. */
+export function labelsOf(lines: Line[], spot: Spot, textBefore: string): string[] {
+  const left = spot.line.cells.slice(0, spot.column).findLast((cell) => cell.text !== ":");
+  const around = [left, neighbour(lines, spot, -1)?.cell];
+  // A neighbour with a number in it already has its own value.
+  return [textBefore, ...around.flatMap((cell) => (cell && !/\d\d/.test(cell.text) ? [cell.text] : []))];
+}

@@ -1,0 +1,58 @@
+import words from "../../../../data/reading/parties.json";
+import { findAmounts } from "./amounts";
+import { datesIn } from "./date";
+import { SUPPLIER_HEADING } from "./parties";
+import { containing, madeOf, phrase, startingWith } from "./words";
+
+// OCR rarely gets both words of "Sdn Bhd" wrong, and often runs them on to the name.
+const SDN_BHD = /[S5$][DO0][NHM][., ]{0,3}[B8][HNM][DO0]\b\.?|\bS[DO0]N[., ]{0,3}B\w{1,2}\b\.?/i;
+export const MALAYSIAN_FORM = containing(words.malaysianForms);
+export const LEGAL_FORM = containing(`${words.legalForms}, ${words.malaysianForms}`);
+export const TRADE = containing(words.trades);
+export const CONTACT = startingWith(words.contact);
+
+const UP_TO_LEGAL_FORM = new RegExp(`^.{2,}?${LEGAL_FORM.source}(?: ${LEGAL_FORM.source})?`, "i");
+const TRADING_AS = new RegExp(`${phrase(words.tradingAs)}:? ?(.{3,})`, "i");
+const INTRODUCED = new RegExp(`${phrase(words.introduces)} ([^.!,#(]{3,})`, "i");
+const REGISTRATION = /[ ,|·•(-]*(?:\bA\.?[BC]\.?N\b|\bco\.? ?(?:reg|no)\b|\(?[A-Z]{0,3}\d{5,}).*/i;
+const TITLE_AFTER_NAME = /[ |:-]+(?:tax )?(?:invoice|receipt|logo)$/i;
+const STREET = containing(words.streets);
+const PLACE = containing(words.places);
+const SENTENCE = startingWith(words.sentenceOpeners);
+const MAX_NAME_WORDS = 9;
+
+const isHeading = madeOf(words.headings);
+
+/** Nothing but words for a kind of business, like the "Trading Sdn Bhd" that ends a wrapped name. */
+export const isNameEnding = madeOf(`${words.trades}, ${words.legalForms}, ${words.malaysianForms}, m, malaysia, and`);
+
+export const isAddress = (text: string) =>
+  PLACE.test(text) || (/\d/.test(text) && STREET.test(text)) || /\b\d{5}\b|^(?:no|lot)\W{0,2}\d/i.test(text);
+
+/** The business name that a cell would give, or null when it is plainly something else. */
+export function nameIn(text: string): string | null {
+  const spelled = text
+    .replace(SUPPLIER_HEADING, "")
+    .replace(/^(?:©|\(c\)|copyright)[ ©\d-]*/i, "")
+    .replace(SDN_BHD, (form) => (/[a-z]/.test(form) ? " Sdn Bhd" : " SDN BHD"));
+  const name = (UP_TO_LEGAL_FORM.exec(spelled)?.[0] ?? spelled)
+    .replace(REGISTRATION, "")
+    .replace(TITLE_AFTER_NAME, "")
+    .replace(/^[^\p{L}\d]+|[^\p{L}\d).!']+$/gu, "")
+    .replace(/ +/g, " ");
+  const letters = name.replace(/\P{L}/gu, "").length;
+  if (letters < 2 || letters < name.length / 2.5 || name.split(" ").length > MAX_NAME_WORDS || isHeading(name))
+    return null;
+  if (SENTENCE.test(name) && !LEGAL_FORM.test(name) && !TRADE.test(name)) return null;
+  const isOtherDetail =
+    CONTACT.test(name) || /:|@\S+\./.test(name) || datesIn(name).length > 0 || findAmounts(name, true).length > 0;
+  return isOtherDetail || (isAddress(name) && !LEGAL_FORM.test(name)) ? null : name;
+}
+
+export const tradingNameIn = (text: string) => nameIn(TRADING_AS.exec(text)?.[1]?.replace(/\)$/, "") ?? "");
+
+/** The name in a phrase such as "Thank you for shopping at …". */
+export function introducedNameIn(text: string): string | null {
+  const name = nameIn(INTRODUCED.exec(text)?.[1] ?? "");
+  return name && /^[\p{Lu}\d]/u.test(name) && !/^(?:us|our)\b/i.test(name) ? name : null;
+}
