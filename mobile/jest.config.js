@@ -1,7 +1,7 @@
 const preset = require("jest-expo/jest-preset");
 
 /** Packages that ship only ES modules, beyond those that the preset already compiles. */
-const ES_MODULES = ["uuid", "@gorhom"];
+const ES_MODULES = ["uuid", "@noble", "@gorhom"];
 
 module.exports = {
   preset: "jest-expo",

@@ -10,7 +10,7 @@ jest.mock("expo-crypto", () => {
   const crypto = require("node:crypto");
   return {
     CryptoDigestAlgorithm: { SHA256: "SHA-256" },
-    randomUUID: crypto.randomUUID,
+    getRandomValues: (bytes) => crypto.randomFillSync(bytes),
     digest: async (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
   };
 });

@@ -1,0 +1,37 @@
+import type { DeductionEdit, DeductionInput, DocumentEdit } from "@tax-receipts/core";
+import { newId } from "../device/ids";
+import type { Capture } from "../sync/actions";
+import { refreshAccount } from "./account";
+import { outbox, syncDocuments, useOutboxView } from "./outbox";
+
+/** Newest first, with waiting changes applied. */
+export const useDocuments = () => useOutboxView((view) => view.documents);
+export const getDocuments = () => useOutboxView.getState().documents;
+export const useDocument = (id: string | null | undefined) => useOutboxView((view) => view.byId.get(id ?? ""));
+export const useWaiting = () => useOutboxView((view) => view.waiting);
+export const useUploadProgress = (id: string) => useOutboxView((view) => view.progress[id]);
+export const useFirstSync = () => useOutboxView((view) => view.firstSync);
+
+export const addDocument = async ({ id = newId(), ...capture }: Omit<Capture, "id"> & { id?: string }) =>
+  outbox().addDocument({ id, ...capture });
+
+export const editDocument = async (id: string, edit: DocumentEdit) => outbox().editDocument(id, edit);
+
+export const editDeduction = async (documentId: string, deductionId: string, edit: DeductionEdit) =>
+  outbox().editDeduction(documentId, deductionId, edit);
+
+export const addDeduction = async (input: Omit<DeductionInput, "id">) =>
+  outbox().addDeduction({ ...input, id: newId() });
+
+export const deleteDocument = async (id: string) => outbox().deleteDocument(id);
+export const retryAnalysis = async (id: string) => outbox().retryAnalysis(id);
+export const retryAllFailed = async () => outbox().retryAllFailed();
+export const sendNow = async () => outbox().sendNow();
+export const flush = async () => outbox().flush();
+
+/** The masked text that was read, and what the AI saw. Fetched each time and never stored. */
+export const getDocumentDetail = async (id: string) => outbox().detail(id);
+
+export async function refresh() {
+  await Promise.all([syncDocuments(), refreshAccount()]);
+}

@@ -1,0 +1,59 @@
+import type { Document } from "@tax-receipts/core";
+import type { DocumentsApi } from "../api/documents";
+import { ApiError, hasStatus } from "../api/errors";
+import { originalName } from "./layout";
+import type { Files } from "./ports";
+import { Refusal } from "./refusal";
+import type { Change } from "./types";
+
+interface Needs {
+  userId: string;
+  api: DocumentsApi;
+  files: Files;
+  onProgress(id: string, fraction: number): void;
+}
+
+/** Makes the calls for one change. Resolves to the server's copy of the document afterwards. */
+export function createDelivery({ userId, api, files, onProgress }: Needs) {
+  async function upload(document: Document): Promise<Document> {
+    const { document: created, uploadUrl } = await api.create(document);
+    if (created.deleted) return created;
+    const name = originalName(userId, document);
+    const sha256 = (await files.uri(name)) && (await files.sha256(name));
+    // The server has the file already when a reply was lost, or another phone sent it after a restore.
+    if (created.sha256 && (!sha256 || created.sha256 === sha256)) return created;
+    if (!sha256) throw new Refusal("file_missing");
+
+    onProgress(document.id, 0);
+    const stored = await api.upload(uploadUrl, name, document.mimeType, (sent) => onProgress(document.id, sent));
+    if (stored.sha256 !== sha256) throw new ApiError("garbled");
+    return { ...created, sha256, status: "uploaded" };
+  }
+
+  async function call(document: Document, change: Change): Promise<Document> {
+    switch (change.kind) {
+      case "upload":
+        return upload(document);
+      case "create":
+        return (await api.create(document)).document;
+      case "edit":
+        return api.edit(document.id, change.edit);
+      case "editDeduction":
+        return api
+          .editDeduction(change.result.id, change.edit)
+          .catch((error) => (hasStatus(error, 404) ? api.putDeduction(change.result) : Promise.reject(error)));
+      case "addDeduction":
+        return api.putDeduction(change.deduction);
+      case "analyse":
+        return api.analyse(document.id);
+      case "delete":
+        await api.remove(document.id).catch((error) => hasStatus(error, 404) || Promise.reject(error));
+        return { ...document, deleted: true };
+    }
+  }
+
+  return (document: Document, change: Change): Promise<Document> =>
+    call(document, change).catch((error) =>
+      hasStatus(error, 410) ? { ...document, deleted: true } : Promise.reject(error),
+    );
+}

@@ -1,0 +1,59 @@
+import { decode, documentKeys, encode, positionKey } from "./layout";
+import type { Records } from "./ports";
+import { Refusal } from "./refusal";
+import { createQueue } from "./turns";
+import type { Entry } from "./types";
+
+/** How far syncing has come. `epoch` is the database that the last whole sync read, or "" before the first. */
+interface Position {
+  cursor?: string;
+  epoch: string;
+}
+
+export type Entries = Awaited<ReturnType<typeof loadEntries>>;
+
+/** A user's entries, in memory and on disk. Memory changes only after the disk has. Rejects when it cannot be read. */
+export async function loadEntries(records: Records, userId: string) {
+  const prefix = documentKeys(userId);
+  const [stored, storedPosition] = await Promise.all([records.entries(prefix), records.get(positionKey(userId))]);
+  const all = new Map<string, Entry>();
+  for (const [, text] of stored) {
+    const entry = decode<Entry>(text);
+    if (entry) all.set(entry.document.id, entry);
+  }
+
+  let position = decode<Position>(storedPosition) ?? { epoch: "" };
+  // A sync from the start brings back whatever a garbled record held.
+  if (all.size < stored.length) position = { epoch: position.epoch };
+
+  const inTurn = createQueue();
+  let listener: (changed: Entry[]) => void = () => {};
+  let closed = false;
+
+  /** `work` sees the outcome of every earlier update, and returns the entries to store. */
+  const update = (work: () => Entry[], nextPosition?: Position) =>
+    inTurn(async () => {
+      if (closed) throw new Refusal("signed_out");
+      const changed = work().filter((entry) => entry !== all.get(entry.document.id));
+      const pairs = changed.map((entry): [string, string] => [prefix + entry.document.id, encode(entry)]);
+      if (nextPosition && encode(nextPosition) !== encode(position)) {
+        pairs.push([positionKey(userId), encode(nextPosition)]);
+      }
+      if (!pairs.length) return;
+
+      await records.setMany(pairs).catch((error) => Promise.reject(new Refusal("disk_full", error)));
+      for (const entry of changed) all.set(entry.document.id, entry);
+      position = nextPosition ?? position;
+      listener(changed);
+    });
+
+  return {
+    get: (id: string) => all.get(id),
+    all: () => [...all.values()],
+    position: () => position,
+    update,
+    watch: (onChange: typeof listener) => void (listener = onChange),
+    /** Lets earlier updates finish and refuses later ones. */
+    close: () => inTurn(async () => void (closed = true)),
+  };
+}

@@ -1,0 +1,68 @@
+// How one document's entry changes. No I/O.
+import { blankDocument, type Document, editDeduction, editDocument, putDeduction } from "@tax-receipts/core";
+import type { Change, Entry } from "./types";
+
+function apply(document: Document, change: Change): Document {
+  switch (change.kind) {
+    case "edit":
+      return editDocument(document, change.edit);
+    case "editDeduction": {
+      const replaced = !document.locked && !document.deductions.some(({ id }) => id === change.result.id);
+      return replaced ? putDeduction(document, change.result) : editDeduction(document, change.result.id, change.edit);
+    }
+    case "addDeduction":
+      return document.locked ? document : putDeduction(document, change.deduction);
+    case "analyse":
+      return document.status === "failed" ? { ...document, status: "uploaded", errorCode: null } : document;
+    default:
+      return document;
+  }
+}
+
+/** The document as the user should see it. */
+export const withChanges = ({ document, changes }: Entry) => changes.reduce(apply, document);
+
+export const waitsTo = (entry: Entry, kind: Change["kind"]) => entry.changes.some((change) => change.kind === kind);
+
+export const isDeleted = (entry: Entry) => entry.document.deleted || waitsTo(entry, "delete");
+
+export const newEntry = (origin: Parameters<typeof blankDocument>[0]): Entry => ({
+  document: blankDocument(origin),
+  epoch: null,
+  changes: [{ kind: "upload" }],
+});
+
+/** Kept for good, so that neither a late reply nor a restored backup brings the document back. */
+export const tombstone = ({ id, source, mimeType, createdAt }: Document): Entry => ({
+  document: { ...blankDocument({ id, source, mimeType, createdAt }), deleted: true },
+  epoch: null,
+  changes: [],
+});
+
+/** Takes in the server's copy of a document, from the database that the entry already follows. */
+export function receive(entry: Entry | undefined, document: Document, epoch: string): Entry {
+  if (document.deleted) return tombstone(document);
+  if (!entry) return { document, epoch, changes: [] };
+  if (isDeleted(entry)) return entry.changes.length ? entry : { ...entry, changes: [{ kind: "delete" }] };
+  const held = entry.document;
+  const isLate = document.revision < held.revision || (held.sha256 && !document.sha256);
+  return isLate ? entry : { ...entry, document, epoch };
+}
+
+/**
+ * Moves a change that the server has taken into the phone's copy. `reply` only dates it: the contents come with the
+ * next sync, which alone can tell whether the database was restored meanwhile.
+ */
+export function confirm(entry: Entry, change: Change, reply: Document, epoch: string): Entry {
+  if (reply.deleted) return tombstone(reply);
+  const changes = entry.changes.filter((other) => other !== change);
+  if (entry.epoch === null) return { document: reply, epoch, changes };
+
+  const held = entry.document;
+  const isKnown = held.revision >= reply.revision && held.updatedAt >= reply.updatedAt;
+  const document = isKnown ? held : { ...apply(held, change), revision: reply.revision, updatedAt: reply.updatedAt };
+  const fileArrived = change.kind === "upload" && document.status === "queued";
+  return { ...entry, changes, document: fileArrived ? { ...document, ...fileOf(reply) } : document };
+}
+
+const fileOf = ({ sha256 }: Document) => ({ sha256, status: "uploaded" as const });

@@ -1,0 +1,114 @@
+import type { DocumentsApi } from "../api/documents";
+import { ApiError } from "../api/errors";
+import { createActions } from "./actions";
+import { createDelivery } from "./deliver";
+import { loadEntries } from "./entries";
+import { isDeleted } from "./entry";
+import { createFileCache } from "./file-cache";
+import { originalsFolder } from "./layout";
+import { createListing } from "./listing";
+import { adoptOrphans } from "./orphans";
+import type { Clock, Connection, Files, Records } from "./ports";
+import { createPuller } from "./puller";
+import { createSender } from "./sender";
+import type { Entry, OutboxView } from "./types";
+
+interface Needs {
+  userId: string;
+  /** Bound to this user's token, so that a queue can never run under another's. */
+  api: DocumentsApi;
+  records: Records;
+  files: Files;
+  clock: Clock;
+  connection: Connection & { subscribe(listener: () => void): () => void };
+  show(view: Partial<OutboxView>): void;
+}
+
+export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
+
+const hasEdits = ({ changes }: Entry) => changes.some(({ kind }) => kind !== "upload" && kind !== "analyse");
+
+/** Loads a user's documents and keeps them in step with the server. Rejects, having written nothing, if it cannot. */
+export async function openOutbox({ userId, api, records, files, clock, connection, show }: Needs) {
+  const [entries, originals] = await Promise.all([loadEntries(records, userId), files.list(originalsFolder(userId))]);
+  // On a full disk they stay orphans until the next start.
+  await entries.update(() => adoptOrphans(entries, originals)).catch(() => {});
+
+  let closed = false;
+  let progress: OutboxView["progress"] = {};
+  const publish = (view: Partial<OutboxView>) => closed || show(view);
+  const relist = createListing((id) => id in progress);
+
+  function setProgress(id: string, fraction: number | null) {
+    const { [id]: before, ...others } = progress;
+    progress = fraction === null ? others : { ...others, [id]: fraction };
+    const entry = entries.get(id);
+    // Only the start and the end of an upload change the list.
+    const statusChanged = (before === undefined) !== (fraction === null);
+    publish(entry && statusChanged ? { progress, ...relist([entry]) } : { progress });
+  }
+
+  const cache = createFileCache(userId, entries, files, api);
+  const puller = createPuller({ entries, api, clock, connection, heldOriginals: cache.heldOriginals });
+  const sender = createSender({
+    entries,
+    clock,
+    connection,
+    deliver: createDelivery({ userId, api, files, onProgress: setProgress }),
+    onWaiting: (waiting) => publish({ waiting }),
+    onSettled(id) {
+      setProgress(id, null);
+      puller.pullSoon();
+    },
+  });
+
+  function track(changed: Entry[]) {
+    publish({ firstSync: !entries.position().epoch, ...(changed.length > 0 && relist(changed)) });
+    puller.track(changed);
+    sender.track(changed);
+  }
+
+  /** Skips every wait and asks the server for news. */
+  function sync() {
+    sender.skipWaits();
+    return puller.pull();
+  }
+
+  entries.watch((changed) => {
+    track(changed);
+    if (changed.some(isDeleted)) void cache.trim();
+  });
+  const unsubscribe = connection.subscribe(() => {
+    sender.advance();
+    if (!connection.getState().online) puller.pullSoon();
+  });
+  track(entries.all());
+  puller.pull().then(cache.trim, cache.trim);
+
+  return {
+    ...createActions({ userId, entries, files, clock, wasRefused: sender.wasRefused, onFileAdded: cache.noteAdded }),
+    cache,
+    detail: api.detail,
+    sync,
+
+    async sendNow() {
+      await sync().catch(() => {});
+      await sender.drain(() => true);
+    },
+
+    /** Resolves once the server has every edit and delete, so that a report made there matches the screen. */
+    async flush() {
+      await sync();
+      const [stuck] = await sender.drain(hasEdits);
+      if (stuck) throw new ApiError(stuck.why === "offline" ? "offline" : "unsent");
+    },
+
+    async close() {
+      closed = true;
+      unsubscribe();
+      sender.stop();
+      puller.stop();
+      await entries.close();
+    },
+  };
+}

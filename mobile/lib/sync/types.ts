@@ -1,0 +1,43 @@
+import type { Deduction, DeductionEdit, DeductionInput, Document, DocumentEdit } from "@tax-receipts/core";
+
+/** Something that the server has yet to confirm. Each kind is safe to send twice. */
+export type Change =
+  | { kind: "upload" }
+  /** Puts a document back on a restored server ahead of its file, which this phone may no longer hold. */
+  | { kind: "create" }
+  | { kind: "edit"; edit: DocumentEdit }
+  /** `result` is the deduction as the user left it, in case analysis replaces it meanwhile. */
+  | { kind: "editDeduction"; edit: DeductionEdit; result: Deduction }
+  | { kind: "addDeduction"; deduction: DeductionInput }
+  | { kind: "analyse" }
+  | { kind: "delete" };
+
+/** All that the phone knows of one document. It is stored under one key, so it changes whole or not at all. */
+export interface Entry {
+  /** The server's copy, as far as the phone knows it. */
+  document: Document;
+  /** The database that holds that copy. Null until the server has confirmed anything. */
+  epoch: string | null;
+  /** Sent in this order. */
+  changes: Change[];
+}
+
+export interface Waiting {
+  document: Document;
+  what: "upload" | "changes" | "delete";
+  why: "next" | "sending" | "offline" | "server" | "refused" | "file_missing";
+  /** The server's own sentence. */
+  message: string | null;
+  /** After a failure, null means the next time that the app comes to the foreground. */
+  nextTryAt: number | null;
+}
+
+/** What screens see. */
+export interface OutboxView {
+  documents: Document[];
+  byId: ReadonlyMap<string, Document>;
+  waiting: Waiting[];
+  /** From 0 to 1, for each file on its way up. */
+  progress: Record<string, number>;
+  firstSync: boolean;
+}
