@@ -1,19 +1,17 @@
 // The reader's own process. Decoders and models are native code, and a crash in them must not take the server down.
-import type { CalendarDate } from "@tax-receipts/core";
-import { interpretPages } from "./interpret";
-import { previewPage, readPages } from "./pages";
+import type { Reader } from "./types";
 import { startPools } from "./pools";
-import { answer, type Call } from "./threads/messages";
-import type { ReceiptFile } from "./types";
+import { host } from "./threads/host-process";
 
-process.on("disconnect", () => process.kill(process.pid, "SIGKILL"));
-
-const pools = await startPools(Number(process.argv[3]));
-const tasks = {
-  read: async (file: ReceiptFile, today: CalendarDate) => interpretPages(await readPages(pools, file), today),
-  preview: (file: ReceiptFile, view: { page: number; width: number }) => previewPage(pools, file, view),
-};
-process.on("message", async (call: Call & { id: number }) =>
-  process.send!({ id: call.id, reply: await answer(tasks, call) }),
-);
-process.send!({ id: 0, reply: { value: null } });
+await host(async (): Promise<Pick<Reader, "read" | "preview">> => {
+  // The threads start while the rest of the code loads.
+  const [pools, { interpretPages }, { previewPage, readPages }] = await Promise.all([
+    startPools(Number(process.argv[3])),
+    import("./interpret"),
+    import("./pages"),
+  ]);
+  return {
+    read: async (file, today) => interpretPages(await readPages(pools, file), today),
+    preview: (file, view) => previewPage(pools, file, view),
+  };
+});

@@ -1,19 +1,9 @@
-import type { HeicTasks } from "./files/heic-thread";
 import { imageSource, toPreview, type Image } from "./files/image";
-import type { PdfTasks } from "./files/pdf-thread";
 import type { TextBox } from "./geometry";
 import { scanPage, type ScannedPage } from "./ocr/page";
-import type { OcrTasks } from "./ocr/thread";
+import type { Pools } from "./pools";
 import { share } from "./threads/messages";
-import type { ThreadPool } from "./threads/pool";
 import type { ReceiptFile } from "./types";
-
-/** Each kind of work has its own threads, so that a text PDF never waits behind photos. */
-export interface Pools {
-  ocr: ThreadPool<OcrTasks>;
-  pdf: ThreadPool<PdfTasks>;
-  heic: ThreadPool<HeicTasks>;
-}
 
 export interface Page extends Partial<ScannedPage> {
   boxes: TextBox[];

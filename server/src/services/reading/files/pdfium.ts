@@ -2,8 +2,13 @@ import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { init } from "@embedpdf/pdfium";
 import { AnalysisError } from "../../analysis-error";
+import type { Picture } from "../geometry";
+import { share } from "../threads/messages";
 
 const PASSWORD_ERRORS = [4, 5];
+const BITMAP_FORMATS = { 1: 1, 4: 4 };
+const WITH_ANNOTATIONS = 0x01;
+const RED_FIRST = 0x10;
 
 const wasm = readFileSync(createRequire(import.meta.url).resolve("@embedpdf/pdfium/pdfium.wasm"));
 export const pdfium = await init({ wasmBinary: new Uint8Array(wasm).buffer });
@@ -11,7 +16,7 @@ pdfium.PDFiumExt_Init();
 
 const { malloc, free } = pdfium.pdfium.wasmExports;
 /** Fetched at each use, because the view is replaced when the memory grows. */
-export const heap = () => (pdfium.pdfium as unknown as { HEAPU8: Uint8Array }).HEAPU8;
+const heap = () => (pdfium.pdfium as unknown as { HEAPU8: Uint8Array }).HEAPU8;
 
 const scratch = malloc(6 * 4);
 
@@ -67,4 +72,28 @@ export function withPage<Result>(document: number, index: number, use: (page: nu
 
 export function pageSize(page: number) {
   return { width: pdfium.FPDF_GetPageWidthF(page), height: pdfium.FPDF_GetPageHeightF(page) };
+}
+
+export function render(page: number, scale: number, channels: 1 | 4): Picture {
+  const size = pageSize(page);
+  // A width in fours leaves no padding at the end of a row.
+  const width = Math.max(Math.floor((size.width * scale) / 4), 1) * 4;
+  const height = Math.ceil(size.height * Math.min(scale, width / size.width));
+  const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, BITMAP_FORMATS[channels], 0, 0);
+  if (!bitmap) throw new AnalysisError("too_many_pixels");
+  pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, 0xffffffff);
+  pdfium.FPDF_RenderPageBitmap(
+    bitmap,
+    page,
+    0,
+    0,
+    width,
+    height,
+    0,
+    WITH_ANNOTATIONS | (channels === 4 ? RED_FIRST : 0),
+  );
+  const start = pdfium.FPDFBitmap_GetBuffer(bitmap);
+  const pixels = share(heap().subarray(start, start + width * height * channels));
+  pdfium.FPDFBitmap_Destroy(bitmap);
+  return { pixels, width, height };
 }

@@ -1,3 +1,4 @@
+import { workerData } from "node:worker_threads";
 import { InferenceSession, Tensor } from "onnxruntime-node";
 import type { Box, Picture } from "../geometry";
 import { serve } from "../threads/pool";
@@ -17,9 +18,11 @@ const CRAMPED_PITCH = 13;
 const ROOMY_PITCH = 19;
 const MAX_LINE_WIDTH = 3200;
 
-let detector: InferenceSession;
-let recogniser: InferenceSession;
-let alphabet: string[];
+const models: Models = workerData.data;
+const open = (bytes: Uint8Array) =>
+  InferenceSession.create(new Uint8Array(bytes), { intraOpNumThreads: 1, enableMemPattern: false });
+const detector = await open(models.detector);
+const recogniser = await open(models.recogniser);
 
 async function infer(model: InferenceSession, picture: Picture, box: Box, width: number, height: number) {
   const x = new Tensor(normalise(sample(picture, box, width, height)), [1, 1, height, width]);
@@ -27,14 +30,6 @@ async function infer(model: InferenceSession, picture: Picture, box: Box, width:
 }
 
 const tasks = {
-  async load(models: Models): Promise<void> {
-    const open = (bytes: Uint8Array) =>
-      InferenceSession.create(new Uint8Array(bytes), { intraOpNumThreads: 1, enableMemPattern: false });
-    detector = await open(models.detector);
-    recogniser = await open(models.recogniser);
-    alphabet = models.alphabet;
-  },
-
   /** For each pixel of the resized box, the probability that it lies in the core of a line of text. */
   detect: (picture: Picture, box: Box, width: number, height: number) => infer(detector, picture, box, width, height),
 
@@ -43,7 +38,7 @@ const tasks = {
     const cut = { ...box, height: box.height * crop };
     const readAt = async (wanted: number) => {
       const width = Math.min(Math.max(Math.round(wanted / 8) * 8, 32), MAX_LINE_WIDTH);
-      return decodeLine(await infer(recogniser, picture, cut, width, height), alphabet);
+      return decodeLine(await infer(recogniser, picture, cut, width, height), models.alphabet);
     };
     const width = (cut.width / cut.height) * height;
     const natural = await readAt(width);

@@ -3,4 +3,4 @@ import { workerData } from "node:worker_threads";
 import { register } from "tsx/esm/api";
 
 register();
-await import(workerData ?? process.argv[2]);
+await import(workerData?.module ?? process.argv[2]);
