@@ -57,3 +57,7 @@ export const forwardingConfirmationSchema = z.object({
   link: z.string().nullable(),
 });
 export type ForwardingConfirmation = z.infer<typeof forwardingConfirmationSchema>;
+
+/** The confirmation is read from the kept message on each request, since its code is stored nowhere else. */
+export const mailDetailSchema = mailSchema.extend({ confirmation: forwardingConfirmationSchema.nullable() });
+export type MailDetail = z.infer<typeof mailDetailSchema>;

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { IconButton, Inline, Row, Text } from "@/components/ui";
+import { copyText } from "@/lib/device/clipboard";
+import { t } from "@/lib/i18n";
+import { loadInbox, useInbox } from "@/lib/store/inbox";
+import { space } from "@/lib/theme";
+import { useWhileShown } from "./useWhileShown";
+
+/** The user's address with its copy button, as a row of a `Group`. */
+export function Address() {
+  const { inbox } = useInbox();
+  useWhileShown(loadInbox);
+  if (!inbox) return <Row icon="mail-outline" title={t("inbox.noAddress")} />;
+  return (
+    <View style={styles.row}>
+      <Inline>
+        <Text variant="strong" selectable grow>
+          {inbox.address}
+        </Text>
+        <IconButton icon="copy-outline" label={t("inbox.copy")} onPress={() => void copyText(inbox.address)} />
+      </Inline>
+      {!inbox.reachable && (
+        <Text variant="small" color="muted" style={styles.note}>
+          {t("inbox.unreachable")}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingLeft: 14, padding: space.xs },
+  note: { paddingRight: space.md, paddingBottom: space.sm },
+});
