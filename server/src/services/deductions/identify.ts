@@ -24,7 +24,11 @@ const findItems = termIndex(itemTerms);
 const findMerchants = termIndex(merchantTerms);
 const findSubjects = termIndex(subjectTerms);
 const findCues = termIndex(Object.entries(cues));
-const findModifiers = termIndex(modifiers.map(({ terms }, index) => [String(index), terms]));
+const modifierSearches = modifiers.map(({ of, becomes, terms }) => ({
+  of,
+  becomes,
+  find: termIndex([[becomes, terms]]),
+}));
 
 /** A clue's weight by its term's strength. The item outweighs the shop, unless the seller sells only one thing. */
 const WEIGHTS = { item: [2, 5, 7], seller: [1, 4, 6], sellerInItem: [0, 3, 3], itemInSeller: [0, 0.5, 0.5] };
@@ -60,9 +64,8 @@ function itemClue(description: string): Clue {
 }
 
 function modified(kind: Kind, description: string): Kind {
-  const present = new Set(findModifiers(description).map(({ id }) => Number(id)));
-  const modifier = modifiers.find(
-    ({ of }, index) => present.has(index) && (of.includes(kind.id) || of.includes(kind.category)),
+  const modifier = modifierSearches.find(
+    ({ of, find }) => (of.includes(kind.id) || of.includes(kind.category)) && find(description).length,
   );
   return modifier ? kindFor(modifier.becomes) : kind;
 }

@@ -55,7 +55,7 @@ function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Pu
     confidence: isDoubtful && lead.confidence === "high" ? "medium" : lead.confidence,
     label: labelOf(group),
     ...explain(lead, taxpayer, notes),
-    itemKinds: [...new Set(group.map((entry) => entry.kind.id))],
+    itemKinds: [...new Set(group.map((entry) => entry.kind.id))].filter((id) => id !== "unknown"),
     equipment: group.length === 1 && lead.life ? { ...lead.life, quantity: lead.quantity } : null,
     onTopOfStandard: isClaim && lead.kind.onTopOfStandard,
   };
