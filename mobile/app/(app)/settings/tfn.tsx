@@ -1,0 +1,1 @@
+export { TfnEditor as default } from "@/components/settings/TfnEditor";

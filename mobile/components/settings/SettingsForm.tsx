@@ -1,0 +1,56 @@
+import { useEffect, useState, type ReactNode } from "react";
+import { FormProvider, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { Button, goBack, Screen, Text, toast } from "@/components/ui";
+import { useAction } from "@/lib/hooks/useAction";
+import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
+import { t } from "@/lib/i18n";
+import { useOnline } from "@/lib/store/connection";
+
+interface Props<Values extends FieldValues, Parsed> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Parsed>;
+  onSave: (values: Parsed) => Promise<void>;
+  savedText: string;
+  children: ReactNode;
+}
+
+/** A screen that saves straight to the server, then closes. A failed save keeps what was typed. */
+export function SettingsForm<Values extends FieldValues, Parsed>({
+  title,
+  form,
+  onSave,
+  savedText,
+  children,
+}: Props<Values, Parsed>) {
+  const online = useOnline();
+  const [saved, setSaved] = useState(false);
+  const [save, saving] = useAction(
+    form.handleSubmit(async (values) => {
+      await onSave(values);
+      toast.success(savedText);
+      setSaved(true);
+    }),
+  );
+
+  useDiscardGuard(form.formState.isDirty && !saved);
+  // Leaves only once the guard is down.
+  useEffect(() => {
+    if (saved) goBack();
+  }, [saved]);
+
+  const footer = (
+    <>
+      {!online && (
+        <Text variant="small" color="muted" center>
+          {t("settings.needsConnection")}
+        </Text>
+      )}
+      <Button label={t("common.save")} busy={saving} onPress={save} />
+    </>
+  );
+  return (
+    <Screen title={title} back footer={footer}>
+      <FormProvider {...form}>{children}</FormProvider>
+    </Screen>
+  );
+}

@@ -1,0 +1,101 @@
+// The receipt being photographed. Each photo is in app storage from the moment it is taken, so a kill loses none.
+import type { Photo } from "@/lib/device/camera";
+import { files } from "@/lib/device/files";
+import { newId } from "@/lib/device/ids";
+import { renderJpeg } from "@/lib/device/image-editor";
+import { records } from "@/lib/device/records";
+import { discardTemporary } from "@/lib/device/temporary-files";
+import { addDocument, getDocuments } from "@/lib/store/documents";
+import { createUserStore } from "@/lib/store/user-store";
+import { decode, encode, userFolder, userKeys } from "@/lib/sync/layout";
+import { Refusal } from "@/lib/sync/refusal";
+import { planImage, WHOLE_PICTURE, type Framing } from "./framing";
+import { joinPages } from "./join-pages";
+
+/** Keeps the PDF well under the limit on a file's size. */
+export const MAX_DRAFT_PAGES = 10;
+
+/** `file` is the photo as it was taken. The framing is applied only when the receipt is saved. */
+export type Page = { file: string; width: number; height: number; framing: Framing };
+
+/** `id` is that of the document it will become, which makes saving it twice harmless. */
+export type Draft = { userId: string; id: string; pages: Page[] };
+
+/** Null until it is loaded. With no receipt under way, it has no pages. */
+export const useDraft = createUserStore<{ draft: Draft | null }>({ draft: null });
+
+const keyOf = (userId: string) => `${userKeys(userId)}draft`;
+const folderOf = (userId: string) => `${userFolder(userId)}/draft`;
+
+const emptyDraft = (userId: string): Draft => ({ userId, id: newId(), pages: [] });
+
+export async function loadDraft(userId: string) {
+  const draft = decode<Draft>(await records.get(keyOf(userId))) ?? emptyDraft(userId);
+  if (useDraft.getState().draft?.userId === userId) return;
+  // The app was killed between saving the document and clearing its draft.
+  if (getDocuments().some(({ id }) => id === draft.id)) return discardDraft(userId);
+  useDraft.setState({ draft });
+}
+
+export async function discardDraft(userId: string) {
+  await records.remove([keyOf(userId)]);
+  await files.remove(folderOf(userId));
+  useDraft.setState({ draft: emptyDraft(userId) });
+}
+
+const write = (draft: Draft) => records.set(keyOf(draft.userId), encode(draft));
+
+/** Puts `replacements` in the place of the page at `index`, and then removes that page's photo. */
+async function splicePage(draft: Draft, index: number, ...replacements: Page[]) {
+  const pages = [...draft.pages];
+  const [replaced] = pages.splice(index, 1, ...replacements);
+  await write({ ...draft, pages });
+  useDraft.setState({ draft: { ...draft, pages } });
+  if (replaced) await files.remove(replaced.file);
+}
+
+/** Makes the photo the page at `index`: a retake, or with an index past the end, a new page. */
+export async function keepPhoto(draft: Draft, index: number, { uri, width, height }: Photo) {
+  const page = { file: `${folderOf(draft.userId)}/${newId()}.jpg`, width, height, framing: WHOLE_PICTURE };
+  await files.save(page.file, uri).finally(() => discardTemporary(uri));
+  await splicePage(draft, index, page);
+  renderAhead(page);
+}
+
+export const removePage = (draft: Draft, index: number) => splicePage(draft, index);
+
+/** Shows at once, so that a dragged corner does not jump back while the record is written. */
+export function framePage(draft: Draft, index: number, framing: Framing) {
+  const framed = { ...draft, pages: draft.pages.map((page, at) => (at === index ? { ...page, framing } : page)) };
+  useDraft.setState({ draft: framed });
+  return write(framed);
+}
+
+/** A change of framing makes a new page object, so an entry is never stale. */
+const rendered = new WeakMap<Page, Promise<Uint8Array>>();
+
+async function render(page: Page) {
+  const uri = await files.uri(page.file);
+  if (!uri) throw new Refusal("file_missing");
+  return renderJpeg(uri, (size) => planImage(size, page.framing));
+}
+
+/** Starts on a page while the user is still looking at it, so that Save has only to write. */
+export function renderAhead(page: Page) {
+  if (rendered.has(page)) return;
+  const jpeg = render(page);
+  rendered.set(page, jpeg);
+  jpeg.catch(() => rendered.delete(page));
+}
+
+/** Saves one page as a JPEG and several as a PDF. If it fails, the draft stays as it was. */
+export async function saveDraft({ userId, id, pages }: Draft) {
+  const jpegs: Uint8Array[] = [];
+  // One at a time, for the memory that each takes.
+  for (const page of pages) jpegs.push(await (rendered.get(page) ?? render(page)));
+  const file = jpegs.length === 1 && jpegs[0] ? jpegs[0] : await joinPages(jpegs);
+  await addDocument({ id, file, source: "camera" });
+  // The receipt is safe by now, and `loadDraft` clears whatever a failure here leaves.
+  await discardDraft(userId).catch(() => useDraft.setState({ draft: emptyDraft(userId) }));
+  return id;
+}
