@@ -4,6 +4,7 @@ import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { ShareIntake } from "@/components/capture/ShareIntake";
 import { ConfirmHost, ErrorState, Screen, ToastHost } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/store/account";
@@ -26,6 +27,7 @@ export default function RootLayout() {
   return (
     <Frame>
       {ready && (phase === "unreadable" ? <Trouble text={t("common.unreadable")} onRetry={start} /> : <Routes />)}
+      <ShareIntake />
       <ConfirmHost />
       <ToastHost />
     </Frame>
