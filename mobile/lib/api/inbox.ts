@@ -9,5 +9,5 @@ export const getMailPage = (before?: string) => request(mailPageSchema, { url: "
 
 export const getMail = (id: string) => request(mailDetailSchema, { url: `/inbox/mail/${encodeURIComponent(id)}` });
 
-export const putMailDocument = (mailId: string, documentId: string) =>
-  send({ method: "PUT", url: `/inbox/mail/${mailId}/documents/${documentId}` });
+export const postMailDocument = (mailId: string, documentId: string) =>
+  send({ method: "POST", url: `/inbox/mail/${mailId}/documents`, data: { documentId } });

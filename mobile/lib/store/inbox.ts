@@ -1,6 +1,6 @@
 import type { Inbox, Mail, MailPage } from "@tax-receipts/core";
 import { describeError } from "../api/errors";
-import { getInbox, getMailPage, postNewAddress, putMailDocument } from "../api/inbox";
+import { getInbox, getMailPage, postMailDocument, postNewAddress } from "../api/inbox";
 import { syncDocuments } from "./outbox";
 import { createUserStore } from "./user-store";
 
@@ -50,6 +50,6 @@ export async function loadOlderMail(before: string) {
 }
 
 export async function saveMailPart(mailId: string, documentId: string) {
-  await putMailDocument(mailId, documentId);
+  await postMailDocument(mailId, documentId);
   await syncDocuments();
 }

@@ -6,11 +6,12 @@ export const LIMITS = {
   messageBytes: 30 * MB,
   /** Across all connections, for messages not yet stored. */
   bytesInFlight: 360 * MB,
-  connections: 100,
-  connectionsPerClient: 30,
+  connections: 200,
+  connectionsPerClient: 50,
   recipients: 20,
   idleMs: 60_000,
-  mailPerHour: 1000,
+  transferMs: 600_000,
+  mailPerHour: 2000,
   parts: 200,
   /** Mail inside mail. A signature or winmail.dat wrapper counts as a level. */
   nesting: 5,

@@ -113,11 +113,14 @@ class Unpacker {
   }
 }
 
-/** What a raw message holds: every part is either kept or dropped with a reason. */
-export async function unpackMail(raw: Buffer): Promise<Unpacked> {
-  const message = await parseMessage(raw).catch(() => undefined);
-  if (!message) return { heading: {}, parts: [{ kind: "text", dropped: "unreadable" }] };
+async function unpackRaw(raw: Buffer): Promise<Unpacked> {
+  const message = await parseMessage(raw);
   const heading = message.heading ?? {};
   const confirmation = message.attachments.length === 0 ? readConfirmation(message) : undefined;
   return { heading, confirmation, parts: confirmation ? [] : await new Unpacker().unpack(message, heading, 0) };
 }
+
+export const UNREADABLE: Unpacked = { heading: {}, parts: [{ kind: "text", dropped: "unreadable" }] };
+
+/** What a raw message holds: every part is either kept or dropped with a reason. Never rejects. */
+export const unpackMail = (raw: Buffer) => unpackRaw(raw).catch(() => UNREADABLE);
