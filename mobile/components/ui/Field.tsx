@@ -56,7 +56,7 @@ export function FormField<Values extends FieldValues, Parsed>({ control, name, .
   return (
     <Field
       ref={ref}
-      value={value}
+      value={value ?? ""}
       onChangeText={onChange}
       onBlur={onBlur}
       error={fieldState.error?.message}

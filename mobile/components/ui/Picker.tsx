@@ -25,11 +25,11 @@ export function PickerSheet<Value>({ title, options, value, onPick, onClose }: P
   return (
     <Sheet title={title} onClose={onClose}>
       <Group>
-        {options.map((option) => {
+        {options.map((option, index) => {
           const checked = option.value === value;
           return (
             <Touchable
-              key={String(option.value)}
+              key={index}
               role="radio"
               aria-checked={checked}
               onPress={() => pick(option.value)}

@@ -1,9 +1,11 @@
 export { Badge } from "./Badge";
 export { Banner } from "./Banner";
+export { Bar } from "./Bar";
 export { Button, IconButton } from "./Button";
 export { Card, Group, Section } from "./Card";
 export { Checkbox, Chip, Chips, type Option } from "./Choices";
 export { confirm, ConfirmHost } from "./Confirm";
+export { DateInput } from "./DateInput";
 export { Field, FormField, Labelled, useFieldStyles } from "./Field";
 export { Icon, type IconName } from "./Icon";
 export { Inline } from "./Inline";

@@ -1,0 +1,65 @@
+import { fyLabel, profileInputSchema, selectableYears } from "@tax-receipts/core";
+import { useController, useFormContext } from "react-hook-form";
+import type { z } from "zod";
+import { Chips, FormField, Labelled, Select } from "@/components/ui";
+import { t } from "@/lib/i18n";
+import { useAccount } from "@/lib/store/account";
+
+export const profileFormSchema = profileInputSchema
+  .omit({ disclaimerAcceptedAt: true })
+  .refine(({ occupation, occupationOther }) => occupation !== "other" || occupationOther, {
+    path: ["occupationOther"],
+    error: t("auth.occupationOtherMissing"),
+  })
+  .overwrite((profile) => (profile.occupation === "other" ? profile : { ...profile, occupationOther: null }));
+
+const EMPLOYMENT_TYPES = profileInputSchema.shape.employmentType.options.map((value) => ({
+  value,
+  label: t(`auth.employment.${value}`),
+}));
+
+/** The fields of `profileFormSchema`, for use inside a `FormProvider`. */
+export function ProfileFields() {
+  const { control } = useFormContext<z.input<typeof profileFormSchema>>();
+  const occupations = useAccount((account) => account.reference?.occupations) ?? [];
+  const occupation = useController({ control, name: "occupation" });
+  const employment = useController({ control, name: "employmentType" }).field;
+  const year = useController({ control, name: "currentFy" }).field;
+
+  return (
+    <>
+      <Select
+        label={t("auth.occupation")}
+        placeholder={t("auth.occupationPlaceholder")}
+        options={occupations.map(({ id, name }) => ({ value: id, label: name }))}
+        value={occupation.field.value}
+        onChange={occupation.field.onChange}
+        error={occupation.fieldState.error?.message}
+      />
+      {occupation.field.value === "other" && (
+        <FormField
+          control={control}
+          name="occupationOther"
+          label={t("auth.occupationOther")}
+          placeholder={t("auth.occupationOtherPlaceholder")}
+        />
+      )}
+      <Labelled label={t("auth.employmentType")}>
+        <Chips
+          label={t("auth.employmentType")}
+          options={EMPLOYMENT_TYPES}
+          value={employment.value}
+          onChange={employment.onChange}
+        />
+      </Labelled>
+      <Labelled label={t("auth.year")} hint={t("auth.yearHint", { start: year.value, end: year.value + 1 })}>
+        <Chips
+          label={t("auth.year")}
+          options={selectableYears().map((value) => ({ value, label: fyLabel(value) }))}
+          value={year.value}
+          onChange={year.onChange}
+        />
+      </Labelled>
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { Banner, Button, LoadingState, toast } from "@/components/ui";
+import { getHealth } from "@/lib/api/auth";
+import { prepareProviderSignIn } from "@/lib/device/oidc";
+import { useAction } from "@/lib/hooks/useAction";
+import { useRemote } from "@/lib/hooks/useRemote";
+import { t } from "@/lib/i18n";
+import { signIn, useSession } from "@/lib/store/session";
+import { CodeSignIn } from "./CodeSignIn";
+
+/** Null when the server signs people in itself. */
+async function loadProvider() {
+  const { signIn: method } = await getHealth();
+  if (method.provider === "local") return null;
+  return { host: new URL(method.issuer).hostname, ask: await prepareProviderSignIn(method) };
+}
+
+export function SignInOptions() {
+  const email = useSession((session) => session.expired?.email);
+  const { data: provider, error, retry } = useRemote(loadProvider);
+  const [signInWithProvider, busy] = useAction(async () => {
+    const token = await provider?.ask().catch(() => toast.error(t("auth.providerRefused")));
+    if (token) await signIn({ provider: "oidc", token });
+  });
+
+  if (error) {
+    return (
+      <Banner tone="danger" icon="cloud-offline-outline" title={t("auth.unreachable")} text={error}>
+        <Button label={t("common.retry")} variant="secondary" onPress={retry} />
+      </Banner>
+    );
+  }
+  if (provider === undefined) return <LoadingState />;
+  if (provider === null) return <CodeSignIn email={email} />;
+  return <Button label={t("auth.provider", { host: provider.host })} busy={busy} onPress={signInWithProvider} />;
+}
+
+export function ExpiredNotice() {
+  const expired = useSession((session) => session.expired);
+  if (!expired) return null;
+  const { email, unsent } = expired;
+  const text = unsent ? t("auth.waiting", { email, count: unsent }) : t("auth.expiredText", { email });
+  return <Banner tone="warning" icon="time-outline" title={t("auth.expired")} text={text} />;
+}

@@ -1,0 +1,45 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Disclaimer, Icon, Text } from "@/components/ui";
+import { t } from "@/lib/i18n";
+import { makeStyles, space } from "@/lib/theme";
+
+/** The frame of the sign-in screen: what the app is above, and the disclaimer below. */
+export function Welcome({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+      <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled" bounces={false}>
+        <View style={styles.hero}>
+          <View style={styles.emblem}>
+            <Icon name="receipt" size={30} color="onGold" />
+          </View>
+          <Text variant="amount" color="onHeader" role="heading">
+            {t("common.appName")}
+          </Text>
+          <Text color="onHeaderMuted">{t("auth.tagline")}</Text>
+        </View>
+        <View style={[styles.form, { paddingBottom: insets.bottom + space.lg }]}>
+          {children}
+          <Disclaimer />
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.header },
+  page: { flexGrow: 1 },
+  hero: { flexGrow: 1, justifyContent: "flex-end", gap: space.sm, padding: space.xl },
+  emblem: { alignSelf: "flex-start", padding: space.md, marginBottom: space.sm, backgroundColor: colors.gold },
+  form: {
+    gap: space.lg,
+    padding: space.xl,
+    borderTopWidth: 3,
+    borderTopColor: colors.gold,
+    backgroundColor: colors.ground,
+  },
+}));

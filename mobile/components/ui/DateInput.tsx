@@ -1,0 +1,48 @@
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { type CalendarDate, formatDate, localDate } from "@tax-receipts/core";
+import { useState } from "react";
+import { Platform } from "react-native";
+import { t } from "@/lib/i18n";
+import { useColors } from "@/lib/theme";
+import { useFieldStyles } from "./Field";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+export interface DateInputProps {
+  label: string;
+  /** Empty when there is none. */
+  value: CalendarDate;
+  onChange: (date: CalendarDate) => void;
+}
+
+/** A date up to today, from the system's calendar: a dialog on Android, and opened in place on iOS. */
+export function DateInput({ label, value, onChange }: DateInputProps) {
+  const styles = useFieldStyles();
+  const colors = useColors();
+  const [open, setOpen] = useState(false);
+  const shown = value ? formatDate(value) : t("common.pickDate");
+  return (
+    <>
+      <Touchable aria-label={`${label}: ${shown}`} onPress={() => setOpen(!open)} style={[styles.box, styles.opener]}>
+        <Text color={value ? "text" : "muted"} grow>
+          {shown}
+        </Text>
+        <Icon name="calendar-outline" size={20} color="muted" />
+      </Touchable>
+      {open && (
+        <DateTimePicker
+          value={new Date(`${value || localDate()}T00:00`)}
+          maximumDate={new Date()}
+          display={Platform.OS === "ios" ? "inline" : "default"}
+          accentColor={colors.link}
+          onDismiss={() => setOpen(false)}
+          onValueChange={(_event, date) => {
+            setOpen(Platform.OS === "ios");
+            onChange(localDate(date));
+          }}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import { localDate } from "@tax-receipts/core";
+import { useColorScheme } from "react-native";
+import { space, typography, useColors } from "@/lib/theme";
+import type { DateInputProps } from "./DateInput";
+
+export function DateInput({ label, value, onChange }: DateInputProps) {
+  const colors = useColors();
+  const style = {
+    height: 46,
+    padding: `0 ${space.md}px`,
+    border: `1px solid ${colors.outline}`,
+    borderRadius: 0,
+    font: `16px ${typography.body.fontFamily}`,
+    color: colors.text,
+    background: colors.card,
+    colorScheme: useColorScheme() ?? "light",
+  };
+  return (
+    <input
+      type="date"
+      aria-label={label}
+      max={localDate()}
+      value={value}
+      onChange={({ target }) => onChange(target.value)}
+      style={style}
+    />
+  );
+}
