@@ -1,0 +1,23 @@
+import { router } from "expo-router";
+import { DocumentList } from "@/components/documents/DocumentList";
+import { IconButton, Screen } from "@/components/ui";
+import { t } from "@/lib/i18n";
+
+export default function Documents() {
+  return (
+    <Screen
+      title={t("common.tabs.documents")}
+      scroll={false}
+      actions={
+        <IconButton
+          icon="camera-outline"
+          label={t("documents.captureAnother")}
+          color="onHeader"
+          onPress={() => router.push("/capture")}
+        />
+      }
+    >
+      <DocumentList />
+    </Screen>
+  );
+}

@@ -1,0 +1,28 @@
+import { type Confidence, formatMoney } from "@tax-receipts/core";
+import { Badge, Text } from "@/components/ui";
+import { t } from "@/lib/i18n";
+import { coveredLines, directDeductions } from "@/lib/receipts/lines";
+import type { DeductionProps } from "./actions";
+
+const LINES_SHOWN = 3;
+
+export const CONFIDENCE_TONES = { high: "success", medium: "warning", low: "danger" } as const;
+
+export function ConfidenceBadge({ confidence }: { confidence: Confidence }) {
+  return <Badge label={t(`deductions.confidence.${confidence}`)} tone={CONFIDENCE_TONES[confidence]} />;
+}
+
+/** Which part of the receipt a deduction is for. */
+export function Covered({ document, deduction }: DeductionProps) {
+  const lines = directDeductions(document).length > 1 ? coveredLines(document, deduction) : [];
+  const named = lines
+    .slice(0, LINES_SHOWN)
+    .map((line) => `${line.description} ${formatMoney(line.amountCents, document.foreign?.currency)}`);
+  if (lines.length > LINES_SHOWN) named.push(t("deductions.moreLines", { count: lines.length - LINES_SHOWN }));
+  const text = named.join(" · ") || deduction.label;
+  return text ? (
+    <Text variant="small" color="muted">
+      {text}
+    </Text>
+  ) : null;
+}

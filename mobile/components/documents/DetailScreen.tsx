@@ -1,0 +1,66 @@
+import type { Document } from "@tax-receipts/core";
+import { router } from "expo-router";
+import { useState } from "react";
+import { Deductions } from "@/components/deductions/Deductions";
+import { LineItems } from "@/components/deductions/LineItems";
+import { Button, Disclaimer, goBack, Group, IconButton, Row, Screen, Section } from "@/components/ui";
+import { useAction } from "@/lib/hooks/useAction";
+import { t } from "@/lib/i18n";
+import { needsReview, nextToReview, titleOf } from "@/lib/receipts/standing";
+import { useDocuments } from "@/lib/store/documents";
+import { AiPayloadSheet } from "./AiPayloadSheet";
+import { deleteAfterAsking } from "./delete-document";
+import { Facts } from "./Facts";
+import { Glimpse } from "./Glimpse";
+import { Notices } from "./Notices";
+import { shareOriginal } from "./share-original";
+import { StatusNotice } from "./StatusNotice";
+
+export function DetailScreen({ document }: { document: Document }) {
+  const next = nextToReview(useDocuments(), document.id);
+  const [remove] = useAction(async () => (await deleteAfterAsking(document)) && goBack());
+  return (
+    <Screen
+      title={titleOf(document)}
+      back
+      actions={<IconButton icon="trash-outline" label={t("common.delete")} color="onHeader" onPress={remove} />}
+      footer={
+        next && (
+          <Button
+            label={t("documents.next")}
+            variant={needsReview(document) ? "secondary" : "primary"}
+            onPress={() => router.setParams({ id: next.id })}
+          />
+        )
+      }
+    >
+      <Glimpse document={document} />
+      <StatusNotice document={document} />
+      {!document.locked && <Facts document={document} />}
+      <Notices document={document} />
+      <Deductions document={document} />
+      <LineItems document={document} />
+      {!document.locked && <Original document={document} />}
+      <Disclaimer />
+    </Screen>
+  );
+}
+
+function Original({ document }: { document: Document }) {
+  const [showsAi, setShowsAi] = useState(false);
+  const [share, sharing] = useAction(shareOriginal);
+  return (
+    <Section label={t("documents.file")}>
+      <Group>
+        <Row
+          icon="share-outline"
+          title={t("documents.shareOriginal")}
+          disabled={sharing}
+          onPress={() => share(document)}
+        />
+        {document.sha256 && <Row icon="eye-outline" title={t("documents.ai.title")} onPress={() => setShowsAi(true)} />}
+      </Group>
+      {showsAi && <AiPayloadSheet documentId={document.id} onClose={() => setShowsAi(false)} />}
+    </Section>
+  );
+}

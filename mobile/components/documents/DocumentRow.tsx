@@ -1,0 +1,124 @@
+import { type Document, effectiveDate, formatDay, formatMoney } from "@tax-receipts/core";
+import { router } from "expo-router";
+import { memo, useRef } from "react";
+import { Image, View } from "react-native";
+import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { Badge, Icon, Inline, Text, Touchable } from "@/components/ui";
+import { useAction } from "@/lib/hooks/useAction";
+import { t } from "@/lib/i18n";
+import { claimedCents, type Standing, standingOf, titleOf } from "@/lib/receipts/standing";
+import { useDocumentImage } from "@/lib/store/files";
+import { makeStyles, space, type Tone } from "@/lib/theme";
+import { deleteAfterAsking } from "./delete-document";
+
+const TONES: Partial<Record<Standing, Tone>> = { review: "warning", claimed: "success", failed: "danger" };
+const SOURCE_ICONS = { camera: "image-outline", email: "mail-outline", share: "document-outline" } as const;
+
+export const DocumentRow = memo(function DocumentRow({ document }: { document: Document }) {
+  const styles = useStyles();
+  const swipeable = useRef<SwipeableMethods>(null);
+  // In a browser, letting go of a swipe also clicks the row.
+  const swiped = useRef(false);
+  const [remove] = useAction(async () => {
+    if (!(await deleteAfterAsking(document))) swipeable.current?.close();
+  });
+  return (
+    <Swipeable
+      ref={swipeable}
+      containerStyle={styles.frame}
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => (swiped.current = true)}
+      onSwipeableClose={() => (swiped.current = false)}
+      onSwipeableOpen={() => remove()}
+      renderRightActions={() => (
+        <View aria-hidden style={styles.bin}>
+          <Icon name="trash-outline" color="onHeader" />
+        </View>
+      )}
+    >
+      <View style={styles.opaque}>
+        <Touchable
+          onPress={() => swiped.current || router.push(`/document/${document.id}`)}
+          accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
+          onAccessibilityAction={() => remove()}
+          style={styles.row}
+        >
+          <Thumbnail document={document} />
+          <Summary document={document} />
+        </Touchable>
+      </View>
+    </Swipeable>
+  );
+});
+
+function Thumbnail({ document }: { document: Document }) {
+  const styles = useStyles();
+  const { uri } = useDocumentImage(document, { size: "thumbnail" });
+  if (uri) return <Image source={{ uri }} resizeMethod="resize" aria-hidden style={styles.thumbnail} />;
+  return (
+    <View style={styles.thumbnail}>
+      <Icon name={document.locked ? "lock-closed-outline" : SOURCE_ICONS[document.source]} color="muted" />
+    </View>
+  );
+}
+
+function Summary({ document }: { document: Document }) {
+  const styles = useStyles();
+  const { totalCents, foreign, errorCode, source, duplicateOf } = document;
+  const standing = standingOf(document);
+  const total =
+    totalCents !== null ? formatMoney(totalCents) : foreign && formatMoney(foreign.totalCents, foreign.currency);
+  const origin = `${formatDay(effectiveDate(document))} · ${t(`documents.source.${source}`)}`;
+  const badge =
+    standing === "claimed"
+      ? t("documents.claimed", { amount: formatMoney(claimedCents(document)) })
+      : t(`documents.standing.${standing}`);
+  return (
+    <View style={styles.summary}>
+      <Inline style={styles.heading}>
+        <Text variant="strong" numberOfLines={2} grow>
+          {titleOf(document)}
+        </Text>
+        <Text variant="strong" figures>
+          {total}
+        </Text>
+      </Inline>
+      <Inline wrap gap={space.xs} style={styles.details}>
+        <Text variant="small" color="muted">
+          {origin}
+        </Text>
+        <Badge label={badge} tone={TONES[standing]} />
+      </Inline>
+      {standing === "failed" && errorCode && (
+        <Text variant="small" color="danger">
+          {t(`documents.error.${errorCode}`)}
+        </Text>
+      )}
+      {duplicateOf && (
+        <Text variant="small" color="warning">
+          {t("documents.duplicate")}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  // Neighbours overlap by their border, so that one line runs between them.
+  frame: { marginBottom: -1, borderWidth: 1, borderColor: colors.border },
+  opaque: { backgroundColor: colors.card },
+  row: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.md },
+  thumbnail: {
+    width: 42,
+    height: 48,
+    alignItems: "center",
+    justifyContent: "center",
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.inset,
+  },
+  summary: { flex: 1, gap: 3 },
+  heading: { alignItems: "flex-start" },
+  details: { justifyContent: "space-between" },
+  bin: { width: 88, alignItems: "center", justifyContent: "center", backgroundColor: colors.dangerStripe },
+}));

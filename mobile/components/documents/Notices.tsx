@@ -1,0 +1,97 @@
+import { type Document, formatMoney } from "@tax-receipts/core";
+import { router } from "expo-router";
+import { Banner, Button, Inline } from "@/components/ui";
+import { useAction } from "@/lib/hooks/useAction";
+import { t } from "@/lib/i18n";
+import { copiesOf, titleOf } from "@/lib/receipts/standing";
+import { editDocument, useDocuments } from "@/lib/store/documents";
+import { addedOn, openEditor } from "./Facts";
+import { showDocuments } from "./filter-state";
+
+interface Props {
+  document: Document;
+}
+
+/** What to check or supply before claiming. */
+export function Notices({ document }: Props) {
+  if (document.locked) return null;
+  return (
+    <>
+      <MissingTotal document={document} />
+      <Doubts document={document} />
+      <Duplicate document={document} />
+      {document.isRefund && (
+        <Banner
+          tone="warning"
+          icon="return-down-back-outline"
+          title={t("documents.refund")}
+          text={t("documents.refundText")}
+        >
+          <Button
+            label={t("documents.findOriginal")}
+            variant="secondary"
+            onPress={() => showDocuments({}, document.merchant ?? "")}
+          />
+        </Banner>
+      )}
+    </>
+  );
+}
+
+function MissingTotal({ document }: Props) {
+  const { totalCents, foreign, status } = document;
+  if (totalCents !== null || !(foreign || status === "analysed")) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cash-outline"
+      title={
+        foreign
+          ? t("documents.foreign", { amount: formatMoney(foreign.totalCents, foreign.currency) })
+          : t("documents.noTotal")
+      }
+      text={t(foreign ? "documents.foreignText" : "documents.noTotalText")}
+    >
+      <Button label={t(foreign ? "documents.enterAud" : "documents.enterTotal")} onPress={() => openEditor(document)} />
+    </Banner>
+  );
+}
+
+function Doubts({ document }: Props) {
+  const names = document.doubtfulFields;
+  const [confirmReading] = useAction(() =>
+    editDocument(document.id, Object.fromEntries(names.map((name) => [name, document[name]]))),
+  );
+  if (!names.length) return null;
+  const fields = names
+    .map((name) => t(`documents.doubtField.${name}`))
+    .join(", ")
+    .replace(/, (?!.*,)/, t("documents.and"));
+  return (
+    <Banner
+      tone="warning"
+      icon="help-circle-outline"
+      title={t("documents.doubt", { fields })}
+      text={t("documents.doubtText")}
+    >
+      <Inline wrap>
+        <Button label={t("documents.correct")} variant="secondary" grow onPress={() => openEditor(document)} />
+        <Button label={t("documents.looksRight")} variant="secondary" grow onPress={confirmReading} />
+      </Inline>
+    </Banner>
+  );
+}
+
+function Duplicate({ document }: Props) {
+  const [copy] = copiesOf(document, useDocuments());
+  if (!copy) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="copy-outline"
+      title={t("documents.duplicate")}
+      text={t("documents.duplicateText", { title: titleOf(copy), date: addedOn(copy) })}
+      onPress={() => router.push(`/document/${copy.id}`)}
+    />
+  );
+}

@@ -1,0 +1,73 @@
+import { type Document, fyLabel } from "@tax-receipts/core";
+import { router } from "expo-router";
+import { Banner, Bar, Button, Inline } from "@/components/ui";
+import { useAction } from "@/lib/hooks/useAction";
+import { t } from "@/lib/i18n";
+import { isCorrectable } from "@/lib/receipts/standing";
+import { retryAnalysis, useUploadProgress } from "@/lib/store/documents";
+import { openEditor } from "./Facts";
+
+/** Where the document is on its way to being read, or why it stopped. */
+export function StatusNotice({ document }: { document: Document }) {
+  const progress = useUploadProgress(document.id);
+  const title = t(`documents.status.${document.status}`);
+  if (document.locked) return <Locked document={document} />;
+  switch (document.status) {
+    case "queued":
+      return (
+        <Banner
+          tone="warning"
+          icon="cloud-upload-outline"
+          title={title}
+          text={t("documents.queuedText")}
+          onPress={() => router.push("/waiting")}
+        />
+      );
+    case "uploading":
+      return (
+        <Banner tone="warning" icon="cloud-upload-outline" title={title} text={t("documents.uploadingText")}>
+          <Bar share={progress ?? 0} color="gold" />
+        </Banner>
+      );
+    case "uploaded":
+    case "analysing":
+      return <Banner icon="scan-outline" title={title} text={t("documents.readingText")} />;
+    case "failed":
+      return <Failed document={document} />;
+    case "analysed":
+      return null;
+  }
+}
+
+function Failed({ document }: { document: Document }) {
+  const [retry, retrying] = useAction(() => retryAnalysis(document.id));
+  const hasTotal = document.totalCents !== null;
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={t(`documents.error.${document.errorCode ?? "reader_failed"}`)}
+      text={t(hasTotal ? "documents.failedButRead" : "documents.failedText")}
+    >
+      <Inline wrap>
+        <Button label={t("common.retry")} variant="secondary" grow busy={retrying} onPress={retry} />
+        {!hasTotal && <Button label={t("documents.fillIn")} grow onPress={() => openEditor(document)} />}
+      </Inline>
+    </Banner>
+  );
+}
+
+function Locked({ document }: { document: Document }) {
+  return (
+    <Banner
+      icon="lock-closed-outline"
+      title={t("documents.locked", { year: fyLabel(document.fy) })}
+      text={t("documents.lockedText")}
+    >
+      <Button label={t("documents.unlock")} onPress={() => router.push("/paywall")} />
+      {isCorrectable(document) && (
+        <Button label={t("documents.correctDate")} variant="secondary" onPress={() => openEditor(document)} />
+      )}
+    </Banner>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Document } from "@tax-receipts/core";
+import { useState } from "react";
+import { Image, type LayoutRectangle, View } from "react-native";
+import { ResumableZoom } from "react-native-zoom-toolkit";
+import { EmptyState, LoadingState } from "@/components/ui";
+import { t } from "@/lib/i18n";
+import { useDocumentImage } from "@/lib/store/files";
+import { makeStyles } from "@/lib/theme";
+
+export function NoPreview() {
+  return (
+    <EmptyState
+      icon="document-outline"
+      title={t("documents.previewUnavailable")}
+      text={t("documents.previewUnavailableText")}
+    />
+  );
+}
+
+/** A photo or one page as a picture. Pinch or double-tap to zoom. */
+export function ZoomablePage({ document, page }: { document: Document; page?: number }) {
+  const styles = useStyles();
+  const [area, setArea] = useState<LayoutRectangle>();
+  const { uri, failed } = useDocumentImage(document, { page, size: "full" });
+  if (!uri) return failed ? <NoPreview /> : <LoadingState />;
+  return (
+    <View style={styles.viewer} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
+      {area && (
+        <ResumableZoom key={uri} maxScale={4}>
+          <Image
+            source={{ uri }}
+            alt={t("documents.detailTitle")}
+            resizeMode="contain"
+            style={{ width: area.width, height: area.height }}
+          />
+        </ResumableZoom>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({ viewer: { flex: 1, overflow: "hidden", backgroundColor: colors.viewer } }));

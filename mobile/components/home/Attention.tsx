@@ -1,0 +1,60 @@
+import { router } from "expo-router";
+import { showDocuments } from "@/components/documents/filter-state";
+import { Banner } from "@/components/ui";
+import { t } from "@/lib/i18n";
+import { needsReview, standingOf } from "@/lib/receipts/standing";
+import { useOnline } from "@/lib/store/connection";
+import { useDocuments, useFirstSync, useWaiting } from "@/lib/store/documents";
+
+/** What the user should know or do next. */
+export function Attention() {
+  const documents = useDocuments();
+  const syncing = useFirstSync();
+  const toReview = documents.filter(needsReview);
+  const [firstToReview] = toReview;
+  const failed = documents.filter((document) => standingOf(document) === "failed").length;
+  return (
+    <>
+      <Waiting />
+      {!documents.length && !syncing && (
+        <Banner icon="receipt-outline" title={t("home.start")} text={t("home.startText")} />
+      )}
+      {firstToReview && (
+        <Banner
+          tone="warning"
+          icon="reader-outline"
+          title={t("home.review", { count: toReview.length })}
+          text={t("home.reviewText")}
+          onPress={() => router.push(`/document/${firstToReview.id}`)}
+        />
+      )}
+      {failed > 0 && (
+        <Banner
+          tone="danger"
+          icon="alert-circle-outline"
+          title={t("home.failed", { count: failed })}
+          text={t("home.failedText")}
+          onPress={() => showDocuments({ standing: "failed" })}
+        />
+      )}
+    </>
+  );
+}
+
+function Waiting() {
+  const waiting = useWaiting();
+  const online = useOnline();
+  const uploads = waiting.filter(({ what }) => what === "upload").length;
+  // An edit that is simply on its way would only flash by.
+  const held = waiting.filter(({ why }) => why !== "next" && why !== "sending").length;
+  if (!uploads && !held) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="cloud-upload-outline"
+      title={uploads ? t("home.uploads", { count: uploads }) : t("home.changes", { count: held })}
+      text={t(online ? "home.waitingOnline" : "home.waitingOffline")}
+      onPress={() => router.push("/waiting")}
+    />
+  );
+}

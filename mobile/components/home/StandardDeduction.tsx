@@ -1,0 +1,27 @@
+import { type Claim, formatMoney, workExpenses } from "@tax-receipts/core";
+import { Bar, Card, Section, Text } from "@/components/ui";
+import { t } from "@/lib/i18n";
+import { useAccount } from "@/lib/store/account";
+
+/** How a year's work expenses stand against the standard deduction, in years that have one. It changes no total. */
+export function StandardDeduction({ claims, fy }: { claims: Claim[]; fy: number }) {
+  const standard = useAccount(({ reference }) => reference?.standardDeductions.find((year) => year.fy === fy));
+  // It is for people on wages, and business income does not qualify.
+  const contractor = useAccount(({ profile }) => profile?.employmentType === "contractor");
+  if (!standard || contractor) return null;
+
+  const { coveredCents, onTopCents } = workExpenses(claims);
+  const amounts = { covered: formatMoney(coveredCents), standard: formatMoney(standard.cents).replace(/\.00$/, "") };
+  const under = coveredCents < standard.cents;
+  return (
+    <Section label={t("home.standard.label")}>
+      <Card>
+        <Text variant="small">
+          {t(under ? "home.standard.under" : "home.standard.over", amounts)}
+          {onTopCents > 0 && ` ${t("home.standard.onTop", { amount: formatMoney(onTopCents) })}`}
+        </Text>
+        <Bar share={coveredCents / standard.cents} color={under ? "gold" : "successStripe"} />
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,52 @@
+// Where a document stands for its owner, which is more than its status on the way to being read.
+import { daysBetween, type Deduction, type Document, fyName, isClaim, sumCents } from "@tax-receipts/core";
+import { t } from "@/lib/i18n";
+
+export const STANDINGS = ["review", "claimed", "unclaimed", "queued", "reading", "failed", "locked"] as const;
+export type Standing = (typeof STANDINGS)[number];
+
+/** Something plainly private needs no decision. Something that was not recognised does. */
+export const awaitsDecision = ({ userDecision, category, confidence, editedByUser }: Deduction) =>
+  userDecision === "pending" && (category !== "none" || (confidence === "low" && !editedByUser));
+
+export const needsReview = (document: Document) => document.deductions.some(awaitsDecision);
+
+export const hasClaim = (document: Document) => document.deductions.some(isClaim);
+
+export const claimedCents = (document: Document) =>
+  sumCents(document.deductions.filter(isClaim).map((claim) => claim.deductibleCents));
+
+export function standingOf(document: Document): Standing {
+  const { status } = document;
+  if (status === "queued" || status === "uploading") return "queued";
+  if (document.locked && !document.deductions.length) return "locked";
+  if (status === "uploaded" || status === "analysing") return "reading";
+  if (status === "failed" && !hasClaim(document)) return "failed";
+  if (needsReview(document)) return "review";
+  return hasClaim(document) ? "claimed" : "unclaimed";
+}
+
+export function titleOf({ merchant, fileName, locked, fy, status }: Document): string {
+  if (locked) return t("documents.lockedTitle", { year: fyName(fy) });
+  return (
+    merchant || fileName || t(status === "analysed" || status === "failed" ? "documents.unnamed" : "documents.new")
+  );
+}
+
+/** The next document down the list that needs review, going round to the top. */
+export function nextToReview(documents: Document[], afterId: string): Document | undefined {
+  const index = documents.findIndex(({ id }) => id === afterId);
+  return [...documents.slice(index + 1), ...documents.slice(0, Math.max(0, index))].find(needsReview);
+}
+
+/** The other copies of a purchase. Each later copy points at the first. */
+export function copiesOf(document: Document, documents: Document[]): Document[] {
+  const firstId = document.duplicateOf ?? document.id;
+  return documents.filter(({ id, duplicateOf }) => id !== document.id && (id === firstId || duplicateOf === firstId));
+}
+
+const CORRECTABLE_DAYS = 30;
+
+/** A locked document's date can be corrected for a while, so that a misread year never swallows a receipt. */
+export const isCorrectable = ({ createdAt }: Document) =>
+  daysBetween(createdAt, new Date().toISOString()) <= CORRECTABLE_DAYS;
