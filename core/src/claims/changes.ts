@@ -99,7 +99,11 @@ function place(document: Document, deduction: Deduction): Document {
   const deductions = keepLines(others, (id) => !taken.has(id));
   deductions.splice(index < 0 ? deductions.length : index, 0, own);
 
-  const priced = priceDocument({ ...document, deductions });
+  return withoutSpentSuggestions(priceDocument({ ...document, deductions }));
+}
+
+/** Drops the suggestions for which the user's own deductions leave nothing of the total. */
+export function withoutSpentSuggestions(priced: Document): Document {
   if (!priced.totalCents) return priced;
   return { ...priced, deductions: priced.deductions.filter((other) => isUsersOwn(other) || other.costCents > 0) };
 }
@@ -129,3 +133,9 @@ export function putDeduction(document: Document, input: DeductionInput): Documen
 
 /** Nothing can be accepted before its amount in Australian dollars is known. A stub's later years have theirs. */
 export const canAccept = (document: Document) => document.locked || document.totalCents !== null;
+
+const CORRECTION_DAYS = 30;
+
+/** For this long after capture, a stub's file can be seen and its date corrected. */
+export const isRecentCapture = ({ createdAt }: Pick<Document, "createdAt">) =>
+  Date.now() - Date.parse(createdAt) < CORRECTION_DAYS * 86_400_000;

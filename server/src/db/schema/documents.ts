@@ -1,0 +1,60 @@
+import type { Document } from "@tax-receipts/core";
+import { sql } from "drizzle-orm";
+import { bigint, boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import { moment } from "../columns";
+import { owner } from "./accounts";
+
+/** Line items and deductions sit in their document's row, since they change, sync and go with it. */
+export const documents = pgTable(
+  "documents",
+  {
+    id: uuid().primaryKey(),
+    userId: owner(),
+    revision: bigint({ mode: "number" }).notNull(),
+    source: text().$type<Document["source"]>().notNull(),
+    mimeType: text().$type<Document["mimeType"]>().notNull(),
+    fileName: text(),
+    sender: text(),
+    sha256: text(),
+    pageCount: integer(),
+    status: text().$type<Document["status"]>().notNull(),
+    errorCode: text().$type<Document["errorCode"]>(),
+    fy: integer().notNull(),
+    merchant: text(),
+    docDate: date(),
+    totalCents: integer(),
+    gstCents: integer(),
+    abn: text(),
+    isRefund: boolean().notNull(),
+    foreign: jsonb().$type<Document["foreign"]>(),
+    lineItems: jsonb().$type<Document["lineItems"]>().notNull(),
+    deductions: jsonb().$type<Document["deductions"]>().notNull(),
+    doubtfulFields: jsonb().$type<Document["doubtfulFields"]>().notNull(),
+    editedFields: jsonb().$type<Document["editedFields"]>().notNull(),
+    duplicateOf: uuid(),
+    deleted: boolean().notNull(),
+    createdAt: moment().notNull(),
+    updatedAt: moment().notNull(),
+
+    rawText: text(),
+    aiPayload: text(),
+    /** The merchant with its spelling evened out. */
+    merchantKey: text(),
+    /** A keyed hash of the invoice number, which could be a TFN if it were stored as printed. */
+    referenceHash: text(),
+    isUnpaid: boolean().notNull().default(false),
+    failedAttempts: integer().notNull().default(0),
+  },
+  (table) => [
+    uniqueIndex().on(table.userId, table.revision),
+    index().on(table.userId, table.merchantKey, table.revision),
+    index().on(table.userId, table.totalCents),
+    index().on(table.userId, table.sha256),
+    index()
+      .on(table.duplicateOf)
+      .where(sql`${table.duplicateOf} is not null`),
+    index("documents_waiting_index")
+      .on(table.userId)
+      .where(sql`${table.status} = 'uploaded'`),
+  ],
+);

@@ -1,0 +1,99 @@
+import {
+  entitlementSchema,
+  profileInputSchema,
+  profileSchema,
+  referenceSchema,
+  savedTfnSchema,
+  sessionSchema,
+  signInSchema,
+  tfnInputSchema,
+} from "@tax-receipts/core";
+import { bearerToken } from "../middleware/auth.middleware";
+import { deleteAccount } from "../services/accounts/account.service";
+import { entitlementOf, purchase } from "../services/accounts/entitlement.service";
+import { saveProfile } from "../services/accounts/profile.service";
+import { signIn, signOut } from "../services/accounts/session.service";
+import { deleteTfn, saveTfn } from "../services/accounts/vault.service";
+import { referenceFor } from "../services/tax-data";
+import { route } from "./route";
+
+export const accountRoutes = [
+  route({
+    method: "post",
+    path: "/auth/session",
+    summary: "Sign in",
+    open: true,
+    body: signInSchema,
+    reply: sessionSchema,
+    handle: ({ context, body }) => signIn(context, body),
+  }),
+  route({
+    method: "delete",
+    path: "/auth/session",
+    summary: "End this session",
+    handle: ({ context, request }) => signOut(context.db, bearerToken(request)),
+  }),
+  route({
+    method: "get",
+    path: "/profile",
+    summary: "The profile, or null before onboarding",
+    reply: profileSchema.nullable(),
+    handle: ({ account }) => account.profile,
+  }),
+  route({
+    method: "put",
+    path: "/profile",
+    summary: "Save the profile. A new occupation re-judges pending suggestions.",
+    body: profileInputSchema,
+    reply: profileSchema.nullable(),
+    handle: ({ context, account, body }) => saveProfile(context, account, body),
+  }),
+  route({
+    method: "get",
+    path: "/reference",
+    summary: "Occupations, and the tax data that screens show",
+    reply: referenceSchema,
+    handle: ({ context, account }) => ({ ...referenceFor(account.profile), aiEnabled: context.ai !== null }),
+  }),
+  route({
+    method: "put",
+    path: "/tfn",
+    summary: "Seal a TFN in the vault",
+    body: tfnInputSchema,
+    reply: savedTfnSchema,
+    handle: ({ context, account, body }) => saveTfn(context, account.user.id, body.tfn),
+  }),
+  route({
+    method: "delete",
+    path: "/tfn",
+    summary: "Remove the TFN",
+    handle: ({ context, account }) => deleteTfn(context, account.user.id),
+  }),
+  route({
+    method: "get",
+    path: "/entitlement",
+    summary: "The caller's tier",
+    reply: entitlementSchema,
+    handle: ({ context, account }) => entitlementOf(context, account),
+  }),
+  route({
+    method: "post",
+    path: "/entitlement/purchase",
+    summary: "Subscribe for a year through local billing",
+    reply: entitlementSchema,
+    handle: ({ context, account }) => purchase(context, account),
+  }),
+  route({
+    method: "post",
+    path: "/entitlement/restore",
+    summary: "Restore a purchase. A local one lives with the account, so this only reports it.",
+    reply: entitlementSchema,
+    handle: ({ context, account }) => entitlementOf(context, account),
+  }),
+  route({
+    method: "delete",
+    path: "/account",
+    summary: "Delete the account and all that it holds",
+    handle: ({ context, account }) => deleteAccount(context, account.user.id),
+  }),
+];

@@ -1,0 +1,90 @@
+import {
+  createdDocumentSchema,
+  deductionEditSchema,
+  deductionInputSchema,
+  deductionSchema,
+  documentDetailSchema,
+  documentEditSchema,
+  documentSchema,
+  newDocumentSchema,
+  syncPageSchema,
+} from "@tax-receipts/core";
+import { z } from "zod";
+import { retryAnalysis } from "../services/analysis/queueing";
+import { addDeduction, deleteDocument, updateDeduction, updateDocument } from "../services/documents/edit.service";
+import { showDetail } from "../services/documents/file.service";
+import { createDocument } from "../services/documents/intake.service";
+import { changesSince } from "../services/documents/sync.service";
+import { showDeduction, showDocument } from "../services/documents/visibility";
+import { route } from "./route";
+
+const changedDeductionSchema = deductionSchema.extend({ document: documentSchema });
+
+export const documentRoutes = [
+  route({
+    method: "post",
+    path: "/documents",
+    summary: "Create a document under the caller's own id. A repeat is harmless.",
+    body: newDocumentSchema,
+    reply: createdDocumentSchema,
+    handle: async ({ context, account, body }) => ({
+      document: showDocument(account, await createDocument(context, account.user.id, body)),
+      uploadUrl: `/api/documents/${body.id}/file`,
+    }),
+  }),
+  route({
+    method: "get",
+    path: "/documents",
+    summary: "Documents changed since a cursor, deletions included",
+    query: z.object({ since: z.string().optional() }),
+    reply: syncPageSchema,
+    handle: ({ context, account, query }) => changesSince(context, account, query.since),
+  }),
+  route({
+    method: "get",
+    path: "/documents/:id",
+    summary: "One document, with its text and fresh file links",
+    reply: documentDetailSchema,
+    handle: ({ context, account, id }) => showDetail(context, account, id),
+  }),
+  route({
+    method: "patch",
+    path: "/documents/:id",
+    summary: "Change the fields given",
+    body: documentEditSchema,
+    reply: documentSchema,
+    handle: async ({ context, account, id, body }) =>
+      showDocument(account, await updateDocument(context, account, id, body)),
+  }),
+  route({
+    method: "delete",
+    path: "/documents/:id",
+    summary: "Delete a document and its file, for good",
+    handle: ({ context, account, id }) => deleteDocument(context, account.user.id, id),
+  }),
+  route({
+    method: "post",
+    path: "/documents/:id/analyse",
+    summary: "Analyse a failed document again",
+    status: 202,
+    handle: ({ context, account, id }) => retryAnalysis(context, account.user.id, id),
+  }),
+  route({
+    method: "patch",
+    path: "/deductions/:id",
+    summary: "Change the fields given. After a 404, analysis has replaced it: put it back whole.",
+    body: deductionEditSchema,
+    reply: changedDeductionSchema,
+    handle: async ({ context, account, id, body }) =>
+      showDeduction(account, await updateDeduction(context, account.user.id, id, body), id),
+  }),
+  route({
+    method: "put",
+    path: "/deductions/:id",
+    summary: "Add or restore a deduction. It displaces the pending suggestions that it overlaps.",
+    body: deductionInputSchema.omit({ id: true }),
+    reply: changedDeductionSchema,
+    handle: async ({ context, account, id, body }) =>
+      showDeduction(account, await addDeduction(context, account.user.id, { ...body, id }), id),
+  }),
+];

@@ -1,0 +1,46 @@
+import { FILE_EXTENSIONS, storedFileSchema } from "@tax-receipts/core";
+import { z } from "zod";
+import { openFile, renderPreview } from "../services/documents/file.service";
+import { attachFile } from "../services/documents/intake.service";
+import { route } from "./route";
+
+// A missing part is refused like an expired link, and only after the owner has been checked.
+const linkSchema = z.object({ expires: z.coerce.number().default(0), signature: z.string().default("") });
+
+export const fileRoutes = [
+  route({
+    method: "put",
+    path: "/documents/:id/file",
+    summary: "Upload the file. The reply comes once it and its analysis job are durable.",
+    binary: "body",
+    reply: storedFileSchema,
+    handle: async ({ context, account, id, request }) => ({
+      sha256: await attachFile(context, account.user.id, id, request.body ?? new Uint8Array()),
+    }),
+  }),
+  route({
+    method: "get",
+    path: "/documents/:id/file",
+    summary: "The original bytes, by a document's fileUrl",
+    query: linkSchema,
+    binary: "reply",
+    async handle({ context, account, id, query, response }) {
+      const { bytes, mimeType } = await openFile(context, account, id, query);
+      response.attachment(`receipt.${FILE_EXTENSIONS[mimeType]}`).type(mimeType).send(bytes);
+    },
+  }),
+  route({
+    method: "get",
+    path: "/documents/:id/preview",
+    summary: "A JPEG of one page, by a document's previewUrl",
+    query: linkSchema.extend({
+      page: z.coerce.number().int().min(1).default(1),
+      width: z.coerce.number().int().min(16).max(2400).default(1200),
+    }),
+    binary: "reply",
+    async handle({ context, account, id, query, response }) {
+      const file = await openFile(context, account, id, query);
+      response.type("image/jpeg").send(await renderPreview(context, file, query));
+    },
+  }),
+];

@@ -1,0 +1,40 @@
+import { MAX_FILE_BYTES } from "@tax-receipts/core";
+import express, { Router } from "express";
+import type { Context } from "../context";
+import { requireSession } from "../middleware/auth.middleware";
+import { limitFailedSignIns, limitUser } from "../middleware/rate-limit.middleware";
+import { notFound } from "../services/api-error";
+import { accountRoutes } from "./account.routes";
+import { documentRoutes } from "./document.routes";
+import { fileRoutes } from "./file.routes";
+import { healthRoutes } from "./health.routes";
+import { inboxRoutes } from "./inbox.routes";
+import { describeApi } from "./openapi";
+import { reviewRoutes } from "./review.routes";
+import { handlerFor } from "./route";
+
+const ROUTES = [...healthRoutes, ...accountRoutes, ...documentRoutes, ...fileRoutes, ...inboxRoutes, ...reviewRoutes];
+
+export function createApiRouter(context: Context): Router {
+  const router = Router();
+  const guards = [requireSession(context), limitUser(context)];
+  const readJson = express.json({ limit: "256kb" });
+  const readFile = express.raw({ type: () => true, limit: MAX_FILE_BYTES, inflate: false });
+
+  router.use((_request, response, next) => {
+    response.set("Cache-Control", "no-store");
+    next();
+  });
+  router.post("/auth/session", limitFailedSignIns(context));
+  for (const route of ROUTES) {
+    const readBody = route.binary === "body" ? readFile : readJson;
+    router[route.method](route.path, ...(route.open ? [] : guards), readBody, handlerFor(context, route));
+  }
+
+  let description: object | undefined;
+  router.get("/openapi.json", (_request, response) => void response.json((description ??= describeApi(ROUTES))));
+  router.use(() => {
+    throw notFound("route");
+  });
+  return router;
+}

@@ -1,0 +1,26 @@
+import { fySpan, type Profile, type ProfileInput, selectableYears } from "@tax-receipts/core";
+import type { Context } from "../../context";
+import { profiles } from "../../db/schema/accounts";
+import { rejudgePending } from "../analysis/judge";
+import { invalidValue } from "../api-error";
+import { withLedger } from "../documents/ledger";
+import { isOccupation } from "../tax-data";
+import { type Account, loadAccount, taxpayerOf } from "./account.service";
+
+export async function saveProfile({ db }: Context, account: Account, input: ProfileInput): Promise<Profile | null> {
+  if (!isOccupation(input.occupation)) throw invalidValue("Choose an occupation from the list.");
+  const years = selectableYears();
+  if (!years.includes(input.currentFy)) {
+    throw invalidValue(`The financial year must be ${years.map(fySpan).join(" or ")}.`);
+  }
+
+  const userId = account.user.id;
+  const values = { ...input, userId, occupationOther: (input.occupation === "other" && input.occupationOther) || null };
+  const before = taxpayerOf(account);
+  return withLedger(db, userId, async (ledger) => {
+    await ledger.tx.insert(profiles).values(values).onConflictDoUpdate({ target: profiles.userId, set: values });
+    const fields = ["occupation", "occupationOther", "employmentType"] as const;
+    if (fields.some((field) => before[field] !== values[field])) await rejudgePending(ledger, values);
+    return (await loadAccount(ledger.tx, userId)).profile;
+  });
+}

@@ -1,0 +1,106 @@
+// The analysis job: read the file, apply the rules, and let the AI provider review the result if there is one.
+import { type ErrorCode, sydneyDate } from "@tax-receipts/core";
+import type { Context } from "../../context";
+import type { JobData } from "../../jobs/queue";
+import { loadAccount, taxpayerOf } from "../accounts/account.service";
+import type { AiClient } from "../ai/client";
+import { prepareReview, reviewPurchase } from "../ai/review";
+import { AnalysisError } from "../analysis-error";
+import { ApiError } from "../api-error";
+import { suggestDeductions } from "../deductions/suggest";
+import { withDuplicateLink } from "../documents/duplicates";
+import { loadFile } from "../documents/file.service";
+import { type Ledger, withLedger } from "../documents/ledger";
+import { findDocument, type StoredDocument } from "../documents/stored-document";
+import { isOutage } from "../outage";
+import { applyFields, applyReading } from "./apply-reading";
+import { judge, purchaseOf, withSuggestions } from "./judge";
+
+type Job = JobData["analyse-document"];
+
+const MAX_ATTEMPTS = 3;
+const RETRY_STEP_SECONDS = 1;
+const PASSING_FAULTS: ErrorCode[] = ["reader_failed", "ai_timeout", "ai_unavailable"];
+
+/**
+ * Runs `step` on the document as it is now, since the user may have changed it meanwhile.
+ * Does nothing once the document or its account is deleted, or another run of this job has finished it.
+ */
+async function ifStillDue<T>(
+  { db }: Context,
+  { userId, documentId }: Job,
+  step: (document: StoredDocument, ledger: Ledger) => Promise<T>,
+): Promise<T | undefined> {
+  try {
+    return await withLedger(db, userId, async (ledger) => {
+      const document = await findDocument(ledger.tx, userId, documentId);
+      const isDue = document?.status === "uploaded" || document?.status === "analysing";
+      return isDue ? step(document, ledger) : undefined;
+    });
+  } catch (error) {
+    if (error instanceof ApiError && error.code === "not_signed_in") return undefined;
+    throw error;
+  }
+}
+
+const currentTaxpayer = async ({ tx, userId }: Ledger) => taxpayerOf(await loadAccount(tx, userId));
+
+async function readAndJudge(context: Context, job: Job, started: StoredDocument): Promise<void> {
+  const reading = await context.reader.read(await loadFile(context, started), sydneyDate());
+  await ifStillDue(context, job, async (document, ledger) => {
+    const read = await withDuplicateLink(ledger.tx, applyReading(document, reading, context.keys));
+    const judged = await judge(ledger.tx, read, await currentTaxpayer(ledger));
+    await ledger.save({ ...judged, status: context.ai ? "analysing" : "analysed" });
+  });
+}
+
+async function review(context: Context, ai: AiClient, job: Job): Promise<void> {
+  const asked = await ifStillDue(context, job, async (document, ledger) => {
+    const purchase = await purchaseOf(ledger.tx, document, await currentTaxpayer(ledger));
+    const suggestions = suggestDeductions(purchase);
+    const payload = prepareReview(purchase, suggestions);
+    // Stored before the call, so that the user sees what left even when the call fails.
+    const { revision } = await ledger.save({ ...document, aiPayload: payload.text });
+    return { purchase, suggestions, payload, revision };
+  });
+  if (!asked) return;
+
+  const { fields, suggestions } = await reviewPurchase(ai, asked.payload, asked.purchase, asked.suggestions);
+  await ifStillDue(context, job, async (document, ledger) => {
+    const settled = await withDuplicateLink(ledger.tx, applyFields(document, fields, []));
+    // The reviewed suggestions fit only the document that the provider was shown.
+    const reviewed =
+      document.revision === asked.revision
+        ? withSuggestions(settled, suggestions)
+        : await judge(ledger.tx, settled, await currentTaxpayer(ledger));
+    await ledger.save({ ...reviewed, status: "analysed" });
+  });
+}
+
+/** Whatever was read before the failure stays, with its suggestions. */
+function recordFailure(context: Context, job: Job, errorCode: ErrorCode) {
+  return ifStillDue(context, job, async (document, { tx, save }) => {
+    const failedAttempts = document.failedAttempts + 1;
+    if (failedAttempts < MAX_ATTEMPTS && PASSING_FAULTS.includes(errorCode)) {
+      await save({ ...document, failedAttempts });
+      await context.jobs.add(tx, "analyse-document", job, { startAfter: failedAttempts * RETRY_STEP_SECONDS });
+    } else {
+      await save({ ...document, failedAttempts, status: "failed", errorCode });
+    }
+  });
+}
+
+export async function analyseDocument(context: Context, job: Job): Promise<void> {
+  const started = await ifStillDue(context, job, (document, { save }) => save({ ...document, status: "analysing" }));
+  if (!started) return;
+  try {
+    await readAndJudge(context, job, started);
+    if (context.ai) await review(context, context.ai, job);
+  } catch (error) {
+    // An outage is no fault of the document's: the queue runs the job again and no attempt is used.
+    if (isOutage(error) && !(error instanceof AnalysisError)) throw error;
+    const errorCode = error instanceof AnalysisError ? error.code : "reader_failed";
+    context.log.warn("analysis failed", { documentId: job.documentId, errorCode, error });
+    await recordFailure(context, job, errorCode);
+  }
+}

@@ -1,0 +1,55 @@
+import {
+  type DocumentEdit,
+  type FieldName,
+  fieldNameSchema,
+  linesOf,
+  isUsersOwn,
+  maskText,
+  maskTogether,
+  storableText,
+} from "@tax-receipts/core";
+import { v5 as derivedId } from "uuid";
+import type { Keys } from "../../config/keys";
+import type { StoredDocument } from "../documents/stored-document";
+import type { Reading } from "../reading/types";
+
+const MAX_NAME_LENGTH = 200;
+const MAX_TEXT_LENGTH = 200_000;
+
+/** Sets the fields given, except those that the user edited or has built a deduction on. */
+export function applyFields(document: StoredDocument, fields: DocumentEdit, doubtful: FieldName[]): StoredDocument {
+  const restsOnLines = document.deductions.some((deduction) => isUsersOwn(deduction) && linesOf(deduction).length);
+  const isOpen = (name: FieldName) => !document.editedFields.includes(name) && !(name === "lineItems" && restsOnLines);
+  const names = fieldNameSchema.options.filter((name) => name in fields && isOpen(name));
+  return {
+    ...document,
+    ...Object.fromEntries(names.map((name) => [name, fields[name]])),
+    doubtfulFields: fieldNameSchema.options.filter((name) =>
+      (names.includes(name) ? doubtful : document.doubtfulFields).includes(name),
+    ),
+  };
+}
+
+/** This is where read text is masked: nothing past here holds a number that could be a TFN. */
+export function applyReading(document: StoredDocument, reading: Reading, keys: Keys): StoredDocument {
+  const { merchant, lineItems, doubtfulFields, foreign, reference, isUnpaid, ...figures } = reading.fields;
+  const descriptions = maskTogether(lineItems.map((item) => item.description));
+  const fields = {
+    ...figures,
+    merchant: merchant && storableText(maskText(merchant), MAX_NAME_LENGTH),
+    lineItems: lineItems.map((item, index) => ({
+      ...item,
+      // Reading a file again gives its lines the same ids, so a decision made offline still finds them.
+      id: derivedId(`line ${index} ${item.amountCents}`, document.id),
+      description: storableText(descriptions[index] ?? "", MAX_NAME_LENGTH),
+    })),
+  };
+  return {
+    ...applyFields(document, fields, doubtfulFields),
+    foreign,
+    isUnpaid,
+    referenceHash: reference && keys.sign("invoice number", document.userId, reference),
+    pageCount: reading.pageCount,
+    rawText: storableText(maskText(reading.text), MAX_TEXT_LENGTH),
+  };
+}

@@ -1,0 +1,55 @@
+import { daysBetween } from "@tax-receipts/core";
+import { and, desc, eq, ne, or } from "drizzle-orm";
+import { documents } from "../../db/schema/documents";
+import type { Db } from "../../db/types";
+import type { StoredDocument } from "./stored-document";
+
+/** Shorter than any month, so that one month's payment is not tied to the last month's bill. */
+const PAYMENT_WINDOW_DAYS = 27;
+const MAX_CANDIDATES = 400;
+
+const { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund, duplicateOf } = documents;
+const COMPARED = { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund, duplicateOf };
+type Compared = Pick<StoredDocument, keyof typeof COMPARED>;
+
+/** "Wattle Pharmacy Pty. Ltd." and "WATTLE PHARMACY" give the same key. */
+export const merchantKeyOf = (merchant: string | null) =>
+  merchant
+    ?.normalize("NFKD")
+    .toLowerCase()
+    .replaceAll("&", "and")
+    .replace(/\b(the|pty|ltd|limited|inc)\b|[^\p{L}\d]/gu, "") || null;
+
+/** For two documents with one total: the same receipt twice, or an invoice and the receipt for paying it. */
+function isSamePurchase(a: Compared, b: Compared): boolean {
+  const share = (field: keyof Compared) => a[field] !== null && a[field] === b[field];
+  if (share("sha256")) return true;
+  if (!(share("merchantKey") || share("abn")) || !share("isRefund")) return false;
+  if (share("docDate")) return true;
+
+  const [invoice, payment] = a.isUnpaid ? [a, b] : [b, a];
+  const days = invoice.docDate && payment.docDate ? daysBetween(invoice.docDate, payment.docDate) : 0;
+  const isClose = Math.abs(days) <= PAYMENT_WINDOW_DAYS;
+  // Monthly bills may all quote one account number, so a shared number alone is not enough for two of a kind.
+  if (share("isUnpaid")) return share("referenceHash") && isClose;
+  return share("referenceHash") || (days > 0 && isClose);
+}
+
+/** The document with its `merchantKey` and `duplicateOf` brought up to date. */
+export async function withDuplicateLink(db: Db, stored: StoredDocument): Promise<StoredDocument> {
+  const document = { ...stored, merchantKey: merchantKeyOf(stored.merchant) };
+  const alike = or(
+    document.sha256 ? eq(documents.sha256, document.sha256) : undefined,
+    document.totalCents ? eq(documents.totalCents, document.totalCents) : undefined,
+  );
+  const candidates = !alike
+    ? []
+    : await db
+        .select(COMPARED)
+        .from(documents)
+        .where(and(eq(documents.userId, document.userId), ne(documents.id, document.id), alike))
+        .orderBy(desc(documents.createdAt))
+        .limit(MAX_CANDIDATES);
+  const original = candidates.findLast((other) => other.duplicateOf !== document.id && isSamePurchase(document, other));
+  return { ...document, duplicateOf: original?.id ?? null };
+}

@@ -1,0 +1,59 @@
+// Files leave only through this server, to their owner, by a link that is good for five minutes.
+import type { DocumentDetail } from "@tax-receipts/core";
+import { isSameSecret } from "../../config/keys";
+import type { Context } from "../../context";
+import type { Account } from "../accounts/account.service";
+import { AnalysisError } from "../analysis-error";
+import { ApiError, needsSubscription, notFound } from "../api-error";
+import type { ReceiptFile } from "../reading/types";
+import { fileKey } from "./intake.service";
+import { findDocument, type StoredDocument } from "./stored-document";
+import { isLocked, mayOpenFile, showDocument } from "./visibility";
+
+const LINK_LIFE_MS = 5 * 60_000;
+
+export interface FileLink {
+  expires: number;
+  signature: string;
+}
+
+const signatureOf = ({ keys }: Context, id: string, expires: number) => keys.sign("file link", id, String(expires));
+
+async function findVisible({ db }: Context, account: Account, id: string) {
+  const document = await findDocument(db, account.user.id, id);
+  if (!document || document.deleted) throw notFound("document");
+  return document;
+}
+
+export async function showDetail(context: Context, account: Account, id: string): Promise<DocumentDetail> {
+  const document = await findVisible(context, account, id);
+  const expires = Date.now() + LINK_LIFE_MS;
+  const query = `expires=${expires}&signature=${signatureOf(context, id, expires)}`;
+  const link = (route: string) =>
+    document.sha256 && mayOpenFile(account, document) ? `/api/documents/${id}/${route}?${query}` : null;
+  const { rawText = null, aiPayload = null } = isLocked(account, document) ? {} : document;
+  return { ...showDocument(account, document), rawText, aiPayload, fileUrl: link("file"), previewUrl: link("preview") };
+}
+
+export async function loadFile({ storage }: Context, document: StoredDocument): Promise<ReceiptFile> {
+  const bytes = document.sha256 && (await storage.get(fileKey(document)));
+  if (!bytes) throw notFound("file");
+  return { bytes, mimeType: document.mimeType };
+}
+
+export async function openFile(context: Context, account: Account, id: string, link: FileLink): Promise<ReceiptFile> {
+  const document = await findVisible(context, account, id);
+  if (link.expires < Date.now() || !isSameSecret(link.signature, signatureOf(context, id, link.expires))) {
+    throw new ApiError(403, "link_expired", "This link has expired. Ask for the document again.");
+  }
+  if (!mayOpenFile(account, document)) throw needsSubscription();
+  return loadFile(context, document);
+}
+
+export async function renderPreview(context: Context, file: ReceiptFile, view: { page: number; width: number }) {
+  try {
+    return await context.reader.preview(file, view);
+  } catch (error) {
+    throw error instanceof AnalysisError ? new ApiError(422, error.code, "This page cannot be shown.") : error;
+  }
+}

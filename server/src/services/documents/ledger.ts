@@ -1,0 +1,45 @@
+import { eq } from "drizzle-orm";
+import { now } from "../../db/columns";
+import { users } from "../../db/schema/accounts";
+import { documents } from "../../db/schema/documents";
+import type { Db } from "../../db/types";
+import { notFound, notSignedIn } from "../api-error";
+import type { StoredDocument } from "./stored-document";
+
+/** The only way to write a user's documents. */
+export interface Ledger {
+  tx: Db;
+  userId: string;
+  /** Inserts or replaces the document under the user's next revision. */
+  save(document: StoredDocument): Promise<StoredDocument>;
+}
+
+async function insert(tx: Db, document: StoredDocument) {
+  const inserted = await tx.insert(documents).values(document).onConflictDoNothing().returning({ id: documents.id });
+  // The id is someone else's.
+  if (inserted.length === 0) throw notFound("document");
+}
+
+/**
+ * Runs `work` in a transaction that holds the user's row. One user's writes therefore commit in the order of their
+ * revisions, and a sync cursor can never pass over a change that commits late.
+ */
+export function withLedger<T>(db: Db, userId: string, work: (ledger: Ledger) => Promise<T>): Promise<T> {
+  return db.transaction(async (tx) => {
+    const isOwner = eq(users.id, userId);
+    const [user] = await tx.select({ revision: users.revision }).from(users).where(isOwner).for("no key update");
+    if (!user) throw notSignedIn("This account was deleted.");
+    let { revision } = user;
+
+    async function save(document: StoredDocument) {
+      const saved = { ...document, revision: ++revision, updatedAt: now() };
+      if (document.revision > 0) await tx.update(documents).set(saved).where(eq(documents.id, saved.id));
+      else await insert(tx, saved);
+      return saved;
+    }
+
+    const result = await work({ tx, userId, save });
+    if (revision !== user.revision) await tx.update(users).set({ revision }).where(isOwner);
+    return result;
+  });
+}

@@ -1,0 +1,39 @@
+import { eq, lt, sql } from "drizzle-orm";
+import { now } from "../db/columns";
+import { rateCounters } from "../db/schema/system";
+import type { Db } from "../db/types";
+
+const { hits, resetsAt } = rateCounters;
+
+/** Counts one hit in a fixed window. The count is in the database, so that a limit holds across processes. */
+export async function countHit(db: Db, key: string, windowMs: number): Promise<{ hits: number; resetsAt: string }> {
+  const fresh = { key, hits: 1, resetsAt: new Date(Date.now() + windowMs).toISOString() };
+  const lapsed = lt(resetsAt, now());
+  const [counted] = await db
+    .insert(rateCounters)
+    .values(fresh)
+    .onConflictDoUpdate({
+      target: rateCounters.key,
+      set: {
+        hits: sql`case when ${lapsed} then 1 else ${hits} + 1 end`,
+        resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${resetsAt} end`,
+      },
+    })
+    .returning({ hits, resetsAt });
+  return counted ?? fresh;
+}
+
+export async function uncountHit(db: Db, key: string): Promise<void> {
+  await db
+    .update(rateCounters)
+    .set({ hits: sql`${hits} - 1` })
+    .where(eq(rateCounters.key, key));
+}
+
+export async function forgetHits(db: Db, key: string): Promise<void> {
+  await db.delete(rateCounters).where(eq(rateCounters.key, key));
+}
+
+export async function removeLapsedCounters(db: Db): Promise<void> {
+  await db.delete(rateCounters).where(lt(resetsAt, now()));
+}
