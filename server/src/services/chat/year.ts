@@ -1,0 +1,29 @@
+import { type CalendarDate, fyOf } from "@tax-receipts/core";
+
+const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
+
+const SPAN = /(?<![\d/$-])(?:20)?([123]\d) ?[-–/] ?(?:20)?([123]\d)(?![\d/-])/g;
+const MONTH_AND_YEAR = new RegExp(`\\b(${MONTHS.join("|")})[a-z]{0,6},? (20[123]\\d)\\b`);
+const NUMERIC_DATE = /\b\d\d?[/-](\d\d?)[/-](20[123]\d)\b/;
+/** "FY25" and "my 2025 return" name a year by its end. Not an amount or a distance, such as $2020 or 2025 km. */
+const END_YEAR = /\bfy ?(?:20)?([123]\d)\b|(?<![$\d,.])\b20([123]\d)\b(?! ?(?:k|hour|hr|dollar|buck))/;
+const RELATIVE = /\b(last|previous|this|next) (?:financial |tax |income )?(?:year|yr|fy)/g;
+const OFFSETS: Record<string, number> = { last: -1, previous: -1, this: 0, next: 1 };
+
+const fyOfMonth = (year: string, month: number) => fyOf(`${year}-${String(month).padStart(2, "0")}-01`);
+
+/** The financial year that a question asks about, if it names one. */
+export function yearAskedAbout(question: string, today: CalendarDate): number | undefined {
+  const text = question.toLowerCase();
+  const span = [...text.matchAll(SPAN)].find(([, from, to]) => Number(to) === Number(from) + 1);
+  if (span) return 2000 + Number(span[1]);
+  const [, monthName = "", year] = MONTH_AND_YEAR.exec(text) ?? [];
+  if (year) return fyOfMonth(year, MONTHS.indexOf(monthName) + 1);
+  const [, month, datedYear] = NUMERIC_DATE.exec(text) ?? [];
+  if (datedYear) return fyOfMonth(datedYear, Number(month));
+  const [, named, bare] = END_YEAR.exec(text) ?? [];
+  if (named ?? bare) return 1999 + Number(named ?? bare);
+  // In "last year it was $300, what about this year?" the later year is the one asked about.
+  const offsets = [...text.matchAll(RELATIVE)].map(([, word = ""]) => OFFSETS[word] ?? 0);
+  return offsets.length ? fyOf(today) + Math.max(...offsets) : undefined;
+}
