@@ -11,6 +11,7 @@ jest.mock("expo-crypto", () => {
   return {
     CryptoDigestAlgorithm: { SHA256: "SHA-256" },
     getRandomValues: (bytes) => crypto.randomFillSync(bytes),
-    digest: async (algorithm, bytes) => crypto.subtle.digest(algorithm, bytes),
+    // Not `subtle.digest`, which runs on another thread and so outlasts fake timers.
+    digest: async (_, bytes) => Uint8Array.from(crypto.createHash("sha256").update(bytes).digest()).buffer,
   };
 });

@@ -1,0 +1,85 @@
+// Generates the Android and iOS projects in a temporary copy, which needs neither SDK, and reads what they declare.
+import plist from "@expo/plist";
+import { AndroidConfig } from "expo/config-plugins";
+import { execFileSync } from "node:child_process";
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { dirname, join } from "node:path";
+
+const project = mkdtempSync(join(tmpdir(), "prebuild-"));
+const read = (path) => readFileSync(join(project, path), "utf8");
+const nameOf = (element) => element.$["android:name"];
+let manifest;
+
+beforeAll(async () => {
+  for (const name of ["app.config.ts", "package.json", "plugins", "assets"]) {
+    cpSync(join(__dirname, "../..", name), join(project, name), { recursive: true });
+  }
+  const expo = dirname(require.resolve("expo/package.json"));
+  symlinkSync(dirname(expo), join(project, "node_modules"), "junction");
+  execFileSync(process.execPath, [join(expo, "bin/cli"), "prebuild", "--no-install"], {
+    cwd: project,
+    env: { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+    stdio: "pipe",
+  });
+  const path = join(project, "android/app/src/main/AndroidManifest.xml");
+  ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(path));
+}, 180_000);
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe("Android", () => {
+  const permissions = (removed) =>
+    manifest["uses-permission"]
+      .filter((permission) => (permission.$["tools:node"] === "remove") === removed)
+      .map((permission) => nameOf(permission).replace("android.permission.", ""));
+
+  it.each(["SEND", "SEND_MULTIPLE"])("takes PDFs and pictures through %s", (action) => {
+    const filters = manifest.application[0].activity.flatMap((activity) => activity["intent-filter"] ?? []);
+    const filter = filters.find((candidate) => nameOf(candidate.action[0]) === `android.intent.action.${action}`);
+    expect(filter.data.map(({ $ }) => $["android:mimeType"])).toEqual([
+      "application/pdf",
+      "image/jpeg",
+      "image/png",
+      "image/heic",
+      "image/heif",
+    ]);
+  });
+
+  it("asks for the camera, and strikes out the storage, media and microphone permissions of libraries", () => {
+    expect(permissions(false).sort()).toEqual(["CAMERA", "INTERNET", "VIBRATE"]);
+    expect(permissions(true)).toEqual(
+      expect.arrayContaining(["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "READ_MEDIA_IMAGES", "RECORD_AUDIO"]),
+    );
+  });
+
+  it("stays out of backups and takes no hosted updates", () => {
+    const [application] = manifest.application;
+    expect(application.$["android:allowBackup"]).toBe("false");
+    const updates = application["meta-data"].find((data) => nameOf(data) === "expo.modules.updates.ENABLED");
+    expect(updates.$["android:value"]).toBe("false");
+  });
+
+  it("has room for years of records", () => {
+    expect(read("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=512");
+  });
+});
+
+describe("iOS", () => {
+  it("has a prompt for the camera, and none for the microphone, photos, location or Face ID", () => {
+    const info = plist.parse(read("ios/TaxReceipts/Info.plist"));
+    expect(Object.keys(info).filter((key) => key.endsWith("UsageDescription"))).toEqual(["NSCameraUsageDescription"]);
+    expect(info.UIFileSharingEnabled).toBeFalsy();
+  });
+
+  it("has a share extension for PDFs and pictures, in the app's own App Group", () => {
+    const { NSExtension } = plist.parse(read("ios/SavetoTaxReceipts/ShareExtension-Info.plist"));
+    const rule = NSExtension.NSExtensionAttributes.NSExtensionActivationRule;
+    for (const type of ["com.adobe.pdf", "public.jpeg", "public.png", "public.heic"])
+      expect(rule).toContain(`"${type}"`);
+
+    const groupsOf = (path) => plist.parse(read(path))["com.apple.security.application-groups"];
+    expect(groupsOf("ios/TaxReceipts/TaxReceipts.entitlements")).toEqual(["group.au.taxreceipts.app"]);
+    expect(groupsOf("ios/SavetoTaxReceipts/ShareExtension.entitlements")).toEqual(["group.au.taxreceipts.app"]);
+  });
+});
