@@ -40,11 +40,12 @@ export function findAmounts(text: string, isExact: boolean): Amount[] {
     const sign = isCredit && size ? -1 : 1;
     const slips = !decimal ? [size / 100] : !currency && /^[3-9]\d/.test(decimal) ? [digitsOf(decimal.slice(1))] : [];
     const end = start + printed.length;
+    const isCutShort = !decimal && !isExact && /^\.\d?$/.test(text.slice(end));
     return {
       cents: sign * size,
       alternatives: isExact ? [] : slips.map((cents) => sign * cents),
       isRate: RATE_BEFORE.test(text.slice(0, start)) || RATE_AFTER.test(text.slice(end)),
-      isGuess: false,
+      isGuess: isCutShort,
       start,
       end,
     };

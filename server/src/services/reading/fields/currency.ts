@@ -1,7 +1,7 @@
 import currencies from "../../../../data/reading/currencies.json";
 import type { Entry } from "./entries";
 import type { Line } from "./lines";
-import { anyOf, best, containing } from "./words";
+import { anyOf, best, containing, containingGlued } from "./words";
 
 const SIGNS: Record<string, string> = currencies.signs;
 // Letters name a currency only as a word of their own, and "RM" only by a price or as a column's unit.
@@ -11,7 +11,7 @@ const MARK = new RegExp(
   "g",
 );
 const patternsOf = (lists: Record<string, string>) =>
-  Object.entries(lists).map(([code, list]) => ({ code, pattern: containing(list) }));
+  Object.entries(lists).map(([code, list]) => ({ code, pattern: containingGlued(list) }));
 const NAMES = patternsOf(currencies.names);
 const PLACES = patternsOf(currencies.places);
 const AUSTRALIAN = containing(currencies.australianPlaces);
@@ -51,9 +51,7 @@ export function findCurrency(lines: Line[], entries: Entry[], totals: Entry[]): 
   const marks = others.flatMap(marksIn);
   // One stray mark on an Australian receipt is a product's name, an exchange rate or a misread.
   const isStray =
-    place === "AUD" &&
-    marks.length === 1 &&
-    !others.some((line) => line.isExact && !priced.has(line) && marksIn(line).length);
+    place === "AUD" && marks.length === 1 && others.some((line) => priced.has(line) && marksIn(line).length);
   return totals.flatMap(({ line }) => marksIn(line))[0] ?? (isStray ? undefined : commonest(marks)) ?? place ?? "AUD";
 }
 

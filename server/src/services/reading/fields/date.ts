@@ -1,5 +1,6 @@
 import type { CalendarDate } from "@tax-receipts/core";
 import words from "../../../../data/reading/dates.json";
+import { findAmounts } from "./amounts";
 import { labelsOf, spotsOf, type Line, type Spot } from "./lines";
 import { anyOf, best, containing } from "./words";
 
@@ -25,16 +26,17 @@ const FORMATS = [
   String.raw`(?<=date\W{0,3})(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)${END}`,
 ].map((format) => new RegExp(format, "gi"));
 
-/** Checked in this order. A date whose label scores 0 is never the purchase date. */
+/** Checked in this order. A time of day adds one, and a date that scores nothing is not the purchase date. */
 const LABEL_SCORES: [RegExp, number][] = [
-  [containing("due, next, previous, last, original"), 0],
+  [containing(words.never), -1],
   [containing(words.issued), 8],
-  [containing(words.visit), 2],
-  [containing(words.other), 0],
+  [containing(words.visit), 2.5],
+  [containing(words.other), -0.5],
   [containing(words.paid), 6],
   [containing(words.plain), 5],
 ];
 const UNLABELLED_SCORE = 3;
+const CHARGE_SCORE = 1.5;
 const MAX_LABEL_LENGTH = 40;
 const TIME = /\d:\d\d/;
 const SPAN_STARTS = /^ ?(?:-|to|until|through) ?(?:\d\d?[-/. ]?(?:\d\d?[-/.]|[a-z]{3})|[a-z]{3,9} \d|20\d\d-)/i;
@@ -68,9 +70,11 @@ export function datesIn(text: string, isAmerican = false): { date: CalendarDate 
 function scoreOf(lines: Line[], spot: Spot, before: string, after: string): number {
   if (SPAN_STARTS.test(after) || SPAN_ENDS.test(before)) return 0;
   const hasTime = Number(TIME.test(spot.line.text));
+  const datesOneCharge = !before && spot.column === 0 && findAmounts(spot.line.text, true).length > 0;
+  if (datesOneCharge) return CHARGE_SCORE;
   for (const label of labelsOf(lines, spot, before.slice(-MAX_LABEL_LENGTH))) {
     const score = LABEL_SCORES.find(([pattern]) => pattern.test(label))?.[1];
-    if (score !== undefined) return score && score + hasTime;
+    if (score !== undefined) return score + hasTime;
   }
   const isInSentence = before.length + after.length > MAX_LABEL_LENGTH;
   return UNLABELLED_SCORE + hasTime - (isInSentence && !hasTime ? 2 : 0);

@@ -72,48 +72,55 @@ function toEntry(label: Label, { labelCells, amounts }: Group, isInProse = false
 }
 
 /** Amounts under their labels, as in the boxes at the top of a bill. */
-function stackedEntries(lines: Line[], { amounts }: Group): Entry[] {
+function stackedEntries(lines: Line[], { labelCells, amounts }: Group): Entry[] {
+  const isBare = !labelCells.some((text) => /[\p{L}\d]/u.test(text));
+  if (!isBare && labelCells.some((text) => isWording(text) && !/\d/.test(text))) return [];
   return amounts.flatMap((amount) => {
     const { spot } = amount;
     const lineAbove = lines[spot.at - 1];
     const loneLabel = amounts.length === 1 && lineAbove?.cells.length === 1 ? lineAbove : undefined;
     const text = (loneLabel ?? neighbour(lines, spot, -1)?.cell)?.text ?? "";
     const label = readLabel(text, spot.line.isExact);
-    const isLabel = label.role !== "item" && label.isPlain && !findAmounts(text, true).length;
+    // Beside other values, a bare "Total" or "GST" above is the heading of a table of items.
+    const fits = isBare
+      ? label.role !== "item"
+      : label.concepts.size > 1 && (label.concepts.has("due") || label.concepts.has("paid"));
+    const isLabel =
+      fits && label.isPlain && amount.start === 0 && !findAmounts(lines[spot.at - 1]?.text ?? "", true).length;
     return isLabel ? toEntry(label, { labelCells: [text], amounts: [amount] }) : [];
   });
+}
+
+/** Words after an amount in its own cell belong to its label: "Includes $3.45 GST", "$20.00 paid on 3 May". */
+function sentenceEntry(group: Group, next: Group | undefined, isExact: boolean): Entry[] {
+  const label = labelOf(group, isExact);
+  const ending = group.amounts.at(-1);
+  const isFollowed = next?.amounts[0]?.spot.cell === ending?.spot.cell;
+  const after = ending?.spot.cell.text.slice(ending.end, isFollowed ? next?.amounts[0]?.start : undefined) ?? "";
+  const endsClause = /^\)?[.,]$/.test(after) && (group.labelCells.at(-1) ?? "").split(" ").length > 3;
+  if (!hasWord(after) && !endsClause) return toEntry(label, group);
+  const isNamed = label.isPlain && label.role !== "item";
+  if (isNamed && !label.concepts.has("including")) return toEntry(label, group);
+  const whole = readLabel(`${group.labelCells.at(-1) ?? ""} ${after}`, isExact);
+  if (whole.isPlain && whole.role !== "item") return toEntry(whole, group);
+  return isNamed || TAX_CODE.test(after) ? toEntry(label, group) : toEntry(whole, group, true);
 }
 
 function entriesOf(lines: Line[], line: Line, at: number): Entry[] {
   const { groups, rest } = groupsOf(line, at);
   const [first, last] = [groups[0], groups.at(-1)];
   if (!first || !last) return [];
-  if (groups.length === 1 && !first.labelCells.some((text) => /[\p{L}\d]/u.test(text)) && !isWording(rest)) {
-    const stacked = stackedEntries(lines, first);
-    if (stacked.length) return stacked;
+  const stacked = stackedEntries(lines, first);
+  if (stacked.length) return stacked;
+  const lastCell = last.amounts[0];
+  if (groups.length > 1 && lastCell?.start === 0 && !isWording(rest) && labelOf(last, line.isExact).role === "item") {
+    // The first amount is within the label, as in "Total (includes $3.45 GST)" or "Tutoring at $70 an hour".
+    const labelCells = line.cells.slice(0, lastCell.spot.column).map(({ text }) => text);
+    return toEntry(labelOf(first, line.isExact), { labelCells, amounts: last.amounts });
   }
-  const firstLabel = labelOf(first, line.isExact);
-  const endsInAmount = !isWording(rest) && last.amounts.at(-1)?.start === 0;
-  if (groups.length > 1 && endsInAmount) {
-    // An amount within the label, as in "Total (includes $3.45 GST)" or "Tutoring at $70 an hour".
-    const merged = {
-      labelCells: line.cells.slice(0, last.amounts[0]?.spot.column).map(({ text }) => text),
-      amounts: last.amounts,
-    };
-    if (labelOf(last, line.isExact).role === "item") return toEntry(firstLabel, merged);
-  }
-  return groups.flatMap((group, index) => {
-    const ending = group.amounts.at(-1);
-    const after = ending?.spot.cell.text.slice(ending.end, groups[index + 1] ? ending.end + 8 : undefined) ?? "";
-    const label = labelOf(group, line.isExact);
-    if (!/\p{L}{3}/u.test(after) || /^ ?(?:zrl|aud|usd)\b/i.test(after)) return toEntry(label, group);
-    const isNamed = label.isPlain && label.role !== "item";
-    return toEntry(
-      isNamed ? label : readLabel(`${group.labelCells.at(-1) ?? ""} ${after}`, line.isExact),
-      group,
-      !isNamed,
-    );
-  });
+  const entries = groups.flatMap((group, index) => sentenceEntry(group, groups[index + 1], line.isExact));
+  const isSentence = line.cells.length === 1 && entries.some(({ isInProse }) => isInProse);
+  return isSentence ? entries.map((entry) => ({ ...entry, isInProse: true, isPlain: false })) : entries;
 }
 
 /** "Total incl. GST" names the total on one receipt and the tax on another. Its size tells which. */
@@ -133,6 +140,13 @@ function withTaxToldApart(entries: Entry[]): Entry[] {
   });
 }
 
+/** Rounding is a few cents. More than that is the rounded sum, or an adjustment to a bill. */
+function withRoundingToldApart(entry: Entry): Entry {
+  if (entry.role !== "rounding" || [entry.cents, ...entry.alternatives].some((cents) => Math.abs(cents) < 100))
+    return entry;
+  return { ...entry, role: /r(?:ou)?nd/i.test(entry.line.text) ? "subtotal" : "item" };
+}
+
 function isTaxTableHeading({ text, isExact }: Line): boolean {
   if (!/summ|anal|break/i.test(text)) return false;
   const { concepts } = readLabel(text, isExact);
@@ -146,7 +160,7 @@ export function findEntries(lines: Line[]): Entry[] {
     if (isTaxTableHeading(line)) taxTableEnd = at + TAX_TABLE_LINES;
     return entriesOf(lines, line, at).map((entry): Entry => {
       const isTaxRow = at <= taxTableEnd && entry.columns.length > 1;
-      return isTaxRow ? { ...entry, role: "tax" } : entry;
+      return isTaxRow ? { ...entry, role: "tax" } : withRoundingToldApart(entry);
     });
   });
   return withTaxToldApart(entries);

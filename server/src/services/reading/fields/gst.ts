@@ -1,3 +1,4 @@
+import { sumCents } from "@tax-receipts/core";
 import { sizeOf, type Entry } from "./entries";
 import { isGstOf } from "./total-checks";
 import { best } from "./words";
@@ -15,14 +16,19 @@ export function findGst(entries: Entry[], totalCents: number | null): Gst {
   if (totalCents === null) return { cents: labelled[0] ? sizeOf(labelled[0]) : null };
 
   // A row of column totals holds the GST too, under its own heading.
-  const sumRows = entries.filter(({ role }) => role === "total" || role === "subtotal");
+  const splitsTotal = ({ columns }: Entry) =>
+    columns.length > 1 && columns.some((net) => isGstOf(totalCents - net, totalCents));
+  const sumRows = entries.filter((entry) => entry.role === "total" || entry.role === "subtotal" || splitsTotal(entry));
   const readingsOf = ({ columns, alternatives }: Entry) => [...columns, ...alternatives].map(Math.abs);
   const eleventh = [...labelled, ...mentions.filter(({ role, isInProse }) => role !== "item" || isInProse), ...sumRows]
     .flatMap(readingsOf)
     .find((cents) => isGstOf(cents, totalCents));
   if (eleventh) return { cents: eleventh };
 
-  const fits = (cents: number) => cents <= totalCents / 11 + 5;
+  // A credit that is free of GST, such as solar feed-in, lowers the total and leaves the GST as it was.
+  const credits = entries.filter(({ role, cents }) => role === "item" && cents < 0).map(sizeOf);
+  const limit = (totalCents + sumCents(credits)) / 11 + 5;
+  const fits = (cents: number) => cents <= limit;
   const inProse = mentions.filter(({ isInProse, concepts }) => isInProse && concepts.has("including"));
   const fitting = [...labelled, ...inProse].flatMap(
     (entry) => readingsOf(entry).find((cents) => cents && fits(cents)) ?? [],

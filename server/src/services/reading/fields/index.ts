@@ -3,9 +3,9 @@ import type { ReceiptFields, TextRow } from "../types";
 import { findAbn } from "./abn";
 import { findCurrency, isAmerican } from "./currency";
 import { findDate } from "./date";
-import { findEntries } from "./entries";
+import { readLabel } from "./labels";
 import { findGst } from "./gst";
-import { itemSums } from "./item-sums";
+
 import { describeItems } from "./items";
 import { toLines, type Line } from "./lines";
 import { splitMailHeader } from "./mail-header";
@@ -13,16 +13,16 @@ import { findMerchant } from "./merchant";
 import { withoutOverlaps } from "./overlap";
 import { findReference } from "./reference";
 import { isRefund, isUnpaid } from "./status";
-import { findTotal } from "./total";
+import { findSums } from "./sums";
 
 const MAX_DOUBTFUL_ROWS = 12;
+
+const isFaint = ({ cells }: Line) => cells.some(({ confidence }) => confidence < 0.9);
 
 /** What the rows say, and the indexes of scanned rows that are worth a second, closer look. */
 export function extractFields(rows: TextRow[], today: CalendarDate): { fields: ReceiptFields; doubtfulRows: number[] } {
   const { header: mail, body: lines } = splitMailHeader(withoutOverlaps(toLines(rows)));
-  const entries = findEntries(lines);
-  const items = itemSums(entries);
-  const total = findTotal(entries, items);
+  const { entries, total, charges } = findSums(lines);
   const currency = findCurrency(lines, entries, total?.entries ?? []);
   const isForeign = currency !== "AUD";
   const gst = isForeign ? { cents: null } : findGst(entries, total?.cents ?? null);
@@ -31,7 +31,6 @@ export function extractFields(rows: TextRow[], today: CalendarDate): { fields: R
   // A receipt cannot be mailed before the purchase, so a later date in it is a delivery or an event.
   const mailedOn = mail?.date && mail.date <= today ? mail.date : null;
   const date = findDate(lines, mailedOn ?? today, isAmerican(lines, currency));
-  const charges = total?.charges ?? items.listed;
 
   const doubts: [FieldName, boolean][] = [
     ["docDate", date.isDoubtful],
@@ -53,12 +52,16 @@ export function extractFields(rows: TextRow[], today: CalendarDate): { fields: R
     isUnpaid: isUnpaid(lines, entries, total),
   };
 
-  const sums = entries.filter(({ role }) => ["total", "subtotal", "due", "payment", "change"].includes(role));
+  const namesSum = ({ text }: Line) =>
+    ["total", "subtotal", "due", "payment", "change"].includes(readLabel(text, false).role);
   const suspects: Line[] = [
-    ...(!total || total.isDoubtful ? sums.map(({ line }) => line) : []),
+    ...(!total || total.isDoubtful
+      ? [...(total?.entries ?? []).map(({ line }) => line), ...lines.filter(namesSum)]
+      : []),
     ...(!date.date || date.isDoubtful ? date.lines : []),
     ...(gst.doubtful ? [gst.doubtful.line] : []),
     ...abn.misread,
+    ...[date.lines[0], merchant?.spot?.line].flatMap((line) => (line && isFaint(line) ? line : [])),
     ...(total?.charges || isForeign ? [] : charges.map(({ entry }) => entry.line)),
   ];
   const doubtfulRows = new Set(suspects.filter(({ isExact }) => !isExact).map(({ row }) => row));

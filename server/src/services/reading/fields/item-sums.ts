@@ -18,7 +18,8 @@ const isCharge = ({ role, isGuess, isInProse, labelCells, columns }: Entry) =>
   !(columns.length === 1 && BARE_RATE.test(labelCells.join(" ")));
 
 /** A product whose name reads like a sum ("Cash book", "Gift card"), or whose amount is damaged. */
-const mayBeCharge = (entry: Entry) => !entry.isPlain || entry.role === "item" || entry.role === "prepaid";
+const mayBeCharge = (entry: Entry) =>
+  !entry.isInProse && (!entry.isPlain || entry.role === "item" || entry.role === "prepaid");
 
 /** Tables put the line's total last, or before a column of GST or a running balance. */
 const COLUMN_CHOICES: ((entry: Entry) => number | undefined)[] = [
@@ -37,6 +38,8 @@ const upright = (charges: Charge[]) =>
   sumCents(charges.map(({ cents }) => cents)) < 0
     ? charges.map((charge) => ({ ...charge, cents: -charge.cents }))
     : charges;
+
+const purchases = (charges: Charge[]) => charges.filter(({ cents }) => cents > 0).length;
 
 /** The longest unbroken run of charges that adds up to one of the sums. */
 function runAddingTo(charges: Charge[], sums: number[]): Charge[] {
@@ -85,9 +88,9 @@ export function itemSums(entries: Entry[]): ItemSums {
   );
   const selections = [
     charges,
-    // Some tills print what was saved under a price that is already lower, or add up the discounts again.
-    charges.filter(({ role }) => role !== "discount"),
+    // Some tills add up the discounts again, or print what was saved under a price that is already lower.
     charges.filter(({ concepts }) => !concepts.has("total")),
+    charges.filter(({ role }) => role !== "discount"),
     priced.filter((entry) => isCharge(entry) || (entry.at < endAt && mayBeCharge(entry))),
   ];
   const readings = selections.flatMap((selection) =>
@@ -105,9 +108,9 @@ export function itemSums(entries: Entry[]): ItemSums {
     );
     const signed = [...sums, ...(charges.every(({ cents }) => cents < 0) ? sums.map((sum) => -sum) : [])];
     const runs = readings.map((reading) => runAddingTo(reading, signed));
-    const run =
-      runs.find(({ length }) => length >= Math.max(1, listed.length)) ?? best(runs, ({ length }) => length) ?? [];
-    if (run.length && run.length >= listed.length) return upright(run);
+    const whole = runs.map(upright).find((run) => run.length && purchases(run) >= purchases(listed));
+    if (whole) return whole;
+    const run = best(runs, ({ length }) => length) ?? [];
     // A single line that equals the total, among others that do not add up, is the total under another name.
     const isEnough = run.length > 1 || (run.length === 1 && (listed.length <= 2 || run[0]?.entry.line.isExact));
     return mendedToAdd(listed, sums) ?? (isEnough ? upright(run) : undefined);

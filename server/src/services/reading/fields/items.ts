@@ -8,11 +8,12 @@ import columns from "../../../../data/reading/items.json";
 
 const MAX_DESCRIPTION_LENGTH = 200;
 const MAX_WRAPPED_LINES = 2;
+const INDENT = 0.03;
 
 const isColumnHeading = madeOf(columns.headings);
 const isMeasure = madeOf(columns.measures);
 const STOCK_CODE = /^(?:[A-Z]{0,4}-?\d{4,}[A-Z]?|[A-Z]{2,4}-[A-Z\d-]*\d[A-Z\d-]*)(?: |$)/;
-const DETAIL = /^\W*(?:s\/n|serial|sku|imei|item (?:no|code)|barcode|plu)\b/i;
+const DETAIL = /^\W*(?:s\/n|serial|sku|imei|item (?:no|code)|barcode|plu|renews|report a problem)\b/i;
 const COUNTS = [
   /\b(?:qty|quantity):? ?(\d{1,4})(?![\d.])/i,
   /(?:^| )(\d{1,4}) ?(?:@|[x×*](?= ?\$?\d+\.|$))/i,
@@ -26,8 +27,7 @@ const wordingOf = (cells: string[]) =>
     .filter((text) => !isMeasure(text) && !DETAIL.test(text))
     .join(" ")
     .replace(/^[%*#^ ]+|[*#^:$ -]+$/g, "")
-    .replace(STOCK_CODE, "")
-    .replace(/^\d{1,3} ?[x×] /i, "");
+    .replace(STOCK_CODE, "");
 
 function quantityOf({ entry, cents }: Charge, notes: string[]): number {
   const counts = entry.labelCells.filter((text) => /^\d{1,4}$/.test(text)).map(Number);
@@ -48,48 +48,52 @@ function quantityOf({ entry, cents }: Charge, notes: string[]): number {
   return proven || (count > 0 && cents % count === 0) ? count : 1;
 }
 
-/** Each charge with its description, which may stand on the line above its amount or run on below it. */
-export function describeItems(lines: Line[], entries: Entry[], charges: Charge[]): ReceiptFields["lineItems"] {
-  const pricedAts = new Set(
-    [...entries.filter(({ isGuess }) => !isGuess), ...charges.map(({ entry }) => entry)].map(({ at }) => at),
-  );
-  const textAt = (at: number) => {
-    const line = lines[at];
-    return line && !pricedAts.has(at) && !isColumnHeading(line.text)
-      ? wordingOf(line.cells.map(({ text }) => text))
-      : "";
-  };
-  const kept = charges.slice(0, MAX_LINE_ITEMS);
-  const namesAbove = new Set(
-    kept.flatMap(({ entry }) => (!wordingOf(entry.labelCells) && textAt(entry.at - 1) ? [entry.at - 1] : [])),
-  );
-  // Some tills print every item's code and price first, and its name on the next line.
-  const [firstAt = 0] = kept.map(({ entry }) => entry.at);
-  if (!wordingOf(kept[0]?.entry.labelCells ?? []) && !namesAbove.has(firstAt - 1)) namesAbove.clear();
+const wordingOfLine = (line: Line) => wordingOf(line.cells.map(({ text }) => text));
 
-  function linesBelow({ at, line }: Entry): number[] {
-    const below: number[] = [];
-    for (let next = at + 1; !pricedAts.has(next) && !namesAbove.has(next); next++) {
-      const [previous, following] = [lines[next - 1], lines[next]];
-      const cell = following?.cells[0];
-      if (!previous || !cell || following.page !== line.page || below.length === MAX_WRAPPED_LINES) break;
-      if (cell.left > 0.5 || following.top - previous.top > 1.8 * cell.height) break;
-      below.push(next);
-    }
-    return below;
+/** The lines next to an amount's own, up (-1) or down (1), that may hold more of its description. */
+function runOn(lines: Line[], from: number, step: 1 | -1, taken: Set<number>): number[] {
+  const ats: number[] = [];
+  for (let at = from + step; ats.length < MAX_WRAPPED_LINES && !taken.has(at); at += step) {
+    const [line, previous] = [lines[at], lines[at - step]];
+    const cell = line?.cells[0];
+    if (!line || !cell || previous?.page !== line.page || isColumnHeading(line.text)) break;
+    if (cell.left > 0.5 || (step === 1 && line.top - previous.top > 1.8 * cell.height)) break;
+    ats.push(at);
   }
+  return ats;
+}
 
-  return kept.map((charge) => {
-    const { at, labelCells } = charge.entry;
-    const below = linesBelow(charge.entry);
-    const parts = [namesAbove.has(at - 1) ? textAt(at - 1) : "", wordingOf(labelCells), ...below.map(textAt)];
-    return {
-      description: parts.filter(Boolean).join(" ").slice(0, MAX_DESCRIPTION_LENGTH) || "Item",
-      amountCents: charge.cents,
-      quantity: quantityOf(
-        charge,
-        below.map((next) => lines[next]?.text ?? ""),
-      ),
-    };
+/** The lines above a bare quantity and price that name the item: the nearest with words, and the start of an indented one. */
+function nameAbove(lines: Line[], { at, labelCells }: Entry, priced: Set<number>): number[] {
+  if (wordingOf(labelCells)) return [];
+  const worded = runOn(lines, at, -1, priced).filter((above) => lines[above] && wordingOfLine(lines[above]));
+  const [near = 0, far = 1] = worded.map((above) => lines[above]?.cells[0]?.left);
+  return worded.slice(0, near > far + INDENT ? 2 : 1).reverse();
+}
+
+/** Each charge with its description, which may stand above its amount or run on below it. */
+export function describeItems(lines: Line[], entries: Entry[], charges: Charge[]): ReceiptFields["lineItems"] {
+  const kept = charges.slice(0, MAX_LINE_ITEMS);
+  const priced = new Set(
+    [...entries.filter(({ isGuess }) => !isGuess), ...kept.map(({ entry }) => entry)].map(({ at }) => at),
+  );
+  const names = kept.map(({ entry }) => nameAbove(lines, entry, priced));
+  // Some tills print every item's code and price first, and its name on the next line.
+  const areNamesBelow = !names[0]?.length && !wordingOf(kept[0]?.entry.labelCells ?? []);
+  const taken = areNamesBelow ? priced : new Set([...priced, ...names.flat()]);
+  const linesAt = (ats: number[] = []) => ats.flatMap((at) => lines[at] ?? []);
+
+  return kept.map((charge, index) => {
+    const above = areNamesBelow ? [] : linesAt(names[index]);
+    const below = linesAt(runOn(lines, charge.entry.at, 1, taken));
+    const quantity = quantityOf(
+      charge,
+      below.map(({ text }) => text),
+    );
+    const description = [...above.map(wordingOfLine), wordingOf(charge.entry.labelCells), ...below.map(wordingOfLine)]
+      .filter(Boolean)
+      .join(" ")
+      .replace(new RegExp(`^${quantity} ?[x×]? (?=\\p{L})| ?[x×] ?${quantity}$`, "iu"), "");
+    return { description: description.slice(0, MAX_DESCRIPTION_LENGTH) || "Item", amountCents: charge.cents, quantity };
   });
 }

@@ -28,7 +28,7 @@ export interface Label {
 const CONCEPTS = new Map(
   Object.entries(vocabulary).flatMap(([concept, words]) => words.split(" ").map((word) => [word, concept as Concept])),
 );
-const LONG_WORDS = [...CONCEPTS.keys()].filter((word) => word.length >= 5);
+const LONG_WORDS = [...CONCEPTS].flatMap(([word, concept]) => (word.length >= 5 && concept !== "aside" ? word : []));
 const MAX_GLUED_LENGTH = 32;
 const MONTH_OR_DAY = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|(?:st|nd|rd|th|x+)$)/;
 
@@ -49,7 +49,10 @@ function conceptsOfWord(word: string, isExact: boolean): (Concept | undefined)[]
   if (CONCEPTS.has(word)) return [CONCEPTS.get(word)];
   if (word.length === 1 || (word.length <= 9 && MONTH_OR_DAY.test(word))) return ["filler"];
   if (isExact || word.length > MAX_GLUED_LENGTH) return [undefined];
-  const words = unglued(word) ?? [LONG_WORDS.find((known) => word.length > 3 && differsByOneLetter(word, known))];
+  const words = unglued(word) ??
+    /^(total)(.{3,})/.exec(word)?.slice(1) ?? [
+      LONG_WORDS.find((known) => word.length > 3 && differsByOneLetter(word, known)),
+    ];
   return words.map((known) => CONCEPTS.get(known ?? ""));
 }
 
@@ -58,6 +61,7 @@ const wordsOf = (text: string) =>
     .toLowerCase()
     .replace(/\b([gb])[./]([sf])\b(?:\.(t))?/g, "$1$2$3")
     .replace(/(?<=[a-z])0(?=[a-z])/g, "o")
+    .replace(/['’]/g, "")
     .replace(/(?<=[a-z]{2})1(?!\d|%)/g, "l")
     .replace(/\b(?:[6c]st|g5t)\b/g, "gst")
     .match(/\p{L}+/gu) ?? [];
@@ -68,7 +72,7 @@ type Has = (...anyOf: Concept[]) => boolean;
 function plainRole(has: Has): Role {
   if (has("aside")) return "aside";
   if (has("rounding")) return has("total", "after") || (has("final") && has("amount")) ? "total" : "rounding";
-  if (has("out")) return "cashOut";
+  if (has("out") && (has("cash") || !has("total"))) return "cashOut";
   if (has("change") && !has("fee")) return "change";
   if (has("discount"))
     return has("excluding", "sub")
@@ -81,16 +85,16 @@ function plainRole(has: Has): Role {
   if (has("fee") && !(has("total") && has("including"))) return "item";
   if (has("prepaid")) return "prepaid";
   if (has("excluding")) return has("total", "sub", "amount", "charges") ? "subtotal" : "aside";
-  if (has("tax") && !has("including", "final", "after")) return "tax";
-  if (has("sub")) return "subtotal";
+  if (has("tax") && !has("including", "final", "after")) return has("and") ? "item" : "tax";
+  if (has("sub") || (has("taxable") && has("total", "amount"))) return "subtotal";
   if (has("current") && has("charges", "amount")) return "newCharges";
   if (has("cash", "card")) return "payment";
   if (has("count") && !has("tax")) return has("total") ? "subtotal" : "aside";
   if (has("total", "refund")) return "total";
   if (has("paid")) return "payment";
-  if (has("due")) return "due";
+  if (has("due", "balance")) return "due";
   if (has("tax", "final")) return "total";
-  return has("amount") ? "subtotal" : "item";
+  return has("amount") && has("donation") ? "total" : has("amount") ? "subtotal" : "item";
 }
 
 /** The role of a label with other words in it, which is mostly an item's description. */
@@ -99,9 +103,13 @@ function looseRole(has: Has, words: (Concept | undefined)[]): Role {
   const [first, last] = [telling[0], telling.at(-1)];
   const isSum = [first, last].some((concept) => concept === "total" || concept === "sub");
   if (isSum) return has("fee", "discount") ? "aside" : plainRole(has);
+  const opensWithTax =
+    (first === "including" && has("tax")) || (words[0] === "tax" && ["filler", "including"].includes(words[1] ?? ""));
+  const isMostlyKnown = telling.filter(Boolean).length >= Math.max(3, telling.length - 1);
+  if (opensWithTax || (isMostlyKnown && (has("total") || has("amount")))) return plainRole(has);
   if (has("discount") && (first === "discount" || last === "discount")) return "discount";
   if (has("fee")) return "item";
-  if (has("aside") && (first === "aside" || has("due", "paid", "amount"))) return "aside";
+  if (has("aside") && (first === "aside" || has("due", "balance", "paid", "amount"))) return "aside";
   if (first === "paid" || first === "card" || first === "cash" || (has("card") && has("paid"))) return "payment";
   if (first === "rounding" || last === "rounding") return "rounding";
   return has("due") && has("amount") ? "due" : "item";

@@ -20,7 +20,12 @@ export interface Spot {
 const MAX_CELL_LENGTH = 240;
 const MAX_CELLS = 16;
 
+const MAX_HEADING_LENGTH = 32;
+const VALUE = /^[A-Z]{0,3}\W{0,3}\d[\d\W]*$/;
+
 const NUMBER_WITH_SLIPS = /(?<![a-z\d])[\dOIl]+(?:[.,/:-][\dOIl]+)+(?<![Il])(?![a-z])/gi;
+
+const WORD_WITH_ZEROS = /(?<![\w.$])(?=0?[a-z]0*[a-z])[a-z0]+(?![\w.%])/gi;
 
 const tidied = (text: string) =>
   text
@@ -32,8 +37,16 @@ const tidied = (text: string) =>
     .replace(/ +/g, " ")
     .trim();
 
+const withLettersMended = (text: string) =>
+  text
+    .replace(WORD_WITH_ZEROS, (word) => word.replace(/^0/, "O").replaceAll("0", /[a-z]/.test(word) ? "o" : "O"))
+    .replace(/(?<=[a-z]{2})1(?=[a-z]{2})/g, "l")
+    .replace(/(?<=[A-Z]{2})1(?=[A-Z]{2})/g, "I");
+
 const withDigitsMended = (text: string) =>
   text
+    .replace(/(?<=RM|\$)O(?=\.\d)/g, "0")
+    .replace(/(?<![a-wyzA-Z$])S(?=[\d,]+\.\d\d)/g, "$")
     .replace(NUMBER_WITH_SLIPS, (run) => (/\d/.test(run) ? run.replace(/o/gi, "0").replace(/[Il]/g, "1") : run))
     .replace(/(?<=\d)(?: ?\. | \.|, )(?=\d\d(?![\d:/.]| [a-z]{3}))/gi, ".");
 
@@ -42,7 +55,10 @@ export function toLines(rows: TextRow[]): Line[] {
     const isExact = printed.every((cell) => cell.confidence === 1);
     const cells = printed
       .slice(-MAX_CELLS)
-      .map((cell) => ({ ...cell, text: isExact ? tidied(cell.text) : withDigitsMended(tidied(cell.text)) }))
+      .map((cell) => ({
+        ...cell,
+        text: isExact ? tidied(cell.text) : withLettersMended(withDigitsMended(tidied(cell.text))),
+      }))
       .filter((cell) => cell.text);
     return cells.length ? [{ ...place, row, cells, isExact, text: cells.map((cell) => cell.text).join(" ") }] : [];
   });
@@ -73,7 +89,12 @@ export function neighbours(lines: Line[], from: Spot, step: 1 | -1, count: numbe
 /** The texts that may name a value, likeliest first: before it in its cell, to its left, and above it. */
 export function labelsOf(lines: Line[], spot: Spot, textBefore: string): string[] {
   const left = spot.line.cells.slice(0, spot.column).findLast((cell) => cell.text !== ":");
-  const around = [left, neighbour(lines, spot, -1)?.cell];
+  const above = neighbour(lines, spot, -1);
+  const isHeading =
+    above &&
+    above.cell.text.length <= MAX_HEADING_LENGTH &&
+    !VALUE.test(above.line.cells[above.column + 1]?.text ?? "");
+  const around = [left, isHeading ? above.cell : undefined];
   // A neighbour with a number in it already has its own value.
   return [textBefore, ...around.flatMap((cell) => (cell && !/\d\d/.test(cell.text) ? [cell.text] : []))];
 }

@@ -30,6 +30,9 @@ const HEAD_LINES = 14;
 const SEARCHED_LINES = 120;
 const MAIL_ROBOT = new RegExp(`${phrase(words.mailRobots)}| via .*|<.*|\\S*@.*|"`, "gi");
 const REGISTRATION = /\bA\.?B\.?N|\d{5,} ?-? ?[A-Z]\b|\b(?:gst|reg)\b/i;
+const PERSON = /^\p{Lu}[\p{L}.]*(?: \p{Lu}[\p{L}'-]*){1,2}$/u;
+/** Type smaller than this part of the width is on a sheet of paper, not a docket. */
+const LETTER_TYPE = 0.028;
 const GREETING = /^(?:dear|hi|hello) (\p{L}+)/iu;
 
 function medianHeight(spots: Spot[]): number {
@@ -43,7 +46,8 @@ function wholeName(lines: Line[], spot: Spot, name: string, bodyHeight: number):
     const [start, end] = [nameIn(upper?.cell.text ?? ""), nameIn(lower?.cell.text ?? "")];
     if (!upper || !lower || !start || !end || LEGAL_FORM.test(start)) return null;
     const ratio = upper.cell.height / lower.cell.height;
-    const isOneHeading = ratio > 0.88 && ratio < 1.14 && lower.cell.height > 1.45 * bodyHeight && !LEGAL_FORM.test(end);
+    const isLarge = ratio > 0.88 && ratio < 1.14 && lower.cell.height > 1.45 * bodyHeight;
+    const isOneHeading = isLarge && lower.cell.confidence > 0.9 && !/[,\d]/.test(end) && !LEGAL_FORM.test(end);
     const runsOn = isNameEnding(end) || /(?:&|\band|\bof)$/i.test(upper.cell.text) || /^[&(]/.test(lower.cell.text);
     return isOneHeading || runsOn
       ? `${start}${/&$/.test(upper.cell.text) || /^&/.test(lower.cell.text) ? " & " : " "}${end}`
@@ -56,6 +60,10 @@ function printedCandidates(lines: Line[], firstAmountAt: number): Candidate[] {
   const spots = spotsOf(lines);
   const bodyHeight = medianHeight(spots);
   const customer = lines.map(({ text }) => GREETING.exec(text)?.[1]).find(Boolean);
+  const addressAt =
+    spots.find(
+      ({ at, cell }) => at > 0 && /\p{L}{4}/u.test(cell.text) && isAddress(cell.text) && !LEGAL_FORM.test(cell.text),
+    )?.at ?? HEAD_LINES;
   let rank = 0;
   return spots.flatMap((spot): Candidate[] => {
     const { text, height, confidence } = spot.cell;
@@ -81,18 +89,28 @@ function printedCandidates(lines: Line[], firstAmountAt: number): Candidate[] {
       !(isRegistered && (TRADE.test(name) || size > 1.2 || isLabelled || /A\.?B\.?N/.test(text + below[0])))
     )
       return [];
+    const isAddressee = height < LETTER_TYPE && size < 1.15 && !isRegistered && PERSON.test(name) && !TRADE.test(name);
     const score =
       (isInHead ? Math.max(1, 3 - 0.7 * rank++) : 0) +
       Math.min(3.5, Math.max(0, size - 1.1) * (spot.line.isExact ? 6 : 4)) +
       // A Malaysian docket is known by its registered company. An Australian "Pty Ltd" is often a family's trust.
-      (MALAYSIAN_FORM.test(name) && isInHead ? 8 : LEGAL_FORM.test(name) ? 1.5 : TRADE.test(name) ? 2 : 0) +
+      (MALAYSIAN_FORM.test(name) && spot.at <= addressAt
+        ? 8
+        : MALAYSIAN_FORM.test(name)
+          ? 3
+          : LEGAL_FORM.test(name)
+            ? 1.5
+            : TRADE.test(name)
+              ? 2
+              : 0) +
       (isLabelled && party === "supplier" ? 3 : 0) +
       (isRegistered ? 1.5 : 0) +
       (below[0] && (isAddress(below[0]) || REGISTRATION.test(below[0])) ? 1.5 : 0) +
       // Handwriting, stamps and logos read as short, lower-case or unsure text.
-      (name.length < 4 ? -2 : 0) +
+      (name.length < 4 || /^\d/.test(name) ? -2 : 0) +
       (/\p{Lu}/u.test(name) ? 0 : -2) +
       (confidence < 0.85 ? -3 : 0) +
+      (isAddressee ? -3 : 0) +
       asCustomer;
     return [{ name: wholeName(lines, spot, name, bodyHeight), spot, score }];
   });

@@ -2,13 +2,14 @@ import words from "../../../../data/reading/parties.json";
 import { findAmounts } from "./amounts";
 import { datesIn } from "./date";
 import { SUPPLIER_HEADING } from "./parties";
-import { containing, madeOf, phrase, startingWith } from "./words";
+import { containing, containingGlued, madeOf, phrase, startingWith } from "./words";
 
 // OCR rarely gets both words of "Sdn Bhd" wrong, and often runs them on to the name.
-const SDN_BHD = /[S5$][DO0][NHM][., ]{0,3}[B8][HNM][DO0]\b\.?|\bS[DO0]N[., ]{0,3}B\w{1,2}\b\.?/i;
+const SDN_BHD =
+  /[S5$][DO0][NHM][., ]{0,3}[B8][HNM][DO0]\b\.?|\bS[DO0]N[., ]{0,3}B\w{1,2}\b\.?|\bS\w{1,3}[., ]{0,3}BHD\b\.?/i;
 export const MALAYSIAN_FORM = containing(words.malaysianForms);
 export const LEGAL_FORM = containing(`${words.legalForms}, ${words.malaysianForms}`);
-export const TRADE = containing(words.trades);
+export const TRADE = containingGlued(words.trades);
 export const CONTACT = startingWith(words.contact);
 
 const UP_TO_LEGAL_FORM = new RegExp(`^.{2,}?${LEGAL_FORM.source}(?: ${LEGAL_FORM.source})?`, "i");
@@ -17,7 +18,7 @@ const INTRODUCED = new RegExp(`${phrase(words.introduces)} ([^.!,#(]{3,})`, "i")
 const REGISTRATION = /[ ,|·•(-]*(?:\bA\.?[BC]\.?N\b|\bco\.? ?(?:reg|no)\b|\(?[A-Z]{0,3}\d{5,}).*/i;
 const TITLE_AFTER_NAME = /[ |:-]+(?:tax )?(?:invoice|receipt|logo)$/i;
 const STREET = containing(words.streets);
-const PLACE = containing(words.places);
+const PLACE = containingGlued(words.places);
 const SENTENCE = startingWith(words.sentenceOpeners);
 const MAX_NAME_WORDS = 9;
 
@@ -38,14 +39,17 @@ export function nameIn(text: string): string | null {
   const name = (UP_TO_LEGAL_FORM.exec(spelled)?.[0] ?? spelled)
     .replace(REGISTRATION, "")
     .replace(TITLE_AFTER_NAME, "")
-    .replace(/^[^\p{L}\d]+|[^\p{L}\d).!']+$/gu, "")
+    .replace(/^[^\p{L}\d(]+|[^\p{L}\d).!']+$/gu, "")
     .replace(/ +/g, " ");
   const letters = name.replace(/\P{L}/gu, "").length;
   if (letters < 2 || letters < name.length / 2.5 || name.split(" ").length > MAX_NAME_WORDS || isHeading(name))
     return null;
   if (SENTENCE.test(name) && !LEGAL_FORM.test(name) && !TRADE.test(name)) return null;
   const isOtherDetail =
-    CONTACT.test(name) || /:|@\S+\./.test(name) || datesIn(name).length > 0 || findAmounts(name, true).length > 0;
+    CONTACT.test(name) ||
+    /:|@\S+\.|eftpos/i.test(name) ||
+    datesIn(name).length > 0 ||
+    findAmounts(name, true).length > 0;
   return isOtherDetail || (isAddress(name) && !LEGAL_FORM.test(name)) ? null : name;
 }
 

@@ -32,7 +32,9 @@ export function isUnpaid(lines: Line[], entries: Entry[], total: Total | null): 
   const totalAt = total.entries[0]?.at ?? 0;
   const isPaid =
     total.entries.some(({ role, concepts }) => role === "total" && concepts.has("paid")) ||
-    withRole(entries, "payment").some((payment) => payment.at > totalAt && sizeOf(payment) >= total.cents) ||
+    withRole(entries, "payment").some(
+      (payment) => payment.at > totalAt && sizeOf(payment) >= Math.min(total.cents, balances.at(-1)?.cents ?? Infinity),
+    ) ||
     balances.at(-1)?.cents === 0 ||
     hasCell(
       lines.filter(({ cells }) => cells.length === 1),

@@ -1,6 +1,9 @@
 import { sumCents } from "@tax-receipts/core";
 import { sizeOf, withRole, type Entry } from "./entries";
 
+import { WEIGHTS, type Candidate } from "./total-candidates";
+import { best } from "./words";
+
 const MAX_STEPS = 7;
 const MAX_PAYMENTS = 6;
 const MAX_ROUNDING_CENTS = 4;
@@ -9,7 +12,7 @@ const SUM_ROLES = ["subtotal", "total", "newCharges", "due", "payment"];
 /** What a line under a subtotal may do to it. Tax may be in it already, and OCR may have lost a minus. */
 function effectsOf(entry: Entry): number[] {
   const size = sizeOf(entry);
-  if (entry.isGuess || entry.isInProse) return [0];
+  if (entry.isInProse) return [0];
   if (entry.role === "rounding") return [0, size, -size];
   if (entry.role === "discount") return [0, -size];
   if (entry.role === "tax") return [0, size];
@@ -21,13 +24,16 @@ export function findSteps(entries: Entry[]): { from: number; to: number }[] {
   return entries.flatMap((start, index) => {
     if (!SUM_ROLES.includes(start.role) || start.concepts.has("cash") || !start.cents) return [];
     const from = sizeOf(start);
-    let reachable = [from];
+    let [reachable, previous] = [[from], start];
     for (const entry of entries.slice(index + 1, index + 1 + MAX_STEPS)) {
       const to = sizeOf(entry);
       const isRounded = entry.role === "total" && to % 5 === 0 && Math.abs(to - from) <= MAX_ROUNDING_CENTS;
-      if (SUM_ROLES.includes(entry.role) && to && to !== from && (isRounded || reachable.includes(to)))
-        return [{ from, to }];
+      const isSum = SUM_ROLES.includes(entry.role) || (entry.role === "item" && previous.role === "rounding");
+      previous = entry;
+      if (isSum && to && to !== from && (isRounded || reachable.includes(to))) return [{ from, to }];
       if (["payment", "prepaid", "change"].includes(entry.role) && to !== from) break;
+      // What a bill adds to its new charges is owed from before.
+      if (start.role === "newCharges" && entry.role === "item") break;
       reachable = [...new Set(effectsOf(entry).flatMap((effect) => reachable.map((sum) => sum + effect)))];
     }
     return [];
@@ -59,4 +65,43 @@ export function taxAgrees(taxes: Entry[], totalCents: number): boolean {
     (tax) =>
       isGstOf(sizeOf(tax), totalCents) || (tax.columns.length > 1 && sumCents(tax.columns.slice(-2)) === totalCents),
   );
+}
+
+/** The amount is another candidate plus cash out or arrears, or less a gift card. None changes what the goods cost. */
+export function isAfterOtherMoney(
+  entries: Entry[],
+  { cents, entries: printed }: Candidate,
+  candidates: Candidate[],
+): boolean {
+  const firstAt = best(printed, ({ at }) => -at)?.at ?? 0;
+  const above = entries.filter(({ at }) => at < firstAt);
+  const isCost = (sums: number[], minWeight: number) =>
+    candidates.some((other) => other.cents !== cents && other.weight >= minWeight && sums.includes(other.cents));
+  const arrears = withRole(above, "aside").filter(({ concepts }) => concepts.has("due") || concepts.has("balance"));
+  return (
+    isCost(
+      withRole(entries, "cashOut").map((entry) => cents - sizeOf(entry)),
+      WEIGHTS.subtotal,
+    ) ||
+    isCost(
+      withRole(above, "prepaid").map((entry) => cents + sizeOf(entry)),
+      WEIGHTS.subtotal,
+    ) ||
+    isCost(
+      arrears.map((entry) => cents - entry.cents),
+      WEIGHTS.due,
+    )
+  );
+}
+
+/** Below the amount stands a fee, a rounding or a larger total that nothing explains, so the true total may be misread. */
+export function hasLooseEnd(entries: Entry[], { cents, entries: printed }: Candidate): boolean {
+  const lastAt = best(printed, ({ at }) => at)?.at ?? 0;
+  const cashOut = sizeOf(withRole(entries, "cashOut")[0] ?? { cents: 0 });
+  const isLoose = (entry: Entry) => {
+    if (entry.role === "rounding") return cents % 5 !== 0;
+    if (entry.role === "item") return entry.isPlain && entry.concepts.has("fee");
+    return ["total", "due"].includes(entry.role) && sizeOf(entry) > cents && sizeOf(entry) !== cents + cashOut;
+  };
+  return entries.some((entry) => entry.at > lastAt && entry.cents !== 0 && !entry.isInProse && isLoose(entry));
 }

@@ -12,12 +12,25 @@ export const phrase = (list: string) => `(?<![a-z])${anyOf(list.split(", "))}(?!
 
 export const containing = (list: string) => new RegExp(phrase(list), "i");
 
+/** Like `containing`, but finds the longer phrases also where OCR has run them into their neighbours. */
+export const containingGlued = (list: string) =>
+  new RegExp(
+    list
+      .split(", ")
+      .map((entry) => (entry.length >= 7 ? anyOf([entry]) : phrase(entry)))
+      .join("|"),
+    "i",
+  );
+
 export const startingWith = (list: string) => new RegExp(`^\\W*${phrase(list)}`, "i");
 
 /** Matches text that holds nothing but the list's phrases, numbers and punctuation. */
 export function madeOf(list: string): (text: string) => boolean {
-  const pattern = new RegExp(anyOf(list.split(", ")), "gi");
-  return (text) => !/\p{L}/u.test(text.replace(pattern, ""));
+  const [spaced, glued] = [new RegExp(phrase(list), "gi"), new RegExp(anyOf(list.split(", ")), "gi")];
+  // OCR runs capitals together, but "Notable" is not "no table".
+  const rest = (text: string) =>
+    /[a-z]/.test(text) ? text.replace(/([a-z])([A-Z][a-z]{2})/g, "$1 $2").replace(spaced, "") : text.replace(glued, "");
+  return (text) => !/\p{L}/u.test(rest(text));
 }
 
 /** Only the letters and digits, in lower case, for comparing two readings of the same words. */

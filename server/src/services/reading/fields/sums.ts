@@ -1,0 +1,45 @@
+import { findEntries, sizeOf, type Entry } from "./entries";
+import { itemSums, type Charge } from "./item-sums";
+import type { Line } from "./lines";
+import { findTotal, type Total } from "./total";
+import { best } from "./words";
+
+export interface Sums {
+  entries: Entry[];
+  total: Total | null;
+  /** Those that add up to the total or, failing that, those printed above it. */
+  charges: Charge[];
+}
+
+function reconcile(entries: Entry[]): Sums {
+  const items = itemSums(entries);
+  const total = findTotal(entries, items);
+  return { entries, total, charges: total?.charges ?? items.listed };
+}
+
+/** The entry with a leading 5 taken for a dollar sign, or whole dollars for a lost decimal point. */
+function mended(entry: Entry): Entry {
+  const [cents] = entry.alternatives;
+  if (!cents || !(String(sizeOf(entry)).startsWith("5") || cents * 100 === entry.cents)) return entry;
+  return { ...entry, cents, columns: entry.columns.with(-1, cents), alternatives: [entry.cents] };
+}
+
+/**
+ * The receipt's amounts, read so that they add up best. In some type every "$" reads as a 5, and the sums then agree
+ * with one another, wrongly. Only the items or the GST can expose that.
+ */
+export function findSums(lines: Line[]): Sums {
+  const entries = findEntries(lines);
+  const asRead = reconcile(entries);
+  if (lines.every(({ isExact }) => isExact)) return asRead;
+  const others = [entries.map((entry) => (entry.role === "item" ? entry : mended(entry))), entries.map(mended)].map(
+    reconcile,
+  );
+  const witnesses = ({ total }: Sums) => total?.witnesses ?? 0;
+  const winner = best([asRead, ...others], witnesses) ?? asRead;
+  const isTied = [asRead, ...others].some(
+    (other) => other.total?.cents !== winner.total?.cents && witnesses(other) === witnesses(winner),
+  );
+  const isUnproven = winner.total?.cents !== asRead.total?.cents && !winner.total?.charges;
+  return winner.total && (isTied || isUnproven) ? { ...winner, total: { ...winner.total, isDoubtful: true } } : winner;
+}
