@@ -31,7 +31,13 @@ const modifierSearches = modifiers.map(({ of, becomes, terms }) => ({
 }));
 
 /** A clue's weight by its term's strength. The item outweighs the shop, unless the seller sells only one thing. */
-const WEIGHTS = { item: [2, 5, 7], seller: [1, 4, 6], sellerInItem: [0, 3, 3], itemInSeller: [0, 0.5, 0.5] };
+const WEIGHTS = {
+  item: [2, 5, 7],
+  respelledItem: [1.5, 3.5],
+  seller: [1, 4, 6],
+  sellerInItem: [0, 3, 3],
+  itemInSeller: [0.25, 0.5, 0.5],
+};
 const NO_CLUE: Clue = { kindId: "unknown", weight: 0, evidence: "shop" };
 const MAX_TEXT_ROWS = 60;
 const MAX_ROW_LENGTH = 200;
@@ -44,7 +50,7 @@ function clueFrom(match: Match | undefined, place: keyof typeof WEIGHTS): Clue {
   const isWeak = match.strength === Strength.weak;
   const isShop = place === "itemInSeller" || (place === "seller" && isWeak);
   const isNamed = place === "item" && !isWeak && !match.respelled;
-  const weight = WEIGHTS[place][match.strength] ?? 0;
+  const weight = WEIGHTS[place === "item" && match.respelled ? "respelledItem" : place][match.strength] ?? 0;
   return { kindId: match.id, weight, evidence: isShop ? "shop" : isNamed ? "named" : "hinted" };
 }
 
@@ -87,14 +93,16 @@ export function identifierFor(merchant: string | null, text: string) {
   function line(description: string): Thing {
     const item = itemClue(description);
     const clue = heaviest([item, seller]);
-    const kind = modified(kindFor(clue.kindId), description);
+    const yields = kindFor(item.kindId).yieldsTo.includes(seller.kindId);
+    const plain = kindFor(yields ? seller.kindId : clue.kindId);
+    const kind = modified(plain, description);
     // Two hints that agree, such as "membership" and a union, are as good as a name.
-    const isBorneOut = item.kindId === seller.kindId && item.weight > 0 && seller.evidence === "hinted";
+    const isBorneOut = (yields || item.kindId === seller.kindId) && seller.evidence === "hinted";
     const subjects = idsOf(findSubjects(description));
     const found = idsOf(findCues(description));
     return {
       kind,
-      evidence: isBorneOut ? "named" : clue.evidence === "shop" && kind.id !== clue.kindId ? "hinted" : clue.evidence,
+      evidence: kind !== plain ? "hinted" : isBorneOut ? "named" : yields ? "hinted" : clue.evidence,
       subjects: subjects.length ? subjects : sellerSubjects,
       isUpkeep: found.includes("upkeep"),
       isWorkTrip: showsWorkTrip || found.includes("workTrip"),

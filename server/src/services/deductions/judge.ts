@@ -22,7 +22,7 @@ function standingOf({ kind, subjects, isWorkTrip }: Thing, occupation: Occupatio
   if (!kind.onOwnSubject || !subjects.length) return [usual, kind.rule];
   const isAmong = (listed: string[]) => subjects.some((subject) => listed.includes(subject));
   if (isAmong(occupation.subjects.own)) return [kind.onOwnSubject, kind.rule];
-  return isAmong(occupation.subjects.near) ? ["likely", kind.rule] : ["possible", "another-field"];
+  return isAmong(occupation.subjects.near) ? [usual, kind.rule] : ["possible", "another-field"];
 }
 
 function lifeOf({ kind: { lifeYears }, isUpkeep }: Thing): Verdict["life"] {

@@ -35,6 +35,8 @@ export const kindSchema = z.strictObject({
   use: z.enum(["mixed", "trip"]).optional(),
   /** Set on equipment. */
   lifeYears: z.union([z.number().positive(), z.literal("unknown")]).optional(),
+  /** Kinds of seller that know better: a shirt on a dry cleaner's receipt is laundry. */
+  yieldsTo: ids,
   onTopOfStandard: z.boolean().default(false),
 });
 export type Kind = z.infer<typeof kindSchema> & { id: string };

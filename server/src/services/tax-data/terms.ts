@@ -1,4 +1,5 @@
-import { spellerFor, wordsOf } from "./words";
+import { spellerFor } from "./speller";
+import { wordsOf } from "./words";
 
 /** In the data, `~` before a term marks it weak and `!` decisive. */
 export const Strength = { weak: 0, plain: 1, decisive: 2 } as const;
@@ -32,11 +33,11 @@ export function termIndex(vocabulary: [id: string, rows: string[]][]): (text: st
   const terms = vocabulary.flatMap(([id, rows]) => expandTerms(rows).map((term) => ({ id, ...term })));
   // Keys have no spaces, so that "hi vis", "hi-vis" and "hivis" are one term.
   const byKey = new Map(terms.map((term) => [term.words.join(""), term]));
-  const spell = spellerFor(new Set([...terms.flatMap((term) => term.words)]));
+  const respell = spellerFor(terms.map((term) => term.words));
 
   return (text) => {
     const written = wordsOf(text);
-    const words = written.map((word) => (byKey.has(word) ? word : spell(word)));
+    const words = respell(written);
     const matches: Match[] = [];
     for (let start = 0; start < words.length; start++) {
       const covered = Math.max(start, matches.at(-1)?.end ?? 0);
@@ -53,11 +54,18 @@ export function termIndex(vocabulary: [id: string, rows: string[]][]): (text: st
 }
 
 /** The strongest, then the longest, then the last: English puts the thing itself after the words that describe it. */
-export const bestMatch = (matches: Match[]): Match | undefined =>
-  matches.toSorted(
-    (a, b) =>
-      b.strength - a.strength ||
-      Number(a.respelled) - Number(b.respelled) ||
-      b.end - b.start - (a.end - a.start) ||
-      b.end - a.end,
-  )[0];
+export function bestMatch(matches: Match[]): Match | undefined {
+  // A decisive word that only describes the next thing ("training shoes"), or that was respelled, decides nothing.
+  const describes = ({ end }: Match, next?: Match) => next?.start === end && next.strength > Strength.weak;
+  const length = ({ start, end }: Match) => end - start;
+  return matches
+    .map((match, at) =>
+      match.respelled || describes(match, matches[at + 1])
+        ? { ...match, strength: Math.min(match.strength, Strength.plain) }
+        : match,
+    )
+    .sort(
+      (a, b) =>
+        b.strength - a.strength || length(b) - length(a) || Number(a.respelled) - Number(b.respelled) || b.end - a.end,
+    )[0];
+}

@@ -1,0 +1,65 @@
+// Tills shorten words and cameras misread them.
+import { singular } from "./words";
+
+const LOOKALIKES: Record<string, string> = { 0: "o", 1: "l", i: "l", 5: "s", 8: "b", rn: "m", vv: "w" };
+/** Shorter words are too often one letter from another real word. */
+const MIN_TYPO_LENGTH = 8;
+const MAX_WORD_LENGTH = 30;
+
+const shapeOf = (word: string) => singular(word.replace(/[0158i]|rn|vv/g, (seen) => LOOKALIKES[seen] ?? seen));
+const skeletonOf = (word: string) => word.replace(/(?!^)[aeiouy]|c(?=k)/g, "").replace(/(.)\1/g, "$1");
+const withoutOneLetter = (word: string) =>
+  word.length < MIN_TYPO_LENGTH ? [] : [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1)).slice(1);
+const cutShort = (word: string) => [...word].map((_, at) => word.slice(0, at)).slice(MIN_TYPO_LENGTH - 1);
+
+/** Whether `short` is `word` with some letters after the first left out. */
+function abbreviates(short: string, word: string): boolean {
+  let found = 0;
+  for (const letter of word) if (letter === short[found]) found++;
+  return short[0] === word[0] && found === short.length;
+}
+
+function groupBy(pairs: [key: string, word: string][]) {
+  const groups = new Map<string, string[]>();
+  for (const [key, word] of pairs) if (!groups.get(key)?.push(word)) groups.set(key, [word]);
+  return (key = "") => groups.get(key) ?? [];
+}
+
+/** Makes a function that swaps each word that none of the phrases has for the one that it most likely stands for. */
+export function spellerFor(phrases: string[][]): (words: string[]) => string[] {
+  const known = new Set(phrases.flat());
+  const shortestFirst = [...known].sort((a, b) => a.length - b.length);
+  const withShape = groupBy(shortestFirst.map((word) => [shapeOf(word), word]));
+  const withSkeleton = groupBy(shortestFirst.map((word) => [skeletonOf(word), word]));
+  const withSlip = groupBy(
+    shortestFirst.flatMap((word) =>
+      [...withoutOneLetter(word), ...cutShort(word)].map((slip) => [slip, word] as [string, string]),
+    ),
+  );
+  const pairs = phrases.flatMap((words) => words.slice(1).map((word, at) => [words[at], word] as [string, string]));
+  const following = groupBy(pairs);
+  const preceding = groupBy(pairs.map(([first, second]) => [second, first]));
+
+  const isOdd = (word: string) => !known.has(word) && word.length > 2 && word.length <= MAX_WORD_LENGTH;
+
+  /** Misread ("g1ove"), squeezed ("stplr"), cut ("stethosc") or mistyped ("calculater"). */
+  function alone(word: string): string {
+    if (!isOdd(word) || /^\d\d/.test(word)) return word;
+    const mayBeSqueezed = word.length > 5 || !/.[aeiou]/.test(word);
+    return (
+      withShape(shapeOf(word))[0] ??
+      withSkeleton(skeletonOf(word)).find((full) => mayBeSqueezed && abbreviates(word, full)) ??
+      [word, ...withoutOneLetter(word)].flatMap(withSlip)[0] ??
+      word
+    );
+  }
+
+  return (written) => {
+    const words = written.map(alone);
+    // Beside a known word, a much looser abbreviation is safe: "circ saw".
+    return written.map((word, at) => {
+      const neighbours = isOdd(word) ? [...preceding(words[at + 1]), ...following(words[at - 1])] : [];
+      return neighbours.find((full) => abbreviates(word, full) && full.length <= 3 * word.length) ?? words[at] ?? word;
+    });
+  };
+}
