@@ -5,6 +5,7 @@ import { requireSession } from "../middleware/auth.middleware";
 import { limitFailedSignIns, limitUser } from "../middleware/rate-limit.middleware";
 import { notFound } from "../services/api-error";
 import { accountRoutes } from "./account.routes";
+import { chatRoutes } from "./chat.routes";
 import { documentRoutes } from "./document.routes";
 import { fileRoutes } from "./file.routes";
 import { healthRoutes } from "./health.routes";
@@ -13,7 +14,15 @@ import { describeApi } from "./openapi";
 import { reviewRoutes } from "./review.routes";
 import { handlerFor } from "./route";
 
-const ROUTES = [...healthRoutes, ...accountRoutes, ...documentRoutes, ...fileRoutes, ...inboxRoutes, ...reviewRoutes];
+const ROUTES = [
+  ...healthRoutes,
+  ...accountRoutes,
+  ...documentRoutes,
+  ...fileRoutes,
+  ...inboxRoutes,
+  ...reviewRoutes,
+  ...chatRoutes,
+];
 
 export function createApiRouter(context: Context): Router {
   const router = Router();
