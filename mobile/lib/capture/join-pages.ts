@@ -1,4 +1,5 @@
-import { PDFDocument } from "pdf-lib";
+// Under Metro, the ES build finds a tslib with no default export, and throws as it loads.
+import { PDFDocument } from "pdf-lib/cjs";
 
 /** The width of A4, in points. */
 const PAGE_WIDTH = 595;
