@@ -1,7 +1,7 @@
 // Finds every number that could be a tax file number. docs/privacy.md gives the rules and what they cannot catch.
 import { isValidTfn } from "../checksums";
 import { isYear } from "./shapes";
-import { MASK, type Token, tokenise } from "./tokens";
+import { MASK, readTokens, type Token } from "./tokens";
 
 export { MASK };
 
@@ -31,85 +31,98 @@ interface Run extends Span {
   near: boolean;
 }
 
+/** Past a TFN's length, only "too long" matters. */
+const extended = (digits: string, more: string) => (digits.length > TFN_LENGTH ? digits : digits + more);
+
+const isTfn = (digits: string) => digits.length === TFN_LENGTH && isValidTfn(digits);
+
 const isLegacyTfn = (digits: string) =>
   digits.length === 8 &&
   LEGACY_WEIGHTS.some((weights) => weights.reduce((sum, weight, i) => sum + weight * Number(digits[i]), 0) % 11 === 0);
 
-/** After a label, amounts and dates lose their protection when their digits spell a TFN: "TFN 876.54 32.10". */
-function exposeDisguises(tokens: Token[]): void {
-  tokens.forEach((label, index) => {
-    if (label.kind !== "label") return;
-    const parts: Token[] = [];
-    let digits = "";
-    for (let next = index + 1; digits.length < TFN_LENGTH; next++) {
-      const token = tokens[next];
-      if (!token || token.kind === "label" || (parts.length ? !token.joined : token.start - label.end > REACH)) return;
-      parts.push(token);
-      digits += token.digits;
-      const isTfn = isValidTfn(digits) || (parts.length > 1 && isLegacyTfn(digits));
-      if (isTfn) for (const part of parts) part.kind = "digits";
-    }
+/**
+ * Holds back the tokens that follow a label. Amounts and dates among them lose their protection when their digits
+ * spell a TFN: "TFN 876.54 32.10".
+ */
+function readExposingDisguises(text: string, take: (token: Token) => void): void {
+  let label: Token | undefined;
+  let held: Token[] = [];
+  function release() {
+    held.forEach(take);
+    held = [];
+    label = undefined;
+  }
+  readTokens(text, (token) => {
+    if (label && (token.kind === "label" || (held.length ? !token.joined : token.start - label.end > REACH))) release();
+    if (token.kind === "label") label = token;
+    if (!label || token === label) return take(token);
+    held.push(token);
+    const digits = held.reduce((all, part) => all + part.digits, "");
+    if (isTfn(digits) || (held.length > 1 && isLegacyTfn(digits))) for (const part of held) part.kind = "digits";
+    if (digits.length >= TFN_LENGTH) release();
   });
+  release();
 }
 
-function findRuns(tokens: Token[]): Run[] {
-  const runs: Run[] = [];
+function readRuns(text: string, take: (run: Run) => void): void {
   let run: Run | undefined;
   let labelReach = -1;
   let sinceCore = "";
-  for (const { kind, digits, start, end, joined } of tokens) {
+  readExposingDisguises(text, ({ kind, digits, start, end, joined }) => {
+    const isBreak = kind === "label" || kind === "allowed";
+    if (run && (isBreak || !joined)) take(run);
     if (kind === "label") labelReach = end + REACH;
-    if (kind === "label" || kind === "allowed") {
-      run = undefined;
-      continue;
-    }
+    if (isBreak) return void (run = undefined);
     if (!run || !joined) {
       const near = run !== undefined && start - run.end <= REACH;
-      runs.push((run = { digits: "", start, end, core: null, labelled: start <= labelReach, near }));
+      run = { digits: "", start, end, core: null, labelled: start <= labelReach, near };
     }
-    // Past a TFN's length, only "too long" matters.
-    if (run.digits.length <= TFN_LENGTH) run.digits += digits;
+    run.digits = extended(run.digits, digits);
     run.end = end;
     if (run.labelled) labelReach = end + REACH;
-    sinceCore = run.core ? sinceCore + digits : digits;
-    if (kind !== "digits") continue;
+    sinceCore = run.core ? extended(sinceCore, digits) : digits;
+    if (kind !== "digits") return;
     run.core ??= { digits: "", start, end };
-    if (run.core.digits.length <= TFN_LENGTH) run.core.digits += sinceCore;
+    run.core.digits = extended(run.core.digits, sinceCore);
     run.core.end = end;
     sinceCore = "";
-  }
-  return runs;
+  });
+  if (run) take(run);
 }
 
 /** The part of a run that must go, judged on its own. */
 function suspectPart(run: Run): Span | null {
   const { core, digits } = run;
-  if (!core) return isValidTfn(digits) ? run : null;
+  if (!core) return isTfn(digits) ? run : null;
   if (core.digits.length >= TFN_LENGTH) return core;
   if (digits.length >= TFN_LENGTH || isLegacyTfn(digits)) return run;
   if (core.digits.length >= LONG_RUN) return core;
   return run.labelled && core.digits.length > 1 && !isYear(core.digits) ? core : null;
 }
 
-/** The runs, ending at `last`, that spell a valid TFN across the words between them: "876, next 543 and last 210". */
-function partsOfTfn(runs: Run[], last: number): Run[] {
-  let digits = "";
-  for (let first = last; digits.length < TFN_LENGTH; first--) {
-    const run = runs[first];
-    if (!run?.core || run.digits.length < 2) break;
-    digits = run.digits + digits;
-    if (digits.length === TFN_LENGTH && isValidTfn(digits)) return runs.slice(first, last + 1);
-    if (!run.near) break;
-  }
-  return [];
-}
-
+/** In order of position. */
 function findSuspects(text: string): Span[] {
-  const tokens = tokenise(text);
-  exposeDisguises(tokens);
-  const runs = findRuns(tokens);
-  const scattered = new Set(runs.flatMap((_, index) => partsOfTfn(runs, index)));
-  return runs.map((run) => (scattered.has(run) ? run : suspectPart(run))).filter((span) => span !== null);
+  const suspects: Span[] = [];
+  // The latest runs, which may spell a TFN across the words between them: "876, next 543 and last 210".
+  const parts: Run[] = [];
+  let partDigits = "";
+  readRuns(text, (run) => {
+    const canBePart = run.core !== null && run.digits.length > 1;
+    if (parts.length && !(canBePart && run.near)) [parts.length, partDigits] = [0, ""];
+    if (canBePart) {
+      parts.push(run);
+      partDigits += run.digits;
+      while (partDigits.length > TFN_LENGTH) partDigits = partDigits.slice(parts.shift()?.digits.length);
+    }
+    if (parts.length > 1 && isTfn(partDigits)) {
+      while ((suspects.at(-1)?.start ?? -1) >= (parts[0]?.start ?? 0)) suspects.pop();
+      suspects.push(...parts);
+    } else {
+      const suspect = suspectPart(run);
+      if (suspect) suspects.push(suspect);
+    }
+  });
+  return suspects;
 }
 
 /** Masks texts that are read one after another, such as chat turns, so that a TFN split between them is caught. */

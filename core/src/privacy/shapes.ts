@@ -22,19 +22,20 @@ const amount = anyOf(
   `(?<=[$£€] ?|(?:aud|usd|nzd) ?)${DOLLARS}(?:\\.\\d{1,3})?(?!\\.?\\d|,\\d{3})`,
 );
 
-const numericDate = (by: string) =>
-  whole(
-    anyOf(
-      `${anyOf(DAY + by + MONTH, MONTH + by + DAY)}${by}${anyOf(YEAR, "[0-3]\\d")}`,
-      `${YEAR}${by}${MONTH}${by}${DAY}`,
-    ),
-    by,
-  );
+/** The separator that the look-ahead captures, so that a date uses the same one throughout. */
+const BY = "(?:\\1)";
+const numericDate = `(?=\\d{1,4}([-/.]))${whole(
+  anyOf(
+    `${anyOf(DAY + BY + MONTH, MONTH + BY + DAY)}${BY}${anyOf(YEAR, "[0-3]\\d")}`,
+    `${YEAR}${BY}${MONTH}${BY}${DAY}`,
+  ),
+  BY,
+)}`;
 
-const namedDate = anyOf(
-  `${NTH_DAY}[ -]?${MONTH_NAME}(?:[ ,.-]{0,2}${YEAR}(?!\\.?\\d))?`,
-  `${NTH_DAY}(?<=(?:^|[^a-z])${MONTH_NAME}\\.? \\w{1,4}),? ${YEAR}(?!\\.?\\d)`,
-);
+const namedDate = `${NTH_DAY}${anyOf(
+  `[ -]?${MONTH_NAME}(?:[ ,.-]{0,2}${YEAR}(?!\\.?\\d))?`,
+  `,? ${YEAR}(?<=\\b${MONTH_NAME}\\.? \\w{1,4},? \\d{4})(?!\\.?\\d)`,
+)}`;
 
 const time = whole("(?:[01]?\\d|2[0-4])(?::[0-5]\\d){1,2}", ":");
 
@@ -42,10 +43,10 @@ const shortSpans = Array.from({ length: 40 }, (_, index) => `${index + 10}[-/]${
 const yearSpan = whole(anyOf(`20${anyOf(...shortSpans)}`, `${YEAR} ?[-/] ?${YEAR}`), "[-/]");
 
 /** An amount under $1,000,000, a date, a time or a span of years. */
-export const ALLOWED = anyOf(...["/", "-", "\\."].map(numericDate), amount, namedDate, time, yearSpan);
+export const ALLOWED = anyOf(numericDate, amount, namedDate, time, yearSpan);
 
 const UNIT = anyOf(
-  "[mck]?m|kms|[mk]?g|mcg|m?l|[kmgt]b|v|k?w|kwh|m?ah|[mg]?hz|gsm|pk|pack|pcs?|sheets",
+  "[mck]?m|kms|[mk]?g|mcg|ml|[kmgt]b|v|k?w|kwh|m?ah|[mg]?hz|gsm|pk|pack|pcs?|sheets",
   "c|cents|hrs?|hours?|days?|weeks?|months?|years?",
 );
 

@@ -49,16 +49,29 @@ const LETTERED_SEPARATOR = [
 /** One pipe with room on both sides is a table's rule. Any other may be a misread 1. */
 const PIPES = "\\|{2,}|\\|(?:(?=\\w)|(?<=\\w\\|))";
 
-const TOKEN = new RegExp(
-  [
-    `(?=\\d)(?:(${ALLOWED})|(${MEASURE})|(${MILLIONS}|\\d+))`,
-    `(${LABEL})`,
-    `(${MASK.replace(/[[\]]/g, "\\$&")})`,
-    LETTERED_SEPARATOR,
-    `([a-z][a-z${INVISIBLE}]*|${PIPES})`,
-  ].join("|"),
-  "gi",
+/** Tried in order, each only where one of its first characters stands. */
+const PATTERNS = [
+  ["allowed", /\d/, ALLOWED],
+  ["maybe", /\d/, MEASURE],
+  ["digits", /\d/, `${MILLIONS}|\\d+`],
+  ["label", /t/i, LABEL],
+  ["mask", /\[/, MASK.replace(/[[\]]/g, "\\$&")],
+  ["separator", /[&<%=\\a]/i, LETTERED_SEPARATOR],
+  ["word", /[a-z|]/i, `[a-z][a-z${INVISIBLE}]*|${PIPES}`],
+] as const;
+
+const compiled = PATTERNS.map(([name, first, source]) => ({ name, first, pattern: new RegExp(source, "iy") }));
+const patternsByCode = Array.from({ length: 128 }, (_, code) =>
+  compiled.filter(({ first }) => first.test(String.fromCharCode(code))),
 );
+
+function patternAt(text: string, position: number) {
+  for (const entry of patternsByCode[text.charCodeAt(position)] ?? []) {
+    entry.pattern.lastIndex = position;
+    if (entry.pattern.test(text)) return entry;
+  }
+  return undefined;
+}
 
 /** More digits than any TFN has, so that what joins an earlier mask goes with it. */
 const MASKED_DIGITS = "0".repeat(10);
@@ -66,7 +79,7 @@ const MASKED_DIGITS = "0".repeat(10);
 type Reading = Pick<Token, "kind" | "digits"> | "separator" | "word";
 
 const isDigit = (character = "") => character >= "0" && character <= "9";
-const digitsOf = (number: string) => (number.length === 1 ? number : number.replace(/\D/g, ""));
+const digitsOf = (number: string) => (number.length < 3 ? number : number.replace(/\D/g, ""));
 
 function readWord(written: string): Reading {
   const word = written.replaceAll(INVISIBLE, "");
@@ -81,37 +94,36 @@ function readWord(written: string): Reading {
 
 /** A word reads differently when it touches a digit: the S of 88S is a 5, and the k of 8k7 only parts them. */
 function besideDigits(reading: Reading, word: string, before: boolean, after: boolean): Reading {
-  if (reading === "word") return before && after && /^[^x]$/i.test(word) ? "separator" : reading;
+  if (reading === "word") return before && after && word.length === 1 && !"xX".includes(word) ? "separator" : reading;
   if (reading === "separator" || word[0] === "|" || !(before || after)) return reading;
   return { kind: "digits", digits: reading.digits };
 }
 
-/** Everything in the text that could be read as digits, and every mention of a TFN, in order. */
-export function tokenise(text: string): Token[] {
+/** Hands over everything in the text that could be read as digits, and every mention of a TFN, in order. */
+export function readTokens(text: string, take: (token: Token) => void): void {
   const folded = fold(text);
   const words = new Map<string, Reading>();
-  const tokens: Token[] = [];
-  let joined = false;
 
-  function read(match: RegExpExecArray): Reading {
-    const [, allowed, measure, numeral, label, mask, word] = match;
-    if (numeral) return { kind: "digits", digits: digitsOf(numeral) };
-    if (allowed) return { kind: "allowed", digits: digitsOf(allowed) };
-    if (measure) return { kind: "maybe", digits: digitsOf(measure) };
-    if (label) return { kind: "label", digits: "" };
-    if (mask) return { kind: "digits", digits: MASKED_DIGITS };
-    if (!word) return "separator";
-    let reading = words.get(word);
-    if (!reading) words.set(word, (reading = readWord(word)));
-    return besideDigits(reading, word, isDigit(folded[match.index - 1]), isDigit(folded[match.index + word.length]));
+  function read(name: (typeof PATTERNS)[number][0], start: number, end: number): Reading {
+    if (name === "separator") return name;
+    if (name === "mask") return { kind: "digits", digits: MASKED_DIGITS };
+    const written = folded.slice(start, end);
+    if (name !== "word") return { kind: name, digits: digitsOf(written) };
+    let reading = words.get(written);
+    if (!reading) words.set(written, (reading = readWord(written)));
+    return besideDigits(reading, written, isDigit(folded[start - 1]), isDigit(folded[end]));
   }
 
-  for (let match = TOKEN.exec(folded); match; match = TOKEN.exec(folded)) {
-    const reading = read(match);
+  let joined = false;
+  for (let start = 0, end; start < folded.length; start = end) {
+    const found = patternAt(folded, start);
+    end = found ? found.pattern.lastIndex : start + 1;
+    const reading = found ? read(found.name, start, end) : "separator";
     if (reading === "word") joined = false;
     if (typeof reading === "string") continue;
-    tokens.push({ kind: reading.kind, digits: reading.digits, start: match.index, end: TOKEN.lastIndex, joined });
+    // The second half of a surrogate pair belongs with the first.
+    if (folded[end] === INVISIBLE) end++;
+    take({ kind: reading.kind, digits: reading.digits, start, end, joined });
     joined = reading.kind !== "label";
   }
-  return tokens;
 }
