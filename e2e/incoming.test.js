@@ -1,0 +1,83 @@
+import { expect, test } from "vitest";
+import { receiptScan } from "../server/test/reading/draw.ts";
+import {
+  apiAs,
+  byRole,
+  importFiles,
+  newEmail,
+  newUser,
+  onboard,
+  openApp,
+  receipt,
+  receiptPdf,
+  see,
+  signIn,
+  tap,
+  withServer,
+} from "./support/index.js";
+
+const server = withServer();
+
+const documentsOf = async (api) => (await api("GET", "/documents")).documents;
+const asPdf = (name, buffer) => ({ name, mimeType: "application/pdf", buffer });
+
+/** Drops a file on the page, which is how a browser shares one. */
+async function share(page, name, buffer) {
+  const dataTransfer = await page.evaluateHandle(
+    ([name, bytes]) => {
+      const transfer = new DataTransfer();
+      transfer.items.add(new File([Uint8Array.from(bytes)], name));
+      return transfer;
+    },
+    [name, [...buffer]],
+  );
+  await page.dispatchEvent("body", "drop", { dataTransfer });
+}
+
+test("4. Shared PDF", async () => {
+  const { page, api } = await newUser(server);
+  await share(page, "Invoice 12.pdf", await receiptPdf(receipt()));
+  await see(page, "Add this to your receipts?");
+  await see(page, "Invoice 12.pdf");
+  expect(await documentsOf(api)).toEqual([]);
+
+  await tap(page, "Add receipt");
+  await see(page, /^Shared .* · Analysed$/);
+  expect(await documentsOf(api)).toMatchObject([{ source: "share", mimeType: "application/pdf", totalCents: 8745 }]);
+});
+
+test("a share waits through a restart, sign-in and onboarding, and can be declined", async () => {
+  const { page } = await openApp(server);
+  await byRole(page, "button", "Sign in").waitFor();
+  await share(page, "Early.pdf", await receiptPdf(receipt()));
+  await see(page, "Your shared file is kept. Sign in to add it.");
+
+  await page.reload();
+  const email = newEmail();
+  await signIn(page, email);
+  await onboard(page);
+  await see(page, "Early.pdf");
+  await tap(page, "Don't add");
+  await page.getByText("Early.pdf").waitFor({ state: "detached" });
+  expect(await documentsOf(await apiAs(server, email))).toEqual([]);
+});
+
+test("an import of several files names each one that it refuses", async () => {
+  const { page, api } = await newUser(server);
+  await importFiles(
+    page,
+    asPdf("good.pdf", await receiptPdf(receipt())),
+    asPdf("empty.pdf", Buffer.alloc(0)),
+    asPdf("notes.pdf", Buffer.from("Just some notes")),
+    asPdf("huge.pdf", Buffer.alloc(21 * 1024 * 1024, "%PDF-1.7\n")),
+    asPdf("screenshot.pdf", await receiptScan(receipt())),
+  );
+  await see(page, "3 files weren't added");
+  for (const words of ["empty.pdf", /is empty/, "notes.pdf", /not a JPEG/, "huge.pdf", /over the 20 MB/])
+    await see(page, words);
+  await tap(page, "Close");
+
+  await byRole(page, "heading", "Documents").waitFor();
+  const types = async () => (await documentsOf(api)).map(({ mimeType }) => mimeType).sort();
+  await expect.poll(types).toEqual(["application/pdf", "image/png"]);
+});
