@@ -35,9 +35,9 @@ export function findAbn(lines: Line[], merchant: { name: string; spot?: Spot } |
     labelledAbns(lines, spot).map((abn) => ({ abn, spot, party: partyOf(lines, spot) })),
   );
   const firstWord = merchant?.name.toLowerCase().split(" ")[0];
-  const isNamed = ({ at }: Spot) => !!firstWord && lines[at]?.text.toLowerCase().includes(firstWord);
-  const distance = ({ at, cell }: Spot, name = merchant?.spot) =>
-    name ? Math.abs(at - name.at) + (cell.left > name.cell.right || cell.right < name.cell.left ? 4 : 0) : at;
+  const isNamed = ({ line }: Spot) => !!firstWord && line.text.toLowerCase().includes(firstWord);
+  const distance = ({ line: { row }, cell }: Spot, name = merchant?.spot) =>
+    name ? Math.abs(row - name.line.row) + (cell.left > name.cell.right || cell.right < name.cell.left ? 4 : 0) : row;
   const suppliers = found.filter(({ party, spot }) => party !== "customer" || isNamed(spot));
   const winner = best(suppliers, ({ party, spot }) => (party === "supplier" || isNamed(spot) ? 0 : -distance(spot)));
   return { abn: winner?.abn ?? null, misread: found.length ? [] : lines.filter(({ text }) => LABEL.test(text)) };

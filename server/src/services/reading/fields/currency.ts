@@ -6,7 +6,7 @@ import { anyOf, best, containing, containingGlued } from "./words";
 const SIGNS: Record<string, string> = currencies.signs;
 // Letters name a currency only as a word of their own, and "RM" only by a price or as a column's unit.
 const MARK = new RegExp(
-  String.raw`(?<![A-Za-z])(?:${anyOf(currencies.codes.split(" "))}(?![A-Za-z])|RM(?= ?-?\d+[.,]\d\d|\)|$))|` +
+  String.raw`(?<![A-Za-z])(?:${anyOf(currencies.codes.split(" "))}(?![A-Za-z])|RM(?= ?-?\d+[.,]\d\d|\)))|` +
     String.raw`(?<![A-Za-z])${anyOf(Object.keys(SIGNS).filter((sign) => sign !== "RM"))}(?![A-Za-z])`,
   "g",
 );
@@ -18,6 +18,7 @@ const AUSTRALIAN = containing(currencies.australianPlaces);
 const AMERICAN_ADDRESS = new RegExp(
   String.raw`[a-z],? ${anyOf(currencies.americanStates.split(" "))},? \d{5}\b|, [A-Z]{2} \d{5}\b`,
 );
+const MAX_HEADING_LENGTH = 12;
 const STATEMENT = /\b(?:amounts?|prices?|charges?|currency|totals?|figures|billed)\b/i;
 
 /** OCR doubles a dollar sign into "S$" more often than it meets a Singapore one. */
@@ -41,10 +42,18 @@ function currencyOfPlace(lines: Line[]): string | undefined {
   return commonest(hasAmericanAddress(lines) ? [...codes, "USD"] : codes);
 }
 
+/** OCR cannot read the euro sign, but a whole receipt written "12,50" gives it away. */
+const hasDecimalCommas = (entries: Entry[]) =>
+  entries.length > 2 &&
+  entries.every(({ line }) => !/\$|\d\.\d\d(?![.\d])/.test(line.text)) &&
+  entries.some(({ line }) => /\d,\d\d(?!\d)/.test(line.text));
+
 /** The total's currency: as marked on it, else on the other amounts, else that of the seller's country. */
 export function findCurrency(lines: Line[], entries: Entry[], totals: Entry[]): string {
   const priced = new Set(entries.map(({ line }) => line));
-  const others = lines.filter((line) => priced.has(line) || STATEMENT.test(line.text));
+  const others = lines.filter(
+    (line) => priced.has(line) || line.text.length <= MAX_HEADING_LENGTH || STATEMENT.test(line.text),
+  );
   const place = currencyOfPlace(
     lines.filter((line) => !entries.length || !priced.has(line) || /gst|tax|vat|hst/i.test(line.text)),
   );
@@ -52,7 +61,12 @@ export function findCurrency(lines: Line[], entries: Entry[], totals: Entry[]): 
   // One stray mark on an Australian receipt is a product's name, an exchange rate or a misread.
   const isStray =
     place === "AUD" && marks.length === 1 && others.some((line) => priced.has(line) && marksIn(line).length);
-  return totals.flatMap(({ line }) => marksIn(line))[0] ?? (isStray ? undefined : commonest(marks)) ?? place ?? "AUD";
+  return (
+    totals.flatMap(({ line }) => marksIn(line))[0] ??
+    (isStray ? undefined : commonest(marks)) ??
+    place ??
+    (hasDecimalCommas(entries) ? "EUR" : "AUD")
+  );
 }
 
 /** Whether 03/04 is the fourth of March. Sellers elsewhere charge in US dollars too, so the place decides. */

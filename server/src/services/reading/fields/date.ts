@@ -29,7 +29,8 @@ const FORMATS = [
 /** Checked in this order. A time of day adds one, and a date that scores nothing is not the purchase date. */
 const LABEL_SCORES: [RegExp, number][] = [
   [containing(words.never), -1],
-  [containing(words.issued), 8],
+  [containing(words.issued), 9],
+  [containing(words.ordered), 7],
   [containing(words.visit), 2.5],
   [containing(words.other), -0.5],
   [containing(words.paid), 6],

@@ -23,9 +23,7 @@ interface Group {
   amounts: Placed[];
 }
 
-const TAX_TABLE_LINES = 6;
-/** No country's sales tax is a larger part of the total. */
-const MAX_TAX_SHARE = 0.22;
+const MAX_AMOUNTS_IN_CELL = 6;
 const TAX_CODE = /^\W*(?:gst(?: ?free| on \w+)?|(?:inc|ex)l?\.? ?gst|free?|n-?t|zrl|each|ea|aud|usd|nzd|myr)\W*$/i;
 
 const isWording = (text: string) => hasWord(text) && !TAX_CODE.test(text);
@@ -35,7 +33,7 @@ function groupsOf(line: Line, at: number): { groups: Group[]; rest: string } {
   const groups: Group[] = [];
   let texts: string[] = [];
   line.cells.forEach((cell, column) => {
-    const found = findAmounts(cell.text, line.isExact);
+    const found = findAmounts(cell.text, line.isExact).slice(-MAX_AMOUNTS_IN_CELL);
     const mayGuess = !line.isExact && !found.length && !groups.length && column > 0 && cell.right > 0.8;
     let from = 0;
     for (const amount of mayGuess ? guessAmount(cell.text) : found.filter(({ isRate }) => !isRate)) {
@@ -123,48 +121,8 @@ function entriesOf(lines: Line[], line: Line, at: number): Entry[] {
   return isSentence ? entries.map((entry) => ({ ...entry, isInProse: true, isPlain: false })) : entries;
 }
 
-/** "Total incl. GST" names the total on one receipt and the tax on another. Its size tells which. */
-function withTaxToldApart(entries: Entry[]): Entry[] {
-  const sums = entries.filter(
-    ({ role, isGuess }) => !isGuess && ["total", "subtotal", "newCharges", "due", "payment"].includes(role),
-  );
-  const largest = Math.abs(best(sums, ({ cents }) => Math.abs(cents))?.cents ?? 0);
-  const printedElsewhere = new Set(sums.filter(({ concepts }) => !concepts.has("tax")).map(({ cents }) => cents));
-  return entries.map((entry) => {
-    const { role, concepts, cents } = entry;
-    const mayBeTax = (role === "total" || role === "newCharges") && concepts.has("tax") && !printedElsewhere.has(cents);
-    const isSmall = Math.abs(cents) <= largest * MAX_TAX_SHARE;
-    return mayBeTax && (isSmall || !(concepts.has("total") || concepts.has("amount") || concepts.has("charges")))
-      ? { ...entry, role: "tax" }
-      : entry;
-  });
-}
-
-/** Rounding is a few cents. More than that is the rounded sum, or an adjustment to a bill. */
-function withRoundingToldApart(entry: Entry): Entry {
-  if (entry.role !== "rounding" || [entry.cents, ...entry.alternatives].some((cents) => Math.abs(cents) < 100))
-    return entry;
-  return { ...entry, role: /r(?:ou)?nd/i.test(entry.line.text) ? "subtotal" : "item" };
-}
-
-function isTaxTableHeading({ text, isExact }: Line): boolean {
-  if (!/summ|anal|break/i.test(text)) return false;
-  const { concepts } = readLabel(text, isExact);
-  return concepts.has("summary") && concepts.has("tax");
-}
-
-/** Every amount on the receipt, in reading order. */
-export function findEntries(lines: Line[]): Entry[] {
-  let taxTableEnd = -1;
-  const entries = lines.flatMap((line, at) => {
-    if (isTaxTableHeading(line)) taxTableEnd = at + TAX_TABLE_LINES;
-    return entriesOf(lines, line, at).map((entry): Entry => {
-      const isTaxRow = at <= taxTableEnd && entry.columns.length > 1;
-      return isTaxRow ? { ...entry, role: "tax" } : withRoundingToldApart(entry);
-    });
-  });
-  return withTaxToldApart(entries);
-}
+/** Every amount on the receipt, in reading order, with the role that its label alone gives it. */
+export const findEntries = (lines: Line[]): Entry[] => lines.flatMap((line, at) => entriesOf(lines, line, at));
 
 export const withRole = (entries: Entry[], ...roles: Entry["role"][]) =>
   entries.filter((entry) => roles.includes(entry.role) && !entry.isGuess);

@@ -19,7 +19,7 @@ const isCharge = ({ role, isGuess, isInProse, labelCells, columns }: Entry) =>
 
 /** A product whose name reads like a sum ("Cash book", "Gift card"), or whose amount is damaged. */
 const mayBeCharge = (entry: Entry) =>
-  !entry.isInProse && (!entry.isPlain || entry.role === "item" || entry.role === "prepaid");
+  !entry.isInProse && (!entry.isPlain || entry.role === "item" || entry.concepts.has("fee"));
 
 /** Tables put the line's total last, or before a column of GST or a running balance. */
 const COLUMN_CHOICES: ((entry: Entry) => number | undefined)[] = [

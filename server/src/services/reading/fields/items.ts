@@ -16,7 +16,7 @@ const STOCK_CODE = /^(?:[A-Z]{0,4}-?\d{4,}[A-Z]?|[A-Z]{2,4}-[A-Z\d-]*\d[A-Z\d-]*
 const DETAIL = /^\W*(?:s\/n|serial|sku|imei|item (?:no|code)|barcode|plu|renews|report a problem)\b/i;
 const COUNTS = [
   /\b(?:qty|quantity):? ?(\d{1,4})(?![\d.])/i,
-  /(?:^| )(\d{1,4}) ?(?:@|[x×*](?= ?\$?\d+\.|$))/i,
+  /(?:^| )(\d{1,4}) ?(?:(?:ea|pk|pcs?|units?)? ?@|[x×*](?= ?\$?\d+\.|$))/i,
   /^(\d{1,3}) ?[x×] /i,
   / [x×] ?(\d{1,2})$/i,
 ];
@@ -43,7 +43,8 @@ function quantityOf({ entry, cents }: Charge, notes: string[]): number {
   const stated = [entry.labelCells.join(" "), ...notes].flatMap((text) =>
     COUNTS.flatMap((pattern) => pattern.exec(text)?.[1] ?? []),
   )[0];
-  const leading = !prices.length && /^([1-9]) \p{L}{3}(?!h\b|e\b)/u.exec(entry.labelCells.join(" "))?.[1];
+  const [, first, word = ""] = /^([1-9]) (\p{L}+)/u.exec(entry.labelCells.join(" ")) ?? [];
+  const leading = !prices.length && !isMeasure(word) && first;
   const count = proven ?? Number(stated ?? (leading || (prices.length ? 1 : counts[0]) || 1));
   return proven || (count > 0 && cents % count === 0) ? count : 1;
 }

@@ -82,7 +82,8 @@ function plainRole(has: Has): Role {
         : has("paid", "prepaid")
           ? "prepaid"
           : "discount";
-  if (has("fee") && !(has("total") && has("including"))) return "item";
+  if (has("fee") && !has("total")) return "item";
+  if (has("fee") && !has("including", "paid", "due")) return "subtotal";
   if (has("prepaid")) return "prepaid";
   if (has("excluding")) return has("total", "sub", "amount", "charges") ? "subtotal" : "aside";
   if (has("tax") && !has("including", "final", "after")) return has("and") ? "item" : "tax";
@@ -102,7 +103,7 @@ function looseRole(has: Has, words: (Concept | undefined)[]): Role {
   const telling = words.filter((concept) => concept !== "filler");
   const [first, last] = [telling[0], telling.at(-1)];
   const isSum = [first, last].some((concept) => concept === "total" || concept === "sub");
-  if (isSum) return has("fee", "discount") ? "aside" : plainRole(has);
+  if (isSum) return has("discount") ? "aside" : plainRole(has);
   const opensWithTax =
     (first === "including" && has("tax")) || (words[0] === "tax" && ["filler", "including"].includes(words[1] ?? ""));
   const isMostlyKnown = telling.filter(Boolean).length >= Math.max(3, telling.length - 1);

@@ -25,6 +25,7 @@ const VALUE = /^[A-Z]{0,3}\W{0,3}\d[\d\W]*$/;
 
 const NUMBER_WITH_SLIPS = /(?<![a-z\d])[\dOIl]+(?:[.,/:-][\dOIl]+)+(?<![Il])(?![a-z])/gi;
 
+const SPACED_CAPITALS = /(?<!\S)(?:[A-Z] ){3,}[A-Z](?![A-Za-z])/g;
 const WORD_WITH_ZEROS = /(?<![\w.$])(?=0?[a-z]0*[a-z])[a-z0]+(?![\w.%])/gi;
 
 const tidied = (text: string) =>
@@ -35,6 +36,7 @@ const tidied = (text: string) =>
     .replace(/[−–—]/g, "-")
     .replace(/[._=*-]{3,}(?!\d{4}\b)|\s/g, " ")
     .replace(/ +/g, " ")
+    .replace(SPACED_CAPITALS, (word) => word.replaceAll(" ", ""))
     .trim();
 
 const withLettersMended = (text: string) =>

@@ -1,4 +1,5 @@
 import words from "../../../../data/reading/parties.json";
+import { datesIn } from "./date";
 import type { Entry } from "./entries";
 import { neighbour, neighbours, spotsOf, type Line, type Spot } from "./lines";
 import type { MailHeader } from "./mail-header";
@@ -10,6 +11,7 @@ import {
   LEGAL_FORM,
   MALAYSIAN_FORM,
   nameIn,
+  OPERATOR,
   TRADE,
   tradingNameIn,
 } from "./names";
@@ -25,11 +27,13 @@ interface Candidate extends Merchant {
   score: number;
 }
 
+const SCORES = { tradingAs: 8, mailed: 5.5, introduced: 5, echoed: 2, customer: -6 };
 const HEAD_LINES = 14;
 /** Names stand at the top or in the small print at the end, so the middle of a long document is not searched. */
 const SEARCHED_LINES = 120;
 const MAIL_ROBOT = new RegExp(`${phrase(words.mailRobots)}| via .*|<.*|\\S*@.*|"`, "gi");
 const REGISTRATION = /\bA\.?B\.?N|\d{5,} ?-? ?[A-Z]\b|\b(?:gst|reg)\b/i;
+const SLOGAN = /^\p{Lu}\S* (?:\S+ )?\p{Ll}{3,} \p{Ll}{3,}/u;
 const PERSON = /^\p{Lu}[\p{L}.]*(?: \p{Lu}[\p{L}'-]*){1,2}$/u;
 /** Type smaller than this part of the width is on a sheet of paper, not a docket. */
 const LETTER_TYPE = 0.028;
@@ -41,7 +45,7 @@ function medianHeight(spots: Spot[]): number {
 }
 
 /** A long name runs over two lines, in one size of type. */
-function wholeName(lines: Line[], spot: Spot, name: string, bodyHeight: number): string {
+function wholeName({ lines, bodyHeight }: Layout, spot: Spot, name: string): string {
   const joins = (upper: Spot | undefined, lower: Spot | undefined) => {
     const [start, end] = [nameIn(upper?.cell.text ?? ""), nameIn(lower?.cell.text ?? "")];
     if (!upper || !lower || !start || !end || LEGAL_FORM.test(start)) return null;
@@ -56,69 +60,87 @@ function wholeName(lines: Line[], spot: Spot, name: string, bodyHeight: number):
   return joins(neighbour(lines, spot, -1), spot) ?? joins(spot, neighbour(lines, spot, 1)) ?? name;
 }
 
-function printedCandidates(lines: Line[], firstAmountAt: number): Candidate[] {
-  const spots = spotsOf(lines);
-  const bodyHeight = medianHeight(spots);
-  const customer = lines.map(({ text }) => GREETING.exec(text)?.[1]).find(Boolean);
-  const addressAt =
-    spots.find(
-      ({ at, cell }) => at > 0 && /\p{L}{4}/u.test(cell.text) && isAddress(cell.text) && !LEGAL_FORM.test(cell.text),
-    )?.at ?? HEAD_LINES;
-  let rank = 0;
-  return spots.flatMap((spot): Candidate[] => {
-    const { text, height, confidence } = spot.cell;
-    const tradingName = tradingNameIn(text);
-    const introducedName = introducedNameIn(text);
-    const name = nameIn(text);
-    if (!tradingName && !introducedName && !name) return [];
-    const party = partyOf(lines, spot);
-    const asCustomer = party === "customer" || (customer && name?.startsWith(`${customer} `)) ? -6 : 0;
-    if (tradingName) return [{ name: tradingName, spot, score: 8 + asCustomer }];
-    if (introducedName || !name) return introducedName ? [{ name: introducedName, spot, score: 4 }] : [];
+/** What the page as a whole says about where a name may stand. */
+interface Layout {
+  lines: Line[];
+  bodyHeight: number;
+  /** The line where the items begin, and the first lines with an address and with a date. */
+  headEndAt: number;
+  addressAt: number;
+  dateAt: number;
+}
 
-    const isInHead = spot.at < Math.min(HEAD_LINES, firstAmountAt);
-    const size = height / bodyHeight;
-    const below = neighbours(lines, spot, 1, 4).map(({ cell }) => cell.text);
-    const isLabelled =
-      SUPPLIER_HEADING.test(text) ||
-      SUPPLIER_HEADING.test(neighbour(lines, spot, -1)?.cell.text.replace(/: ?\S.*/, " x") ?? "");
-    const isRegistered = [text, ...below].some((other) => REGISTRATION.test(other) || CONTACT.test(other));
-    if (
-      !isInHead &&
-      !LEGAL_FORM.test(name) &&
-      !(isRegistered && (TRADE.test(name) || size > 1.2 || isLabelled || /A\.?B\.?N/.test(text + below[0])))
-    )
-      return [];
-    const isAddressee = height < LETTER_TYPE && size < 1.15 && !isRegistered && PERSON.test(name) && !TRADE.test(name);
-    const score =
-      (isInHead ? Math.max(1, 3 - 0.7 * rank++) : 0) +
-      Math.min(3.5, Math.max(0, size - 1.1) * (spot.line.isExact ? 6 : 4)) +
-      // A Malaysian docket is known by its registered company. An Australian "Pty Ltd" is often a family's trust.
-      (MALAYSIAN_FORM.test(name) && spot.at <= addressAt
-        ? 8
-        : MALAYSIAN_FORM.test(name)
-          ? 3
-          : LEGAL_FORM.test(name)
-            ? 1.5
-            : TRADE.test(name)
-              ? 2
-              : 0) +
-      (isLabelled && party === "supplier" ? 3 : 0) +
-      (isRegistered ? 1.5 : 0) +
-      (below[0] && (isAddress(below[0]) || REGISTRATION.test(below[0])) ? 1.5 : 0) +
-      // Handwriting, stamps and logos read as short, lower-case or unsure text.
-      (name.length < 4 || /^\d/.test(name) ? -2 : 0) +
-      (/\p{Lu}/u.test(name) ? 0 : -2) +
-      (confidence < 0.85 ? -3 : 0) +
-      (isAddressee ? -3 : 0) +
-      asCustomer;
-    return [{ name: wholeName(lines, spot, name, bodyHeight), spot, score }];
+/** How much a cell looks like the seller's name. `rank` counts the names above it. */
+function scoreOf(layout: Layout, spot: Spot, name: string, rank: number): number {
+  const { text, height, confidence } = spot.cell;
+  const textsTo = (step: 1 | -1) => neighbours(layout.lines, spot, step, 4).map(({ cell }) => cell.text);
+  const [above, below] = [textsTo(-1), textsTo(1)];
+  const size = height / layout.bodyHeight;
+  const isInHead = spot.at < layout.headEndAt;
+  const isLegal = LEGAL_FORM.test(name);
+  const isTrade = TRADE.test(name);
+  const isLabelled = SUPPLIER_HEADING.test(text) || SUPPLIER_HEADING.exec(above[0] ?? "")?.[0] === (above[0] ?? null);
+  const isRegistered = [text, ...below].some((other) => REGISTRATION.test(other) || CONTACT.test(other));
+  const signsOff = isRegistered && (isTrade || isLabelled || size > 1.2 || /A\.?B\.?N/.test(text + below[0]));
+  if (!isInHead && !isLegal && !signsOff) return -Infinity;
+
+  const details = below.find((other) => !isNameEnding(other) && !LEGAL_FORM.test(other)) ?? "";
+  const signs: [boolean, number][] = [
+    [isInHead, Math.max(1, 3 - 0.7 * rank)],
+    [size > 1.1, Math.min(3.5, (size - 1.1) * (spot.line.isExact ? 6 : 4))],
+    [isTrade && !isLegal, 2],
+    // An Australian "Pty Ltd" is often a family's trust behind the shop. A Malaysian docket goes by its company.
+    [isLegal, 1],
+    [MALAYSIAN_FORM.test(name), spot.at <= layout.addressAt ? 8 : 3],
+    [OPERATOR.test(text), -1.5],
+    [isLabelled, 3],
+    [isRegistered, 1.5],
+    [isAddress(details) || REGISTRATION.test(details), 1.5],
+    [!isLegal && size < 1.2 && (above.some(isAddress) || spot.at > layout.dateAt) && !signsOff, -2],
+    [SLOGAN.test(name), -3],
+    // The person whom a letter is addressed to.
+    [height < LETTER_TYPE && size < 1.15 && !isRegistered && !isTrade && PERSON.test(name), -3],
+    // Handwriting, stamps and logos read as short, lower-case or unsure text.
+    [name.length < 4 || /^\d/.test(name), -2],
+    [!/\p{Lu}/u.test(name), -2],
+    [confidence < 0.85, -3],
+  ];
+  return signs.reduce((score, [holds, weight]) => score + (holds ? weight : 0), 0);
+}
+
+function printedCandidates(lines: Line[], firstItemAt: number): Candidate[] {
+  const spots = spotsOf(lines);
+  const isAddressLine = ({ at, cell: { text } }: Spot) =>
+    at > 0 && /\p{L}{4}/u.test(text) && isAddress(text) && !LEGAL_FORM.test(text);
+  const layout: Layout = {
+    lines,
+    bodyHeight: medianHeight(spots),
+    headEndAt: Math.min(HEAD_LINES, firstItemAt),
+    addressAt: spots.find(isAddressLine)?.at ?? HEAD_LINES,
+    dateAt: spots.find(({ cell }) => datesIn(cell.text).length)?.at ?? Infinity,
+  };
+  const greeted = lines.map(({ text }) => GREETING.exec(text)?.[1]).find(Boolean);
+  let rank = 0;
+
+  function candidateAt(spot: Spot): Candidate | null {
+    const { text } = spot.cell;
+    const [tradingName, introducedName, name] = [tradingNameIn(text), introducedNameIn(text), nameIn(text)];
+    if (tradingName) return { name: tradingName, spot, score: SCORES.tradingAs };
+    if (introducedName) return { name: introducedName, spot, score: SCORES.introduced };
+    return name ? { name: wholeName(layout, spot, name), spot, score: scoreOf(layout, spot, name, rank++) } : null;
+  }
+
+  return spots.flatMap((spot) => {
+    const candidate = candidateAt(spot);
+    if (!candidate) return [];
+    const isCustomer = partyOf(lines, spot) === "customer" || (!!greeted && candidate.name.startsWith(`${greeted} `));
+    return { ...candidate, score: candidate.score + (isCustomer ? SCORES.customer : 0) };
   });
 }
 
 function mailCandidates({ sender, subject }: MailHeader): Candidate[] {
   const names = [nameIn(sender.replace(MAIL_ROBOT, "")), introducedNameIn(subject)];
-  return names.flatMap((name) => (name ? [{ name, score: 5.5 }] : []));
+  return names.flatMap((name) => (name ? [{ name, score: SCORES.mailed }] : []));
 }
 
 /** The business that sold the goods, by the name that it trades under. */
@@ -141,6 +163,6 @@ export function findMerchant(lines: Line[], entries: Entry[], mail: MailHeader |
       echoes.some(({ line, text }) => line !== spot?.line && (spot || "row" in line) && text.includes(stem))
     );
   };
-  const winner = best(candidates, (candidate) => candidate.score + (isEchoed(candidate) ? 2 : 0));
+  const winner = best(candidates, (candidate) => candidate.score + (isEchoed(candidate) ? SCORES.echoed : 0));
   return winner && winner.score > 0 ? winner : null;
 }

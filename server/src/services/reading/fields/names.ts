@@ -6,10 +6,11 @@ import { containing, containingGlued, madeOf, phrase, startingWith } from "./wor
 
 // OCR rarely gets both words of "Sdn Bhd" wrong, and often runs them on to the name.
 const SDN_BHD =
-  /[S5$][DO0][NHM][., ]{0,3}[B8][HNM][DO0]\b\.?|\bS[DO0]N[., ]{0,3}B\w{1,2}\b\.?|\bS\w{1,3}[., ]{0,3}BHD\b\.?/i;
+  /[S5$][DO0][NHM][., ]{0,3}[B8][HNM][DO0]\b\.?|\bS[DO0]N[., ]{0,3}\w{2,3}\b\.?|\bS\w{1,3}[., ]{0,3}BHD\b\.?/i;
 export const MALAYSIAN_FORM = containing(words.malaysianForms);
 export const LEGAL_FORM = containing(`${words.legalForms}, ${words.malaysianForms}`);
 export const TRADE = containingGlued(words.trades);
+export const OPERATOR = startingWith(words.operators);
 export const CONTACT = startingWith(words.contact);
 
 const UP_TO_LEGAL_FORM = new RegExp(`^.{2,}?${LEGAL_FORM.source}(?: ${LEGAL_FORM.source})?`, "i");
@@ -20,6 +21,7 @@ const TITLE_AFTER_NAME = /[ |:-]+(?:tax )?(?:invoice|receipt|logo)$/i;
 const STREET = containing(words.streets);
 const PLACE = containingGlued(words.places);
 const SENTENCE = startingWith(words.sentenceOpeners);
+const SENTENCE_WORD = containing(words.sentenceWords);
 const MAX_NAME_WORDS = 9;
 
 const isHeading = madeOf(words.headings);
@@ -34,6 +36,8 @@ export const isAddress = (text: string) =>
 export function nameIn(text: string): string | null {
   const spelled = text
     .replace(SUPPLIER_HEADING, "")
+    .replace(OPERATOR, "")
+    .replace(/^#?\d{5,} (?=\p{L})/u, (code) => (LEGAL_FORM.test(text) ? "" : code))
     .replace(/^(?:©|\(c\)|copyright)[ ©\d-]*/i, "")
     .replace(SDN_BHD, (form) => (/[a-z]/.test(form) ? " Sdn Bhd" : " SDN BHD"));
   const name = (UP_TO_LEGAL_FORM.exec(spelled)?.[0] ?? spelled)
@@ -44,7 +48,8 @@ export function nameIn(text: string): string | null {
   const letters = name.replace(/\P{L}/gu, "").length;
   if (letters < 2 || letters < name.length / 2.5 || name.split(" ").length > MAX_NAME_WORDS || isHeading(name))
     return null;
-  if (SENTENCE.test(name) && !LEGAL_FORM.test(name) && !TRADE.test(name)) return null;
+  const isSentence = SENTENCE.test(name) || (SENTENCE_WORD.test(name) && name.split(" ").length > 3);
+  if (isSentence && !LEGAL_FORM.test(name) && !(TRADE.test(name) && name.split(" ").length <= 4)) return null;
   const isOtherDetail =
     CONTACT.test(name) ||
     /:|@\S+\.|eftpos/i.test(name) ||

@@ -1,6 +1,7 @@
 import { findEntries, sizeOf, type Entry } from "./entries";
 import { itemSums, type Charge } from "./item-sums";
 import type { Line } from "./lines";
+import { withSettledRoles } from "./roles";
 import { findTotal, type Total } from "./total";
 import { best } from "./words";
 
@@ -29,7 +30,7 @@ function mended(entry: Entry): Entry {
  * with one another, wrongly. Only the items or the GST can expose that.
  */
 export function findSums(lines: Line[]): Sums {
-  const entries = findEntries(lines);
+  const entries = withSettledRoles(lines, findEntries(lines));
   const asRead = reconcile(entries);
   if (lines.every(({ isExact }) => isExact)) return asRead;
   const others = [entries.map((entry) => (entry.role === "item" ? entry : mended(entry))), entries.map(mended)].map(

@@ -10,17 +10,16 @@ export interface Candidate {
 
 export const WEIGHTS = { newCharges: 8, total: 6, due: 4.5, payment: 3, subtotal: 2, unnamed: 0.5 };
 /** A letter may give the amount only in a sentence: "Thank you for your gift of $50". */
-const PAYMENT_WORDS = ["paid", "total", "donation", "prepaid"] as const;
+const PAYMENT_WORDS = ["paid", "total", "due", "donation", "prepaid"] as const;
 const MAX_CANDIDATES = 12;
 
 function weightOf(entry: Entry, isAfterPayment: boolean): number {
   const { role, concepts, isPlain } = entry;
-  if (role === "item") {
-    const tellsOfPayment = !concepts.has("aside") && PAYMENT_WORDS.some((concept) => concepts.has(concept));
-    return entry.isInProse && tellsOfPayment ? WEIGHTS.payment : WEIGHTS.unnamed;
+  if (entry.isInProse) {
+    const tellsOfPayment = PAYMENT_WORDS.some((concept) => concepts.has(concept));
+    return tellsOfPayment && role !== "tax" && !concepts.has("aside") ? WEIGHTS.payment : 0;
   }
-  if (entry.isInProse && !isPlain)
-    return role === "total" || role === "due" || role === "payment" ? WEIGHTS.payment : 0;
+  if (role === "item") return WEIGHTS.unnamed;
   // A bare "Balance" may be what is left on a card.
   if (role === "due" && !concepts.has("due")) return WEIGHTS.subtotal;
   if (role === "payment") return concepts.has("cash") ? WEIGHTS.subtotal : WEIGHTS.payment;
