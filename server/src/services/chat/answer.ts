@@ -30,13 +30,13 @@ export const isShortEnough = (text: string) => text.split(/\s+/).length < WORD_L
 
 export const sourcesOf = (passages: Passage[]) => [...new Set(passages.map(({ source }) => source))];
 
-/** A follow-up that names no subject, such as "and last year?", takes the subject of the question before it. */
+/** A follow-up that names only a year, such as "and last year?", takes the subject of the question before it. */
 export function understand(typed: string, previous: string | undefined, today: CalendarDate): Enquiry {
   const question = typed.replaceAll(MASK, " ");
   const fy = yearAskedAbout(question, today);
   const hits = searchGuide(question);
-  const followsUp = previous && FOLLOW_UP.test(question) && !hits.some(({ named }) => named.length);
-  return { question, fy, hits: followsUp && fy !== undefined ? searchGuide(previous) : hits };
+  const followsUp = fy !== undefined && FOLLOW_UP.test(question) && !hits.some(({ named }) => named.length);
+  return { question, fy, hits: followsUp && previous ? searchGuide(previous) : hits };
 }
 
 function runnerUp([best, ...others]: Hit[]): Hit | undefined {

@@ -23,7 +23,7 @@ const STOP_WORDS = new Set(
 );
 const ABOUT_CLAIMS = /\b(claim|deduct|writ\w+ (\w+ )?off)/;
 const ABOUT_TAX = /\b(tax|ato|return|receipt|expense|work|job|boss|lodg|rate|cost|fee|paid|bought|\d|(im|ive|my)\b)/;
-const GENERAL_QUESTION = /^(what|who|where|why|how|tell|write|best|should)/;
+const GENERAL_QUESTION = /^(what|who|where|why|how|tell|write|best|should)(?! about)/;
 const OPEN_QUESTION = /\b(what|which|anything|list)/;
 
 const contentWords = (text: string) => wordsOf(text).filter((word) => !STOP_WORDS.has(word) && !/^\d/.test(word));
@@ -38,21 +38,21 @@ wording.addAll(passages);
 
 /** For each term, written without spaces, what it adds to each passage that lists it. */
 const termScores = new Map<string, Map<Passage, number>>();
-const guideTerms = passages.flatMap((passage) =>
+const vocabulary = passages.flatMap((passage) =>
   expandTerms(passage.terms).map(({ words, strength }): [string, string[]] => {
     const key = words.join("");
     termScores.set(key, (termScores.get(key) ?? new Map()).set(passage, TERM_SCORES[strength]));
     return [key, [words.join(" ")]];
   }),
 );
-const findTerms = termIndex(guideTerms);
-const findItems = termIndex(itemTerms);
+const guideTerms = termIndex(vocabulary);
+const purchases = termIndex(itemTerms);
 
 const fixTypo = typoFixer([
   ...STOP_WORDS,
-  ...guideTerms.flatMap(([, rows]) => wordsOf(rows.join(" "))),
+  ...guideTerms.phrases.flat(),
   ...passages.flatMap(({ answer, asks }) => wordsOf(`${answer} ${asks.join(" ")}`)),
-  ...itemTerms.flatMap(([, rows]) => wordsOf(rows.join(" "))),
+  ...purchases.phrases.flat(),
 ]);
 
 const respelled = (question: string) => wordsOf(question).map(fixTypo).join(" ");
@@ -60,14 +60,15 @@ const respelled = (question: string) => wordsOf(question).map(fixTypo).join(" ")
 export const asksAboutClaiming = (question: string) => ABOUT_CLAIMS.test(respelled(question));
 
 /** A bare "steel caps?" asks about a claim, but "best coffee in town?" names its subject only in passing. */
-const isOnTopic = (text: string) => ABOUT_CLAIMS.test(text) || ABOUT_TAX.test(text) || !GENERAL_QUESTION.test(text);
+const couldBePurchase = (text: string) => ABOUT_CLAIMS.test(text) || !GENERAL_QUESTION.test(text);
 
 /** Each passage's subjects in the text, with their scores. */
 function subjectsIn(text: string): Map<Passage, Map<string, number>> {
   const subjects = new Map(passages.map((passage) => [passage, new Map<string, number>()]));
-  const terms = findTerms(text);
+  const words = { written: text.split(" "), meant: text.split(" ") };
+  const terms = guideTerms.find(words);
   for (const { id } of terms) termScores.get(id)?.forEach((score, passage) => subjects.get(passage)?.set(id, score));
-  for (const item of findItems(text)) {
+  for (const item of couldBePurchase(text) ? purchases.find(words) : []) {
     const isTerm = terms.some(({ start, end }) => start <= item.start && end >= item.end);
     if (isTerm || item.strength === Strength.weak) continue;
     for (const passage of passages.filter(({ kinds }) => kinds.includes(item.id))) {
@@ -91,7 +92,7 @@ export interface Hit {
 export function searchGuide(question: string): Hit[] {
   const text = respelled(question);
   const wordCount = new Set(contentWords(text).map((word) => stemmer(word))).size;
-  const onTopic = isOnTopic(text);
+  const onTopic = couldBePurchase(text) || ABOUT_TAX.test(text) || findOccupation(text);
   const results = wording.search(text);
   return [...subjectsIn(text)]
     .flatMap(([passage, subjects]) => {

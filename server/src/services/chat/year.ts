@@ -2,11 +2,16 @@ import { type CalendarDate, fyOf } from "@tax-receipts/core";
 
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 
-const SPAN = /(?<![\d/$-])(?:20)?([123]\d) ?[-–/] ?(?:20)?([123]\d)(?![\d/-])/g;
+/** What follows a number that only looks like a year: 2025 km, or 20-21 hours. */
+const NO_UNIT = "(?! ?(?:k|hour|hr|day|week|dollar|buck))";
+
+const SPAN = new RegExp(`(?<![\\d/$-])(?:20)?([123]\\d) ?[-–/] ?(?:20)?([123]\\d)(?![\\d/-])${NO_UNIT}`, "g");
 const MONTH_AND_YEAR = new RegExp(`\\b(${MONTHS.join("|")})[a-z]{0,6},? (20[123]\\d)\\b`);
 const NUMERIC_DATE = /\b\d\d?[/-](\d\d?)[/-](20[123]\d)\b/;
-/** "FY25" and "my 2025 return" name a year by its end. Not an amount or a distance, such as $2020 or 2025 km. */
-const END_YEAR = /\bfy ?(?:20)?([123]\d)\b|(?<![$\d,.])\b20([123]\d)\b(?! ?(?:k|hour|hr|dollar|buck))/;
+/** "FY25", "for 2025" and "my 2025 return" name a year by its end. */
+const END_YEAR = new RegExp(
+  `\\b(?:fy ?(?:20)?|(?:in|for|year) 20)([123]\\d)\\b${NO_UNIT}|\\b20([123]\\d) (?:return|tax|fin|fy|income|rate)`,
+);
 const RELATIVE = /\b(last|previous|this|next) (?:financial |tax |income )?(?:year|yr|fy)/g;
 const OFFSETS: Record<string, number> = { last: -1, previous: -1, this: 0, next: 1 };
 
