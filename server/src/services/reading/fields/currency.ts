@@ -1,7 +1,7 @@
 import currencies from "../../../../data/reading/currencies.json";
-import type { Entry } from "./entries";
-import type { Line } from "./lines";
-import { anyOf, best, containing, containingGlued } from "./words";
+import type { Entry } from "./sums/entries";
+import type { Line } from "./text/lines";
+import { anyOf, best, containing, containingGlued } from "./text/words";
 
 const SIGNS: Record<string, string> = currencies.signs;
 // Letters name a currency only as a word of their own, and "RM" only by a price or as a column's unit.

@@ -1,8 +1,9 @@
 import type { CalendarDate } from "@tax-receipts/core";
 import words from "../../../../data/reading/dates.json";
-import { findAmounts } from "./amounts";
-import { labelsOf, spotsOf, type Line, type Spot } from "./lines";
-import { anyOf, best, containing } from "./words";
+import { findAmounts } from "./text/amounts";
+import { datesIn } from "./text/dates";
+import { labelsOf, spotsOf, type Line, type Spot } from "./text/lines";
+import { best, containing } from "./text/words";
 
 export interface FoundDate {
   date: CalendarDate | null;
@@ -10,21 +11,6 @@ export interface FoundDate {
   /** Lines that print the date, or something like one. */
   lines: Line[];
 }
-
-const MONTH = `(?<name>${anyOf([...words.months, ...words.months.map((month) => month.slice(0, 3)), "sept", "0ct", "n0v"])})`;
-// OCR may run the time on to the year: "02/11/2610:38".
-const END = String.raw`(?:(?![\d:]|[.,/]\d)|(?=\d\d?[:.]\d\d))`;
-const YEAR = String.raw`(?<year>20\d\d|\d\d)${END}`;
-const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th)?`;
-const FORMATS = [
-  String.raw`(?<!\d)(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)${END}`,
-  String.raw`(?<![\d$]|\d[/.])(?<day>\d\d?) ?(?<mark>[-/.]) ?(?<month>\d\d?) ?(?:\k<mark>|[-/.](?=20\d\d)) ?${YEAR}`,
-  String.raw`(?<![\d$]|\d[:.])${DAY}(?: of |[-/., ]{0,2})${MONTH}[-/.,' ]{0,3}${YEAR}`,
-  String.raw`(?<![a-z])${MONTH}[-/. ]{0,2}${DAY}(?:[-/,. ]{1,2}|(?=20\d\d))(?<year>20\d\d)${END}`,
-  String.raw`(?<!\d)(?<year>20\d\d)[-/ ]${MONTH}[-/ ](?<day>\d\d?)${END}`,
-  String.raw`(?<=date\W{0,3})(?<day>\d\d)[ 17]?(?<month>\d\d)[ /17]?(?<year>20\d\d)${END}`,
-  String.raw`(?<=date\W{0,3})(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)${END}`,
-].map((format) => new RegExp(format, "gi"));
 
 /** Checked in this order. A time of day adds one, and a date that scores nothing is not the purchase date. */
 const LABEL_SCORES: [RegExp, number][] = [
@@ -42,31 +28,6 @@ const MAX_LABEL_LENGTH = 40;
 const TIME = /\d:\d\d/;
 const SPAN_STARTS = /^ ?(?:-|to|until|through) ?(?:\d\d?[-/. ]?(?:\d\d?[-/.]|[a-z]{3})|[a-z]{3,9} \d|20\d\d-)/i;
 const SPAN_ENDS = /(?:\d|\d [a-z]{3,9}) ?(?: -|to|until|through) ?$/i;
-
-function calendarDate(year: number, month: number, day: number): CalendarDate | null {
-  const date = new Date(Date.UTC(year < 100 ? 2000 + year : year, month - 1, day));
-  return date.getUTCMonth() === month - 1 && date.getUTCDate() === day ? date.toISOString().slice(0, 10) : null;
-}
-
-/** The dates in a text. One that cannot be a real day, perhaps through a misread digit, is null. */
-export function datesIn(text: string, isAmerican = false): { date: CalendarDate | null; start: number; end: number }[] {
-  if (!/\d\d/.test(text)) return [];
-  const found = FORMATS.flatMap((format) =>
-    [...text.matchAll(format)].map(({ 0: printed, index: start, groups = {} }) => {
-      const name = groups.name?.toLowerCase().replace("0", "o");
-      const month = name ? words.months.findIndex((full) => full.startsWith(name)) + 1 : Number(groups.month);
-      const [year, day] = [Number(groups.year), Number(groups.day)];
-      const dayFirst = calendarDate(year, month, day);
-      const monthFirst = groups.mark ? calendarDate(year, day, month) : null;
-      return {
-        date: isAmerican ? (monthFirst ?? dayFirst) : (dayFirst ?? monthFirst),
-        start,
-        end: start + printed.length,
-      };
-    }),
-  ).sort((a, b) => a.start - b.start);
-  return found.filter(({ start }, index) => start >= (found[index - 1]?.end ?? 0));
-}
 
 function scoreOf(lines: Line[], spot: Spot, before: string, after: string): number {
   if (SPAN_STARTS.test(after) || SPAN_ENDS.test(before)) return 0;

@@ -1,7 +1,7 @@
 import { sumCents } from "@tax-receipts/core";
-import { sizeOf, type Entry } from "./entries";
-import { isGstOf } from "./total-checks";
-import { best } from "./words";
+import { sizeOf, type Entry } from "./sums/entries";
+import { isGstOf } from "./sums/total-checks";
+import { best } from "./text/words";
 
 export interface Gst {
   cents: number | null;

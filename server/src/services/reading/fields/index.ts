@@ -1,19 +1,18 @@
 import type { CalendarDate, FieldName } from "@tax-receipts/core";
 import type { ReceiptFields, TextRow } from "../types";
-import { findAbn } from "./abn";
 import { findCurrency, isAmerican } from "./currency";
 import { findDate } from "./date";
-import { readLabel } from "./labels";
 import { findGst } from "./gst";
-
 import { describeItems } from "./items";
-import { toLines, type Line } from "./lines";
-import { splitMailHeader } from "./mail-header";
-import { findMerchant } from "./merchant";
-import { withoutOverlaps } from "./overlap";
+import { findAbn } from "./parties/abn";
+import { findMerchant } from "./parties/merchant";
 import { findReference } from "./reference";
 import { isRefund, isUnpaid } from "./status";
-import { findSums } from "./sums";
+import { readLabel } from "./sums/labels";
+import { findSums } from "./sums/reconcile";
+import { toLines, type Line } from "./text/lines";
+import { splitMailHeader } from "./text/mail-header";
+import { withoutOverlaps } from "./text/overlap";
 
 const MAX_DOUBTFUL_ROWS = 12;
 

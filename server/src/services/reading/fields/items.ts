@@ -1,10 +1,10 @@
 import { MAX_LINE_ITEMS } from "@tax-receipts/core";
-import type { ReceiptFields } from "../types";
-import type { Entry } from "./entries";
-import type { Charge } from "./item-sums";
-import type { Line } from "./lines";
-import { madeOf } from "./words";
 import columns from "../../../../data/reading/items.json";
+import type { ReceiptFields } from "../types";
+import type { Entry } from "./sums/entries";
+import type { Charge } from "./sums/item-sums";
+import type { Line } from "./text/lines";
+import { madeOf } from "./text/words";
 
 const MAX_DESCRIPTION_LENGTH = 200;
 const MAX_WRAPPED_LINES = 2;

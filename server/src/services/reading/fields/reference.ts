@@ -1,8 +1,8 @@
 import words from "../../../../data/reading/status.json";
-import { findAmounts } from "./amounts";
-import { datesIn } from "./date";
-import { labelsOf, spotsOf, type Line } from "./lines";
-import { phrase } from "./words";
+import { findAmounts } from "./text/amounts";
+import { datesIn } from "./text/dates";
+import { labelsOf, spotsOf, type Line } from "./text/lines";
+import { phrase } from "./text/words";
 
 /** Best first: a payment receipt has a number of its own, and also quotes the invoice's. */
 const LABELS = words.references.map(

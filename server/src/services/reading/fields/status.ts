@@ -1,8 +1,8 @@
 import words from "../../../../data/reading/status.json";
-import { sizeOf, withRole, type Entry } from "./entries";
-import type { Line } from "./lines";
-import type { Total } from "./total";
-import { containing, phrase } from "./words";
+import { sizeOf, withRole, type Entry } from "./sums/entries";
+import type { Total } from "./sums/total";
+import type { Line } from "./text/lines";
+import { containing, phrase } from "./text/words";
 
 const REFUND_TITLE = new RegExp(
   String.raw`^\W*(?:tax invoice\W+)?${phrase(words.refundTitles)}(?:\W*(?:tax invoice|no|number|date)\b)?[\W\d]*(?:[a-z]{1,3}-?\d[\w-]*)?$`,

@@ -1,7 +1,7 @@
-import { findAmounts, guessAmount, type Amount } from "./amounts";
+import { findAmounts, guessAmount, type Amount } from "../text/amounts";
+import { neighbour, type Line, type Spot } from "../text/lines";
+import { best, hasWord } from "../text/words";
 import { readLabel, type Label } from "./labels";
-import { neighbour, type Line, type Spot } from "./lines";
-import { best, hasWord } from "./words";
 
 /** An amount with what the receipt calls it. */
 export interface Entry extends Label, Pick<Amount, "cents" | "alternatives" | "isGuess"> {
@@ -24,6 +24,7 @@ interface Group {
 }
 
 const MAX_AMOUNTS_IN_CELL = 6;
+const ITEM_HEADING = /desc|item|qty|product|service|details/i;
 const TAX_CODE = /^\W*(?:gst(?: ?free| on \w+)?|(?:inc|ex)l?\.? ?gst|free?|n-?t|zrl|each|ea|aud|usd|nzd|myr)\W*$/i;
 
 const isWording = (text: string) => hasWord(text) && !TAX_CODE.test(text);
@@ -72,19 +73,21 @@ function toEntry(label: Label, { labelCells, amounts }: Group, isInProse = false
 /** Amounts under their labels, as in the boxes at the top of a bill. */
 function stackedEntries(lines: Line[], { labelCells, amounts }: Group): Entry[] {
   const isBare = !labelCells.some((text) => /[\p{L}\d]/u.test(text));
-  if (!isBare && labelCells.some((text) => isWording(text) && !/\d/.test(text))) return [];
+  const lineAbove = lines[(amounts[0]?.spot.at ?? 0) - 1];
+  if (!lineAbove || findAmounts(lineAbove.text, true).length) return [];
+  if (!isBare && (ITEM_HEADING.test(lineAbove.text) || labelCells.some((text) => isWording(text) && !/\d/.test(text))))
+    return [];
   return amounts.flatMap((amount) => {
     const { spot } = amount;
-    const lineAbove = lines[spot.at - 1];
-    const loneLabel = amounts.length === 1 && lineAbove?.cells.length === 1 ? lineAbove : undefined;
+
+    const loneLabel = amounts.length === 1 && lineAbove.cells.length === 1 ? lineAbove : undefined;
     const text = (loneLabel ?? neighbour(lines, spot, -1)?.cell)?.text ?? "";
     const label = readLabel(text, spot.line.isExact);
     // Beside other values, a bare "Total" or "GST" above is the heading of a table of items.
     const fits = isBare
       ? label.role !== "item"
       : label.concepts.size > 1 && (label.concepts.has("due") || label.concepts.has("paid"));
-    const isLabel =
-      fits && label.isPlain && amount.start === 0 && !findAmounts(lines[spot.at - 1]?.text ?? "", true).length;
+    const isLabel = fits && label.isPlain && amount.start === 0;
     return isLabel ? toEntry(label, { labelCells: [text], amounts: [amount] }) : [];
   });
 }

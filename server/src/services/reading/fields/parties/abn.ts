@@ -1,7 +1,7 @@
 import { isValidAbn } from "@tax-receipts/core";
-import { labelsOf, spotsOf, type Line, type Spot } from "./lines";
-import { partyOf } from "./parties";
-import { best } from "./words";
+import { labelsOf, spotsOf, type Line, type Spot } from "../text/lines";
+import { best } from "../text/words";
+import { partyOf } from "./blocks";
 
 const LABEL = /A[. ]{0,2}[B8][. ]{0,2}[NM](?![a-z]{3})|\babn\b|[Bb]usiness [Nn]umber|BUSINESS NUMBER|\bAbn\b/;
 const CUSTOMERS_LABEL = /(?:your|customer|client|buyer|purchaser|recipient)(?:'?s)? ?a\.?b\.?n/i;

@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@tax-receipts/core";
-import { datesIn } from "./date";
+import { datesIn } from "./dates";
 import type { Line } from "./lines";
 
 export interface MailHeader {

@@ -1,5 +1,5 @@
-import vocabulary from "../../../../data/reading/amount-labels.json";
-import { differsByOneLetter } from "./words";
+import vocabulary from "../../../../../data/reading/amount-labels.json";
+import { differsByOneLetter } from "../text/words";
 
 export type Concept = keyof typeof vocabulary;
 
@@ -30,7 +30,6 @@ const CONCEPTS = new Map(
 );
 const LONG_WORDS = [...CONCEPTS].flatMap(([word, concept]) => (word.length >= 5 && concept !== "aside" ? word : []));
 const MAX_GLUED_LENGTH = 32;
-const MONTH_OR_DAY = /^(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|(?:st|nd|rd|th|x+)$)/;
 
 /** The known words that OCR ran together, or null when the letters hold anything else. */
 function unglued(letters: string): string[] | null {
@@ -47,7 +46,7 @@ function unglued(letters: string): string[] | null {
 
 function conceptsOfWord(word: string, isExact: boolean): (Concept | undefined)[] {
   if (CONCEPTS.has(word)) return [CONCEPTS.get(word)];
-  if (word.length === 1 || (word.length <= 9 && MONTH_OR_DAY.test(word))) return ["filler"];
+  if (word.length === 1 || /^x+$/.test(word)) return ["filler"];
   if (isExact || word.length > MAX_GLUED_LENGTH) return [undefined];
   const words = unglued(word) ??
     /^(total)(.{3,})/.exec(word)?.slice(1) ?? [
@@ -68,24 +67,24 @@ const wordsOf = (text: string) =>
 
 type Has = (...anyOf: Concept[]) => boolean;
 
+function discountRole(has: Has): Role {
+  if (has("excluding", "sub")) return "subtotal";
+  if (has("after")) return "total";
+  return has("paid", "prepaid") ? "prepaid" : "discount";
+}
+
 /** The role of a label whose words are all known. Earlier rules win. */
 function plainRole(has: Has): Role {
   if (has("aside")) return "aside";
   if (has("rounding")) return has("total", "after") || (has("final") && has("amount")) ? "total" : "rounding";
   if (has("out") && (has("cash") || !has("total"))) return "cashOut";
   if (has("change") && !has("fee")) return "change";
-  if (has("discount"))
-    return has("excluding", "sub")
-      ? "subtotal"
-      : has("after")
-        ? "total"
-        : has("paid", "prepaid")
-          ? "prepaid"
-          : "discount";
+  if (has("discount", "reduction")) return discountRole(has);
+  if (has("due") && has("after")) return "aside";
   if (has("fee") && !has("total")) return "item";
   if (has("fee") && !has("including", "paid", "due")) return "subtotal";
   if (has("prepaid")) return "prepaid";
-  if (has("excluding")) return has("total", "sub", "amount", "charges") ? "subtotal" : "aside";
+  if (has("excluding")) return has("total", "sub", "amount", "price", "charges") ? "subtotal" : "aside";
   if (has("tax") && !has("including", "final", "after")) return has("and") ? "item" : "tax";
   if (has("sub") || (has("taxable") && has("total", "amount"))) return "subtotal";
   if (has("current") && has("charges", "amount")) return "newCharges";
@@ -95,7 +94,8 @@ function plainRole(has: Has): Role {
   if (has("paid")) return "payment";
   if (has("due", "balance")) return "due";
   if (has("tax", "final")) return "total";
-  return has("amount") && has("donation") ? "total" : has("amount") ? "subtotal" : "item";
+  if (!has("amount")) return "item";
+  return has("donation") ? "total" : "subtotal";
 }
 
 /** The role of a label with other words in it, which is mostly an item's description. */
@@ -108,7 +108,7 @@ function looseRole(has: Has, words: (Concept | undefined)[]): Role {
     (first === "including" && has("tax")) || (words[0] === "tax" && ["filler", "including"].includes(words[1] ?? ""));
   const isMostlyKnown = telling.filter(Boolean).length >= Math.max(3, telling.length - 1);
   if (opensWithTax || (isMostlyKnown && (has("total") || has("amount")))) return plainRole(has);
-  if (has("discount") && (first === "discount" || last === "discount")) return "discount";
+  if (first === "discount" || last === "discount") return "discount";
   if (has("fee")) return "item";
   if (has("aside") && (first === "aside" || has("due", "balance", "paid", "amount"))) return "aside";
   if (first === "paid" || first === "card" || first === "cash" || (has("card") && has("paid"))) return "payment";

@@ -1,6 +1,6 @@
-import words from "../../../../data/reading/parties.json";
-import { neighbours, type Line, type Spot } from "./lines";
-import { phrase } from "./words";
+import words from "../../../../../data/reading/parties.json";
+import { neighbours, type Line, type Spot } from "../text/lines";
+import { phrase } from "../text/words";
 
 const heading = (list: string) => new RegExp(`^${phrase(list)} ?(?::|$)`, "i");
 const CUSTOMER_HEADING = heading(words.customer);

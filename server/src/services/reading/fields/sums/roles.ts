@@ -1,8 +1,9 @@
+import type { Line } from "../text/lines";
+import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
 import { readLabel, type Role } from "./labels";
-import type { Line } from "./lines";
-import { best } from "./words";
 
+const SUM_WORDS = ["total", "amount", "price", "charges"] as const;
 const TAX_TABLE_LINES = 6;
 /** No common sales tax is a larger part of the total. */
 const MAX_TAX_SHARE = 0.22;
@@ -21,6 +22,9 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
   const firstSumAt = sums.find(({ isPlain }) => isPlain)?.at ?? Infinity;
   const lastTotalAt =
     withRole(entries, "total").findLast(({ isPlain, concepts }) => isPlain && !concepts.has("tax"))?.at ?? Infinity;
+  const hasTotal = withRole(entries, "total", "due", "newCharges").some(
+    (entry) => entry.isPlain && sizeOf(entry) > largest * MAX_TAX_SHARE,
+  );
   const taxTableAts = new Set(
     lines.flatMap((line, at) =>
       isTaxTableHeading(line) ? Array.from({ length: TAX_TABLE_LINES + 1 }, (_, step) => at + step) : [],
@@ -32,15 +36,19 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
     if (taxTableAts.has(at) && entry.columns.length > 1) return "tax";
     // "Total incl. GST" names the total on one receipt and the tax on another.
     if ((role === "total" || role === "newCharges") && concepts.has("tax") && !namedWithoutTax.has(cents)) {
-      const namesSum = concepts.has("total") || concepts.has("amount") || concepts.has("charges");
+      const namesSum = SUM_WORDS.some((concept) => concepts.has(concept));
       return namesSum && sizeOf(entry) > largest * MAX_TAX_SHARE ? role : "tax";
     }
     // Rounding is a few cents. More than that is the rounded sum, or an adjustment to a bill.
     if (role === "rounding" && [cents, ...entry.alternatives].every((reading) => Math.abs(reading) >= 100)) {
       return /r(?:ou)?nd/i.test(entry.line.text) ? "subtotal" : "item";
     }
-    // Among the items, a gift card is being bought and a voucher is a discount.
-    if (role === "prepaid" && at < firstSumAt && !concepts.has("paid")) return "item";
+    // Among the items, a gift card or a cash book is being bought, and a voucher is a discount.
+    const isOnShelf = role === "prepaid" || (role === "payment" && !entry.isPlain && firstSumAt < Infinity);
+    if (isOnShelf && at < firstSumAt && !concepts.has("paid")) return "item";
+    // "Total (3 items)" and "Total fees" are the total when nothing else is.
+    if (role === "subtotal" && !hasTotal && concepts.has("total") && (concepts.has("count") || concepts.has("fee")))
+      return "total";
     // Below the total, a "fleet card" is no longer something on the shelf.
     if (role === "item" && at > lastTotalAt && !entry.isInProse && !concepts.has("fee")) {
       if (concepts.has("change")) return "change";

@@ -1,9 +1,9 @@
+import type { Line } from "../text/lines";
+import { best } from "../text/words";
 import { findEntries, sizeOf, type Entry } from "./entries";
 import { itemSums, type Charge } from "./item-sums";
-import type { Line } from "./lines";
 import { withSettledRoles } from "./roles";
 import { findTotal, type Total } from "./total";
-import { best } from "./words";
 
 export interface Sums {
   entries: Entry[];

@@ -1,8 +1,8 @@
+import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
 import type { Charge, ItemSums } from "./item-sums";
 import { findCandidates, WEIGHTS, type Candidate } from "./total-candidates";
 import { findSteps, hasLooseEnd, isAfterOtherMoney, paidAmounts, taxAgrees } from "./total-checks";
-import { best } from "./words";
 
 export interface Total extends Candidate {
   /** The items that add up to it, if any do. */
@@ -66,9 +66,8 @@ function judge(entries: Entry[], items: ItemSums): Judged[] {
 function isSure(entries: Entry[], total: Judged): boolean {
   const { cents, weight, checks, witnesses, failures } = total;
   const wasPaid = weight === WEIGHTS.payment || total.entries.some(({ role }) => role === "payment");
-  const totalsItems =
-    checks.items && total.entries.some(({ concepts }) => concepts.has("total") && concepts.has("fee"));
-  const isNamed = weight > WEIGHTS.payment || totalsItems || checks.payments || (wasPaid && witnesses > 0);
+
+  const isNamed = weight > WEIGHTS.payment || checks.payments || (wasPaid && witnesses > 0);
   if (total.entries.some(({ line }) => line.isExact)) {
     const isOnlyAmount = entries.every((entry) => sizeOf(entry) === cents || entry.isInProse || entry.role === "tax");
     return (isNamed || isOnlyAmount) && (failures < 2 || witnesses > 0);

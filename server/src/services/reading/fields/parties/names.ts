@@ -1,8 +1,8 @@
-import words from "../../../../data/reading/parties.json";
-import { findAmounts } from "./amounts";
-import { datesIn } from "./date";
-import { SUPPLIER_HEADING } from "./parties";
-import { containing, containingGlued, madeOf, phrase, startingWith } from "./words";
+import words from "../../../../../data/reading/parties.json";
+import { findAmounts } from "../text/amounts";
+import { datesIn } from "../text/dates";
+import { containing, containingGlued, madeOf, phrase, startingWith } from "../text/words";
+import { SUPPLIER_HEADING } from "./blocks";
 
 // OCR rarely gets both words of "Sdn Bhd" wrong, and often runs them on to the name.
 const SDN_BHD =

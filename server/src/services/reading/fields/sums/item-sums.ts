@@ -1,6 +1,6 @@
 import { sumCents } from "@tax-receipts/core";
+import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
-import { best } from "./words";
 
 /** A line that was charged for, with the reading of its amount that was chosen. */
 export interface Charge {

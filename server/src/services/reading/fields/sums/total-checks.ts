@@ -1,8 +1,7 @@
 import { sumCents } from "@tax-receipts/core";
+import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
-
 import { WEIGHTS, type Candidate } from "./total-candidates";
-import { best } from "./words";
 
 const MAX_STEPS = 7;
 const MAX_PAYMENTS = 6;
