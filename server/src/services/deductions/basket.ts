@@ -1,6 +1,7 @@
 // Sorts a receipt's lines into the groups that each become one suggestion.
 import { type Deduction, INSTANT_CLAIM_LIMIT_CENTS, lineCosts, linesOf, sumCents } from "@tax-receipts/core";
 import { resolveOccupation } from "../tax-data";
+import { SURCHARGE, UNKNOWN } from "./clues";
 import { identifierFor, type Thing } from "./identify";
 import { judge, type Verdict } from "./judge";
 import type { Purchase } from "./types";
@@ -24,11 +25,17 @@ export const isDearEquipment = ({ life, category, costCents, quantity }: Entry) 
   life !== null && category !== "none" && costCents > INSTANT_CLAIM_LIMIT_CENTS * quantity;
 
 /** The same item keeps its category and work use. Another of its kind keeps only the work use. */
-function lastChoice({ kind, category }: Verdict, label: string, pastChoices: Deduction[]) {
-  const isSameKind = (past: Deduction) =>
-    kind.id !== "unknown" && past.category === category && past.itemKinds.includes(kind.id);
-  const past = pastChoices.find((choice) => choice.label === label || isSameKind(choice));
-  return past ? { category: past.category, workUsePct: past.workUsePct, remembered: true } : { remembered: false };
+function lastChoice({ kind, category, confidence }: Verdict, label: string, pastChoices: Deduction[]) {
+  const past = pastChoices.find(
+    (choice) => choice.label === label || (choice.category === category && choice.itemKinds.includes(kind.id)),
+  );
+  if (!past) return { remembered: false };
+  return {
+    category: past.category,
+    workUsePct: past.workUsePct,
+    confidence: past.category === category ? confidence : "low",
+    remembered: true,
+  } satisfies Partial<Entry>;
 }
 
 function entriesOf({ document, text, taxpayer, pastChoices }: Purchase): Entry[] {
@@ -41,7 +48,7 @@ function entriesOf({ document, text, taxpayer, pastChoices }: Purchase): Entry[]
 
   const charged = document.lineItems.filter((item) => item.amountCents > 0);
   const lines = charged.map((item) => ({ item, thing: identify.line(item.description) }));
-  const goods = lines.filter(({ thing }) => thing.kind.id !== "surcharge");
+  const goods = lines.filter(({ thing }) => thing.kind.id !== SURCHARGE);
   if (!goods.length) {
     const thing = identify.whole();
     const label = thing.evidence === "shop" ? (document.merchant ?? thing.kind.name) : thing.kind.name;
@@ -58,7 +65,9 @@ function entriesOf({ document, text, taxpayer, pastChoices }: Purchase): Entry[]
       if (taken.has(item.id)) return [];
       const lineItemIds = rank === 0 ? [item.id, ...extras] : [item.id];
       const costCents = document.totalCents === null ? item.amountCents : costOfLines(lineItemIds);
-      const known = goods.length === 1 && thing.kind.id === "unknown" ? identify.whole() : thing;
+      // A bill's one line may say no more than "New charges", while the rest of its text says what they are for.
+      const whole = goods.length === 1 && thing.kind.id === UNKNOWN ? identify.whole() : thing;
+      const known = whole.kind.id === UNKNOWN ? thing : whole;
       return entry(known, { lineItemIds, label: item.description, costCents, quantity: item.quantity });
     });
 }

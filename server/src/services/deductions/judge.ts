@@ -17,7 +17,7 @@ export interface Verdict {
 const MIXED_USE_PCT = 50;
 
 function standingOf({ kind, subjects, isWorkTrip }: Thing, occupation: Occupation): [Standing, ruleId: string] {
-  if (kind.use === "trip" && isWorkTrip) return ["likely", kind.category === "D1" ? kind.rule : "work-trip"];
+  if (isWorkTrip) return ["likely", kind.category === "D1" ? kind.rule : "work-trip"];
   const usual = STANDINGS.find((standing) => occupation.kinds[standing].includes(kind.id)) ?? kind.standing;
   if (!kind.onOwnSubject || !subjects.length) return [usual, kind.rule];
   const isAmong = (listed: string[]) => subjects.some((subject) => listed.includes(subject));

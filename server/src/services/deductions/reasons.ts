@@ -9,7 +9,7 @@ const NOTES = {
   depreciated: "at over $300 it is claimed by its decline in value over several years",
   lifeAssumed: "its life is assumed to be five years, which you can change",
   hidden: "it is easy to miss among this receipt's private items",
-  remembered: "work use starts at your last choice",
+  remembered: "it starts from your last choice for this merchant",
 };
 export type Notes = Partial<Record<keyof typeof NOTES, boolean>>;
 

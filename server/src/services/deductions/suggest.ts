@@ -1,5 +1,6 @@
 import { type Basis, type Document, linesOf, storableText } from "@tax-receipts/core";
 import { costOf, type Group, groupsOf, isDearEquipment } from "./basket";
+import { UNKNOWN } from "./clues";
 import { explain, type Notes } from "./reasons";
 import type { Purchase, Suggestion, Taxpayer } from "./types";
 
@@ -46,7 +47,7 @@ function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Pu
     lifeAssumed: isDearEquipment(lead) && lead.life?.lifeAssumed === true,
     hidden:
       lead.workUsePct > 0 && groups.some((other) => other[0].category === "none" && costOf(other) > costOf(group)),
-    remembered: lead.remembered && isClaim,
+    remembered: lead.remembered,
   };
   return {
     category: lead.category,
@@ -55,7 +56,7 @@ function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Pu
     confidence: isDoubtful && lead.confidence === "high" ? "medium" : lead.confidence,
     label: labelOf(group),
     ...explain(lead, taxpayer, notes),
-    itemKinds: [...new Set(group.map((entry) => entry.kind.id))].filter((id) => id !== "unknown"),
+    itemKinds: [...new Set(group.map((entry) => entry.kind.id))].filter((id) => id !== UNKNOWN),
     equipment: group.length === 1 && lead.life ? { ...lead.life, quantity: lead.quantity } : null,
     onTopOfStandard: isClaim && lead.kind.onTopOfStandard,
   };

@@ -6,7 +6,7 @@ const ids = z.array(id).default([]);
 const cents = z.int().positive();
 export const byId = <Schema extends z.ZodType>(schema: Schema) => z.record(id, schema);
 
-/** Rows of comma-separated terms, as `termIndex` reads them. */
+/** Rows of comma-separated terms, as `expandTerms` reads them. */
 export const termsSchema = z.array(z.string().min(1));
 
 /** How well a kind of thing fits a line of work, best first. */

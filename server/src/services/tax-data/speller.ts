@@ -45,9 +45,11 @@ export function spellerFor(phrases: string[][]): (words: string[]) => string[] {
   /** Misread ("g1ove"), squeezed ("stplr"), cut ("stethosc") or mistyped ("calculater"). */
   function alone(word: string): string {
     if (!isOdd(word) || /^\d\d/.test(word)) return word;
-    const mayBeSqueezed = word.length > 5 || !/.[aeiou]/.test(word);
+    // A short word with nothing strange in it is more likely a real one that we lack: "barn" is not "bam".
+    const mayBeMisread = word.length > 4 || /\d/.test(word);
+    const mayBeSqueezed = word.length > 5 || !/[aeiou]/.test(word);
     return (
-      withShape(shapeOf(word))[0] ??
+      withShape(shapeOf(word)).find(() => mayBeMisread) ??
       withSkeleton(skeletonOf(word)).find((full) => mayBeSqueezed && abbreviates(word, full)) ??
       [word, ...withoutOneLetter(word)].flatMap(withSlip)[0] ??
       word

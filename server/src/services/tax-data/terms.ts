@@ -26,31 +26,62 @@ export const expandTerms = (rows: string[]) =>
         .map((phrase) => ({ words: wordsOf(phrase), strength: MARKS[term.charAt(0)] ?? Strength.plain })),
     );
 
-const MAX_TERM_WORDS = 6;
+export const MAX_TERM_WORDS = 6;
 
-/** Makes a search for a vocabulary's terms. A term inside a longer one ("course" in "main course") is not found. */
-export function termIndex(vocabulary: [id: string, rows: string[]][]): (text: string) => Match[] {
+type Vocabulary = [id: string, rows: string[]][];
+
+/** A text's words as they stand, and as they were most likely meant. */
+export interface Wording {
+  written: string[];
+  meant: string[];
+}
+
+/** A search for a vocabulary's terms. A term inside a longer one ("course" in "main course") is not found. */
+export function indexOf(vocabulary: Vocabulary) {
   const terms = vocabulary.flatMap(([id, rows]) => expandTerms(rows).map((term) => ({ id, ...term })));
   // Keys have no spaces, so that "hi vis", "hi-vis" and "hivis" are one term.
   const byKey = new Map(terms.map((term) => [term.words.join(""), term]));
-  const respell = spellerFor(terms.map((term) => term.words));
 
-  return (text) => {
-    const written = wordsOf(text);
-    const words = respell(written);
+  function longestAt(start: number, { written, meant }: Wording): Match | undefined {
+    let longest: Match | undefined;
+    let writtenKey = "";
+    let meantKey = "";
+    for (let at = start; at < Math.min(written.length, start + MAX_TERM_WORDS); at++) {
+      writtenKey += written[at];
+      meantKey += meant[at];
+      const exact = byKey.get(writtenKey);
+      const term = exact ?? byKey.get(meantKey);
+      if (term) longest = { id: term.id, strength: term.strength, start, end: at + 1, respelled: !exact };
+    }
+    return longest;
+  }
+
+  function find(wording: Wording): Match[] {
     const matches: Match[] = [];
-    for (let start = 0; start < words.length; start++) {
-      const covered = Math.max(start, matches.at(-1)?.end ?? 0);
-      for (let end = Math.min(words.length, start + MAX_TERM_WORDS); end > covered; end--) {
-        const exact = byKey.get(written.slice(start, end).join(""));
-        const term = exact ?? byKey.get(words.slice(start, end).join(""));
-        if (!term) continue;
-        matches.push({ id: term.id, strength: term.strength, start, end, respelled: !exact });
-        break;
-      }
+    for (const start of wording.written.keys()) {
+      const match = longestAt(start, wording);
+      if (match && match.end > (matches.at(-1)?.end ?? 0)) matches.push(match);
     }
     return matches;
+  }
+
+  return { phrases: terms.map((term) => term.words), find };
+}
+
+/** Reads text once for all of these indexes. A word that any of them knows is never respelled. */
+export function readerFor(indexes: { phrases: string[][] }[]): (text: string) => Wording {
+  const respell = spellerFor(indexes.flatMap((index) => index.phrases));
+  return (text) => {
+    const written = wordsOf(text);
+    return { written, meant: respell(written) };
   };
+}
+
+/** A search of plain text, for a vocabulary that is used alone. */
+export function termIndex(vocabulary: Vocabulary): (text: string) => Match[] {
+  const index = indexOf(vocabulary);
+  const read = readerFor([index]);
+  return (text) => index.find(read(text));
 }
 
 /** The strongest, then the longest, then the last: English puts the thing itself after the words that describe it. */
