@@ -45,14 +45,13 @@ const vocabulary = passages.flatMap((passage) =>
     return [key, [words.join(" ")]];
   }),
 );
-const guideTerms = termIndex(vocabulary);
-const purchases = termIndex(itemTerms);
+const findTerms = termIndex(vocabulary);
+const findItems = termIndex(itemTerms);
 
 const fixTypo = typoFixer([
   ...STOP_WORDS,
-  ...guideTerms.phrases.flat(),
+  ...[...vocabulary, ...itemTerms].flatMap(([, rows]) => wordsOf(rows.join(" "))),
   ...passages.flatMap(({ answer, asks }) => wordsOf(`${answer} ${asks.join(" ")}`)),
-  ...purchases.phrases.flat(),
 ]);
 
 const respelled = (question: string) => wordsOf(question).map(fixTypo).join(" ");
@@ -65,10 +64,9 @@ const couldBePurchase = (text: string) => ABOUT_CLAIMS.test(text) || !GENERAL_QU
 /** Each passage's subjects in the text, with their scores. */
 function subjectsIn(text: string): Map<Passage, Map<string, number>> {
   const subjects = new Map(passages.map((passage) => [passage, new Map<string, number>()]));
-  const words = { written: text.split(" "), meant: text.split(" ") };
-  const terms = guideTerms.find(words);
+  const terms = findTerms(text);
   for (const { id } of terms) termScores.get(id)?.forEach((score, passage) => subjects.get(passage)?.set(id, score));
-  for (const item of couldBePurchase(text) ? purchases.find(words) : []) {
+  for (const item of couldBePurchase(text) ? findItems(text) : []) {
     const isTerm = terms.some(({ start, end }) => start <= item.start && end >= item.end);
     if (isTerm || item.strength === Strength.weak) continue;
     for (const passage of passages.filter(({ kinds }) => kinds.includes(item.id))) {
