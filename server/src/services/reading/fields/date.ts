@@ -64,3 +64,5 @@ export function findDate(lines: Line[], latest: CalendarDate, isAmerican: boolea
   );
   return { date: winner.date, isDoubtful: rivals.length > 0, lines: [winner, ...rivals].map(({ line }) => line) };
 }
+
+export { datesIn };

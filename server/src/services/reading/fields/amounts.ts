@@ -1,0 +1,1 @@
+export { findAmounts } from "./text/amounts";
