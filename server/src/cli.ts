@@ -19,6 +19,31 @@ const COMMANDS: Record<string, Command> = {
     does: "mail a PDF, a picture or an .eml to a local inbox address",
     run: async ([address = "", file = ""]) => (await import("./commands/send-mail")).sendMail(address, file),
   },
+  "sign-in-code": {
+    takes: ["[EMAIL]"],
+    does: "print one person's sign-in code, or the operator's",
+    run: async ([email]) => (await import("./commands/accounts")).printSignInCode(email),
+  },
+  "link-account": {
+    takes: ["EMAIL", "SUBJECT"],
+    does: "move a local account to an identity at OIDC_ISSUER",
+    run: async ([email = "", subject = ""]) => (await import("./commands/accounts")).link(email, subject),
+  },
+  backup: {
+    takes: ["FILE"],
+    does: "save the embedded database, files and key as one archive",
+    run: async ([file = ""]) => (await import("./commands/backup")).backUp(file),
+  },
+  restore: {
+    takes: ["FILE"],
+    does: "unpack a backup into an empty DATA_DIR",
+    run: async ([file = ""]) => (await import("./commands/backup")).restore(file),
+  },
+  "ai-stand-in": {
+    takes: ["[DELAY_MS|FAILURE]"],
+    does: "run a pretend AI provider that prints what it is sent",
+    run: async ([behaviour]) => (await import("./commands/ai-stand-in")).runAiStandIn(behaviour),
+  },
 };
 
 const usage = (name: string, { takes }: Command) => [name, ...takes].join(" ");
@@ -27,7 +52,7 @@ const [name = "", ...args] = process.argv.slice(2);
 const command = Object.hasOwn(COMMANDS, name) ? COMMANDS[name] : undefined;
 try {
   if (!command) {
-    const rows = Object.entries(COMMANDS).map((entry) => `  ${usage(...entry).padEnd(30)}${entry[1].does}`);
+    const rows = Object.entries(COMMANDS).map((entry) => `  ${usage(...entry).padEnd(33)}${entry[1].does}`);
     throw new SetupError(["Commands:", ...rows].join("\n"));
   }
   const required = command.takes.filter((argument) => !argument.startsWith("["));

@@ -1,9 +1,10 @@
 import { readFile } from "node:fs/promises";
-import { basename, resolve } from "node:path";
+import { basename } from "node:path";
 import { FILE_REFUSALS, inspectFile } from "@tax-receipts/core";
 import { createTransport } from "nodemailer";
 import { readSettings } from "../config/settings";
 import { SetupError } from "../config/setup-error";
+import { typedPath } from "./typed-path";
 
 const FROM = "operator@localhost";
 
@@ -17,8 +18,7 @@ function messageFor(filename: string, content: Buffer) {
 /** Delivers a file to this machine's own listener, as an outside mail server would. */
 export async function sendMail(to: string, file: string): Promise<void> {
   const { HOST: host, SMTP_PORT: port } = readSettings();
-  // npm runs scripts from the project's root, wherever it was called.
-  const path = resolve(process.env.INIT_CWD ?? "", file);
+  const path = typedPath(file);
   const content = await readFile(path).catch(({ code }: NodeJS.ErrnoException) => {
     throw new SetupError(`Cannot read ${path} (${code}).`);
   });

@@ -11,7 +11,7 @@ import {
 import { bearerToken } from "../middleware/auth.middleware";
 import { deleteAccount } from "../services/accounts/account.service";
 import { entitlementOf, purchase } from "../services/accounts/entitlement.service";
-import { saveProfile } from "../services/accounts/profile.service";
+import { requireProfile, saveProfile } from "../services/accounts/profile.service";
 import { signIn, signOut } from "../services/accounts/session.service";
 import { deleteTfn, saveTfn } from "../services/accounts/vault.service";
 import { referenceFor } from "../services/tax-data";
@@ -36,16 +36,16 @@ export const accountRoutes = [
   route({
     method: "get",
     path: "/profile",
-    summary: "The profile, or null before onboarding",
-    reply: profileSchema.nullable(),
-    handle: ({ account }) => account.profile,
+    summary: "The profile. Before onboarding there is none.",
+    reply: profileSchema,
+    handle: ({ account }) => requireProfile(account),
   }),
   route({
     method: "put",
     path: "/profile",
     summary: "Save the profile. A new occupation re-judges pending suggestions.",
     body: profileInputSchema,
-    reply: profileSchema.nullable(),
+    reply: profileSchema,
     handle: ({ context, account, body }) => saveProfile(context, account, body),
   }),
   route({

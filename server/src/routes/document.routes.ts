@@ -67,7 +67,9 @@ export const documentRoutes = [
     path: "/documents/:id/analyse",
     summary: "Analyse a failed document again",
     status: 202,
-    handle: ({ context, account, id }) => retryAnalysis(context, account.user.id, id),
+    reply: documentSchema,
+    handle: async ({ context, account, id }) =>
+      showDocument(account, await retryAnalysis(context, account.user.id, id)),
   }),
   route({
     method: "patch",

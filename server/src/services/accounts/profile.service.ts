@@ -2,12 +2,17 @@ import { fySpan, type Profile, type ProfileInput, selectableYears } from "@tax-r
 import type { Context } from "../../context";
 import { profiles } from "../../db/schema/accounts";
 import { rejudgePending } from "../analysis/judge";
-import { invalidValue } from "../api-error";
+import { invalidValue, notFound } from "../api-error";
 import { withLedger } from "../documents/ledger";
 import { isOccupation } from "../tax-data";
 import { type Account, loadAccount, taxpayerOf } from "./account.service";
 
-export async function saveProfile({ db }: Context, account: Account, input: ProfileInput): Promise<Profile | null> {
+export function requireProfile({ profile }: Account): Profile {
+  if (!profile) throw notFound("profile");
+  return profile;
+}
+
+export async function saveProfile({ db }: Context, account: Account, input: ProfileInput): Promise<Profile> {
   if (!isOccupation(input.occupation)) throw invalidValue("Choose an occupation from the list.");
   const years = selectableYears();
   if (!years.includes(input.currentFy)) {
@@ -21,6 +26,6 @@ export async function saveProfile({ db }: Context, account: Account, input: Prof
     await ledger.tx.insert(profiles).values(values).onConflictDoUpdate({ target: profiles.userId, set: values });
     const fields = ["occupation", "occupationOther", "employmentType"] as const;
     if (fields.some((field) => before[field] !== values[field])) await rejudgePending(ledger, values);
-    return (await loadAccount(ledger.tx, userId)).profile;
+    return requireProfile(await loadAccount(ledger.tx, userId));
   });
 }

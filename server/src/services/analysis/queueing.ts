@@ -8,14 +8,15 @@ import { requireLiveDocument, type StoredDocument } from "../documents/stored-do
 /** A user's tenth waiting document goes behind everyone's ninth, so one backlog holds up nobody else. */
 export async function queueAnalysis(jobs: Jobs, { tx, userId, save }: Ledger, document: StoredDocument) {
   const waiting = await tx.$count(documents, and(eq(documents.userId, userId), sql`${documents.status} = 'uploaded'`));
-  await save({ ...document, status: "uploaded", errorCode: null, failedAttempts: 0 });
+  const queued = await save({ ...document, status: "uploaded", errorCode: null, failedAttempts: 0 });
   await jobs.add(tx, "analyse-document", { userId, documentId: document.id }, { priority: -waiting });
+  return queued;
 }
 
 /** Tries a failed document again, and leaves any other alone. */
-export function retryAnalysis({ db, jobs }: Context, userId: string, id: string): Promise<void> {
+export function retryAnalysis({ db, jobs }: Context, userId: string, id: string): Promise<StoredDocument> {
   return withLedger(db, userId, async (ledger) => {
     const document = await requireLiveDocument(ledger.tx, userId, id);
-    if (document.status === "failed") await queueAnalysis(jobs, ledger, document);
+    return document.status === "failed" ? queueAnalysis(jobs, ledger, document) : document;
   });
 }

@@ -1,12 +1,16 @@
 import { randomUUID } from "node:crypto";
-import { mkdir, open, rename, rm, writeFile } from "node:fs/promises";
-import { dirname } from "node:path";
+import { mkdir, open, readdir, rename, rm, writeFile } from "node:fs/promises";
+import { dirname, join } from "node:path";
 
 /** Windows cannot flush a folder, and needs no such step. */
 export async function flush(path: string): Promise<void> {
   if (process.platform === "win32") return;
   const handle = await open(path, "r");
   await handle.sync().finally(() => handle.close());
+}
+
+export async function flushFolder(folder: string): Promise<void> {
+  for (const path of ["", ...(await readdir(folder, { recursive: true }))]) await flush(join(folder, path));
 }
 
 /** Once this resolves the file survives a power cut. Until then, nothing partial stands under its name. */

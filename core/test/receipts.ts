@@ -1,0 +1,31 @@
+import { randomUUID } from "node:crypto";
+import { blankDocument, completeDeduction, priceDocument, sumCents } from "../src";
+
+export const TODAY = "2027-01-06";
+
+export const LAPTOP = { lifeYears: 2, lifeAssumed: false, quantity: 1 };
+
+/** A priced document. Each deduction names its `lines` by index, or covers the remainder. */
+export function receipt({ amounts = [], deductions = [{}], today = TODAY, ...fields }) {
+  const id = randomUUID();
+  const lineItems = amounts.map((amountCents) => ({ id: randomUUID(), description: "", amountCents, quantity: 1 }));
+  const document = {
+    ...blankDocument({ id, source: "camera", mimeType: "image/jpeg", createdAt: "2026-12-01T00:00:00Z" }),
+    totalCents: sumCents(amounts),
+    lineItems,
+    ...fields,
+    deductions: deductions.map(({ lines, ...deduction }) =>
+      completeDeduction({
+        id: randomUUID(),
+        documentId: id,
+        category: "D5",
+        workUsePct: 100,
+        ...(lines && { basis: { kind: "lines", lineItemIds: lines.map((index) => lineItems[index].id) } }),
+        ...deduction,
+      }),
+    ),
+  };
+  return priceDocument(document, today);
+}
+
+export const bases = (document) => document.deductions.map((deduction) => deduction.baseCents);
