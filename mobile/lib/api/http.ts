@@ -10,7 +10,6 @@ interface Needs {
   /** Whether the last call was answered by our own server. */
   onReachable(reachable: boolean): void;
   onUnauthorized(): void;
-  adapter?: AxiosRequestConfig["adapter"];
 }
 
 export type Client = ReturnType<typeof createClient>;
@@ -33,9 +32,8 @@ function outcomeOf(response: AxiosResponse): { body: unknown } | ApiError | unde
 }
 
 /** The one way to the server for one sign-in. Once closed, nothing that it hears reaches the next. */
-export function createClient({ origin, token, onReachable, onUnauthorized, adapter }: Needs) {
+export function createClient({ origin, token, onReachable, onUnauthorized }: Needs) {
   const http = axios.create({
-    adapter,
     baseURL: `${origin}/api`,
     // The token goes to this origin only, whatever address a reply names.
     allowAbsoluteUrls: false,

@@ -1,0 +1,119 @@
+import { Paths } from "expo-file-system";
+import { pass, photo, setUpPhone, storedText } from "./phone";
+import { noReply, refuse } from "./stand-in-server";
+
+const phone = setUpPhone();
+
+async function queue(count) {
+  await phone.setNetwork(false);
+  for (let mark = 0; mark < count; mark++) await phone.capture(photo(mark));
+}
+
+async function expectSentOnReturn(count) {
+  await phone.setNetwork(true);
+  await phone.signIn();
+  expect(phone.server.documents().map(({ status }) => status)).toEqual(Array(count).fill("uploaded"));
+}
+
+it("opens offline for a returning user", async () => {
+  await queue(1);
+  await phone.launch();
+  await pass();
+  expect(phone.app.session().phase).toBe("signedIn");
+  expect(phone.app.useAccount.getState().profile.occupation).toBe("nurse");
+  expect([phone.app.isOnline(), phone.app.getDocuments().length]).toEqual([false, 1]);
+});
+
+it("sends exactly three through a lost reply and an expired token", async () => {
+  await queue(3);
+  phone.server.intercept(/^PUT/, (send) => (send(), phone.server.expireSessions(), noReply()), 1);
+  await phone.setForeground(true);
+  await pass(1000);
+  expect(phone.app.session().phase).toBe("signedOut");
+  await expectSentOnReturn(3);
+});
+
+it("goes to Sign-in once when several calls get 401, and names what waits, also after a restart", async () => {
+  await queue(3);
+  const changes = jest.fn();
+  phone.app.useSession.subscribe(changes);
+  phone.server.expireSessions();
+  await phone.setNetwork(true);
+  expect(changes).toHaveBeenCalledTimes(1);
+  await phone.launch();
+  expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: { email: "ana@example.com", unsent: 3 } });
+});
+
+it("does not let a 401 for an old token end a new session", async () => {
+  phone.server.intercept(/^GET \/profile/, () => new Promise((resolve) => setTimeout(resolve, 1000, refuse(401))), 1);
+  void phone.app.refreshAccount();
+  await phone.app.signOut();
+  await phone.signIn();
+  await pass(1000);
+  expect(phone.app.session().phase).toBe("signedIn");
+});
+
+it("keeps the queue through a sign-out, and never runs it under another user", async () => {
+  await queue(2);
+  await phone.app.signOut();
+  await phone.setNetwork(true);
+  await phone.signIn("ben@example.com");
+  await phone.launch();
+  await pass(60_000);
+  expect([phone.app.getDocuments(), phone.server.callsTo(/^POST \/documents/)]).toEqual([[], []]);
+  await phone.app.signOut();
+  await expectSentOnReturn(2);
+});
+
+it("ends the sign-in on the server too", async () => {
+  await phone.app.signOut();
+  await pass();
+  expect(phone.server.callsTo(/^DELETE \/auth/)).toMatchObject([{ token: expect.any(String) }]);
+  await phone.launch();
+  expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: null });
+});
+
+it("asks for a sign-in, and wipes nothing, when the keychain fails", async () => {
+  await queue(2);
+  phone.keychain.getItemAsync.mockRejectedValue(new Error("Could not decrypt the value"));
+  await phone.launch();
+  expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: { unsent: 2 } });
+  await expectSentOnReturn(2);
+});
+
+it("ignores a token that the keychain kept through a reinstall", async () => {
+  await phone.storage.clear();
+  await phone.launch();
+  expect(phone.app.session().phase).toBe("signedOut");
+});
+
+it("clears the phone when the account is deleted, and only then", async () => {
+  await queue(1);
+  await expect(phone.app.deleteAccount()).rejects.toMatchObject({ code: "offline" });
+  expect(phone.app.getDocuments()).toHaveLength(1);
+
+  await phone.setNetwork(true);
+  await phone.app.deleteAccount();
+  await pass(60_000);
+  expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: null });
+  expect([storedText(), await phone.keychain.getItemAsync()]).toEqual(["{}", null]);
+  expect(Paths.document.list().flatMap((folder) => folder.list())).toEqual([]);
+});
+
+it("keeps a store's values for each user, even a store made after sign-in", async () => {
+  const make = () => phone.app.createUserStore({ address: null, seen: false }, "example");
+  const first = make();
+  await pass();
+  first.setState({ address: "ana@inbox.example" });
+
+  await phone.launch();
+  const store = make();
+  store.setState({ seen: true });
+  await pass();
+  await phone.app.signOut();
+  await phone.signIn("ben@example.com");
+  expect(store.getState()).toEqual({ address: null, seen: false });
+  await phone.app.signOut();
+  await phone.signIn();
+  expect(store.getState()).toEqual({ address: "ana@inbox.example", seen: true });
+});
