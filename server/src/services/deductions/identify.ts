@@ -39,11 +39,10 @@ export function identifierFor(merchant: string | null, text: string) {
     const wording = read(description);
     const { kindId, evidence } = weigh(itemClue(description, wording), seller);
     const kind = modified(kindFor(kindId), wording);
-    const subjects = subjectsIn(wording);
     return {
       kind,
       evidence: kind.id === kindId ? evidence : "hinted",
-      subjects: subjects.length ? subjects : sellerSubjects,
+      subjects: [...subjectsIn(wording), ...sellerSubjects],
       isUpkeep: hasCue(wording, "upkeep"),
       isWorkTrip:
         kind.use === "trip" &&
