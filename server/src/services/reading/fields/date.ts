@@ -64,5 +64,3 @@ export function findDate(lines: Line[], latest: CalendarDate, isAmerican: boolea
   );
   return { date: winner.date, isDoubtful: rivals.length > 0, lines: [winner, ...rivals].map(({ line }) => line) };
 }
-
-export { datesIn };

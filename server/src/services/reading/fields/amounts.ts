@@ -1,1 +1,0 @@
-export { findAmounts } from "./text/amounts";
