@@ -64,6 +64,8 @@ test("a share waits through a restart, sign-in and onboarding, and can be declin
 
 test("an import of several files names each one that it refuses", async () => {
   const { page, api } = await newUser(server);
+  await tap(page, "Capture");
+  await see(page, "The camera is turned off");
   await importFiles(
     page,
     asPdf("good.pdf", await receiptPdf(receipt())),

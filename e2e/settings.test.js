@@ -125,7 +125,7 @@ test("failed documents are retried from the waiting list, one or all", async () 
   ai.behaviour = { fail: "refuse" };
   for (const merchant of ["Alder Tools", "Birch Tools", "Cedar Tools"]) {
     await importPdf(page, await receiptPdf(receipt({ merchant })));
-    await see(page, /· Failed$/);
+    await see(page, /declined to check it/);
     await tap(page, "Back");
   }
   const statuses = async () => (await api("GET", "/documents")).documents.map(({ status }) => status).sort();

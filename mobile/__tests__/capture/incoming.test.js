@@ -1,24 +1,25 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { cacheFile, pass, photo, setUpPhone, storedText } from "../outbox/phone";
 
-// Stands in for the native share module. `pending` is what it answers when asked.
-const mockNative = { pending: null, listeners: {} };
+// Stands in for the native share module. `pending` is what it answers when asked, and `link` what opened the app.
+const mockNative = { platform: "android", pending: null, link: null, listeners: {} };
 jest.mock("expo-share-intent", () => ({
-  getScheme: () => "taxreceipts",
   getShareExtensionKey: () => "taxreceiptsShareKey",
   ShareIntentModule: {
     addListener: (event, listener) => void (mockNative.listeners[event] = listener),
-    async getShareIntent() {
+    getShareIntent: jest.fn(async () => {
       const value = mockNative.pending;
-      // Android answers once. iOS, whose value is a string, answers until it is cleared.
-      if (typeof value !== "string") mockNative.pending = null;
+      mockNative.pending = null;
       if (value instanceof Error) throw value;
       if (value) mockNative.listeners.onChange({ value });
-    },
-    clearShareIntent: () => void (mockNative.pending = null),
+    }),
+    clearShareIntent() {},
   },
 }));
-jest.mock("expo-linking", () => ({ addEventListener: () => undefined }));
+jest.mock("expo-linking", () => ({
+  getLinkingURL: () => mockNative.link,
+  addEventListener: (event, listener) => void (mockNative.listeners[event] = listener),
+}));
 
 const phone = setUpPhone();
 
@@ -36,6 +37,7 @@ function elsewhere(name, bytes) {
 }
 
 async function startListening() {
+  require("react-native").Platform.OS = mockNative.platform;
   await incoming().restoreShares();
   require("@/lib/device/share-in").listenForShares(incoming().receiveShares);
   await pass();
@@ -92,6 +94,8 @@ describe("import", () => {
 });
 
 describe("a share on Android", () => {
+  beforeEach(() => void (mockNative.platform = "android"));
+
   it("is copied at a cold start while signed out, outlives its source and a kill, and waits to be confirmed", async () => {
     await phone.app.signOut();
     await phone.launch();
@@ -170,33 +174,49 @@ describe("a share on Android", () => {
 });
 
 describe("a share on iOS", () => {
-  let group, file;
+  const group = new Directory(Paths.bundle, "AppGroup");
+
+  /** Does what the extension does, and gives the link with which it opens the app. */
+  function shareFromExtension(type = "file") {
+    const { uri } = elsewhere("AppGroup/6F1C2A9E-0B7D-4E55-9A31-5C8E7D2F4B10.pdf", pdf());
+    const list = type === "file" ? { files: [{ path: uri, fileName: "Invoice.pdf" }] } : { weburls: [{ url: "" }] };
+    mockNative.pending = JSON.stringify({ type, ...list });
+    return `taxreceipts://dataUrl=taxreceiptsShareKey?nonce=1#${type}`;
+  }
+
   beforeEach(() => {
-    group = new Directory(Paths.bundle, "AppGroup");
+    Object.assign(mockNative, { platform: "ios", link: null });
     group.create({ idempotent: true });
     jest.spyOn(Paths, "appleSharedContainers", "get").mockReturnValue({ group });
-    file = elsewhere("AppGroup/6F1C.pdf", pdf());
-    mockNative.pending = JSON.stringify({ type: "file", files: [{ path: file.uri, fileName: "Invoice.pdf" }] });
   });
 
   it("is taken once however often it is announced, and leaves the App Group", async () => {
-    const value = mockNative.pending;
+    mockNative.link = shareFromExtension();
     await startListening();
-    mockNative.listeners.onChange({ value });
-    await phone.setForeground(true);
+    await mockNative.listeners.url({ url: mockNative.link });
     expect(sheet()).toMatchObject({ shares: [{ name: "Invoice.pdf" }], refused: [] });
     expect(group.list()).toEqual([]);
-    expect(mockNative.pending).toBeNull();
   });
 
-  it("comes again when the app was killed while copying it", async () => {
+  it("is taken by an open app, also when the library lists only the web address that came with it", async () => {
+    await startListening();
+    await mockNative.listeners.url({ url: shareFromExtension("weburl") });
+    await confirm();
+    expect(uploads()).toEqual([pdf()]);
+  });
+
+  it("comes again when the app was killed while copying it, with no guess at the link", async () => {
+    mockNative.link = shareFromExtension();
     jest.spyOn(File.prototype, "copy").mockReturnValueOnce(new Promise(() => {}));
     await startListening();
+
+    mockNative.link = null;
     await phone.launch();
     require("@/lib/device/temporary-files").sweepTemporary();
     await startListening();
     await confirm();
     expect(uploads()).toEqual([pdf()]);
+    expect(require("expo-share-intent").ShareIntentModule.getShareIntent).not.toHaveBeenCalled();
   });
 
   it("opens the app with a link that leads to no missing page", () => {

@@ -3,6 +3,8 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
+import { useEffect } from "react";
+import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner, Button, Group, Row, Text } from "@/components/ui";
 import { confirmShares, declineShares, type Refused, type Share } from "@/lib/capture/incoming";
@@ -15,6 +17,8 @@ import { makeStyles, space } from "@/lib/theme";
 
 const formatSize = (bytes: number) =>
   bytes < 1024 ** 2 ? `${Math.ceil(bytes / 1024)} KB` : `${(bytes / 1024 ** 2).toFixed(1)} MB`;
+
+const nameOf = (name: string | null) => name ?? t("capture.incoming.unnamed");
 
 /** Only the buttons close the sheet, so that a stray tap neither adds a file nor drops one. */
 const Backdrop = (props: BottomSheetBackdropProps) => (
@@ -30,6 +34,8 @@ export function IncomingSheet({ shares, refused }: { shares: Share[]; refused: R
   const [add, adding] = useAction(async () => showSaved(await confirmShares()));
   const [close] = useAction(declineShares);
   const count = shares.length;
+  // A share can arrive over a form whose keyboard would cover the sheet.
+  useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <BottomSheet
@@ -43,41 +49,32 @@ export function IncomingSheet({ shares, refused }: { shares: Share[]; refused: R
         accessibilityViewIsModal
         contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + space.lg }]}
       >
-        <Text variant="title" role="heading" aria-level={2}>
-          {count > 0
-            ? t("capture.incoming.title", { count })
-            : t("capture.incoming.refusedTitle", { count: refused.length })}
-        </Text>
-        {refused.map(({ name, message }, index) => (
-          <Banner
-            key={index}
-            tone="danger"
-            icon="alert-circle-outline"
-            title={name ?? t("capture.incoming.unnamed")}
-            text={message}
-          />
-        ))}
-        {count > 0 ? (
+        {count > 0 && (
           <>
+            <Text variant="title" role="heading" aria-level={2}>
+              {t("capture.incoming.title", { count })}
+            </Text>
             <Group>
               {shares.map(({ id, name, size }) => (
-                <Row
-                  key={id}
-                  icon="document-outline"
-                  title={name ?? t("capture.incoming.unnamed")}
-                  subtitle={formatSize(size)}
-                />
+                <Row key={id} icon="document-outline" title={nameOf(name)} subtitle={formatSize(size)} />
               ))}
             </Group>
             <Text variant="small" color="muted">
               {t("capture.incoming.account", { email })}
             </Text>
-            <Button label={t("capture.incoming.add", { count })} busy={adding} onPress={add} />
           </>
-        ) : (
-          refused.some(({ code }) => code === "file_unreadable") && (
-            <Button label={t("capture.import")} onPress={() => close().then(importFiles)} />
-          )
+        )}
+        {refused.length > 0 && (
+          <Text variant={count > 0 ? "strong" : "title"} role="heading" aria-level={2}>
+            {t("capture.incoming.refusedTitle", { count: refused.length })}
+          </Text>
+        )}
+        {refused.map(({ name, message }, index) => (
+          <Banner key={index} tone="danger" icon="alert-circle-outline" title={nameOf(name)} text={message} />
+        ))}
+        {count > 0 && <Button label={t("capture.incoming.add", { count })} busy={adding} onPress={add} />}
+        {count === 0 && refused.some(({ code }) => code === "file_unreadable") && (
+          <Button label={t("capture.import")} onPress={() => close().then(importFiles)} />
         )}
         <Button
           label={count > 0 ? t("capture.incoming.decline") : t("common.close")}

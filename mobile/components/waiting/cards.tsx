@@ -9,7 +9,7 @@ import { retryAnalysis, useUploadProgress } from "@/lib/store/documents";
 import type { Waiting } from "@/lib/sync/types";
 import { space } from "@/lib/theme";
 
-const clockTime = new Intl.DateTimeFormat("en-AU", { timeStyle: "short" });
+const clockTime = new Intl.DateTimeFormat("en-AU", { hour: "numeric", minute: "2-digit" });
 const dayAndTime = new Intl.DateTimeFormat("en-AU", {
   day: "numeric",
   month: "short",
@@ -25,7 +25,7 @@ function explain({ why, message, nextTryAt }: Waiting) {
   const next = nextTryAt
     ? t("capture.waiting.nextTry", { time: clockTime.format(nextTryAt) })
     : t("capture.waiting.nextOpen");
-  return [reason, message, next].filter(Boolean).join(" ");
+  return [reason, why === "refused" && message, next].filter(Boolean).join(" ");
 }
 
 export function WaitingCard({ waiting }: { waiting: Waiting }) {

@@ -48,7 +48,7 @@ export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
       playsInline
       aria-hidden
       onPlaying={() => onStatus("ready")}
-      style={{ position: "absolute", width: "100%", height: "100%", objectFit: "contain" }}
+      style={{ position: "absolute", width: "100%", height: "100%", objectFit: "cover" }}
     />
   );
 }

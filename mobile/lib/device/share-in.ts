@@ -1,75 +1,98 @@
-// The library's own hook forgets a share when the app leaves the foreground, and hides Android's content address.
+// The library's own hook forgets a share when the app leaves the foreground, so this talks to its native module.
+import { File } from "expo-file-system";
 import * as Linking from "expo-linking";
-import { getScheme, getShareExtensionKey, ShareIntentModule } from "expo-share-intent";
-import { AppState } from "react-native";
-import { discardTemporary, isTemporary, type IncomingFile } from "./temporary-files";
+import { getShareExtensionKey, ShareIntentModule } from "expo-share-intent";
+import { AppState, Platform } from "react-native";
+import { createQueue } from "../sync/turns";
+import { appGroupEntries, discardTemporary, isTemporary, type IncomingFile } from "./temporary-files";
 
 /** Must have copied the files when it resolves. No files means that a share came and none could be read. */
 export type ShareHandler = (files: IncomingFile[]) => Promise<void>;
 
-type IosFile = { path: string; fileName?: string; fileSize?: number };
-type AndroidFile = { contentUri: string; filePath?: string | null; fileName?: string | null; fileSize?: string | null };
+/** Hands over each share, the one that started the app included. Returns a function that stops. */
+export function listenForShares(handle: ShareHandler) {
+  const subscriptions = Platform.OS === "ios" ? listenOnIos(handle) : listenOnAndroid(handle);
+  return () => subscriptions.forEach((subscription) => subscription?.remove());
+}
 
-const describe = (uri: string, file: IosFile | AndroidFile): IncomingFile => ({
-  uri,
-  name: file.fileName ?? null,
-  size: file.fileSize ? Number(file.fileSize) : null,
-});
+/** The link with which the iOS share extension opens the app. */
+export const isShareLink = (link: string) => link.includes(`dataUrl=${getShareExtensionKey()}`);
+
+/** The extension names its copy of each file by a UUID. */
+const EXTENSION_COPY = /^[\dA-F-]{36}\./;
+
+const followedLinks = new Set<string>();
+const inTurn = createQueue();
+
+/**
+ * The files in the App Group are the share, and the library only supplies their names. Its own list loses a PDF that
+ * came with a web address, and is out of reach once a kill has lost the link.
+ */
+function listenOnIos(handle: ShareHandler) {
+  let listed: { path: string; fileName: string }[] = [];
+
+  async function collect(link: string | null) {
+    const announced = link !== null && isShareLink(link) && !followedLinks.has(link);
+    if (announced) {
+      followedLinks.add(link);
+      // Only ever with the extension's own link: the library crashes when the link's type is not that of its list.
+      await ShareIntentModule?.getShareIntent(link);
+      await ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+    }
+    const files = appGroupEntries()
+      .filter((entry) => entry instanceof File && EXTENSION_COPY.test(entry.name))
+      .map(({ uri, name, size }) => ({
+        uri,
+        size,
+        name: listed.find(({ path }) => path.endsWith(name))?.fileName ?? null,
+      }));
+    if (announced || files.length > 0) await handle(files);
+    files.forEach(({ uri }) => discardTemporary(uri));
+  }
+
+  const follow = (link: string | null) => inTurn(() => collect(link).catch(() => handle([])));
+  const subscriptions = [
+    ShareIntentModule?.addListener("onChange", ({ value }) => (listed = JSON.parse(value).files ?? [])),
+    Linking.addEventListener("url", ({ url }) => follow(url)),
+  ];
+  void follow(Linking.getLinkingURL());
+  return subscriptions;
+}
+
+type AndroidFile = { contentUri: string; filePath?: string | null; fileName?: string | null; fileSize?: string | null };
 
 const copyOf = ({ filePath }: AndroidFile) => `file://${(filePath ?? "").split("/").map(encodeURIComponent).join("/")}`;
 
 /**
- * On Android the library copies most shares into our cache, and that copy outlives the sender's permission. But it
- * names copies as the sender did, so two files of one name overwrite each other. Those are read from the sender.
+ * The library copies most shares into our cache, and that copy outlives the sender's permission. But it names copies
+ * as the sender did, so two files of one name overwrite each other. Those are read from the sender.
  */
-async function receiveOnAndroid(entries: AndroidFile[], handle: ShareHandler) {
-  // A single share has a stray entry beside the file.
-  const files = entries.filter((entry) => entry.contentUri);
-  const copies = files.map(copyOf);
-  const isSound = (copy: string) => isTemporary(copy) && copies.indexOf(copy) === copies.lastIndexOf(copy);
-  await handle(files.map((file) => describe(isSound(copyOf(file)) ? copyOf(file) : file.contentUri, file)));
-  copies.forEach(discardTemporary);
-}
-
-/** Every share has new paths, and is announced each time that we ask until it is cleared. */
-const receivedOnIos = new Set<string>();
-
-/** The share stays in the App Group until it is copied, so one that a kill interrupts comes again at the next start. */
-async function receiveOnIos(json: string, handle: ShareHandler) {
-  const { files = [] }: { files?: IosFile[] } = JSON.parse(json);
-  if (files.some(({ path }) => receivedOnIos.has(path))) return;
-  files.forEach(({ path }) => receivedOnIos.add(path));
-  await handle(files.map((file) => describe(file.path, file)));
-  await ShareIntentModule?.clearShareIntent(getShareExtensionKey());
-  files.forEach(({ path }) => discardTemporary(path));
-}
-
-/** Hands over each share, the one that started the app included. Returns a function that stops. */
-export function listenForShares(handle: ShareHandler) {
-  const unreadable = () => handle([]);
-
-  async function ask() {
-    try {
-      // iOS reads photos and files alike through this address. Android ignores it.
-      await ShareIntentModule?.getShareIntent(`${getScheme()}://dataUrl=${getShareExtensionKey()}#file`);
-    } catch {
-      await unreadable();
-    }
+function listenOnAndroid(handle: ShareHandler) {
+  async function receive(entries: AndroidFile[]) {
+    // A single share has a stray entry beside the file.
+    const files = entries.filter((entry) => entry.contentUri);
+    const copies = files.map(copyOf);
+    const isSound = (copy: string) => isTemporary(copy) && copies.indexOf(copy) === copies.lastIndexOf(copy);
+    await handle(
+      files.map((file) => ({
+        uri: isSound(copyOf(file)) ? copyOf(file) : file.contentUri,
+        name: file.fileName ?? null,
+        size: Number(file.fileSize) || null,
+      })),
+    );
+    copies.forEach(discardTemporary);
   }
 
+  const ask = () => Promise.resolve(ShareIntentModule?.getShareIntent("")).catch(() => handle([]));
   const subscriptions = [
-    ShareIntentModule?.addListener("onChange", ({ value }: { value: string | { files?: AndroidFile[] } }) => {
-      const receiving =
-        typeof value === "string" ? receiveOnIos(value, handle) : receiveOnAndroid(value.files ?? [], handle);
-      receiving.catch(unreadable);
-    }),
-    ShareIntentModule?.addListener("onError", ({ value }) => {
-      // When only the library's copy failed, the share follows with its content address.
-      if (!value.includes("absoluteFilePath")) void unreadable();
-    }),
-    Linking.addEventListener("url", ask),
+    // The library's types give the string that iOS sends.
+    ShareIntentModule?.addListener("onChange", ({ value }) =>
+      receive((value as { files?: AndroidFile[] }).files ?? []),
+    ),
+    // When only the library's copy failed, the share follows with its content address.
+    ShareIntentModule?.addListener("onError", ({ value }) => value.includes("absoluteFilePath") || handle([])),
     AppState.addEventListener("change", (state) => state === "active" && ask()),
   ];
   void ask();
-  return () => subscriptions.forEach((subscription) => subscription?.remove());
+  return subscriptions;
 }

@@ -10,6 +10,9 @@ const CACHE_FOLDERS = ["Camera", "ImageManipulator", "DocumentPicker", "Print", 
 
 const appGroups = () => Object.values(Paths.appleSharedContainers);
 
+/** What the iOS share extension has left for the app. */
+export const appGroupEntries = () => appGroups().flatMap((group) => group.list());
+
 /** iOS spells one folder both with and without `/private`. */
 const plainPath = (uri: string) => uri.replace(/^file:\/+(private\/)?/, "/");
 
@@ -32,5 +35,5 @@ export const discardTemporary = (uri: string) => tidy(() => (isTemporary(uri) ? 
 export function sweepTemporary() {
   tidy(() => CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)));
   // The share extension writes a screenshot twice, and tells us only of the second copy.
-  tidy(() => appGroups().flatMap((group) => group.list().filter(({ name }) => name.startsWith("screenshot_"))));
+  tidy(() => appGroupEntries().filter(({ name }) => name.startsWith("screenshot_")));
 }
