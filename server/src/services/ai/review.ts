@@ -87,7 +87,8 @@ export async function reviewPurchase(
     fields: settledFields(review, purchase),
     suggestions: suggestions.map((suggestion, index) => {
       const opinion = opinions.find(({ number }) => number === index + 1);
-      return opinion ? revised(suggestion, opinion, payload.text) : suggestion;
+      const isUsersChoice = purchase.pastChoices.some(({ label }) => label === suggestion.label);
+      return opinion && !isUsersChoice ? revised(suggestion, opinion, payload.text) : suggestion;
     }),
   };
 }
