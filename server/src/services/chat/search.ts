@@ -3,7 +3,7 @@ import MiniSearch from "minisearch";
 import { stemmer } from "stemmer";
 import { findOccupation } from "../tax-data";
 import { itemTerms } from "../tax-data/knowledge";
-import { expandTerms, Strength, termIndex } from "../tax-data/terms";
+import { expandTerms, type Match, Strength, termIndex } from "../tax-data/terms";
 import { wordsOf } from "../tax-data/words";
 import { type Passage, passageFor, passages } from "./guide";
 import { typoFixer } from "./spelling";
@@ -23,7 +23,7 @@ const STOP_WORDS = new Set(
 );
 const ABOUT_CLAIMS = /\b(claim|deduct|writ\w+ (\w+ )?off)/;
 const ABOUT_TAX = /\b(tax|ato|return|receipt|expense|work|job|boss|lodg|rate|cost|fee|paid|bought|\d|(im|ive|my)\b)/;
-const GENERAL_QUESTION = /^(what|who|where|why|how|tell|write|best|should)(?! about)/;
+const GENERAL_QUESTION = /^(what|who|where|why|how|tell|write|best|should|can you)(?! about)/;
 const OPEN_QUESTION = /\b(what|which|anything|list)/;
 
 const contentWords = (text: string) => wordsOf(text).filter((word) => !STOP_WORDS.has(word) && !/^\d/.test(word));
@@ -45,8 +45,13 @@ const vocabulary = passages.flatMap((passage) =>
     return [key, [words.join(" ")]];
   }),
 );
-const findTerms = termIndex(vocabulary);
-const findItems = termIndex(itemTerms);
+
+/** The index's own respelling is made for a till's abbreviations. In a sentence it takes "real" for "rental". */
+function exactly(find: (text: string) => Match[]) {
+  return (text: string) => find(text).filter(({ respelled }) => !respelled);
+}
+const findTerms = exactly(termIndex(vocabulary));
+const findItems = exactly(termIndex(itemTerms));
 
 const fixTypo = typoFixer([
   ...STOP_WORDS,
@@ -95,11 +100,12 @@ export function searchGuide(question: string): Hit[] {
   return [...subjectsIn(text)]
     .flatMap(([passage, subjects]) => {
       const result = results.find(({ id }) => id === passage.id);
-      const coverage = wordCount ? (result?.queryTerms.length ?? 0) / wordCount : 1;
+      const matchedWords = result?.queryTerms.length ?? 0;
+      const coverage = wordCount ? matchedWords / wordCount : 1;
       const named = [...subjects].filter(([, score]) => score >= ITEM_SCORE).map(([term]) => term);
       const subjectScore = [...subjects.values()].reduce((sum, score) => sum + score, 0);
       const isCovered = coverage >= MIN_COVERAGE && (subjectScore > 0 || wordCount > 2);
-      const readsAlike = result === results[0] && (result?.queryTerms.length ?? 0) > 1;
+      const readsAlike = matchedWords > 1 && results.slice(0, 3).some(({ id }) => id === passage.id);
       const needed = !onTopic ? 4 : readsAlike ? 1 : 2;
       if (!isCovered && subjectScore < needed) return [];
       const wordingScore = (WORDING_SCORE * (result?.score ?? 0)) / (results[0]?.score ?? 1);
