@@ -30,8 +30,11 @@ export function findGst(entries: Entry[], totalCents: number | null): Gst {
   const limit = (totalCents + sumCents(credits)) / 11 + 5;
   const fits = (cents: number) => cents <= limit;
   const inProse = mentions.filter(({ isInProse, concepts }) => isInProse && concepts.has("including"));
-  const fitting = [...labelled, ...inProse].flatMap(
-    (entry) => readingsOf(entry).find((cents) => cents && fits(cents)) ?? [],
+  const besideNet = sumRows.flatMap(({ columns }) =>
+    columns.filter((cents) => columns.length === 3 && columns.includes(totalCents - cents)),
+  );
+  const fitting = [...[...labelled, ...inProse].map(readingsOf), besideNet].flatMap(
+    (readings) => readings.find((cents) => cents > 0 && fits(cents)) ?? [],
   );
   if (fitting.length) return { cents: best(fitting, (cents) => cents) ?? null };
   const misfit = labelled.find(({ cents }) => cents);

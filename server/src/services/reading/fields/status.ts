@@ -5,7 +5,7 @@ import type { Line } from "./text/lines";
 import { containing, phrase } from "./text/words";
 
 const REFUND_TITLE = new RegExp(
-  String.raw`^\W*(?:tax invoice\W+)?${phrase(words.refundTitles)}(?:\W*(?:tax invoice|no|number|date)\b)?[\W\d]*(?:[a-z]{1,3}-?\d[\w-]*)?$`,
+  String.raw`^\W*(?:tax invoice[ :-]+)?${phrase(words.refundTitles)}(?:[ :-]*(?:tax invoice|no|number|date)\b)?[\W\d]*(?:[a-z]{1,3}-?\d[\w-]*)?$`,
   "i",
 );
 const ASKS_FOR_PAYMENT = containing(words.asksForPayment);

@@ -28,10 +28,11 @@ function joined(bodyHeight: number, upper?: Spot, lower?: Spot): string | null {
   if (!upper || !lower || !start || !end || LEGAL_FORM.test(start)) return null;
   if (upper.cell.text.endsWith("&") || lower.cell.text.startsWith("&")) return `${start} & ${end}`;
   const { height, confidence } = lower.cell;
-  const isLarge = Math.abs(upper.cell.height / height - 1) < 0.13 && height > 1.45 * bodyHeight;
+  const mismatch = Math.abs(upper.cell.height / height - 1);
+  const isLarge = mismatch < 0.13 && height > 1.45 * bodyHeight;
   const isOneHeading = isLarge && confidence > 0.9 && !/[,\d]/.test(end) && !LEGAL_FORM.test(end);
   const runsOn = isNameEnding(end) || /\b(?:and|of)$/i.test(start) || end.startsWith("(");
-  return isOneHeading || runsOn ? `${start} ${end}` : null;
+  return isOneHeading || (runsOn && (mismatch < 0.5 || LEGAL_FORM.test(end))) ? `${start} ${end}` : null;
 }
 
 const wrappedName = ({ lines, bodyHeight }: Layout, spot: Spot) =>
@@ -61,8 +62,9 @@ function printedCandidates(lines: Line[], firstItemAt: number): Candidate[] {
 }
 
 function mailCandidates({ sender, subject }: MailHeader): Candidate[] {
-  const names = [nameIn(sender.replace(MAIL_ROBOT, "")), introducedNameIn(subject)];
-  return names.flatMap((name) => (name ? [{ name, score: SCORES.mailed }] : []));
+  // A payment service sends "Your receipt from …" on behalf of the shop.
+  const name = introducedNameIn(subject) ?? nameIn(sender.replace(MAIL_ROBOT, ""));
+  return name ? [{ name, score: SCORES.mailed }] : [];
 }
 
 /** The true name tends to come again: with "Pty Ltd" or an ABN after it, in a web address, or as the mail's sender. */

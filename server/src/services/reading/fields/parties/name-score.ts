@@ -5,7 +5,8 @@ import { CONTACT, isAddress, isNameEnding, LEGAL_FORM, MALAYSIAN_FORM, OPERATOR,
 
 const HEAD_LINES = 14;
 const REGISTRATION = /\bA\.?B\.?N|\d{5,} ?-? ?[A-Z]\b|\b(?:gst|reg)\b/i;
-const SLOGAN = /^\p{Lu}\S* (?:\S+ )?\p{Ll}{3,} \p{Ll}{3,}/u;
+const SLOGAN = /^\p{Lu}\S* (?:\S+ )?\p{Ll}{3,} \p{Ll}{3,}| .* .*[!?]$|, \p{Lu}\p{Ll}+!$/u;
+const COMPANY_NUMBER = /^\(?[A-Z]{0,3}\d{5,}[ -]{0,2}[A-Z]\)?$/;
 const PERSON = /^\p{Lu}[\p{L}.]*(?: \p{Lu}[\p{L}'-]*){1,2}$/u;
 /** Type smaller than this part of the width is on a sheet of paper, not a docket. */
 const LETTER_TYPE = 0.028;
@@ -45,8 +46,8 @@ export function nameScore(layout: Layout, spot: Spot, name: string, rank: number
   const isTrade = TRADE.test(name);
   const isLabelled = SUPPLIER_HEADING.test(text) || above[0]?.replace(SUPPLIER_HEADING, "") === "";
   const isRegistered = [text, ...below].some((other) => REGISTRATION.test(other) || CONTACT.test(other));
-  const signsOff = isRegistered && (isTrade || isLabelled || size > 1.2 || /A\.?B\.?N/.test(text + below[0]));
-  if (!isInHead && !isLegal && !signsOff) return -Infinity;
+  const signsOff = isRegistered && (isTrade || size > 1.2 || /A\.?B\.?N/.test(text + below[0]));
+  if (!isInHead && !isLegal && !isLabelled && !signsOff) return -Infinity;
 
   const details = below.find((other) => !isNameEnding(other) && !LEGAL_FORM.test(other)) ?? "";
   const signs: [boolean, number][] = [
@@ -62,6 +63,7 @@ export function nameScore(layout: Layout, spot: Spot, name: string, rank: number
     [isAddress(details) || REGISTRATION.test(details), 1.5],
     [!isLegal && size < 1.2 && (above.some(isAddress) || spot.at > layout.dateAt) && !signsOff, -2],
     [SLOGAN.test(name), -3],
+    [COMPANY_NUMBER.test(below[0] ?? ""), 1],
     // The person whom a letter is addressed to.
     [height < LETTER_TYPE && size < 1.15 && !isRegistered && !isTrade && PERSON.test(name), -3],
     // Handwriting, stamps and logos read as short, lower-case or unsure text.

@@ -6,7 +6,7 @@ import { SUPPLIER_HEADING } from "./blocks";
 
 // OCR rarely gets both words of "Sdn Bhd" wrong, and often runs them on to the name.
 const SDN_BHD =
-  /[S5$][DO0][NHM][., ]{0,3}[B8][HNM][DO0]\b\.?|\bS[DO0]N[., ]{0,3}\w{2,3}\b\.?|\bS\w{1,3}[., ]{0,3}BHD\b\.?/i;
+  /[S5$][DO0][NHM][., ]{0,3}[B8][HNM][DO0]\b\.?|\bS[DO0]N[., ]{0,3}\w{2,3}\b\.?|\bS\w{0,3}[., ]{0,3}BHD\b\.?/i;
 export const MALAYSIAN_FORM = containing(words.malaysianForms);
 export const LEGAL_FORM = containing(`${words.legalForms}, ${words.malaysianForms}`);
 export const TRADE = containingGlued(words.trades);

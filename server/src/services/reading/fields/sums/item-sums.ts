@@ -39,7 +39,7 @@ const upright = (charges: Charge[]) =>
     ? charges.map((charge) => ({ ...charge, cents: -charge.cents }))
     : charges;
 
-const purchases = (charges: Charge[]) => charges.filter(({ cents }) => cents > 0).length;
+export const purchases = (charges: Charge[]) => charges.filter(({ cents }) => cents > 0).length;
 
 /** The longest unbroken run of charges that adds up to one of the sums. */
 function runAddingTo(charges: Charge[], sums: number[]): Charge[] {

@@ -2,6 +2,7 @@ import type { Line } from "../text/lines";
 import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
 import { readLabel, type Role } from "./labels";
+import { isGstOf } from "./total-checks";
 
 const SUM_WORDS = ["total", "amount", "price", "charges"] as const;
 const TAX_TABLE_LINES = 6;
@@ -39,6 +40,8 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
       const namesSum = SUM_WORDS.some((concept) => concepts.has(concept));
       return namesSum && sizeOf(entry) > largest * MAX_TAX_SHARE ? role : "tax";
     }
+    const opensWithGst = role === "item" && /^\W*gst\b/i.test(entry.line.text) && !concepts.has("excluding");
+    if (opensWithGst && (at > firstSumAt || isGstOf(sizeOf(entry), largest))) return "tax";
     // Rounding is a few cents. More than that is the rounded sum, or an adjustment to a bill.
     if (role === "rounding" && [cents, ...entry.alternatives].every((reading) => Math.abs(reading) >= 100)) {
       return /r(?:ou)?nd/i.test(entry.line.text) ? "subtotal" : "item";

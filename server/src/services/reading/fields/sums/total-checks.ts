@@ -1,6 +1,7 @@
 import { sumCents } from "@tax-receipts/core";
 import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
+import type { Charge } from "./item-sums";
 import { WEIGHTS, type Candidate } from "./total-candidates";
 
 const MAX_STEPS = 7;
@@ -93,14 +94,17 @@ export function isAfterOtherMoney(
   );
 }
 
-/** Below the amount stands a fee, a rounding or a larger total that nothing explains, so the true total may be misread. */
-export function hasLooseEnd(entries: Entry[], { cents, entries: printed }: Candidate): boolean {
+/** The true total may be misread: a fee, rounding or larger total below this one is unexplained, or a gift card above. */
+export function hasLooseEnd(entries: Entry[], { cents, entries: printed }: Candidate, charges: Charge[] = []): boolean {
   const lastAt = best(printed, ({ at }) => at)?.at ?? 0;
   const cashOut = sizeOf(withRole(entries, "cashOut")[0] ?? { cents: 0 });
+  const counted = new Set(charges.map(({ entry }) => entry));
   const isLoose = (entry: Entry) => {
+    if (entry.role === "prepaid") return printed.every(({ at }) => at > entry.at);
+    if (entry.at <= lastAt || counted.has(entry)) return false;
     if (entry.role === "rounding") return cents % 5 !== 0;
-    if (entry.role === "item") return entry.isPlain && entry.concepts.has("fee");
+    if (entry.role === "item") return entry.concepts.has("fee");
     return ["total", "due"].includes(entry.role) && sizeOf(entry) > cents && sizeOf(entry) !== cents + cashOut;
   };
-  return entries.some((entry) => entry.at > lastAt && entry.cents !== 0 && !entry.isInProse && isLoose(entry));
+  return entries.some((entry) => entry.cents !== 0 && !entry.isInProse && isLoose(entry));
 }

@@ -1,6 +1,6 @@
 import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
-import type { Charge, ItemSums } from "./item-sums";
+import { purchases, type Charge, type ItemSums } from "./item-sums";
 import { findCandidates, WEIGHTS, type Candidate } from "./total-candidates";
 import { findSteps, hasLooseEnd, isAfterOtherMoney, paidAmounts, taxAgrees } from "./total-checks";
 
@@ -16,6 +16,7 @@ interface Judged extends Omit<Total, "isDoubtful"> {
   checks: Record<"items" | "steps" | "payments" | "tax" | "repeated", boolean>;
   /** How many sums could be made, and came to something else. */
   failures: number;
+  omitsItems: boolean;
   score: number;
 }
 
@@ -58,7 +59,8 @@ function judge(entries: Entry[], items: ItemSums): Judged[] {
       WITNESS_SCORE * (witnesses + Number(checks.payments && hasChange)) +
       Number(candidate === largest) +
       (isOnTheWay || isAfterOtherMoney(entries, candidate, candidates) ? RULED_OUT_SCORE : 0);
-    return { ...candidate, charges, checks, witnesses, failures, score };
+    const omitsItems = purchases(charges ?? []) < purchases(items.listed);
+    return { ...candidate, charges, omitsItems, checks, witnesses, failures, score };
   });
 }
 
@@ -72,9 +74,14 @@ function isSure(entries: Entry[], total: Judged): boolean {
     const isOnlyAmount = entries.every((entry) => sizeOf(entry) === cents || entry.isInProse || entry.role === "tax");
     return (isNamed || isOnlyAmount) && (failures < 2 || witnesses > 0);
   }
-  // GST pins a total down only to within a few cents, so it cannot vouch for one alone.
-  const isBorneOut = witnesses > Number(checks.tax) && witnesses > failures;
-  return isNamed && isBorneOut && total.entries.some(({ isGuess }) => !isGuess) && !hasLooseEnd(entries, total);
+  // GST pins a total down only to within a few cents, and some of the items may add up by chance.
+  const isBorneOut = witnesses > Number(checks.tax) + Number(checks.items && total.omitsItems) && witnesses > failures;
+  return (
+    isNamed &&
+    isBorneOut &&
+    total.entries.some(({ isGuess }) => !isGuess) &&
+    !hasLooseEnd(entries, total, total.charges)
+  );
 }
 
 /** Chooses the printed amount that its label and the receipt's own arithmetic best bear out. */

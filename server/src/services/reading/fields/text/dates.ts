@@ -4,7 +4,7 @@ import { anyOf } from "./words";
 
 const MONTH = `(?<name>${anyOf([...words.months, ...words.months.map((month) => month.slice(0, 3)), "sept", "0ct", "n0v"])})`;
 // OCR may run the time on to the year: "02/11/2610:38".
-const END = String.raw`(?:(?![\d:]|[.,/]\d)|(?=\d\d?[:.]\d\d))`;
+const END = String.raw`(?:(?![\d:]|[.,/]\d)|(?=\d\d?[:.]\d))`;
 const YEAR = String.raw`(?<year>20\d\d|\d\d)${END}`;
 const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th)?`;
 const FORMATS = [
@@ -13,7 +13,8 @@ const FORMATS = [
   String.raw`(?<![\d$]|\d[:.])${DAY}(?: of |[-/., ]{0,2})${MONTH}[-/.,' ]{0,3}${YEAR}`,
   String.raw`(?<![a-z])${MONTH}[-/. ]{0,2}${DAY}(?:[-/,. ]{1,2}|(?=20\d\d))(?<year>20\d\d)${END}`,
   String.raw`(?<!\d)(?<year>20\d\d)[-/ ]${MONTH}[-/ ](?<day>\d\d?)${END}`,
-  String.raw`(?<=date\W{0,3})(?<day>\d\d)[ 17]?(?<month>\d\d)[ /17]?(?<year>20\d\d)${END}`,
+  // OCR may lose a slash, or read it as a 1 or a 7.
+  String.raw`(?<![\w/-])(?:(?<=date\W{0,3})|(?=\d{2,5}/))(?<day>\d\d)[ /17]?(?<month>\d\d)[ /17]?(?<year>20\d\d)${END}`,
   String.raw`(?<=date\W{0,3})(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)${END}`,
 ].map((format) => new RegExp(format, "gi"));
 
