@@ -20,6 +20,8 @@ export interface Picture {
   pixels: Uint8Array;
   width: number;
   height: number;
+  /** Which way the camera says that the text runs. */
+  angle?: number;
 }
 
 export function rotate({ x, y }: Point, angle: number): Point {
@@ -66,10 +68,10 @@ export function sum<Item>(items: Item[], value: (item: Item) => number): number 
   return items.reduce((total, item) => total + value(item), 0);
 }
 
-/** The value with half of the boxes' combined width on each side, so that specks count for little. */
-export function typical<Item extends Box>(boxes: Item[], value: (box: Item) => number): number {
+/** The value with this share of the boxes' combined width below it, so that specks count for little. */
+export function typical<Item extends Box>(boxes: Item[], value: (box: Item) => number, share = 0.5): number {
   const sorted = boxes.toSorted((a, b) => value(a) - value(b));
-  let remaining = sum(boxes, (box) => box.width) / 2;
+  let remaining = sum(boxes, (box) => box.width) * share;
   const middle = sorted.find((box) => (remaining -= box.width) <= 0);
   return middle ? value(middle) : 0;
 }

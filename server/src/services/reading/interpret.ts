@@ -3,19 +3,30 @@ import { AnalysisError } from "../analysis-error";
 import { extractFields } from "./fields";
 import type { TextBox } from "./geometry";
 import type { Page } from "./pages";
-import { buildRows } from "./rows";
-import type { Reading, TextRow } from "./types";
+import { buildRows, type PlacedRow } from "./rows";
+import type { Reading, ReceiptFields } from "./types";
+
+/** A longer document with no total is probably not a receipt, and would take long to read twice. */
+const MAX_PAGES_TO_START_OVER = 3;
+
+const rowsOf = (pages: TextBox[][]) => pages.flatMap((boxes, index) => buildRows(boxes, index + 1));
+
+const toText = (rows: PlacedRow[]) => rows.map(({ row }) => row.cells.map((cell) => cell.text).join("  ")).join("\n");
+
+const lacksTotal = (fields: ReceiptFields) => fields.totalCents === null && !fields.foreign;
 
 function interpret(pages: TextBox[][], today: CalendarDate) {
-  const placed = pages.flatMap((boxes, index) => buildRows(boxes, index + 1));
-  const rows = placed.map(({ row }) => row);
-  const { fields, doubtfulRows } = extractFields(rows, today);
-  return { rows, fields, doubtful: doubtfulRows.flatMap((index) => placed[index] ?? []) };
+  const rows = rowsOf(pages);
+  const { fields, doubtfulRows } = extractFields(
+    rows.map(({ row }) => row),
+    today,
+  );
+  const missing = [fields.merchant, fields.docDate, fields.gstCents, fields.abn].filter((field) => field === null);
+  const troubles = fields.doubtfulFields.length + missing.length + (lacksTotal(fields) ? 2 : 0);
+  return { rows, fields, troubles, doubtful: doubtfulRows.flatMap((index) => rows[index] ?? []) };
 }
 
-const toText = (rows: TextRow[]) => rows.map((row) => row.cells.map((cell) => cell.text).join("  ")).join("\n");
-
-/** Finds the fields. Rows that leave them in doubt get a closer look, which is kept if it settles more than it upsets. */
+/** Finds the fields. Rows that leave them in doubt get a closer look, which is kept unless it does worse. */
 export async function interpretPages(pages: Page[], today: CalendarDate): Promise<Reading> {
   const first = interpret(
     pages.map((page) => page.boxes),
@@ -23,14 +34,16 @@ export async function interpretPages(pages: Page[], today: CalendarDate): Promis
   );
   if (!/[\p{L}\p{N}]{3}/u.test(toText(first.rows))) throw new AnalysisError("no_text");
 
+  const startsOver = lacksTotal(first.fields) && pages.length <= MAX_PAGES_TO_START_OVER;
   const closer: TextBox[][] = [];
   for (const [index, page] of pages.entries()) {
-    const doubtful = first.doubtful.flatMap(({ row, boxes }) => (row.page === index + 1 ? boxes : []));
-    closer.push(doubtful.length > 0 && page.lookAgain ? await page.lookAgain(doubtful) : page.boxes);
+    const doubtful = first.doubtful.flatMap((placed) => (placed.row.page === index + 1 ? placed.boxes : []));
+    if (page.startOver && startsOver) closer.push(await page.startOver());
+    else closer.push(page.lookAgain && doubtful.length > 0 ? await page.lookAgain(doubtful) : page.boxes);
   }
-  const second = first.doubtful.length > 0 ? interpret(closer, today) : first;
-  const { rows, fields } = second.fields.doubtfulFields.length < first.fields.doubtfulFields.length ? second : first;
+  const second = closer.every((boxes, index) => boxes === pages[index]!.boxes) ? first : interpret(closer, today);
+  const { rows, fields } = second.troubles <= first.troubles ? second : first;
 
-  const unused = pages.flatMap((page, index) => buildRows(page.unusedLayer ?? [], index + 1).map(({ row }) => row));
+  const unused = rowsOf(pages.map((page) => page.unusedLayer ?? []));
   return { text: toText([...rows, ...unused]), pageCount: pages.length, fields };
 }

@@ -1,4 +1,4 @@
-import { imageSource, toPreview, type Image } from "./files/image";
+import { toPicture, toPreview, type Image } from "./files/image";
 import type { TextBox } from "./geometry";
 import { scanPage, type ScannedPage } from "./ocr/page";
 import type { Pools } from "./pools";
@@ -18,13 +18,14 @@ async function toImage(pools: Pools, { bytes, mimeType }: ReceiptFile): Promise<
 async function readPdfPage(pools: Pools, bytes: Uint8Array, index: number): Promise<Page> {
   const layer = await pools.pdf.run("readText", bytes, index);
   if (layer.isSound) return { boxes: layer.words };
-  const scanned = await scanPage(pools.ocr, (size) => pools.pdf.run("renderGrey", bytes, index, size));
+  const scanned = await scanPage(pools.ocr, () => pools.pdf.run("renderGrey", bytes, index));
   return { ...scanned, unusedLayer: layer.words };
 }
 
 export async function readPages(pools: Pools, file: ReceiptFile): Promise<Page[]> {
   if (file.mimeType !== "application/pdf") {
-    return [await scanPage(pools.ocr, await imageSource(await toImage(pools, file)))];
+    const picture = await toPicture(await toImage(pools, file));
+    return [await scanPage(pools.ocr, async () => picture)];
   }
   const bytes = share(file.bytes);
   const count = await pools.pdf.run("countPages", bytes);

@@ -1,11 +1,12 @@
-import { mainAngle, rotate, sum, typical, wrapAngle, type TextBox } from "./geometry";
+import { sum, type TextBox } from "./geometry";
+import { flatten, level } from "./straighten";
 import type { TextCell, TextRow } from "./types";
 
 /** Gaps, as shares of the text's height, that part two words and two cells. */
 const WORD_GAP = 0.12;
 const CELL_GAP = 0.8;
-/** How many lines' worth of height around a row decide its slope. */
-const SLOPE_REACH = 4;
+/** Comparing with no more than these keeps an absurdly long row from taking long. */
+const MAX_NEIGHBOURS = 40;
 
 /** A row, with the indexes of the boxes that it was built from. */
 export interface PlacedRow {
@@ -17,24 +18,9 @@ interface Piece extends TextBox {
   index: number;
 }
 
+const isExact = (box: TextBox) => box.confidence === 1;
 const leftOf = (box: TextBox) => box.x - box.width / 2;
 const rightOf = (box: TextBox) => box.x + box.width / 2;
-
-/** Turns the page level, then undoes the slope that perspective and curled paper give each part of it. */
-function straighten(boxes: Piece[]): Piece[] {
-  const angle = mainAngle(boxes);
-  const level = boxes.map((box) => ({ ...box, ...rotate(box, -angle), angle: wrapAngle(box.angle - angle) }));
-  const guides = level.filter((box) => Math.abs(box.angle) < 0.3 && box.width > 3 * box.height);
-  if (guides.every((box) => box.angle === 0)) return level;
-
-  const middle = typical(level, (box) => box.x);
-  const reach = SLOPE_REACH * typical(level, (box) => box.height);
-  return level.map((box) => {
-    const weight = (guide: Piece) => guide.width ** 2 / (1 + ((guide.y - box.y) / reach) ** 2) ** 2;
-    const slope = sum(guides, (guide) => weight(guide) * Math.tan(guide.angle)) / sum(guides, weight);
-    return { ...box, y: box.y - slope * (box.x - middle) };
-  });
-}
 
 function fitsRow(row: Piece[], box: Piece): boolean {
   const y = sum(row, (other) => other.y) / row.length;
@@ -49,7 +35,7 @@ function groupIntoRows(boxes: Piece[]): Piece[][] {
   const rows: Piece[][] = [];
   for (const box of boxes.toSorted((a, b) => a.y - b.y)) {
     const last = rows.at(-1);
-    if (last && fitsRow(last, box)) last.push(box);
+    if (last && fitsRow(last.slice(-MAX_NEIGHBOURS), box)) last.push(box);
     else rows.push([box]);
   }
   return rows;
@@ -66,7 +52,7 @@ function joinIntoCells(row: Piece[]): TextCell[] {
       continue;
     }
     // Only a text layer is placed exactly enough to show that two pieces are one word.
-    last.text += confidence === 1 && Math.abs(gap) < WORD_GAP ? text : ` ${text}`;
+    last.text += isExact(box) && Math.abs(gap) < WORD_GAP ? text : ` ${text}`;
     last.right = Math.max(last.right, rightOf(box));
     last.height = Math.max(last.height, height);
     last.confidence = Math.min(last.confidence, confidence);
@@ -76,7 +62,8 @@ function joinIntoCells(row: Piece[]): TextCell[] {
 
 /** Rebuilds a page's rows from where its text lies, so that a label stays with its amount. */
 export function buildRows(boxes: TextBox[], page: number): PlacedRow[] {
-  const pieces = straighten(boxes.map((box, index) => ({ ...box, index })).filter((box) => box.text));
+  const levelled = level(boxes.map((box, index) => ({ ...box, index })).filter((box) => box.text));
+  const pieces = levelled.every(isExact) ? levelled : flatten(levelled);
   const left = pieces.reduce((least, box) => Math.min(least, leftOf(box)), Infinity);
   const width = pieces.reduce((most, box) => Math.max(most, rightOf(box) - left), 1);
   const rows = groupIntoRows(pieces);

@@ -1,13 +1,14 @@
-import sharp, { type Sharp } from "sharp";
-import { AnalysisError } from "../../analysis-error";
+import sharp, { type Sharp, type SharpOptions } from "sharp";
 import type { Picture } from "../geometry";
-import { MAX_PIXELS } from "../limits";
-import type { PageSource } from "../ocr/page";
+import { checkPixels, rejectAsBroken, WORKING_PIXELS } from "../limits";
 import { share } from "../threads/messages";
-import { scaleFor } from "./sizes";
 
 // Nothing is read twice, so a cache would only keep receipts in memory.
 sharp.cache(false);
+
+/** The direction of text in the stored pixels, by EXIF orientation. The other orientations are mirror images. */
+const EXIF_ANGLES: Record<number, number> = { 1: 0, 3: Math.PI, 6: -Math.PI / 2, 8: Math.PI / 2 };
+const MAX_PREVIEW_HEIGHT = 16_000;
 
 export interface Colours extends Picture {
   channels: 4;
@@ -16,40 +17,37 @@ export interface Colours extends Picture {
 /** A JPEG or PNG file, or pixels that another decoder has made. */
 export type Image = Uint8Array | Colours;
 
-function open(image: Image): Sharp {
+function open(image: Image, options: SharpOptions = {}): Sharp {
+  const [bytes, raw] = image instanceof Uint8Array ? [image] : [image.pixels, image];
   // Phones write JPEGs that draw warnings and are fine. One that is cut off may have lost its total.
-  const options = { failOn: "truncated", limitInputPixels: false, autoOrient: true } as const;
-  const opened = image instanceof Uint8Array ? sharp(image, options) : sharp(image.pixels, { ...options, raw: image });
-  return opened.flatten({ background: "white" });
-}
-
-function broken(cause: unknown): never {
-  throw new AnalysisError("file_broken", { cause });
+  return sharp(bytes, { failOn: "truncated", limitInputPixels: false, ...(raw && { raw }), ...options })
+    .flatten({ background: "white" })
+    .timeout({ seconds: 60 });
 }
 
 async function measure(image: Image) {
-  const size = (await open(image).metadata().catch(broken)).autoOrient;
-  if (size.width * size.height > MAX_PIXELS) throw new AnalysisError("too_many_pixels");
-  return size;
+  const metadata = await open(image).metadata().catch(rejectAsBroken);
+  checkPixels(metadata);
+  return metadata;
 }
 
-export async function imageSource(image: Image): Promise<PageSource> {
-  const size = await measure(image);
-  const decode = async (width: number): Promise<Picture> => {
-    const grey = open(image).resize({ width }).greyscale().raw();
-    const { data, info } = await grey.toBuffer({ resolveWithObject: true }).catch(broken);
-    return { pixels: share(data), width: info.width, height: info.height };
-  };
-  const decoded = new Map<number, Promise<Picture>>();
-  return (wanted) => {
-    const width = Math.ceil(size.width * Math.min(scaleFor(size, wanted), 1));
-    if (!decoded.has(width)) decoded.set(width, decode(width));
-    return decoded.get(width)!;
-  };
+/** Takes the green channel for grey and leaves the pixels unturned, which together cut the time to a quarter. */
+export async function toPicture(image: Image): Promise<Picture> {
+  const { width, height, orientation = 1 } = await measure(image);
+  const angle = EXIF_ANGLES[orientation];
+  const opened = open(image, { ignoreIcc: true, autoOrient: angle === undefined });
+  const longSide = Math.ceil(Math.max(width, height) * Math.sqrt(WORKING_PIXELS / width / height));
+  if (width * height > WORKING_PIXELS) opened.resize(longSide, longSide, { fit: "inside", kernel: "linear" });
+  const green = opened.toColourspace("srgb").extractChannel("green").raw();
+  const { data, info } = await green.toBuffer({ resolveWithObject: true }).catch(rejectAsBroken);
+  return { pixels: share(data), width: info.width, height: info.height, angle };
 }
 
 export async function toPreview(image: Image, width: number): Promise<Uint8Array> {
   await measure(image);
-  const fitted = open(image).resize({ width, height: 16_000, fit: "inside", withoutEnlargement: true });
-  return fitted.jpeg().toBuffer().catch(broken);
+  return open(image, { autoOrient: true })
+    .resize(width, MAX_PREVIEW_HEIGHT, { fit: "inside", withoutEnlargement: true })
+    .jpeg()
+    .toBuffer()
+    .catch(rejectAsBroken);
 }

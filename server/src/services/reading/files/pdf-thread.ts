@@ -4,7 +4,9 @@ import { serve } from "../threads/pool";
 import type { Colours } from "./image";
 import { readTextLayer } from "./pdf-text";
 import { pageSize, pdfium, render, withDocument, withPage } from "./pdfium";
-import { scaleFor } from "./sizes";
+
+/** About 250 dots an inch on A4, or more where that would leave a long docket too narrow. */
+const FOR_READING = { pixels: 6e6, shortSide: 1000 };
 
 const onPage = <Result>(bytes: Uint8Array, index: number, use: (page: number) => Result) =>
   withDocument(bytes, (document) => withPage(document, index, use));
@@ -18,16 +20,15 @@ const tasks = {
 
   readText: (bytes: Uint8Array, index: number) => onPage(bytes, index, readTextLayer),
 
-  renderGrey: (bytes: Uint8Array, index: number, size: "overview" | "detail") =>
-    onPage(bytes, index, (page) =>
-      render(page, Math.min(scaleFor(pageSize(page), size), 2 * scaleFor(pageSize(page), "overview")), 1),
-    ),
+  renderGrey: (bytes: Uint8Array, index: number) =>
+    onPage(bytes, index, (page) => {
+      const { width, height } = pageSize(page);
+      const byArea = Math.sqrt(FOR_READING.pixels / width / height);
+      return render(page, Math.max(byArea, FOR_READING.shortSide / Math.min(width, height)), 1);
+    }),
 
   renderColour: (bytes: Uint8Array, index: number, width: number) =>
-    onPage(bytes, index, (page): Colours => {
-      const size = pageSize(page);
-      return { ...render(page, Math.min(width / size.width, scaleFor(size, "detail")), 4), channels: 4 };
-    }),
+    onPage(bytes, index, (page): Colours => ({ ...render(page, width / pageSize(page).width, 4), channels: 4 })),
 };
 
 export type PdfTasks = typeof tasks;

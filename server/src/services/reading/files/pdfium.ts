@@ -3,6 +3,7 @@ import { createRequire } from "node:module";
 import { init } from "@embedpdf/pdfium";
 import { AnalysisError } from "../../analysis-error";
 import type { Picture } from "../geometry";
+import { WORKING_PIXELS } from "../limits";
 import { share } from "../threads/messages";
 
 const PASSWORD_ERRORS = [4, 5];
@@ -74,8 +75,9 @@ export function pageSize(page: number) {
   return { width: pdfium.FPDF_GetPageWidthF(page), height: pdfium.FPDF_GetPageHeightF(page) };
 }
 
-export function render(page: number, scale: number, channels: 1 | 4): Picture {
+export function render(page: number, wantedScale: number, channels: 1 | 4): Picture {
   const size = pageSize(page);
+  const scale = Math.min(wantedScale, Math.sqrt(WORKING_PIXELS / size.width / size.height));
   // A width in fours leaves no padding at the end of a row.
   const width = Math.max(Math.floor((size.width * scale) / 4), 1) * 4;
   const height = Math.ceil(size.height * Math.min(scale, width / size.width));

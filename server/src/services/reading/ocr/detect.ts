@@ -7,7 +7,7 @@ import type { OcrTasks } from "./thread";
 const GRID = 32;
 /** Bands are cut the same way on any machine, so that the number of cores never changes a reading. */
 const BANDS = 4;
-const MAX_BAND_PIXELS = 400_000;
+const MAX_BAND_PIXELS = 200_000;
 /** Rows that a band sees beyond its own, above and below. */
 const OVERLAP = 16;
 

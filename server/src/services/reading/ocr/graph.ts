@@ -2,6 +2,9 @@ import onnxProto, { type onnx as Onnx } from "onnx-proto";
 
 const { onnx } = onnxProto;
 
+/** Where ONNX Runtime keeps the operators that it adds to the standard. */
+export const RUNTIME_DOMAIN = "com.microsoft";
+
 export type Node = Onnx.NodeProto;
 
 /** An ONNX model opened for editing. Paddle's exporter keeps every weight in a Constant node. */
@@ -44,10 +47,11 @@ export class Graph {
   }
 
   /** Adds a constant and returns its name. */
-  constant(values: Float32Array, dims = [values.length]): string {
+  constant(values: Float32Array | Uint8Array | Int8Array, dims = [values.length]): string {
+    const { FLOAT, UINT8, INT8 } = onnx.TensorProto.DataType;
     const name = `constant_${this.constants.size}`;
-    const rawData = new Uint8Array(values.buffer);
-    this.constants.set(name, { dims, rawData, dataType: onnx.TensorProto.DataType.FLOAT });
+    const dataType = values instanceof Float32Array ? FLOAT : values instanceof Int8Array ? INT8 : UINT8;
+    this.constants.set(name, { dims, dataType, rawData: new Uint8Array(values.buffer) });
     return name;
   }
 
@@ -61,6 +65,7 @@ export class Graph {
   encode(): Uint8Array {
     const graph = this.model.graph!;
     const used = new Set(this.nodes.flatMap((node) => node.input));
+    this.model.opsetImport.push({ domain: RUNTIME_DOMAIN, version: 1 });
     graph.node = this.nodes;
     graph.initializer = [...this.constants].filter(([name]) => used.has(name)).map(([name, t]) => ({ ...t, name }));
     for (const value of [...graph.input!, ...graph.output!]) value.type!.tensorType!.shape = null;

@@ -1,107 +1,79 @@
-import { corners, enclose, mainAngle, scaleBox, sum, typical } from "../geometry";
-import type { Box, Picture, TextBox } from "../geometry";
+import { sum, type Box, type Picture, type TextBox } from "../geometry";
 import type { ThreadPool } from "../threads/pool";
 import type { LineReading } from "./decode";
-import { detectLines } from "./detect";
+import { findLines } from "./find-lines";
 import type { Look, OcrTasks } from "./thread";
-
-/** A page as pixels. The overview is quick to get; the detail is as sharp as the file allows. */
-export type PageSource = (size: "overview" | "detail") => Promise<Picture>;
 
 export interface ScannedPage {
   boxes: TextBox[];
   /** All the boxes, with those at these indexes read again more closely. */
   lookAgain(indexes: number[]): Promise<TextBox[]>;
+  /** The page found and read anew, all of it closely. */
+  startOver(): Promise<TextBox[]>;
 }
 
 type Pool = ThreadPool<OcrTasks>;
+type Line = Box & LineReading;
 
-const FIRST_PASS = { pixels: 400_000, shortSide: 352 };
-const MAX_PASS_PIXELS = 5e6;
-/** Heights of a line's box in the detector's pixels: too small to trust at all, just enough, and what a zoom aims at. */
-const LINE_HEIGHT = { lost: 9, enough: 15, wanted: 22 };
-/** Below this height in the overview, a line is read from the detail. */
-const SHARP_LINE_HEIGHT = 24;
-const MAX_TILT = 0.2;
-const UPRIGHT_CONFIDENCE = 0.85;
+const UPRIGHT_CONFIDENCE = 0.9;
+const LINES_TO_TRY_TURNED = 4;
+/** More than a page of small print has. A picture of gravel can seem to have thousands. */
+const MAX_LINES = 1500;
 const MIN_CONFIDENCE = 0.5;
+/** A figure below this is read again before anything is made of it. */
+const SURE_FIGURE = 0.85;
+const CLOSENESS: Record<Look, number> = { quick: 1, close: 1.5 };
 
-const lineHeight = (boxes: Box[]) => typical(boxes, (box) => box.height);
-const limitZoom = (frame: Box, zoom: number) => Math.min(zoom, Math.sqrt(MAX_PASS_PIXELS / frame.width / frame.height));
+const quality = (lines: Line[]) =>
+  sum(lines, (line) => line.confidence * line.width) / sum(lines, (line) => line.width);
+const isShakyFigure = (line: Line) => line.confidence < SURE_FIGURE && /\d.?\d/.test(line.text);
 
-/** The text's own rectangle, with room for fainter lines that a coarse pass missed. */
-function frameAround(boxes: Box[], whole: Box): Box {
-  const text = enclose(boxes.flatMap(corners), mainAngle(boxes, Math.PI));
-  const margin = 0.3 * Math.max(text.width, text.height);
-  const frame = { ...text, width: text.width + margin, height: text.height + margin };
-  const all = enclose(corners(whole), text.angle);
-  return frame.width * frame.height < all.width * all.height ? frame : all;
-}
-
-/** Looks over the whole page, and again at its text alone if that is small or not level. */
-async function findLines(pool: Pool, source: PageSource): Promise<{ picture: Picture; boxes: Box[] }> {
-  const overview = await source("overview");
-  const { width, height } = overview;
-  const whole = { x: width / 2, y: height / 2, width, height, angle: 0 };
-  const byArea = Math.sqrt(FIRST_PASS.pixels / width / height);
-  let zoom = limitZoom(whole, Math.max(byArea, FIRST_PASS.shortSide / Math.min(width, height)));
-  let boxes = await detectLines(pool, overview, whole, zoom);
-  if (boxes.length < 4 || lineHeight(boxes) * zoom < LINE_HEIGHT.lost) {
-    zoom = limitZoom(whole, zoom * 2.5);
-    boxes = await detectLines(pool, overview, whole, zoom);
-  }
-  if (boxes.length === 0) return { picture: overview, boxes };
-
-  const picture = lineHeight(boxes) < SHARP_LINE_HEIGHT ? await source("detail") : overview;
-  const scale = picture.width / width;
-  const frame = scaleBox(frameAround(boxes, whole), scale);
-  if (lineHeight(boxes) * zoom >= LINE_HEIGHT.enough && Math.abs(frame.angle) < MAX_TILT) {
-    return { picture, boxes: boxes.map((box) => scaleBox(box, scale)) };
-  }
-  const closer = limitZoom(frame, LINE_HEIGHT.wanted / (lineHeight(boxes) * scale));
-  return { picture, boxes: await detectLines(pool, picture, frame, closer) };
-}
-
-/** Reads boxes that come longest first. If the first few read badly, the page may be upside down. */
-async function readUpright(pool: Pool, picture: Picture, boxes: Box[]) {
-  const read = (some: Box[]) => Promise.all(some.map((box) => pool.run("recognise", picture, box, "quick")));
-  const quality = (readings: LineReading[]) => sum(readings, (reading) => reading.confidence) / readings.length;
-  const firstFew = await read(boxes.slice(0, 4));
-  if (quality(firstFew) < UPRIGHT_CONFIDENCE) {
-    const turned = boxes.map((box) => ({ ...box, angle: box.angle + Math.PI }));
-    const turnedFew = await read(turned.slice(0, 4));
-    if (quality(turnedFew) > quality(firstFew)) {
-      return { boxes: turned, readings: [...turnedFew, ...(await read(turned.slice(4)))] };
-    }
-  }
-  return { boxes, readings: [...firstFew, ...(await read(boxes.slice(4)))] };
+/** Reads boxes that come longest first. If they read badly, the page may be upside down. */
+async function readUpright(boxes: Box[], read: (box: Box) => Promise<Line>): Promise<Line[]> {
+  const lines = await Promise.all(boxes.map(read));
+  if (quality(lines) >= UPRIGHT_CONFIDENCE) return lines;
+  const readTurned = (some: Box[]) => Promise.all(some.map((box) => read({ ...box, angle: box.angle + Math.PI })));
+  const trial = await readTurned(boxes.slice(0, LINES_TO_TRY_TURNED));
+  const isUpsideDown = quality(trial) > quality(lines.slice(0, LINES_TO_TRY_TURNED));
+  return isUpsideDown ? [...trial, ...(await readTurned(boxes.slice(LINES_TO_TRY_TURNED)))] : lines;
 }
 
 /** The detector's box has a margin around the letters. Only a text layer may claim a confidence of 1. */
-function toTextBox(box: Box, { text, confidence }: LineReading): TextBox {
+function toTextBox(line: Line): TextBox {
   return {
-    ...box,
-    width: Math.max(box.width - 0.3 * box.height, 1),
-    height: 0.8 * box.height,
-    text: confidence < MIN_CONFIDENCE ? "" : text,
-    confidence: Math.min(confidence, 0.999),
+    ...line,
+    width: Math.max(line.width - 0.5 * line.height, 1),
+    height: 0.8 * line.height,
+    text: line.confidence < MIN_CONFIDENCE ? "" : line.text,
+    confidence: Math.min(line.confidence, 0.999),
   };
 }
 
-export async function scanPage(pool: Pool, source: PageSource): Promise<ScannedPage> {
-  const found = await findLines(pool, source);
-  const pageWidth = found.picture.width;
-  const longestFirst = found.boxes.toSorted((a, b) => b.width / b.height - a.width / a.height);
-  const { boxes, readings } = await readUpright(pool, found.picture, longestFirst);
-  const look: Look = "close";
+async function readLine(pool: Pool, picture: Picture, box: Box, look: Look): Promise<Line> {
+  return { ...box, ...(await pool.run("recognise", picture, box, look)) };
+}
+
+async function readLines(pool: Pool, picture: Picture, look: Look): Promise<Line[]> {
+  const boxes = await findLines(pool, picture, CLOSENESS[look]);
+  const longestFirst = boxes.toSorted((a, b) => b.width / b.height - a.width / a.height).slice(0, MAX_LINES);
+  const lines = await readUpright(longestFirst, (box) => readLine(pool, picture, box, look));
+  const steady = async (line: Line) => {
+    const close = look === "quick" && isShakyFigure(line) ? await readLine(pool, picture, line, "close") : line;
+    return close.confidence > line.confidence ? close : line;
+  };
+  return Promise.all(lines.map(steady));
+}
+
+/** The picture is asked for at each use, so that a long PDF does not hold the pixels of all its pages. */
+export async function scanPage(pool: Pool, getPicture: () => Promise<Picture>): Promise<ScannedPage> {
+  const lines = await readLines(pool, await getPicture(), "quick");
   return {
-    boxes: boxes.map((box, index) => toTextBox(box, readings[index]!)),
+    boxes: lines.map(toTextBox),
     async lookAgain(indexes) {
-      const detail = await source("detail");
-      const reread = (box: Box) => pool.run("recognise", detail, scaleBox(box, detail.width / pageWidth), look);
-      return Promise.all(
-        boxes.map(async (box, index) => toTextBox(box, indexes.includes(index) ? await reread(box) : readings[index]!)),
-      );
+      const picture = await getPicture();
+      const closer = lines.map((line, at) => (indexes.includes(at) ? readLine(pool, picture, line, "close") : line));
+      return (await Promise.all(closer)).map(toTextBox);
     },
+    startOver: async () => (await readLines(pool, await getPicture(), "close")).map(toTextBox),
   };
 }

@@ -1,12 +1,14 @@
 import { pointIn, rotate, type Box, type Picture } from "../geometry";
 
+/** Shrinking averages several points for each pixel, or thin strokes would fall between them. */
+const tapsFor = (shrink: number) => Math.min(Math.ceil(shrink / 1.8), 3);
+
 /** The grey levels inside a box, turned level and resized. Beyond the picture, its edge is repeated. */
 export function sample(picture: Picture, box: Box, width: number, height: number): Float32Array {
   const { pixels, width: stride } = picture;
   const [maxX, maxY] = [picture.width - 1.001, picture.height - 1.001];
-  // Shrinking averages several points for each pixel, or thin strokes would fall between them.
-  const tapsAcross = Math.ceil(box.width / width / 1.6);
-  const tapsDown = Math.ceil(box.height / height / 1.6);
+  const tapsAcross = tapsFor(box.width / width);
+  const tapsDown = tapsFor(box.height / height);
   const [stepAcross, stepDown] = [box.width / width / tapsAcross, box.height / height / tapsDown];
   const { x: stepX, y: stepY } = rotate({ x: stepAcross, y: 0 }, box.angle);
   const share = 1 / (tapsAcross * tapsDown);
@@ -31,19 +33,5 @@ export function sample(picture: Picture, box: Box, width: number, height: number
       levels[offset + column]! += total * share;
     }
   }
-  return levels;
-}
-
-/** Spreads grey levels over the models' range of -1 to 1, which brings up faded print and dim photos. */
-export function normalise(levels: Float32Array): Float32Array {
-  let darkest = 255;
-  let lightest = 0;
-  for (let index = 0; index < levels.length; index++) {
-    if (levels[index]! < darkest) darkest = levels[index]!;
-    if (levels[index]! > lightest) lightest = levels[index]!;
-  }
-  // The floor keeps the grain of blank paper from being raised into text.
-  const gain = 2 / Math.max(lightest - darkest, 48);
-  for (let index = 0; index < levels.length; index++) levels[index] = 1 - (lightest - levels[index]!) * gain;
   return levels;
 }

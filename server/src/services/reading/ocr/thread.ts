@@ -2,20 +2,22 @@ import { workerData } from "node:worker_threads";
 import { InferenceSession, Tensor } from "onnxruntime-node";
 import type { Box, Picture } from "../geometry";
 import { serve } from "../threads/pool";
+import { evenOut, stretch } from "./contrast";
 import { decodeLine, type LineReading } from "./decode";
 import type { Models } from "./models";
-import { normalise, sample } from "./sample";
+import { strokePitch } from "./pitch";
+import { sample } from "./sample";
 
-/** How a line is cut out for the recogniser, whose time grows with the pixels that it gets. */
+/**
+ * How a line is cut out for the recogniser, whose time grows with the pixels that it gets: the height, the share of
+ * the box that fills it, the pixels from one stroke to the next, and the grey after the end that it was trained to see.
+ */
 const LOOKS = {
-  quick: { height: 32, crop: 0.78 },
-  close: { height: 48, crop: 1 },
+  quick: { height: 32, crop: 0.86, pitch: 13, padding: 8 },
+  close: { height: 48, crop: 0.95, pitch: 15, padding: 32 },
 };
 export type Look = keyof typeof LOOKS;
 
-/** The recogniser gives at most one character for every 8 pixels, and drops some when they stand this close. */
-const CRAMPED_PITCH = 13;
-const ROOMY_PITCH = 19;
 const MAX_LINE_WIDTH = 3200;
 
 const models: Models = workerData.data;
@@ -24,27 +26,24 @@ const open = (bytes: Uint8Array) =>
 const detector = await open(models.detector);
 const recogniser = await open(models.recogniser);
 
-async function infer(model: InferenceSession, picture: Picture, box: Box, width: number, height: number) {
-  const x = new Tensor(normalise(sample(picture, box, width, height)), [1, 1, height, width]);
-  return (await model.run({ x }))[model.outputNames[0]!]!.data as Float32Array;
+async function infer(model: InferenceSession, levels: Float32Array, width: number): Promise<Float32Array> {
+  const outputs = await model.run({ x: new Tensor(levels, [1, 1, levels.length / width, width]) });
+  return outputs[model.outputNames[0]!]!.data as Float32Array;
 }
 
 const tasks = {
   /** For each pixel of the resized box, the probability that it lies in the core of a line of text. */
-  detect: (picture: Picture, box: Box, width: number, height: number) => infer(detector, picture, box, width, height),
+  detect: (picture: Picture, box: Box, width: number, height: number) =>
+    infer(detector, evenOut(sample(picture, box, width, height), width), width),
 
   async recognise(picture: Picture, box: Box, look: Look): Promise<LineReading> {
-    const { height, crop } = LOOKS[look];
-    const cut = { ...box, height: box.height * crop };
-    const readAt = async (wanted: number) => {
-      const width = Math.min(Math.max(Math.round(wanted / 8) * 8, 32), MAX_LINE_WIDTH);
-      return decodeLine(await infer(recogniser, picture, cut, width, height), models.alphabet);
-    };
-    const width = (cut.width / cut.height) * height;
-    const natural = await readAt(width);
-    if (width >= natural.text.length * CRAMPED_PITCH) return natural;
-    const stretched = await readAt(natural.text.length * ROOMY_PITCH);
-    return stretched.confidence > natural.confidence - 0.03 ? stretched : natural;
+    const { height, crop, pitch, padding } = LOOKS[look];
+    const strokes = box.width / box.height / strokePitch(picture, box);
+    const width = Math.min(Math.max(Math.round((strokes * pitch) / 8) * 8, 32), MAX_LINE_WIDTH);
+    const line = stretch(sample(picture, { ...box, height: box.height * crop }, width, height));
+    const padded = new Float32Array((width + padding) * height);
+    for (let y = 0; y < height; y++) padded.set(line.subarray(y * width, (y + 1) * width), y * (width + padding));
+    return decodeLine(await infer(recogniser, padded, width + padding), models.alphabet);
   },
 };
 
