@@ -93,6 +93,9 @@ table(
   tradie | Corner Store | S/DRIVER SET | D5 high 100
   tradie | Corner Store | WHEELBRRW | D5 medium 100
   tradie | Corner Store | SPRT LEVEL | D5 medium 100
+  tradie | Corner Store | CHISELKIT | D5 medium 100
+  tradie | Corner Store | Hivis jacket | D3 high 100
+  tradie | Corner Store | Tape measvre | D5 medium 100
   office | Corner Store | Calculater | D5 medium 100`,
 );
 

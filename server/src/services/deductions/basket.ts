@@ -82,7 +82,9 @@ export function groupsOf(purchase: Purchase): Group[] {
   const groups = new Map<string, Group>();
   for (const entry of entriesOf(purchase)) {
     const key = groupKey(entry);
-    if (!groups.get(key)?.push(entry)) groups.set(key, [entry]);
+    const group = groups.get(key);
+    if (group) group.push(entry);
+    else groups.set(key, [entry]);
   }
   return [...groups.values()];
 }

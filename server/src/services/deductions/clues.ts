@@ -1,8 +1,8 @@
 // What the words of a line or of a seller's name point to.
 import { cues, itemTerms, kindFor, merchantTerms, modifiers, subjectTerms } from "../tax-data/knowledge";
 import type { Kind } from "../tax-data/schemas";
-import { bestMatch, type Match, readerFor, Strength, indexOf, type Wording } from "../tax-data/terms";
-import { wordsOf } from "../tax-data/words";
+import type { Wording } from "../tax-data/speller";
+import { bestMatch, type Match, readerFor, Strength, indexOf } from "../tax-data/terms";
 
 /** The two kinds that the code treats apart. */
 export const UNKNOWN = "unknown";
@@ -54,7 +54,8 @@ export const heaviest = (...clues: Clue[]) =>
 
 export function itemClue(description: string, wording: Wording): Clue {
   const matches = items.find(wording);
-  const headLength = wordsOf(description.split(ASIDE, 1).join("")).length;
+  const asideAt = description.search(ASIDE);
+  const headLength = asideAt < 0 ? 0 : read(description.slice(0, asideAt)).written.length;
   return heaviest(
     clueFrom(bestMatch(matches.filter(({ start }) => start < headLength)), "item"),
     clueFrom(bestMatch(matches), "item"),

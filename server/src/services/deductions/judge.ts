@@ -2,6 +2,7 @@
 import { ASSUMED_LIFE_YEARS, type Category, type Confidence, type Equipment } from "@tax-receipts/core";
 import type { Occupation } from "../tax-data";
 import { type Kind, type Standing, STANDINGS } from "../tax-data/schemas";
+import { UNKNOWN } from "./clues";
 import type { Thing } from "./identify";
 
 export interface Verdict {
@@ -11,6 +12,8 @@ export interface Verdict {
   workUsePct: number;
   /** The rule that explains it. */
   ruleId: string;
+  /** Only the sort of shop suggests what it is. */
+  guessed: boolean;
   life: Omit<Equipment, "quantity"> | null;
 }
 
@@ -35,7 +38,13 @@ export function judge(thing: Thing, occupation: Occupation): Verdict {
   const { kind, evidence } = thing;
   const [standing, ruleId] = standingOf(thing, occupation);
   const isSure = standing === "clear" && evidence === "named";
-  const about = { kind, ruleId, category: kind.category, life: lifeOf(thing) };
+  const about = {
+    kind,
+    ruleId,
+    category: kind.category,
+    life: lifeOf(thing),
+    guessed: evidence === "shop" && kind.id !== UNKNOWN,
+  };
 
   if (kind.category === "none" || standing === "unrelated") {
     const unclaimed = { ...about, category: "none" as const, workUsePct: 0 };

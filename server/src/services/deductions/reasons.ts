@@ -5,6 +5,7 @@ import type { Taxpayer } from "./types";
 
 /** Clauses for a reason's second sentence. */
 const NOTES = {
+  guessed: "we went by the shop, as we did not recognise the item",
   doubtful: "check the amounts, which were hard to read",
   depreciated: "at over $300 it is claimed by its decline in value over several years",
   lifeAssumed: "its life is assumed to be five years, which you can change",

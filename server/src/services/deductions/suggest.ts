@@ -42,6 +42,7 @@ function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Pu
   const basis: Basis = coversAll || !lineItemIds.length ? { kind: "remainder" } : { kind: "lines", lineItemIds };
 
   const notes: Notes = {
+    guessed: lead.guessed && isClaim,
     doubtful: isDoubtful && isClaim,
     depreciated: isDearEquipment(lead),
     lifeAssumed: isDearEquipment(lead) && lead.life?.lifeAssumed === true,

@@ -1,4 +1,4 @@
-import { spellerFor } from "./speller";
+import { spellerFor, type Wording } from "./speller";
 import { wordsOf } from "./words";
 
 /** In the data, `~` before a term marks it weak and `!` decisive. */
@@ -29,12 +29,6 @@ export const expandTerms = (rows: string[]) =>
 export const MAX_TERM_WORDS = 6;
 
 type Vocabulary = [id: string, rows: string[]][];
-
-/** A text's words as they stand, and as they were most likely meant. */
-export interface Wording {
-  written: string[];
-  meant: string[];
-}
 
 /** A search for a vocabulary's terms. A term inside a longer one ("course" in "main course") is not found. */
 export function indexOf(vocabulary: Vocabulary) {
@@ -71,10 +65,7 @@ export function indexOf(vocabulary: Vocabulary) {
 /** Reads text once for all of these indexes. A word that any of them knows is never respelled. */
 export function readerFor(indexes: { phrases: string[][] }[]): (text: string) => Wording {
   const respell = spellerFor(indexes.flatMap((index) => index.phrases));
-  return (text) => {
-    const written = wordsOf(text);
-    return { written, meant: respell(written) };
-  };
+  return (text) => respell(wordsOf(text));
 }
 
 /** A search of plain text, for a vocabulary that is used alone. */

@@ -8,7 +8,7 @@ const abbreviations = new Map(
 );
 
 export const singular = (word: string) =>
-  word.length < 4 ? word : word.replace(/ies$|ie$/, "y").replace(/(?<=ss|x|ch|sh)es?$|(?<!s)s$/, "");
+  word.length < 4 ? word : word.replace(/ies$|ie$/, "y").replace(/(?<=ss|x|ch|sh)es?$|(?<![siu])s$/, "");
 
 /** Lower-case singular words, so that "Teacher's W/BOARD MKRS" and "teacher whiteboard marker" are the same. */
 export const wordsOf = (text: string) =>
