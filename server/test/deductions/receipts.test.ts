@@ -54,7 +54,9 @@ describe("baskets", () => {
       ["Milk", 400],
       ["ZX-40 Pro", 300],
     ]);
-    expect(judged("nurse", groceries)).toMatchObject([{ category: "none", confidence: "low" }]);
+    expect(judged("nurse", groceries)).toMatchObject([
+      { category: "none", confidence: "low", reason: expect.stringMatching(/some of them/) },
+    ]);
   });
 });
 

@@ -37,6 +37,7 @@ function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Pu
     group[0];
   const isDoubtful = hasDoubtfulAmounts(document);
   const isClaim = lead.category !== "none";
+  const ruleId = !isClaim && group.length > 1 && lead.ruleId === "unknown" ? "some-unknown" : lead.ruleId;
   const coversAll = groups.length === 1 && !document.deductions.some((own) => linesOf(own).length);
   const lineItemIds = group.flatMap((entry) => entry.lineItemIds);
   const basis: Basis = coversAll || !lineItemIds.length ? { kind: "remainder" } : { kind: "lines", lineItemIds };
@@ -56,7 +57,7 @@ function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Pu
     workUsePct: lead.workUsePct,
     confidence: isDoubtful && lead.confidence === "high" ? "medium" : lead.confidence,
     label: labelOf(group),
-    ...explain(lead, taxpayer, notes),
+    ...explain({ ruleId, category: lead.category }, taxpayer, notes),
     itemKinds: [...new Set(group.map((entry) => entry.kind.id))].filter((id) => id !== UNKNOWN),
     equipment: group.length === 1 && lead.life ? { ...lead.life, quantity: lead.quantity } : null,
     onTopOfStandard: isClaim && lead.kind.onTopOfStandard,
