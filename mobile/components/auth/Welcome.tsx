@@ -1,9 +1,15 @@
 import type { ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { Disclaimer, Icon, Text } from "@/components/ui";
+import { Disclaimer, Icon, Inline, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { makeStyles, space } from "@/lib/theme";
+
+const PROMISES = [
+  { name: "capture", icon: "camera-outline" },
+  { name: "claim", icon: "bulb-outline" },
+  { name: "lodge", icon: "shield-checkmark-outline" },
+] as const;
 
 /** The frame of the sign-in screen: what the app is above, and the disclaimer below. */
 export function Welcome({ children }: { children: ReactNode }) {
@@ -19,7 +25,14 @@ export function Welcome({ children }: { children: ReactNode }) {
           <Text variant="amount" color="onHeader" role="heading">
             {t("common.appName")}
           </Text>
-          <Text color="onHeaderMuted">{t("auth.tagline")}</Text>
+          {PROMISES.map(({ name, icon }) => (
+            <Inline key={name} gap={space.md}>
+              <Icon name={icon} size={20} color="gold" />
+              <Text color="onHeaderMuted" grow>
+                {t(`auth.promise.${name}`)}
+              </Text>
+            </Inline>
+          ))}
         </View>
         <View style={[styles.form, { paddingBottom: insets.bottom + space.lg }]}>
           {children}
@@ -33,8 +46,8 @@ export function Welcome({ children }: { children: ReactNode }) {
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   page: { flexGrow: 1 },
-  hero: { flexGrow: 1, justifyContent: "flex-end", gap: space.sm, padding: space.xl },
-  emblem: { alignSelf: "flex-start", padding: space.md, marginBottom: space.sm, backgroundColor: colors.gold },
+  hero: { flexGrow: 1, justifyContent: "center", gap: space.md, padding: space.xl },
+  emblem: { alignSelf: "flex-start", padding: space.md, backgroundColor: colors.gold },
   form: {
     gap: space.lg,
     padding: space.xl,

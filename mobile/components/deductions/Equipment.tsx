@@ -2,10 +2,11 @@ import { ASSUMED_LIFE_YEARS, formatMoney, fyName, INSTANT_CLAIM_LIMIT_CENTS, isD
 import { useState } from "react";
 import { Button, Group, Row } from "@/components/ui";
 import { t } from "@/lib/i18n";
+import { isUnrecognised } from "@/lib/receipts/standing";
 import { type DeductionProps, useDeductionChange } from "./actions";
 import { ScheduleSheet } from "./ScheduleSheet";
 
-/** For an asset, the way to its schedule. For any other dear purchase, the way to make it one. */
+/** For an asset, the way to its schedule. For a dear purchase that we could not name, the way to make it one. */
 export function Equipment(props: DeductionProps) {
   const { document, deduction } = props;
   const change = useDeductionChange(props);
@@ -13,6 +14,7 @@ export function Equipment(props: DeductionProps) {
 
   if (!isDepreciated(deduction)) {
     const couldBe =
+      isUnrecognised(deduction) &&
       !deduction.equipment &&
       deduction.costCents > INSTANT_CLAIM_LIMIT_CENTS &&
       ["D4", "D5"].includes(deduction.category);

@@ -1,4 +1,4 @@
-import { type Confidence, formatMoney } from "@tax-receipts/core";
+import { type Confidence, formatMoney, sumCents } from "@tax-receipts/core";
 import { Badge, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { coveredLines, directDeductions } from "@/lib/receipts/lines";
@@ -19,6 +19,9 @@ export function Covered({ document, deduction }: DeductionProps) {
     .slice(0, LINES_SHOWN)
     .map((line) => `${line.description} ${formatMoney(line.amountCents, document.foreign?.currency)}`);
   if (lines.length > LINES_SHOWN) named.push(t("deductions.moreLines", { count: lines.length - LINES_SHOWN }));
+  const isAdjusted = deduction.costCents !== sumCents(lines.map((line) => line.amountCents));
+  if (lines.length && isAdjusted && !document.foreign)
+    named.push(t("deductions.adjusted", { amount: formatMoney(deduction.costCents) }));
   const text = named.join(" · ") || deduction.label;
   return text ? (
     <Text variant="small" color="muted">

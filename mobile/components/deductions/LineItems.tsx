@@ -1,11 +1,10 @@
-import { type Category, type Deduction, type Document, formatMoney, type LineItem } from "@tax-receipts/core";
+import { type Document, formatMoney, type LineItem } from "@tax-receipts/core";
 import { useState } from "react";
-import { Button, Group, type Option, PickerSheet, Row, Section, Text } from "@/components/ui";
+import { Button, Group, PickerSheet, Row, Section, Text } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { directDeductions, mismatchedLinesCents, moveLine, ownerOf } from "@/lib/receipts/lines";
+import { type Destination, destinationsOf, mismatchedLinesCents, ownerOf, planMove } from "@/lib/receipts/lines";
 import { addDeduction, editDeduction } from "@/lib/store/documents";
-import { CATEGORY_OPTIONS } from "./CategoryPicker";
 
 const LINES_SHOWN = 12;
 
@@ -51,42 +50,25 @@ export function LineItems({ document }: { document: Document }) {
   );
 }
 
-/** Offers the deductions that can take a line, then each category that has none. */
+const nameOf = (to: Destination) =>
+  typeof to === "string"
+    ? t(`common.category.${to}`)
+    : t("deductions.move.existing", {
+        category: t(`common.category.${to.category}`),
+        amount: formatMoney(to.costCents),
+      });
+
 function MoveLinePicker({ document, line, onClose }: { document: Document; line: LineItem; onClose: () => void }) {
   const owner = ownerOf(document, line);
-  const takers = directDeductions(document).filter(({ basis }) => basis.kind !== "amount");
-  const options: Option<Deduction | Category>[] = [
-    ...takers.map((value) => ({
-      value,
-      label: t("deductions.move.existing", {
-        category: t(`common.category.${value.category}`),
-        amount: formatMoney(value.costCents),
-      }),
-    })),
-    // A line that joined an asset would be depreciated with it, so an asset's category is offered afresh too.
-    ...CATEGORY_OPTIONS.filter(
-      ({ value }) => !takers.some(({ category, equipment }) => category === value && !equipment),
-    ),
-  ];
-
-  const [move] = useAction(async (target: Deduction | Category) => {
-    if (target === owner) return;
-    if (typeof target !== "string") {
-      const { deductionId, basis } = moveLine(document, line, target);
-      return editDeduction(document.id, deductionId, { basis });
-    }
-    return addDeduction({
-      documentId: document.id,
-      category: target,
-      label: line.description,
-      workUsePct: target === "none" ? 0 : 100,
-      basis: { kind: "lines", lineItemIds: [line.id] },
-    });
+  const [move] = useAction(async (to: Destination) => {
+    if (to === owner) return;
+    const plan = planMove(document, line, to);
+    await ("add" in plan ? addDeduction(plan.add) : editDeduction(document.id, plan.deductionId, plan.edit));
   });
   return (
-    <PickerSheet
+    <PickerSheet<Destination>
       title={t("deductions.move.title", { line: line.description })}
-      options={options}
+      options={destinationsOf(document, line).map((value) => ({ value, label: nameOf(value) }))}
       value={owner}
       onPick={move}
       onClose={onClose}

@@ -12,6 +12,7 @@ import {
 import { useState } from "react";
 import { Button, Field, Group, Row, Sheet, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
+import { isUnrecognised } from "@/lib/receipts/standing";
 import { typedNumber } from "@/lib/receipts/typed";
 import { useDeductionChange } from "./actions";
 
@@ -77,7 +78,9 @@ export function ScheduleSheet({ document, deduction, onClose }: Props) {
         disabled={!life.success}
         onPress={() => save({ ...equipment, lifeYears, lifeAssumed: false })}
       />
-      <Button label={t("deductions.asset.notEquipment")} variant="link" onPress={() => save(null)} />
+      {isUnrecognised(deduction) && (
+        <Button label={t("deductions.asset.notEquipment")} variant="link" onPress={() => save(null)} />
+      )}
     </Sheet>
   );
 }

@@ -25,28 +25,26 @@ export function SuggestionCard(props: DeductionProps) {
       stripe={accepted ? "success" : CONFIDENCE_TONES[confidence]}
       style={styles.card}
     >
-      <Inline wrap gap={0} style={styles.spread}>
-        <Touchable
-          aria-label={t("deductions.changeCategory", { category: name })}
-          onPress={() => setPicking(true)}
-          style={styles.category}
-        >
-          <Text variant="strong">{name}</Text>
-          <Icon name="chevron-down" size={16} color="muted" />
-        </Touchable>
-        <ConfidenceBadge confidence={confidence} />
-      </Inline>
-      {priced && (
-        <Inline wrap style={styles.amount}>
+      <Touchable
+        aria-label={t("deductions.changeCategory", { category: name })}
+        onPress={() => setPicking(true)}
+        style={styles.category}
+      >
+        <Text variant="strong">{name}</Text>
+        <Icon name="chevron-down" size={16} color="muted" />
+      </Touchable>
+      <Inline wrap style={styles.amount}>
+        {priced && (
           <Text variant="amount" figures>
             {formatMoney(deductibleCents)}
           </Text>
-          {workUsePct < 100 && (
-            <Text variant="small" color="muted">
-              {t("deductions.shareOf", { percent: workUsePct, amount: formatMoney(baseCents) })}
-            </Text>
-          )}
-        </Inline>
+        )}
+        <ConfidenceBadge confidence={confidence} />
+      </Inline>
+      {priced && workUsePct < 100 && (
+        <Text variant="smallStrong" color="muted">
+          {t("deductions.shareOf", { percent: workUsePct, amount: formatMoney(baseCents) })}
+        </Text>
       )}
       <Covered {...props} />
       <Text>{reason}</Text>
@@ -65,7 +63,7 @@ function Decision(props: DeductionProps) {
   // Accepting at 0% would claim nothing, so it asks for the share first.
   const accept = () => (props.deduction.workUsePct ? change({ userDecision: "accepted" }) : setAskingShare(true));
   return (
-    <Inline wrap gap={10}>
+    <Inline wrap gap={10} style={styles.decision}>
       <Button
         label={t("deductions.reject")}
         variant="secondary"
@@ -98,8 +96,8 @@ function Accepted(props: DeductionProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.xs },
-  spread: { justifyContent: "space-between" },
-  category: { flexDirection: "row", alignItems: "center", gap: space.xs, minHeight: TOUCH, paddingRight: space.xs },
-  amount: { alignItems: "baseline", marginTop: -space.sm },
+  card: { paddingTop: space.xs, gap: 6 },
+  category: { flexDirection: "row", alignItems: "center", alignSelf: "flex-start", gap: space.xs, minHeight: TOUCH },
+  amount: { justifyContent: "space-between", marginTop: -space.md },
+  decision: { marginTop: space.xs },
 });

@@ -6,7 +6,7 @@ import { LineItems } from "@/components/deductions/LineItems";
 import { Button, Disclaimer, goBack, Group, IconButton, Row, Screen, Section } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { needsReview, nextToReview, titleOf } from "@/lib/receipts/standing";
+import { isSettled, needsReview, nextToReview, titleOf } from "@/lib/receipts/standing";
 import { useDocuments } from "@/lib/store/documents";
 import { AiPayloadSheet } from "./AiPayloadSheet";
 import { deleteAfterAsking } from "./delete-document";
@@ -19,26 +19,27 @@ import { StatusNotice } from "./StatusNotice";
 export function DetailScreen({ document }: { document: Document }) {
   const next = nextToReview(useDocuments(), document.id);
   const [remove] = useAction(async () => (await deleteAfterAsking(document)) && goBack());
+  const undecided = needsReview(document);
+  const onward = next && (
+    <Button
+      label={t("documents.next")}
+      variant={undecided ? "secondary" : "primary"}
+      onPress={() => router.setParams({ id: next.id })}
+    />
+  );
   return (
     <Screen
       title={titleOf(document)}
       back
       actions={<IconButton icon="trash-outline" label={t("common.delete")} color="onHeader" onPress={remove} />}
-      footer={
-        next && (
-          <Button
-            label={t("documents.next")}
-            variant={needsReview(document) ? "secondary" : "primary"}
-            onPress={() => router.setParams({ id: next.id })}
-          />
-        )
-      }
+      footer={!undecided && onward}
     >
       <Glimpse document={document} />
       <StatusNotice document={document} />
       {!document.locked && <Facts document={document} />}
       <Notices document={document} />
       <Deductions document={document} />
+      {undecided && onward}
       <LineItems document={document} />
       {!document.locked && <Original document={document} />}
       <Disclaimer />
@@ -58,7 +59,9 @@ function Original({ document }: { document: Document }) {
           disabled={sharing}
           onPress={() => share(document)}
         />
-        {document.sha256 && <Row icon="eye-outline" title={t("documents.ai.title")} onPress={() => setShowsAi(true)} />}
+        {isSettled(document) && (
+          <Row icon="eye-outline" title={t("documents.ai.title")} onPress={() => setShowsAi(true)} />
+        )}
       </Group>
       {showsAi && <AiPayloadSheet documentId={document.id} onClose={() => setShowsAi(false)} />}
     </Section>

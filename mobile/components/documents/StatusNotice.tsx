@@ -1,9 +1,8 @@
-import { type Document, fyLabel } from "@tax-receipts/core";
+import { type Document, fyLabel, isRecentCapture } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { Banner, Bar, Button, Inline } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { isCorrectable } from "@/lib/receipts/standing";
 import { retryAnalysis, useUploadProgress } from "@/lib/store/documents";
 import { openEditor } from "./Facts";
 
@@ -65,7 +64,7 @@ function Locked({ document }: { document: Document }) {
       text={t("documents.lockedText")}
     >
       <Button label={t("documents.unlock")} onPress={() => router.push("/paywall")} />
-      {isCorrectable(document) && (
+      {isRecentCapture(document) && (
         <Button label={t("documents.correctDate")} variant="secondary" onPress={() => openEditor(document)} />
       )}
     </Banner>

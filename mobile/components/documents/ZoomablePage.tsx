@@ -29,7 +29,8 @@ export function ZoomablePage({ document, page }: { document: Document; page?: nu
         <ResumableZoom key={uri} maxScale={4}>
           <Image
             source={{ uri }}
-            alt={t("documents.detailTitle")}
+            accessible
+            aria-label={t("documents.detailTitle")}
             resizeMode="contain"
             style={{ width: area.width, height: area.height }}
           />

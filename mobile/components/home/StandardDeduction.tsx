@@ -16,11 +16,12 @@ export function StandardDeduction({ claims, fy }: { claims: Claim[]; fy: number 
   return (
     <Section label={t("home.standard.label")}>
       <Card>
-        <Text variant="small">
+        <Text variant="strong">{t("home.standard.position", amounts)}</Text>
+        <Bar share={coveredCents / standard.cents} color={under ? "gold" : "successStripe"} />
+        <Text variant="small" color="muted">
           {t(under ? "home.standard.under" : "home.standard.over", amounts)}
           {onTopCents > 0 && ` ${t("home.standard.onTop", { amount: formatMoney(onTopCents) })}`}
         </Text>
-        <Bar share={coveredCents / standard.cents} color={under ? "gold" : "successStripe"} />
       </Card>
     </Section>
   );

@@ -1,11 +1,15 @@
-import { localDate } from "@tax-receipts/core";
+import { formatDate, localDate } from "@tax-receipts/core";
 import { useColorScheme } from "react-native";
 import { space, typography, useColors } from "@/lib/theme";
 import type { DateInputProps } from "./DateInput";
+import { Inline } from "./Inline";
+import { Text } from "./Text";
 
+/** The browser orders day and month by its own language, so the date is also spelled out. */
 export function DateInput({ label, value, onChange }: DateInputProps) {
   const colors = useColors();
   const style = {
+    flex: 1,
     height: 46,
     padding: `0 ${space.md}px`,
     border: `1px solid ${colors.outline}`,
@@ -16,13 +20,16 @@ export function DateInput({ label, value, onChange }: DateInputProps) {
     colorScheme: useColorScheme() ?? "light",
   };
   return (
-    <input
-      type="date"
-      aria-label={label}
-      max={localDate()}
-      value={value}
-      onChange={({ target }) => onChange(target.value)}
-      style={style}
-    />
+    <Inline gap={space.md}>
+      <input
+        type="date"
+        aria-label={label}
+        max={localDate()}
+        value={value}
+        onChange={({ target }) => onChange(target.value)}
+        style={style}
+      />
+      {!!value && <Text color="muted">{formatDate(value)}</Text>}
+    </Inline>
   );
 }

@@ -8,10 +8,15 @@ import { Touchable } from "./Touchable";
 
 export function SourceLink({ source }: { source: Source }) {
   return (
-    <Touchable role="link" onPress={() => void Linking.openURL(source.url)} style={styles.link}>
+    <Touchable
+      role="link"
+      aria-label={t("common.source", { title: source.title })}
+      onPress={() => void Linking.openURL(source.url)}
+      style={styles.link}
+    >
       <Icon name="open-outline" size={16} color="link" />
       <Text variant="small" color="link" grow>
-        {t("common.source", { title: source.title })}
+        {source.title}
       </Text>
     </Touchable>
   );

@@ -29,7 +29,7 @@ export function Row({ title, subtitle, icon, value, right, onPress, danger, disa
         )}
       </View>
       {!!value && (
-        <Text variant="strong" figures={/\d\.\d\d$/.test(value)} style={styles.value}>
+        <Text variant="strong" figures={value.startsWith("$")} style={styles.value}>
           {value}
         </Text>
       )}

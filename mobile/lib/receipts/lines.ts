@@ -1,6 +1,10 @@
 // How a receipt's lines and its total are shared among its deductions.
 import {
-  type Basis,
+  type Category,
+  categorySchema,
+  type DeductionEdit,
+  type DeductionInput,
+  isDepreciated,
   type Deduction,
   type Document,
   isClaim,
@@ -28,16 +32,44 @@ export function ownerOf(document: Document, line: LineItem): Deduction | undefin
 export const coveredLines = (document: Document, deduction: Deduction) =>
   document.lineItems.filter((line) => line.amountCents > 0 && ownerOf(document, line)?.id === deduction.id);
 
-/** The one change of basis that gives `line` to `target`. */
-export function moveLine(document: Document, line: LineItem, target: Deduction): { deductionId: string; basis: Basis } {
+/** Whether the line is an asset by itself. Its schedule has to follow it wherever it goes. */
+const isAsset = (document: Document, owner?: Deduction) =>
+  !!owner && isDepreciated(owner) && coveredLines(document, owner).length === 1;
+
+/** A deduction that exists, or the category of a new one. */
+export type Destination = Deduction | Category;
+
+/** Where a line is and where it can go. Nothing joins an asset, as it would be depreciated with it. */
+export function destinationsOf(document: Document, line: LineItem): Destination[] {
   const owner = ownerOf(document, line);
-  const kept = owner ? linesOf(owner).filter((id) => id !== line.id) : [];
-  // A remainder also covers items that were not read, so it stays a remainder wherever it can.
-  if (owner && kept.length && target.basis.kind === "remainder") {
-    return { deductionId: owner.id, basis: { kind: "lines", lineItemIds: kept } };
+  const canTake = (other: Deduction) =>
+    other.basis.kind !== "amount" && !isDepreciated(other) && !isAsset(document, owner);
+  const existing = directDeductions(document).filter((deduction) => deduction === owner || canTake(deduction));
+  return [...existing, ...categorySchema.options.filter((name) => !existing.some(({ category }) => category === name))];
+}
+
+type Move = { deductionId: string; edit: DeductionEdit } | { add: Omit<DeductionInput, "id"> };
+
+const linesBasis = (lineItemIds: string[]) => ({ kind: "lines" as const, lineItemIds });
+
+/** The one change that takes a line to its destination. */
+export function planMove(document: Document, line: LineItem, to: Destination): Move {
+  const owner = ownerOf(document, line);
+  if (typeof to === "string") {
+    if (owner && isAsset(document, owner)) return { deductionId: owner.id, edit: { category: to } };
+    const workUsePct = to === "none" ? 0 : 100;
+    return {
+      add: { documentId: document.id, category: to, workUsePct, label: line.description, basis: linesBasis([line.id]) },
+    };
   }
-  const lineItemIds = [...coveredLines(document, target), line].map(({ id }) => id);
-  return { deductionId: target.id, basis: { kind: "lines", lineItemIds } };
+  // A remainder also covers items that were not read, so it stays a remainder wherever it can.
+  const kept = owner ? linesOf(owner).filter((id) => id !== line.id) : [];
+  if (owner && kept.length && to.basis.kind === "remainder" && !to.equipment) {
+    return { deductionId: owner.id, edit: { basis: linesBasis(kept) } };
+  }
+  // With another line it is no longer one piece of equipment.
+  const basis = linesBasis([...coveredLines(document, to), line].map(({ id }) => id));
+  return { deductionId: to.id, edit: { basis, equipment: null } };
 }
 
 export const unclaimedCents = (document: Document) =>

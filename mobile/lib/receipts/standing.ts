@@ -1,5 +1,5 @@
 // Where a document stands for its owner, which is more than its status on the way to being read.
-import { daysBetween, type Deduction, type Document, fyName, isClaim, sumCents } from "@tax-receipts/core";
+import { type Deduction, type Document, fyName, isClaim, sumCents } from "@tax-receipts/core";
 import { t } from "@/lib/i18n";
 
 export const STANDINGS = ["review", "claimed", "unclaimed", "queued", "reading", "failed", "locked"] as const;
@@ -8,6 +8,9 @@ export type Standing = (typeof STANDINGS)[number];
 /** Something plainly private needs no decision. Something that was not recognised does. */
 export const awaitsDecision = ({ userDecision, category, confidence, editedByUser }: Deduction) =>
   userDecision === "pending" && (category !== "none" || (confidence === "low" && !editedByUser));
+
+/** Only the user can say whether such a purchase is equipment. */
+export const isUnrecognised = (deduction: Deduction) => deduction.itemKinds.length === 0;
 
 export const needsReview = (document: Document) => document.deductions.some(awaitsDecision);
 
@@ -26,11 +29,12 @@ export function standingOf(document: Document): Standing {
   return hasClaim(document) ? "claimed" : "unclaimed";
 }
 
-export function titleOf({ merchant, fileName, locked, fy, status }: Document): string {
-  if (locked) return t("documents.lockedTitle", { year: fyName(fy) });
-  return (
-    merchant || fileName || t(status === "analysed" || status === "failed" ? "documents.unnamed" : "documents.new")
-  );
+/** Analysis has ended, one way or the other. */
+export const isSettled = ({ status }: Document) => status === "analysed" || status === "failed";
+
+export function titleOf(document: Document): string {
+  if (document.locked) return t("documents.lockedTitle", { year: fyName(document.fy) });
+  return document.merchant || document.fileName || t(isSettled(document) ? "documents.unnamed" : "documents.new");
 }
 
 /** The next document down the list that needs review, going round to the top. */
@@ -44,9 +48,3 @@ export function copiesOf(document: Document, documents: Document[]): Document[] 
   const firstId = document.duplicateOf ?? document.id;
   return documents.filter(({ id, duplicateOf }) => id !== document.id && (id === firstId || duplicateOf === firstId));
 }
-
-const CORRECTABLE_DAYS = 30;
-
-/** A locked document's date can be corrected for a while, so that a misread year never swallows a receipt. */
-export const isCorrectable = ({ createdAt }: Document) =>
-  daysBetween(createdAt, new Date().toISOString()) <= CORRECTABLE_DAYS;
