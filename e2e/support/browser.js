@@ -43,11 +43,15 @@ export async function startPhone({ camera, ...contextOptions } = {}) {
     permissions: ["clipboard-read", "clipboard-write", ...(camera ? ["camera"] : [])],
     ...contextOptions,
   });
-  context.setDefaultTimeout(30_000);
+  context.setDefaultTimeout(20_000);
 
   const errors = [];
   context.on("weberror", (event) => errors.push(event.error().stack ?? String(event.error())));
-  context.on("console", (message) => message.text().includes("Content Security Policy") && errors.push(message.text()));
+  // A crash that the app's error screen catches shows only here. A failed request is not the page's fault.
+  context.on("console", (message) => {
+    if (message.type() === "error" && !message.text().startsWith("Failed to load resource"))
+      errors.push(message.text());
+  });
 
   async function close() {
     await browser.close();

@@ -20,7 +20,7 @@ export function withServer(settings = {}) {
   beforeAll(async () => {
     Object.assign(server, await startServer(typeof settings === "function" ? await settings() : settings));
   });
-  afterAll(() => server.dispose?.());
+  afterAll(() => server.close?.());
   return server;
 }
 
