@@ -62,6 +62,7 @@ test.each([
   ["is my unifrom deductable", "compulsory uniform"],
   ["can I claim a soldering iron", "tools and equipment"],
   ["what do sparkies usually claim", "boots"],
+  ["bought a textbook in USD", "\n\nRelated: "],
   ["can i claim my yacht", "I don't know: my guide doesn't cover that. Here is the general rule."],
 ])("%s", (question, fact) => {
   expect(answerTo(question)).toContain(fact);

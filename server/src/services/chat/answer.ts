@@ -17,9 +17,10 @@ export interface Enquiry {
 }
 
 const WORD_LIMIT = 200;
-/** A second passage is added when it scores this share of the best, or a smaller share on a subject of its own. */
-const CLOSE_SECOND = 0.85;
-const SECOND_SUBJECT = 0.45;
+/** The share of the best score that earns a second passage its place. */
+const CLOSE_SECOND = 0.7;
+/** Less will do when it has a subject of its own, or the question names none. */
+const USEFUL_SECOND = 0.45;
 
 const DONT_KNOW = "I don't know: my guide doesn't cover that.";
 const WHAT_I_KNOW =
@@ -41,12 +42,14 @@ export function understand(typed: string, previous: string | undefined, today: C
 
 function runnerUp([best, ...others]: Hit[]): Hit | undefined {
   if (!best) return undefined;
-  const hasOwnSubject = ({ named }: Hit) => named.some((term) => !best.named.includes(term));
-  return others.find((hit) => hit.score >= best.score * (hasOwnSubject(hit) ? SECOND_SUBJECT : CLOSE_SECOND));
+  const isUseful = ({ named }: Hit) => !best.named.length || named.some((term) => !best.named.includes(term));
+  return others.find((hit) => hit.score >= best.score * (isUseful(hit) ? USEFUL_SECOND : CLOSE_SECOND));
 }
 
+/** A second passage goes under its own title, so that its verdict is not read as the answer. */
 function quote(passages: Passage[], asked: Asked): Answer {
-  return { text: passages.map((passage) => render(passage, asked)).join("\n\n"), sources: sourcesOf(passages) };
+  const texts = passages.map((passage, index) => (index ? `Related: ${passage.title}\n` : "") + render(passage, asked));
+  return { text: texts.join("\n\n"), sources: sourcesOf(passages) };
 }
 
 /** The answer with no provider: the best passage, and a second when the question has two sides. */

@@ -17,7 +17,7 @@ export function typoFixer(words: string[]): (word: string) => string {
       .filter((near) => near[0] === word[0]);
 
   return (word) => {
-    if (known.has(word) || !/^[a-z]{4,20}$/.test(word)) return word;
+    if (known.has(word) || !/^[a-z]{5,20}$/.test(word)) return word;
     const swapped = within(2, word).find((near) => sorted(near) === sorted(word));
     const slipped = within(1, word).find((near) => word.length >= LONG_WORD || near.length > Math.max(word.length, 5));
     return swapped ?? slipped ?? word;
