@@ -1,9 +1,11 @@
 import { z } from "zod";
 import { idSchema, momentSchema, sourceSchema } from "./common";
 
+export const MAX_QUESTION_LENGTH = 2000;
+
 /** Not masked by parsing: the mask has to see a question together with the messages before it. */
 export const chatInputSchema = z.object({
-  text: z.string().trim().min(1, "Type a question.").max(2000, "Use at most 2,000 characters."),
+  text: z.string().trim().min(1, "Type a question.").max(MAX_QUESTION_LENGTH, "Use at most 2,000 characters."),
 });
 
 export const chatMessageSchema = z.object({

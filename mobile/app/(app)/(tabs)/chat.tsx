@@ -1,6 +1,3 @@
-import { Screen } from "@/components/ui";
-import { t } from "@/lib/i18n";
+import { ChatScreen } from "@/components/chat/ChatScreen";
 
-export default function Chat() {
-  return <Screen title={t("common.tabs.chat")} />;
-}
+export default ChatScreen;

@@ -1,0 +1,49 @@
+import { expect, test } from "vitest";
+import { byRole, field, newUser, openTab, see, tap, withServer } from "./support/index.js";
+
+const server = withServer();
+
+async function openChat() {
+  const phone = await newUser(server, { occupation: /^Nurse/ });
+  await openTab(phone.page, "Chat");
+  return { ...phone, input: field(phone.page, "Your question") };
+}
+
+test("11. Chat offline", async () => {
+  const { page, context, input } = await openChat();
+  await context.setOffline(true);
+  await see(page, /^Chat needs a connection/);
+  expect(await input.isDisabled()).toBe(true);
+
+  await context.setOffline(false);
+  await expect.poll(() => input.isEditable()).toBe(true);
+});
+
+test("answers name their sources, a TFN is taken out, and the thread outlasts a reload", async () => {
+  const { page, input } = await openChat();
+  await tap(page, "What can I claim in my job?");
+  await byRole(page, "link", /^Source: /)
+    .first()
+    .waitFor();
+
+  await input.fill("My TFN is 876 543 210. Can I claim scrubs?");
+  await tap(page, "Send");
+  await see(page, "We removed a number that could be a TFN");
+  await page.reload();
+  await see(page, /Can I claim scrubs\?/);
+  expect(await page.content()).not.toContain("876 543");
+});
+
+test("a failure keeps the question for another try", async () => {
+  const { page, input } = await openChat();
+  await see(page, "Ask about your deductions");
+  const failure = { status: 502, json: { error: { code: "ai_timeout", message: "No answer." } } };
+  await page.route("**/api/chat", (route) => route.fulfill(failure), { times: 1 });
+  await input.fill("Can I claim union fees?");
+  await input.press("Enter");
+  await see(page, "Couldn't answer, try again");
+  expect(await input.inputValue()).toBe("Can I claim union fees?");
+
+  await tap(page, "Send");
+  await see(page, "Sources");
+});

@@ -1,0 +1,95 @@
+import {
+  type CategoryTotal,
+  type Claim,
+  formatMoney,
+  plainAmount,
+  RETURN_LABELS,
+  totalsByCategory,
+} from "@tax-receipts/core";
+import { StyleSheet, View } from "react-native";
+import { showDocuments } from "@/components/documents/filter-state";
+import { Banner, Card, Group, IconButton, Inline, Row, Section, Text, Touchable } from "@/components/ui";
+import { copyText } from "@/lib/device/clipboard";
+import { t } from "@/lib/i18n";
+import { useAccount } from "@/lib/store/account";
+import { space } from "@/lib/theme";
+
+const NOT_COVERED = [
+  ["kilometres", "car-outline"],
+  ["homeHours", "home-outline"],
+  ["laundry", "shirt-outline"],
+] as const;
+
+/** Each total under the label that it has in the return. */
+export function MyTaxGuide({ claims, fy }: { claims: Claim[]; fy: number }) {
+  const totals = totalsByCategory(claims);
+  const employmentType = useAccount(({ profile }) => profile?.employmentType ?? "employee");
+  return (
+    <Section label={t("review.guide.label")}>
+      {totals.length ? (
+        <Group>
+          {totals.map((total) => (
+            <LabelTotal key={total.category} total={total} fy={fy} />
+          ))}
+        </Group>
+      ) : (
+        <Card>
+          <Text variant="strong">{t("review.guide.empty")}</Text>
+          <Text variant="small" color="muted">
+            {t("review.guide.emptyText")}
+          </Text>
+        </Card>
+      )}
+      {employmentType !== "employee" && (
+        <Banner tone="warning" title={t("review.guide.contractor")} text={t("review.guide.contractorText")} />
+      )}
+    </Section>
+  );
+}
+
+function LabelTotal({ total: { category, cents, count }, fy }: { total: CategoryTotal; fy: number }) {
+  const { label, heading } = RETURN_LABELS[category];
+  return (
+    <Inline gap={0} style={styles.row}>
+      <Touchable onPress={() => showDocuments({ fy, category })} style={styles.total}>
+        <View style={styles.words}>
+          <Text variant="strong">{t("review.guide.count", { label, count })}</Text>
+          <Text variant="small" color="muted">
+            {heading}
+          </Text>
+        </View>
+        <Text variant="strong" figures>
+          {formatMoney(cents)}
+        </Text>
+      </Touchable>
+      <IconButton
+        icon="copy-outline"
+        label={t("review.guide.copy", { label })}
+        onPress={() => void copyText(plainAmount(cents))}
+      />
+    </Inline>
+  );
+}
+
+export function LodgingNotes() {
+  return (
+    <Section label={t("review.notCovered.label")}>
+      <Group>
+        {NOT_COVERED.map(([subject, icon]) => (
+          <Row
+            key={subject}
+            icon={icon}
+            title={t(`review.notCovered.${subject}`)}
+            subtitle={t(`review.notCovered.${subject}Text`)}
+          />
+        ))}
+      </Group>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingRight: space.xs },
+  total: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md, paddingLeft: 14, paddingVertical: 10 },
+  words: { flex: 1 },
+});

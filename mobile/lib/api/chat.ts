@@ -1,0 +1,10 @@
+import { chatHistorySchema, chatReplySchema } from "@tax-receipts/core";
+import { request } from "./client";
+
+/** Longer than the server waits for an AI provider, so that its own refusal arrives first. */
+const ANSWER_TIMEOUT_MS = 120_000;
+
+export const getChat = () => request(chatHistorySchema, { url: "/chat" });
+
+export const postQuestion = (text: string) =>
+  request(chatReplySchema, { method: "POST", url: "/chat", data: { text }, timeout: ANSWER_TIMEOUT_MS });
