@@ -10,6 +10,8 @@ import {
   resolveOccupation,
   sources,
 } from "../../src/services/tax-data";
+import { readData } from "../../src/services/tax-data/files";
+import { ratesSchema } from "../../src/services/tax-data/schemas";
 import { itemTerms, kinds, merchantTerms, modifiers, rules, subjectTerms } from "../../src/services/tax-data/knowledge";
 import { expandTerms, MAX_TERM_WORDS } from "../../src/services/tax-data/terms";
 import { taxpayer } from "./purchases";
@@ -33,6 +35,10 @@ describe("cross-references", () => {
         Object.values(rules).map(({ source }) => source),
       ),
     ).toEqual([]);
+  });
+
+  it("gives each rate a source", () => {
+    expect(missingFrom(Object.keys(sources), Object.values(readData("rates.json", ratesSchema).sources))).toEqual([]);
   });
 
   it("names only kinds that exist, and has words for each", () => {

@@ -1,16 +1,10 @@
-import type { Source } from "@tax-receipts/core";
 import { readData } from "./files";
 import { type Rates, ratesSchema } from "./schemas";
-import { sourceFor } from "./sources";
 
 const rates = readData("rates.json", ratesSchema);
 
 /** A year or a rate that is not known is missing. It is never taken from another year. */
 export const ratesFor = (fy: number): Rates | undefined => rates.years[fy];
-
-export const rateSources = Object.fromEntries(
-  Object.entries(rates.sources).map(([rate, id]) => [rate, sourceFor(id)]),
-) as Record<keyof Rates, Source>;
 
 export const standardDeductions = Object.entries(rates.years).flatMap(([fy, { standardDeductionCents: cents }]) =>
   cents ? { fy: Number(fy), cents } : [],
