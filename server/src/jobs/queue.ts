@@ -6,7 +6,7 @@ import type { Connection, Db } from "../db/types";
 /** Payloads hold ids only. A job may run more than once, so each handler is safe to repeat. */
 export interface JobData {
   "analyse-document": { userId: string; documentId: string };
-  "unpack-mail": { mailId: string };
+  "unpack-mail": { mailId: string; bytes: number };
   "remove-files": { folder: string };
   "tidy-up": Record<string, never>;
 }

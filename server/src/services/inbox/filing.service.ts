@@ -38,7 +38,7 @@ async function fileAsDocument(context: Context, row: MailRow, { name, from }: Pa
 }
 
 /** The `unpack-mail` job. If the user deletes the document or the account meanwhile, it fails once and then sees that. */
-export async function fileMail(context: Context, { mailId }: { mailId: string }): Promise<void> {
+export async function fileMail(context: Context, mailId: string): Promise<void> {
   const isWaiting = and(eq(mail.id, mailId), eq(mail.status, "waiting"));
   const [row] = await context.db.select().from(mail).where(isWaiting);
   if (!row) return;

@@ -1,7 +1,11 @@
+import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from "node:crypto";
+import { type FileHandle, open, unlink } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
 import type { SMTPServerDataStream } from "smtp-server";
-import { LIMITS } from "./limits";
+import { sparingMemory } from "./memory";
 
-const LARGE_MESSAGE_BYTES = 1024 * 1024;
+const CIPHER = "aes-256-ctr";
 
 /** A reply for the sending server. After a 4xx it tries again; after a 5xx it tells the sender. */
 export class SmtpRefusal extends Error {
@@ -13,44 +17,45 @@ export class SmtpRefusal extends Error {
   }
 }
 
-/** Holds arriving messages in memory, so that none touches the disk unencrypted, and bounds how much that takes. */
-export class Intake {
-  private heldBytes = 0;
-  private largeMessages: Promise<unknown> = Promise.resolve();
+/** A file with no name, so that not even a killed process leaves it behind. */
+async function openScratchFile(): Promise<FileHandle> {
+  const path = join(tmpdir(), `mail-${randomUUID()}`);
+  const file = await open(path, "wx+", 0o600);
+  await unlink(path);
+  return file;
+}
 
-  async take(stream: SMTPServerDataStream, store: (raw: Buffer) => Promise<void>): Promise<void> {
-    const deadline = Date.now() + LIMITS.transferMs;
-    const chunks: Buffer[] = [];
-    let size = 0;
-    const release = () => {
-      this.heldBytes -= size;
-      size = chunks.length = 0;
-    };
-
-    try {
-      let isDeferred = false;
-      // SMTP has no way to refuse in mid-message, so the rest is read and thrown away.
-      for await (const chunk of stream as AsyncIterable<Buffer>) {
-        chunks.push(chunk);
-        size += chunk.length;
-        this.heldBytes += chunk.length;
-        isDeferred ||= this.heldBytes > LIMITS.bytesInFlight || Date.now() > deadline;
-        if (isDeferred || stream.sizeExceeded) release();
-      }
-      if (stream.sizeExceeded) throw new SmtpRefusal(552, "Message too large: send at most 20 MB of attachments");
-      if (isDeferred) throw new SmtpRefusal(452, "Too busy for this message, try again later");
-
-      const storeWhole = () => store(Buffer.concat(chunks.splice(0)));
-      await (size < LARGE_MESSAGE_BYTES ? storeWhole() : this.inTurn(storeWhole));
-    } finally {
-      release();
-    }
+/** Parks an arriving message on disk, under a key that is never kept, so that slow senders hold no memory. */
+async function park(stream: SMTPServerDataStream, file: FileHandle): Promise<() => Promise<Buffer>> {
+  const [key, counter] = [randomBytes(32), randomBytes(16)];
+  const cipher = createCipheriv(CIPHER, key, counter);
+  let size = 0;
+  for await (const chunk of stream.iterator({ destroyOnReturn: false }) as AsyncIterable<Buffer>) {
+    if (stream.sizeExceeded) continue;
+    await file.appendFile(cipher.update(chunk));
+    size += chunk.length;
   }
+  return async () => {
+    const raw = Buffer.allocUnsafe(size);
+    const decipher = createDecipheriv(CIPHER, key, counter);
+    let at = 0;
+    for await (const chunk of file.createReadStream({ start: 0, autoClose: false })) {
+      at += decipher.update(chunk).copy(raw, at);
+    }
+    return raw;
+  };
+}
 
-  /** Storing makes several copies of a message, so large ones go one at a time. */
-  private inTurn(store: () => Promise<void>): Promise<void> {
-    const stored = this.largeMessages.then(store);
-    this.largeMessages = stored.catch(() => {});
-    return stored;
+export async function takeMessage(stream: SMTPServerDataStream, store: (raw: Buffer) => Promise<void>): Promise<void> {
+  let file: FileHandle | undefined;
+  try {
+    file = await openScratchFile();
+    const readBack = await park(stream, file);
+    if (stream.sizeExceeded) throw new SmtpRefusal(552, "Message too large: send at most 20 MB of attachments");
+    await sparingMemory(stream.byteLength, async () => store(await readBack()));
+  } finally {
+    // SMTP has no way to refuse in mid-message, so the rest is read and thrown away.
+    stream.resume();
+    await file?.close();
   }
 }

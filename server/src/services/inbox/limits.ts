@@ -4,13 +4,10 @@ const MB = 1024 * 1024;
 export const LIMITS = {
   /** Base64 makes a 20 MB attachment 27.4 MB. */
   messageBytes: 30 * MB,
-  /** Across all connections, for messages not yet stored. */
-  bytesInFlight: 360 * MB,
   connections: 200,
   connectionsPerClient: 50,
   recipients: 20,
   idleMs: 60_000,
-  transferMs: 600_000,
   mailPerHour: 2000,
   parts: 200,
   /** Mail inside mail. A signature or winmail.dat wrapper counts as a level. */

@@ -7,7 +7,7 @@ import { SetupError } from "../../config/setup-error";
 import type { Context } from "../../context";
 import { countHit } from "../rate-counter.service";
 import { findRecipient } from "./address.service";
-import { Intake, SmtpRefusal } from "./intake";
+import { SmtpRefusal, takeMessage } from "./intake";
 import { LIMITS } from "./limits";
 import { spoolMessage } from "./spool.service";
 
@@ -30,7 +30,6 @@ async function tlsOptions({ SMTP_TLS_CERT, SMTP_TLS_KEY }: Settings): Promise<SM
 /** Takes mail for users' addresses and nothing else: it never relays, and never sends. */
 export async function startMailListener(context: Context) {
   const { db, settings, log } = context;
-  const intake = new Intake();
   const sessions = new Set<SMTPServerSession>();
   const recipients = new WeakMap<SMTPServerEnvelope, Set<string>>();
 
@@ -77,7 +76,7 @@ export async function startMailListener(context: Context) {
     onRcptTo: ({ address }, { envelope }, reply) => answer(admitRecipient(address, envelope), reply),
     onData(stream, { envelope }, reply) {
       const store = (raw: Buffer) => spoolMessage(context, [...(recipients.get(envelope) ?? [])], raw);
-      answer(intake.take(stream, store), reply);
+      answer(takeMessage(stream, store), reply);
     },
   });
   // Dropped connections and failed handshakes are everyday events on port 25.

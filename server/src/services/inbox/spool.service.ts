@@ -35,7 +35,7 @@ export async function spoolMessage({ db, storage, jobs }: Context, userIds: stri
     await db.transaction(async (tx) => {
       const isFirst = and(eq(mail.id, row.id), eq(mail.status, "arriving"));
       const changed = await tx.update(mail).set({ status: "waiting" }).where(isFirst).returning({ id: mail.id });
-      if (changed.length > 0) await jobs.add(tx, "unpack-mail", { mailId: row.id });
+      if (changed.length > 0) await jobs.add(tx, "unpack-mail", { mailId: row.id, bytes: raw.length });
     });
   }
 }
