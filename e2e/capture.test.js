@@ -13,12 +13,15 @@ import {
   receiptPhoto,
   see,
   tap,
+  text,
   withServer,
 } from "./support/index.js";
 
 const server = withServer();
 
 const heading = (page, name) => byRole(page, "heading", name).waitFor();
+/** Analysis is promised within a minute. */
+const analysed = (page) => text(page, /· Analysed$/).waitFor({ timeout: 60_000 });
 const documentsOf = async (api) => (await api("GET", "/documents")).documents;
 const costing = (cents) => receiptPhoto(receipt({ items: [["Claw hammer", cents]] }));
 
@@ -41,7 +44,7 @@ test("2. Offline capture and upload", async () => {
   expect(await documentsOf(api)).toEqual([]);
 
   await context.setOffline(false);
-  await see(page, /· Analysed$/);
+  await analysed(page);
   expect(await documentsOf(api)).toMatchObject([{ source: "camera", status: "analysed", totalCents: 8745 }]);
   expect(downloads).toEqual([]);
 });
@@ -70,27 +73,42 @@ test("a batch waits through a restart offline, and each receipt keeps its own ph
   await expect.poll(totals).toEqual([1100, 2200, 3300]);
 });
 
-test("pages outlast a kill, leaving asks first, and they are read as one receipt", async () => {
-  const rows = receipt();
-  const { page, api, pointCameraAt } = await newUser(server, { camera: await receiptPhoto(rows.slice(0, 6)) });
+test("three overlapping pages outlast a kill, leaving asks first, and they are read as one receipt", async () => {
+  const items = [
+    "Claw hammer",
+    "Chisel set",
+    "Tape measure",
+    "Spirit level",
+    "Hand saw",
+    "Tin snips",
+    "Safety glasses",
+  ];
+  const rows = receipt({ items: items.map((item, index) => [item, 1100 * (index + 1)]) });
+  // The blank row takes the place of the heading, which is drawn larger.
+  const laterPages = [rows.slice(5, 10), rows.slice(8)].map((part) => [[""], ...part]);
+  const { page, api, pointCameraAt } = await newUser(server, { camera: await receiptPhoto(rows.slice(0, 7)) });
   await tap(page, "Capture");
   await tap(page, "Take photo");
-  await button(page, "Retake").waitFor();
-  await pointCameraAt(await receiptPhoto([[""], ...rows.slice(6)]));
-  await tap(page, "Add page");
-  await tap(page, "Take photo");
-  await heading(page, "Page 2 of 2");
+  for (const part of laterPages) {
+    await button(page, "Retake").waitFor();
+    await pointCameraAt(await receiptPhoto(part));
+    await tap(page, "Add page");
+    await tap(page, "Take photo");
+  }
+  await heading(page, "Page 3 of 3");
 
   await page.goto(server.url);
   await tap(page, /Finish your receipt/);
-  await heading(page, "Page 2 of 2");
+  await heading(page, "Page 3 of 3");
   await tap(page, "Back");
-  await see(dialog(page), "Discard these 2 pages?");
+  await see(dialog(page), "Discard these 3 pages?");
   await tap(dialog(page), "Cancel");
   await tap(page, "Save");
 
-  await heading(page, "Wombat Creek Hardware");
-  expect(await documentsOf(api)).toMatchObject([{ mimeType: "application/pdf", pageCount: 2, totalCents: 8745 }]);
+  await analysed(page);
+  const documents = await documentsOf(api);
+  expect(documents).toMatchObject([{ mimeType: "application/pdf", pageCount: 3, totalCents: 30_800 }]);
+  expect(documents[0].lineItems.map(({ description }) => description)).toEqual(items);
 });
 
 test("a discarded photo is gone", async () => {

@@ -1,4 +1,7 @@
-import { expect, test } from "vitest";
+import { mkdtemp, rm, writeFile } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { expect, onTestFinished, test } from "vitest";
 import { receiptScan } from "../server/test/reading/draw.ts";
 import {
   apiAs,
@@ -19,7 +22,14 @@ import {
 const server = withServer();
 
 const documentsOf = async (api) => (await api("GET", "/documents")).documents;
-const asPdf = (name, buffer) => ({ name, mimeType: "application/pdf", buffer });
+
+/** Playwright takes many seconds to pass a large buffer to the page, and none to pass a path. */
+async function onDisk(contents) {
+  const folder = await mkdtemp(join(tmpdir(), "tax-receipts-import-"));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  for (const [name, content] of Object.entries(contents)) await writeFile(join(folder, name), content);
+  return Object.keys(contents).map((name) => join(folder, name));
+}
 
 /** Drops a file on the page, which is how a browser shares one. */
 async function share(page, name, buffer) {
@@ -66,14 +76,14 @@ test("an import of several files names each one that it refuses", async () => {
   const { page, api } = await newUser(server);
   await tap(page, "Capture");
   await see(page, "The camera is turned off");
-  await importFiles(
-    page,
-    asPdf("good.pdf", await receiptPdf(receipt())),
-    asPdf("empty.pdf", Buffer.alloc(0)),
-    asPdf("notes.pdf", Buffer.from("Just some notes")),
-    asPdf("huge.pdf", Buffer.alloc(21 * 1024 * 1024, "%PDF-1.7\n")),
-    asPdf("screenshot.pdf", await receiptScan(receipt())),
-  );
+  const paths = await onDisk({
+    "good.pdf": await receiptPdf(receipt()),
+    "empty.pdf": "",
+    "notes.pdf": "Just some notes",
+    "huge.pdf": Buffer.alloc(21 * 1024 * 1024, "%PDF-1.7\n"),
+    "screenshot.pdf": await receiptScan(receipt()),
+  });
+  await importFiles(page, ...paths);
   await see(page, "3 files weren't added");
   for (const words of ["empty.pdf", /is empty/, "notes.pdf", /not a JPEG/, "huge.pdf", /over the 20 MB/])
     await see(page, words);

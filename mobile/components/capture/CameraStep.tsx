@@ -53,7 +53,7 @@ export function CameraStep({ page, savedCount, torch, onTorch, onPhoto }: Props)
         ) : (
           <View style={styles.guide}>
             {CORNERS.map((corner) => (
-              <CornerMark key={corner.x + corner.y} corner={corner} inset={0} />
+              <CornerMark key={corner.x + corner.y} corner={corner} inset={-3} />
             ))}
           </View>
         )}
@@ -91,7 +91,7 @@ export function CameraStep({ page, savedCount, torch, onTorch, onPhoto }: Props)
 
 const useStyles = makeStyles((colors) => ({
   finder: { flex: 1, overflow: "hidden", backgroundColor: colors.viewer },
-  guide: { flex: 1, marginVertical: space.xl, marginHorizontal: "10%", pointerEvents: "none" },
+  guide: { flex: 1, borderWidth: space.xl, borderColor: colors.scrim, pointerEvents: "none" },
   controls: { padding: space.md, gap: space.md, backgroundColor: colors.header },
   side: { flex: 1, flexDirection: "row" },
   shutter: { width: 72, height: 72, padding: 4, borderRadius: 36, borderWidth: 3, borderColor: colors.onHeader },
