@@ -61,6 +61,7 @@ it("keeps a decision made offline on a suggestion that analysis has since replac
 
   phone.server.intercept(/deductions/, () => refuse(500), 1);
   await phone.app.refresh();
+  await pass();
   expect(phone.app.document(id).deductions).toMatchObject(decided);
   await phone.app.flush();
   expect(phone.server.documents()[0].deductions).toMatchObject(decided);
@@ -116,7 +117,7 @@ describe("files", () => {
     phone.server.analyse(captured);
     const [seen, unseen] = [await mailed({}, photo(2)), await mailed()];
     await Promise.all([originalOf(seen.id), originalOf(seen.id)]);
-    expect(phone.server.callsTo(/^GET .*file/)).toHaveLength(1);
+    expect(phone.server.callsTo(/^GET .*\/file/)).toHaveLength(1);
 
     await phone.setNetwork(false);
     await phone.launch();

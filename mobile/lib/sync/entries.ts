@@ -2,13 +2,17 @@ import { decode, documentKeys, encode, positionKey } from "./layout";
 import type { Records } from "./ports";
 import { Refusal } from "./refusal";
 import { createQueue } from "./turns";
-import type { Entry } from "./types";
+import type { Entry, Run } from "./types";
 
-/** How far syncing has come. `epoch` is the database that the last whole sync read, or "" before the first. */
+/** How far syncing has come. */
 interface Position {
   cursor?: string;
-  epoch: string;
+  run: Run;
+  /** The number of the last run that reached the end of the server's list. */
+  finished: number;
 }
+
+const START: Position = { run: { number: 0, epoch: "" }, finished: 0 };
 
 export type Entries = Awaited<ReturnType<typeof loadEntries>>;
 
@@ -22,9 +26,9 @@ export async function loadEntries(records: Records, userId: string) {
     if (entry) all.set(entry.document.id, entry);
   }
 
-  let position = decode<Position>(storedPosition) ?? { epoch: "" };
+  let position = decode<Position>(storedPosition) ?? START;
   // A sync from the start brings back whatever a garbled record held.
-  if (all.size < stored.length) position = { epoch: position.epoch };
+  if (all.size < stored.length) position = { ...position, cursor: undefined };
 
   const inTurn = createQueue();
   let listener: (changed: Entry[]) => void = () => {};

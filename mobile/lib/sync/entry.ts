@@ -1,6 +1,6 @@
 // How one document's entry changes. No I/O.
 import { blankDocument, type Document, editDeduction, editDocument, putDeduction } from "@tax-receipts/core";
-import type { Change, Entry } from "./types";
+import type { Change, Entry, Run } from "./types";
 
 function apply(document: Document, change: Change): Document {
   switch (change.kind) {
@@ -28,35 +28,35 @@ export const isDeleted = (entry: Entry) => entry.document.deleted || waitsTo(ent
 
 export const newEntry = (origin: Parameters<typeof blankDocument>[0]): Entry => ({
   document: blankDocument(origin),
-  epoch: null,
+  run: null,
   changes: [{ kind: "upload" }],
 });
 
 /** Kept for good, so that neither a late reply nor a restored backup brings the document back. */
 export const tombstone = ({ id, source, mimeType, createdAt }: Document): Entry => ({
   document: { ...blankDocument({ id, source, mimeType, createdAt }), deleted: true },
-  epoch: null,
+  run: null,
   changes: [],
 });
 
 /** Takes in the server's copy of a document, from the database that the entry already follows. */
-export function receive(entry: Entry | undefined, document: Document, epoch: string): Entry {
+export function receive(entry: Entry | undefined, document: Document, run: Run): Entry {
   if (document.deleted) return tombstone(document);
-  if (!entry) return { document, epoch, changes: [] };
+  if (!entry) return { document, run, changes: [] };
   if (isDeleted(entry)) return entry.changes.length ? entry : { ...entry, changes: [{ kind: "delete" }] };
   const held = entry.document;
   const isLate = document.revision < held.revision || (held.sha256 && !document.sha256);
-  return isLate ? entry : { ...entry, document, epoch };
+  return isLate ? entry : { ...entry, document, run };
 }
 
 /**
  * Moves a change that the server has taken into the phone's copy. `reply` only dates it: the contents come with the
  * next sync, which alone can tell whether the database was restored meanwhile.
  */
-export function confirm(entry: Entry, change: Change, reply: Document, epoch: string): Entry {
+export function confirm(entry: Entry, change: Change, reply: Document, run: Run): Entry {
   if (reply.deleted) return tombstone(reply);
   const changes = entry.changes.filter((other) => other !== change);
-  if (entry.epoch === null) return { document: reply, epoch, changes };
+  if (entry.run === null) return { document: reply, run, changes };
 
   const held = entry.document;
   const isKnown = held.revision >= reply.revision && held.updatedAt >= reply.updatedAt;

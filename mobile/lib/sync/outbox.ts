@@ -63,7 +63,7 @@ export async function openOutbox({ userId, api, records, files, clock, connectio
   });
 
   function track(changed: Entry[]) {
-    publish({ firstSync: !entries.position().epoch, ...(changed.length > 0 && relist(changed)) });
+    publish({ firstSync: !entries.position().finished, ...(changed.length > 0 && relist(changed)) });
     puller.track(changed);
     sender.track(changed);
   }

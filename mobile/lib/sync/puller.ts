@@ -1,9 +1,9 @@
-import type { SyncPage } from "@tax-receipts/core";
+import type { Document, SyncPage } from "@tax-receipts/core";
 import type { DocumentsApi } from "../api/documents";
 import type { Entries } from "./entries";
 import { isDeleted, receive } from "./entry";
 import type { Clock, Connection } from "./ports";
-import { predates, rejoin } from "./restore";
+import { mayBeForgotten, rejoin } from "./restore";
 import { coalesce } from "./turns";
 import type { Entry } from "./types";
 
@@ -27,22 +27,23 @@ export function createPuller({ entries, api, clock, connection, heldOriginals }:
   let failures = 0;
   let stopped = false;
 
-  async function store({ documents, cursor, hasMore, epoch }: SyncPage) {
-    const settled = entries.position().epoch;
-    const held = epoch === settled ? new Set() : await heldOriginals();
-    const received = () =>
-      documents.map((document) => {
-        const entry = entries.get(document.id);
-        const restored = entry && predates(entry, epoch) && !document.deleted;
-        return restored ? rejoin(entry, document, epoch, held.has(document.id)) : receive(entry, document, epoch);
-      });
-    await entries.update(received, { cursor, epoch: settled });
-    if (hasMore || epoch === settled) return;
+  async function store({ documents, cursor, hasMore, restarted, epoch }: SyncPage) {
+    const { run: lastRun, finished } = entries.position();
+    const run = restarted || epoch !== lastRun.epoch ? { number: lastRun.number + 1, epoch } : lastRun;
+    const held = run.number === finished ? new Set() : await heldOriginals();
+    const rejoined = (entry: Entry | undefined, theirs: Document | null) =>
+      entry && mayBeForgotten(entry, theirs, run) ? rejoin(entry, theirs, run, held.has(entry.document.id)) : null;
 
-    // The whole of a new database has been read, so it lacks whatever it has not mentioned.
-    const lacking = () => entries.all().filter((entry) => predates(entry, epoch));
-    const rejoined = () => lacking().map((entry) => rejoin(entry, null, epoch, held.has(entry.document.id)));
-    await entries.update(rejoined, { cursor, epoch });
+    const take = (theirs: Document) => {
+      const entry = entries.get(theirs.id);
+      return rejoined(entry, theirs) ?? receive(entry, theirs, run);
+    };
+    await entries.update(() => documents.map(take), { cursor, run, finished });
+    if (hasMore || run.number === finished) return;
+
+    // The server has now been read from start to end, so it lacks whatever it has not mentioned.
+    const lacking = () => entries.all().flatMap((entry) => rejoined(entry, null) ?? []);
+    await entries.update(lacking, { cursor, run, finished: run.number });
   }
 
   const pull = coalesce(async () => {

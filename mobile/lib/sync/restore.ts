@@ -8,10 +8,15 @@ import {
   isUsersOwn,
 } from "@tax-receipts/core";
 import { isDeleted, waitsTo, withChanges } from "./entry";
-import type { Change, Entry } from "./types";
+import type { Change, Entry, Run } from "./types";
 
-export const predates = (entry: Entry, epoch: string) =>
-  entry.epoch !== null && entry.epoch !== epoch && !isDeleted(entry);
+/** Whether the server may have forgotten something that it once confirmed. `theirs` is its copy, if it has one. */
+export function mayBeForgotten(entry: Entry, theirs: Document | null, run: Run): boolean {
+  if (!entry.run || isDeleted(entry) || theirs?.deleted) return false;
+  if (entry.run.epoch !== run.epoch) return true;
+  // A new tier or year also starts a run. So does a database that was wound back without a new epoch.
+  return entry.run.number !== run.number && (!theirs || theirs.revision < entry.document.revision);
+}
 
 const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
 
@@ -43,11 +48,11 @@ function editsLacking(mine: Document, theirs: Document | null, fileSurvives: boo
 }
 
 /** Joins an entry to the restored database. `theirs` is null when the backup does not have the document. */
-export function rejoin(entry: Entry, theirs: Document | null, epoch: string, holdsFile: boolean): Entry {
+export function rejoin(entry: Entry, theirs: Document | null, run: Run, holdsFile: boolean): Entry {
   const serverHasFile = Boolean(theirs?.sha256);
   const changes = [...editsLacking(withChanges(entry), theirs, serverHasFile || holdsFile), ...entry.changes];
   if (!theirs) changes.unshift({ kind: "create" });
   const wasUploaded = entry.document.sha256 !== null;
   if (!serverHasFile && wasUploaded && !waitsTo(entry, "upload")) changes.push({ kind: "upload" });
-  return { document: theirs ?? { ...entry.document, revision: 0, sha256: null, status: "queued" }, epoch, changes };
+  return { document: theirs ?? { ...entry.document, revision: 0, sha256: null, status: "queued" }, run, changes };
 }

@@ -32,7 +32,8 @@ export function createSender({ entries, clock, connection, deliver, onSettled, o
       const reply = await deliver(document, change);
       await entries.update(() => {
         const entry = entries.get(document.id);
-        return entry && !entry.document.deleted ? [confirm(entry, change, reply, entries.position().epoch)] : [];
+        // A delete may have overtaken the change.
+        return entry?.changes.includes(change) ? [confirm(entry, change, reply, entries.position().run)] : [];
       });
     } catch (error) {
       troubles.set(change, afterFailure(troubleOf(change), error, clock.now()));

@@ -12,12 +12,19 @@ export type Change =
   | { kind: "analyse" }
   | { kind: "delete" };
 
+/** One reading of the server from the start, with all the changes that follow it. Any restart begins a new one. */
+export interface Run {
+  number: number;
+  /** Names the server's database. Revisions compare only within one. */
+  epoch: string;
+}
+
 /** All that the phone knows of one document. It is stored under one key, so it changes whole or not at all. */
 export interface Entry {
   /** The server's copy, as far as the phone knows it. */
   document: Document;
-  /** The database that holds that copy. Null until the server has confirmed anything. */
-  epoch: string | null;
+  /** The run in which the server last vouched for that copy. Null until it has confirmed anything. */
+  run: Run | null;
   /** Sent in this order. */
   changes: Change[];
 }

@@ -1,0 +1,47 @@
+import { createHash } from "node:crypto";
+import { setImmediate as idle } from "node:timers/promises";
+
+function seeded(seed) {
+  let draws = 0;
+  const next = () => createHash("md5").update(`${seed} ${draws++}`).digest().readUInt32BE() / 2 ** 32;
+  const below = (limit) => Math.floor(next() * limit);
+  return { below, chance: (odds) => next() < odds, pick: (items) => items[below(items.length)] };
+}
+
+/** Lets one paused call go on at a time, in an order that the seed decides. Only the server's analysis runs freely. */
+export function createWorld(seed, tally) {
+  const random = seeded(seed);
+  const history = [];
+  let paused = [];
+  let request = null;
+
+  async function settle() {
+    await idle();
+    while (request) await request.catch(() => {}).then(() => idle());
+  }
+
+  return {
+    random,
+    history,
+    /** When set, nothing more goes wrong. */
+    isCalm: false,
+    note(who, event) {
+      history.push(`${who}: ${event}`);
+      tally[event] = (tally[event] ?? 0) + 1;
+    },
+    settle,
+
+    /** Never resolves once `isAlive` is false, which is what being killed is to an await. */
+    pause: (isAlive) => new Promise((resume) => paused.push({ isAlive, resume })),
+    busyWith: (promise) => (request = promise.finally(() => (request = null))),
+
+    /** False when nothing was paused. */
+    async resumeOne() {
+      paused = paused.filter(({ isAlive }) => isAlive());
+      const [next] = paused.splice(random.below(paused.length), 1);
+      next?.resume();
+      await settle();
+      return Boolean(next);
+    },
+  };
+}
