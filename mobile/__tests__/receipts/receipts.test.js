@@ -1,6 +1,6 @@
 import { blankDocument, completeDeduction, editDeduction, priceDocument, putDeduction } from "@tax-receipts/core";
 import { changedFields, editFormSchema, toEditForm } from "@/lib/receipts/edit-form";
-import { destinationsOf, mismatchedLinesCents, planMove } from "@/lib/receipts/lines";
+import { basisForAmount, destinationsOf, mismatchedLinesCents, planMove } from "@/lib/receipts/lines";
 import { listByMonth } from "@/lib/receipts/list";
 import { stillMissing } from "@/lib/receipts/missing";
 import { nextToReview, standingOf } from "@/lib/receipts/standing";
@@ -69,6 +69,13 @@ describe("moving a line", () => {
     expect(destinationsOf(document, document.lineItems[0])).not.toContain(other);
     expect(move(document, 0, "D4")[0]).toMatchObject({ category: "D4", baseCents: asset.baseCents });
   });
+});
+
+test("an amount added by hand is claimed in full, even beside a rejected suggestion", () => {
+  const document = receipt({ amounts: [2500, 6000], deductions: [{ basis: lines(0), userDecision: "rejected" }] });
+  const added = { id: uuid(300), documentId: document.id, category: "D4", workUsePct: 100, userDecision: "accepted" };
+  const { deductions } = putDeduction(document, { ...added, basis: basisForAmount(document, 8500) });
+  expect(deductions.at(-1).deductibleCents).toBe(8500);
 });
 
 test("lines that leave out GST are no mismatch", () => {

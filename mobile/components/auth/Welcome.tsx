@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Disclaimer, Icon, Inline, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
@@ -15,24 +15,29 @@ const PROMISES = [
 export function Welcome({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // On a small phone the button matters more.
+  const hasRoom = useWindowDimensions().height >= 700;
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
       <ScrollView contentContainerStyle={styles.page} keyboardShouldPersistTaps="handled" bounces={false}>
         <View style={styles.hero}>
-          <View style={styles.emblem}>
-            <Icon name="receipt" size={30} color="onGold" />
-          </View>
-          <Text variant="amount" color="onHeader" role="heading">
-            {t("common.appName")}
-          </Text>
-          {PROMISES.map(({ name, icon }) => (
-            <Inline key={name} gap={space.md}>
-              <Icon name={icon} size={20} color="gold" />
-              <Text color="onHeaderMuted" grow>
-                {t(`auth.promise.${name}`)}
-              </Text>
-            </Inline>
-          ))}
+          <Inline gap={space.lg}>
+            <View style={styles.emblem}>
+              <Icon name="receipt" size={36} color="onGold" />
+            </View>
+            <Text variant="amount" color="onHeader" role="heading" grow>
+              {t("common.appName")}
+            </Text>
+          </Inline>
+          {hasRoom &&
+            PROMISES.map(({ name, icon }) => (
+              <Inline key={name} gap={space.md}>
+                <Icon name={icon} size={20} color="gold" />
+                <Text color="onHeaderMuted" grow>
+                  {t(`auth.promise.${name}`)}
+                </Text>
+              </Inline>
+            ))}
         </View>
         <View style={[styles.form, { paddingBottom: insets.bottom + space.lg }]}>
           {children}
@@ -46,8 +51,8 @@ export function Welcome({ children }: { children: ReactNode }) {
 const useStyles = makeStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.header },
   page: { flexGrow: 1 },
-  hero: { flexGrow: 1, justifyContent: "center", gap: space.md, padding: space.xl },
-  emblem: { alignSelf: "flex-start", padding: space.md, backgroundColor: colors.gold },
+  hero: { flexGrow: 1, justifyContent: "center", gap: space.lg, padding: space.xl },
+  emblem: { padding: 14, backgroundColor: colors.gold },
   form: {
     gap: space.lg,
     padding: space.xl,

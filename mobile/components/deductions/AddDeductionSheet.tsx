@@ -1,11 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { type Category, categorySchema, deductionSchema, type Document, formatMoney } from "@tax-receipts/core";
-import { useController, useForm } from "react-hook-form";
+import {
+  type Category,
+  categorySchema,
+  deductionSchema,
+  type Document,
+  formatMoney,
+  parseAmount,
+} from "@tax-receipts/core";
+import { useState } from "react";
+import { useController, useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
-import { Button, FormField, Select, Sheet } from "@/components/ui";
+import { Button, Checkbox, FormField, Select, Sheet } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { unclaimedCents } from "@/lib/receipts/lines";
+import { ASSUMED_EQUIPMENT, couldBeAsset } from "@/lib/receipts/equipment";
+import { basisForAmount, unclaimedCents } from "@/lib/receipts/lines";
 import { amountText, typedAmount } from "@/lib/receipts/typed";
 import { addDeduction } from "@/lib/store/documents";
 import { mayClaim } from "./actions";
@@ -29,10 +38,16 @@ export function AddDeductionSheet({ document, onClose }: { document: Document; o
     defaultValues: { category: "D5" as Category, label: "", costCents: amountText(mostCents), workUsePct: "100" },
   });
   const category = useController({ control, name: "category" }).field;
+  const costCents = parseAmount(useWatch({ control, name: "costCents" })) ?? 0;
+  const asksEquipment = couldBeAsset({ category: category.value, costCents });
+  const [isEquipment, setIsEquipment] = useState(false);
+
   const [add, adding] = useAction(
     handleSubmit(async (values) => {
       if (!(await mayClaim(document))) return;
-      await addDeduction({ ...values, documentId: document.id, userDecision: "accepted" });
+      const basis = basisForAmount(document, values.costCents);
+      const equipment = asksEquipment && isEquipment ? ASSUMED_EQUIPMENT : null;
+      await addDeduction({ ...values, basis, equipment, documentId: document.id, userDecision: "accepted" });
       onClose();
     }),
   );
@@ -52,6 +67,9 @@ export function AddDeductionSheet({ document, onClose }: { document: Document; o
         hint={t("deductions.add.amountHint", { amount: formatMoney(mostCents) })}
         inputMode="decimal"
       />
+      {asksEquipment && (
+        <Checkbox label={t("deductions.add.equipment")} checked={isEquipment} onChange={setIsEquipment} />
+      )}
       <FormField control={control} name="workUsePct" label={t("deductions.shareField")} inputMode="numeric" />
       <Button label={t("deductions.add.confirm")} busy={adding} onPress={add} />
     </Sheet>

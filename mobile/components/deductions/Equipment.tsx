@@ -1,8 +1,8 @@
-import { ASSUMED_LIFE_YEARS, formatMoney, fyName, INSTANT_CLAIM_LIMIT_CENTS, isDepreciated } from "@tax-receipts/core";
+import { formatMoney, fyName, isDepreciated } from "@tax-receipts/core";
 import { useState } from "react";
 import { Button, Group, Row } from "@/components/ui";
 import { t } from "@/lib/i18n";
-import { isUnrecognised } from "@/lib/receipts/standing";
+import { ASSUMED_EQUIPMENT, couldBeAsset, isUnrecognised } from "@/lib/receipts/equipment";
 import { type DeductionProps, useDeductionChange } from "./actions";
 import { ScheduleSheet } from "./ScheduleSheet";
 
@@ -13,15 +13,14 @@ export function Equipment(props: DeductionProps) {
   const [open, setOpen] = useState(false);
 
   if (!isDepreciated(deduction)) {
-    const couldBe =
-      isUnrecognised(deduction) &&
-      !deduction.equipment &&
-      deduction.costCents > INSTANT_CLAIM_LIMIT_CENTS &&
-      ["D4", "D5"].includes(deduction.category);
-    const equipment = { lifeYears: ASSUMED_LIFE_YEARS, lifeAssumed: true, quantity: 1 };
+    const couldBe = isUnrecognised(deduction) && couldBeAsset(deduction);
     return (
       couldBe && (
-        <Button label={t("deductions.asset.isEquipment")} variant="link" onPress={() => change({ equipment })} />
+        <Button
+          label={t("deductions.asset.isEquipment")}
+          variant="link"
+          onPress={() => change({ equipment: ASSUMED_EQUIPMENT })}
+        />
       )
     );
   }

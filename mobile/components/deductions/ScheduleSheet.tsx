@@ -12,7 +12,7 @@ import {
 import { useState } from "react";
 import { Button, Field, Group, Row, Sheet, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
-import { isUnrecognised } from "@/lib/receipts/standing";
+import { isUnrecognised } from "@/lib/receipts/equipment";
 import { typedNumber } from "@/lib/receipts/typed";
 import { useDeductionChange } from "./actions";
 

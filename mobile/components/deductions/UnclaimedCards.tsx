@@ -1,5 +1,6 @@
 import { canAccept, formatMoney } from "@tax-receipts/core";
 import { useState } from "react";
+import { View } from "react-native";
 import { Badge, Button, Card, Checkbox, Inline, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { awaitsDecision } from "@/lib/receipts/standing";
@@ -59,12 +60,16 @@ export function RejectedCard(props: DeductionProps) {
         <Badge label={t("deductions.rejected")} />
       </Inline>
       <Covered {...props} />
-      <Checkbox
-        label={t("deductions.reimbursed")}
-        checked={reimbursed}
-        onChange={(paidBack) => change({ reimbursed: paidBack })}
-      />
-      <Button label={t("deductions.undo")} variant="link" onPress={() => change({ userDecision: "pending" })} />
+      <Inline>
+        <View style={{ flex: 1 }}>
+          <Checkbox
+            label={t("deductions.reimbursed")}
+            checked={reimbursed}
+            onChange={(paidBack) => change({ reimbursed: paidBack })}
+          />
+        </View>
+        <Button label={t("deductions.undo")} variant="link" onPress={() => change({ userDecision: "pending" })} />
+      </Inline>
     </Card>
   );
 }

@@ -12,14 +12,14 @@ export function StandardDeduction({ claims, fy }: { claims: Claim[]; fy: number 
 
   const { coveredCents, onTopCents } = workExpenses(claims);
   const amounts = { covered: formatMoney(coveredCents), standard: formatMoney(standard.cents).replace(/\.00$/, "") };
-  const under = coveredCents < standard.cents;
+  const side = coveredCents > standard.cents ? "over" : "under";
   return (
     <Section label={t("home.standard.label")}>
       <Card>
-        <Text variant="strong">{t("home.standard.position", amounts)}</Text>
-        <Bar share={coveredCents / standard.cents} color={under ? "gold" : "successStripe"} />
+        <Text variant="strong">{t(`home.standard.${side}.title`, amounts)}</Text>
+        <Bar share={coveredCents / standard.cents} color={side === "under" ? "gold" : "successStripe"} />
         <Text variant="small" color="muted">
-          {t(under ? "home.standard.under" : "home.standard.over", amounts)}
+          {t(`home.standard.${side}.text`, amounts)}
           {onTopCents > 0 && ` ${t("home.standard.onTop", { amount: formatMoney(onTopCents) })}`}
         </Text>
       </Card>

@@ -32,6 +32,6 @@ export function Text({ variant = "body", color = "text", center, grow, figures, 
 
 const styles = StyleSheet.create({
   center: { textAlign: "center" },
-  grow: { flex: 1 },
+  grow: { flex: 1, minWidth: 0 },
   figures: { fontVariant: ["tabular-nums"] },
 });

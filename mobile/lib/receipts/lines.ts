@@ -1,6 +1,8 @@
 // How a receipt's lines and its total are shared among its deductions.
 import {
+  type Basis,
   type Category,
+  isUsersOwn,
   categorySchema,
   type DeductionEdit,
   type DeductionInput,
@@ -74,6 +76,12 @@ export function planMove(document: Document, line: LineItem, to: Destination): M
 
 export const unclaimedCents = (document: Document) =>
   (document.totalCents ?? 0) - costOf(directDeductions(document).filter(isClaim));
+
+/** A claim on the whole receipt follows its total. Beside earlier decisions, only a fixed amount is sure to be met. */
+export const basisForAmount = (document: Document, cents: number): Basis =>
+  cents === document.totalCents && !document.deductions.some(isUsersOwn)
+    ? { kind: "remainder" }
+    : { kind: "amount", cents };
 
 /** The cost of what may be claimed in a basket that is mostly private, or else zero. */
 export function hiddenClaimCents(document: Document): number {

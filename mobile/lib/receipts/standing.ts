@@ -9,9 +9,6 @@ export type Standing = (typeof STANDINGS)[number];
 export const awaitsDecision = ({ userDecision, category, confidence, editedByUser }: Deduction) =>
   userDecision === "pending" && (category !== "none" || (confidence === "low" && !editedByUser));
 
-/** Only the user can say whether such a purchase is equipment. */
-export const isUnrecognised = (deduction: Deduction) => deduction.itemKinds.length === 0;
-
 export const needsReview = (document: Document) => document.deductions.some(awaitsDecision);
 
 export const hasClaim = (document: Document) => document.deductions.some(isClaim);
