@@ -130,6 +130,13 @@ test("descriptions are joined and lose their codes, and quantities are whole", (
   ]);
 });
 
+test("a bare number is a quantity only in a column of them", () => {
+  const quantities = (...lines) => read("Shop", ...lines, "Total   460.00").lineItems.map((item) => item.quantity);
+  expect(quantities("2 Chairs   400.00", "3 Lamps     60.00")).toEqual([2, 3]);
+  expect(quantities("2 drawer cabinet   400.00", "Lamp                60.00")).toEqual([1, 1]);
+  expect(quantities("1   Lamp       60.00", "2   Cabinet   400.00")).toEqual([1, 1]);
+});
+
 test("an invoice and its payment receipt share a reference", () => {
   const invoice = read("Shop", "Invoice no: INV-204", "Desk   $90.00", "Total   $90.00", "Due date 20/05/2026");
   const receipt = read("Shop", "Receipt no: 7781", "Invoice   INV-204", "Amount paid   $90.00");

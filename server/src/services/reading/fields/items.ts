@@ -1,25 +1,24 @@
 import { MAX_LINE_ITEMS } from "@tax-receipts/core";
 import columns from "../../../../data/reading/items.json";
 import type { ReceiptFields } from "../types";
+import { hasCountColumn, quantityOf } from "./quantity";
 import type { Entry } from "./sums/entries";
 import type { Charge } from "./sums/item-sums";
 import type { Line } from "./text/lines";
-import { madeOf } from "./text/words";
+import { containing, madeOf } from "./text/words";
 
 const MAX_DESCRIPTION_LENGTH = 200;
 const MAX_WRAPPED_LINES = 2;
 const INDENT = 0.03;
 
-const isColumnHeading = madeOf(columns.headings);
+const isOnlyHeadings = madeOf(columns.headings);
+const HEADING = containing(columns.headings);
+/** OCR may spoil some of a table's headings, but not all. */
+const isColumnHeading = ({ text, cells }: Line) =>
+  isOnlyHeadings(text) || cells.filter((cell) => HEADING.test(cell.text) && !/\d/.test(cell.text)).length > 1;
 const isMeasure = madeOf(columns.measures);
 const STOCK_CODE = /^(?:[A-Z]{0,4}-?\d{4,}[A-Z]?|[A-Z]{2,4}-[A-Z\d-]*\d[A-Z\d-]*)(?: |$)/;
-const DETAIL = /^\W*(?:s\/n|serial|sku|imei|item (?:no|code)|barcode|plu|renews|report a problem)\b/i;
-const COUNTS = [
-  /\b(?:qty|quantity):? ?(\d{1,4})(?![\d.])/i,
-  /(?:^| )(\d{1,4}) ?(?:(?:ea|pk|pcs?|units?)? ?@|[x×*](?= ?\$?\d+\.|$))/i,
-  /^(\d{1,3}) ?[x×] /i,
-  / [x×] ?(\d{1,2})$/i,
-];
+const DETAIL = /^\W*(?:s\/n|serial|sku|imei|item (?:no|code)|barcode|plu|date|cashier|renews|report a problem)\b/i;
 
 /** The words of these cells, without stock codes, tax marks, quantities and prices. */
 const wordingOf = (cells: string[]) =>
@@ -29,26 +28,6 @@ const wordingOf = (cells: string[]) =>
     .replace(/^[%*#^ ]+|[*#^:$ -]+$/g, "")
     .replace(STOCK_CODE, "");
 
-function quantityOf({ entry, cents }: Charge, notes: string[]): number {
-  const counts = entry.labelCells.filter((text) => /^\d{1,4}$/.test(text)).map(Number);
-  const prices = entry.columns.slice(0, -1);
-  // A number in a column of its own is the quantity when a unit price bears it out. Hours and litres have decimals.
-  const proven = [...counts, ...prices.map((price) => price / 100)].find(
-    (count) =>
-      Number.isInteger(count) &&
-      count > 0 &&
-      count < 10_000 &&
-      prices.some((price) => Math.abs(price * count - cents) <= count / 2),
-  );
-  const stated = [entry.labelCells.join(" "), ...notes].flatMap((text) =>
-    COUNTS.flatMap((pattern) => pattern.exec(text)?.[1] ?? []),
-  )[0];
-  const [, first, word = ""] = /^([1-9]) (\p{L}+)/u.exec(entry.labelCells.join(" ")) ?? [];
-  const leading = !prices.length && !isMeasure(word) && first;
-  const count = proven ?? Number(stated ?? (leading || (prices.length ? 1 : counts[0]) || 1));
-  return proven || (count > 0 && cents % count === 0) ? count : 1;
-}
-
 const wordingOfLine = (line: Line) => wordingOf(line.cells.map(({ text }) => text));
 
 /** The lines next to an amount's own, up (-1) or down (1), that may hold more of its description. */
@@ -57,7 +36,7 @@ function runOn(lines: Line[], from: number, step: 1 | -1, taken: Set<number>): n
   for (let at = from + step; ats.length < MAX_WRAPPED_LINES && !taken.has(at); at += step) {
     const [line, previous] = [lines[at], lines[at - step]];
     const cell = line?.cells[0];
-    if (!line || !cell || previous?.page !== line.page || isColumnHeading(line.text)) break;
+    if (!line || !cell || previous?.page !== line.page || isColumnHeading(line)) break;
     if (cell.left > 0.5 || (step === 1 && line.top - previous.top > 1.8 * cell.height)) break;
     ats.push(at);
   }
@@ -82,15 +61,13 @@ export function describeItems(lines: Line[], entries: Entry[], charges: Charge[]
   // Some tills print every item's code and price first, and its name on the next line.
   const areNamesBelow = !names[0]?.length && !wordingOf(kept[0]?.entry.labelCells ?? []);
   const taken = areNamesBelow ? priced : new Set([...priced, ...names.flat()]);
+  const isCounted = hasCountColumn(kept);
   const linesAt = (ats: number[] = []) => ats.flatMap((at) => lines[at] ?? []);
 
   return kept.map((charge, index) => {
     const above = areNamesBelow ? [] : linesAt(names[index]);
     const below = linesAt(runOn(lines, charge.entry.at, 1, taken));
-    const quantity = quantityOf(
-      charge,
-      below.map(({ text }) => text),
-    );
+    const quantity = quantityOf(charge, below, isCounted);
     const description = [...above.map(wordingOfLine), wordingOf(charge.entry.labelCells), ...below.map(wordingOfLine)]
       .filter(Boolean)
       .join(" ")

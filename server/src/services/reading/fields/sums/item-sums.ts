@@ -101,13 +101,17 @@ export function itemSums(entries: Entry[]): ItemSums {
   const taxes = withRole(entries, "tax").slice(0, MAX_TAX_LINES).map(sizeOf);
   const rounding = sizeOf(withRole(entries, "rounding")[0] ?? { cents: 0 });
 
+  // Under a scanned docket's total, a tax table or card slip with misread labels adds up to it too.
+  const isInDocketFoot = ({ entry: { at, line } }: Charge) =>
+    !line.isExact && at > endAt && line.page === listed[0]?.entry.line.page;
+
   function addingTo(totalCents: number) {
     const withTax = [totalCents, totalCents - rounding, totalCents + rounding];
     const sums = [...new Set([0, ...taxes, sumCents(taxes)].flatMap((tax) => withTax.map((sum) => sum - tax)))].filter(
       (sum) => sum > 0,
     );
-    const signed = [...sums, ...(charges.every(({ cents }) => cents < 0) ? sums.map((sum) => -sum) : [])];
-    const runs = readings.map((reading) => runAddingTo(reading, signed));
+    const signed = [...sums, ...(sumCents(charges.map(({ cents }) => cents)) < 0 ? sums.map((sum) => -sum) : [])];
+    const runs = readings.map((reading) => runAddingTo(reading, signed)).filter((run) => !run.every(isInDocketFoot));
     const whole = runs.map(upright).find((run) => run.length && purchases(run) >= purchases(listed));
     if (whole) return whole;
     const run = best(runs, ({ length }) => length) ?? [];

@@ -29,6 +29,7 @@ function judge(entries: Entry[], items: ItemSums): Judged[] {
   const steps = findSteps(entries);
   const paid = paidAmounts(entries);
   const taxes = withRole(entries, "tax");
+  const subtotals = withRole(entries, "subtotal").map(sizeOf);
   const hasChange = withRole(entries, "change").some(({ cents }) => cents);
   const largest = best(
     candidates.filter(({ weight }) => weight > WEIGHTS.due),
@@ -42,7 +43,8 @@ function judge(entries: Entry[], items: ItemSums): Judged[] {
     const isOnlyCharge = items.listed.length === 1 && items.listed[0]?.cents === cents;
     const charges = weight > WEIGHTS.unnamed || isOnlyCharge ? items.addingTo(cents) : undefined;
     const checks = {
-      items: !!charges && charges.length * 2 >= items.listed.length,
+      items:
+        !!charges && charges.length * 2 >= items.listed.length && !charges.some(({ entry }) => printed.includes(entry)),
       steps: steps.some(({ to }) => to === cents),
       // A payment cannot vouch for itself.
       payments: paid.has(cents) && (printed.length !== 1 || asSum.length === 1),
@@ -50,12 +52,18 @@ function judge(entries: Entry[], items: ItemSums): Judged[] {
       repeated: asSum.length > 1,
     };
     const witnesses = Object.values(checks).filter(Boolean).length;
-    const failures = Number(paid.size > 0 && !paid.has(cents)) + Number(items.listed.length > 0 && !checks.items);
+    const failures = [
+      paid.size > 0 && !paid.has(cents),
+      items.listed.length > 0 && !checks.items,
+      subtotals.length > 0 && !subtotals.includes(cents) && !checks.steps && !checks.items,
+    ].filter(Boolean).length;
     const isOnTheWay = steps.some(
       ({ from, to }) => from === cents && !steps.some((back) => back.from === to && back.to === from),
     );
+    const isBeforeTax = taxes.some((tax) => tax.cents) && asSum.some(({ concepts }) => concepts.has("excluding"));
     const score =
-      weight +
+      weight -
+      WITNESS_SCORE * Number(isBeforeTax) +
       WITNESS_SCORE * (witnesses + Number(checks.payments && hasChange)) +
       Number(candidate === largest) +
       (isOnTheWay || isAfterOtherMoney(entries, candidate, candidates) ? RULED_OUT_SCORE : 0);
