@@ -15,6 +15,7 @@ export const dropReasonSchema = z.enum([
   "file_too_large",
   "file_unsupported",
   "decoration",
+  "signature",
   "repeated",
   "covering_note",
   "encrypted",

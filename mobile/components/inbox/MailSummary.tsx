@@ -13,7 +13,8 @@ function outcomeOf({ status, parts }: Mail): { label: string; tone: Tone } {
 
 /** So that a lost attachment shows in the list, even beside a receipt that was made. */
 const countLeftOut = ({ parts }: Mail) =>
-  parts.filter(({ dropped }) => dropped && !["decoration", "repeated", "covering_note"].includes(dropped)).length;
+  parts.filter(({ dropped }) => dropped && !["decoration", "signature", "repeated", "covering_note"].includes(dropped))
+    .length;
 
 function formatArrival(moment: Date) {
   return `${formatDay(localDate(moment))}, ${moment.toLocaleTimeString("en-AU", { hour: "numeric", minute: "2-digit" })}`;

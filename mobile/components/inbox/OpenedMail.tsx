@@ -1,3 +1,4 @@
+import type { MailPart } from "@tax-receipts/core";
 import { useCallback } from "react";
 import { Banner, Button, ErrorState, Group, LoadingState, Section } from "@/components/ui";
 import { getMail } from "@/lib/api/inbox";
@@ -7,6 +8,9 @@ import { syncDocuments } from "@/lib/store/outbox";
 import { GmailConfirmation } from "./GmailConfirmation";
 import { DroppedPart, KeptPart } from "./MailParts";
 import { MailSummary } from "./MailSummary";
+
+/** Logos come last, so that they do not bury what may need saving. */
+const isDecoration = (part: MailPart) => part.dropped === "decoration";
 
 /** The documents come too, so that none of the mail's is taken for deleted. */
 async function loadWithDocuments(id: string) {
@@ -19,8 +23,9 @@ export function OpenedMail({ id }: { id: string }) {
   const { data: mail, error, retry } = useRemote(useCallback(() => loadWithDocuments(id), [id]));
   if (!mail) return error ? <ErrorState text={error} onRetry={retry} /> : <LoadingState />;
 
-  const kept = mail.parts.flatMap((part, index) => (part.dropped ? [] : <KeptPart key={index} part={part} />));
-  const dropped = mail.parts.flatMap((part, index) =>
+  const parts = [...mail.parts].sort((a, b) => Number(isDecoration(a)) - Number(isDecoration(b)));
+  const kept = parts.flatMap((part, index) => (part.dropped ? [] : <KeptPart key={index} part={part} />));
+  const dropped = parts.flatMap((part, index) =>
     part.dropped ? <DroppedPart key={index} mailId={id} part={part} reason={part.dropped} onSaved={retry} /> : [],
   );
   return (

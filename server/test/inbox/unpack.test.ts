@@ -94,7 +94,10 @@ describe("mail inside mail", () => {
 
   test("signed mail opens, with the signature beside the content or around it", async () => {
     const signature = ["Content-Type: application/pkcs7-signature", mails.opaqueSigned(Buffer.alloc(0))];
-    expect(await keptBytes(multipart("signed", [["Content-Type: application/pdf", pdf], signature]))).toEqual([pdf]);
+    expect(await outcomes(multipart("signed", [["Content-Type: application/pdf", pdf], signature]))).toEqual([
+      "file",
+      "signature",
+    ]);
     const entity = multipart("mixed", [["Content-Type: application/pdf", pdf]], "MIME-Version: 1.0");
     expect(await keptBytes(withFiles(mails.opaqueSigned(entity)))).toEqual([pdf]);
   });
@@ -152,6 +155,12 @@ describe("pictures in the body", () => {
     ["a blurred photo under a bare note", artwork(1200, 900), undefined, "For tax"],
   ])("%s is kept", async (_, picture, tag, text) => {
     expect(await shown(picture, tag, text)).toEqual(["file", "covering_note"]);
+  });
+
+  test("a signature's advert is dropped beside an attached photo", async () => {
+    const attachments = [{ cid: "a", content: await artwork(640, 400) }, { content: await printed(900, 1200) }];
+    const raw = compose({ html: '<img src="cid:a">', attachments });
+    expect(await outcomes(raw)).toEqual(["decoration", "file", "covering_note"]);
   });
 
   test("a photo pasted as a data address is kept", async () => {

@@ -1,4 +1,4 @@
-import { lineToRow, type Row, rowText } from "./rows";
+import { hasAmount, lineToRow, type Row, rowText } from "./rows";
 
 const BLANK: Row = { cells: [], style: "plain" };
 const MAX_CELL_LINES = 12;
@@ -10,7 +10,9 @@ function joinColumns(columns: Row[][]): Row[] {
   if (columns.length < 2) return columns[0] ?? [];
   const filled = columns.map((rows) => rows.filter(isFilled));
   const holdsTable = (rows: Row[]) => rows.filter((row) => row.cells.length > 1).length > 1;
-  if (filled.some((rows) => rows.length > MAX_CELL_LINES) || filled.slice(1).some(holdsTable)) {
+  // A table in the first column may only describe an item whose price stands in the last.
+  const others = filled.slice(hasAmount(filled.at(-1) ?? []) ? 1 : 0);
+  if (filled.some((rows) => rows.length > MAX_CELL_LINES) || others.some(holdsTable)) {
     return columns.flatMap((rows) => [...rows, BLANK]);
   }
   const cells = filled.flatMap((rows) => (rows.length === 1 && rows[0]?.cells) || rows.map(rowText).join("\n"));

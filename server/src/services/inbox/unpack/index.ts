@@ -49,6 +49,13 @@ function openerFor(bytes: Buffer): ((bytes: Buffer) => Message | Promise<Message
   return isMessage(bytes) ? parseMessage : undefined;
 }
 
+/** A PDF or an attached mail, or else the largest picture. */
+function likeliestReceipt(attachments: Attachment[]): Attachment | undefined {
+  const isDocument = ({ bytes }: Attachment) => detectMimeType(bytes) === "application/pdf" || isMessage(bytes);
+  const pictures = attachments.filter(({ bytes }) => detectMimeType(bytes));
+  return attachments.find(isDocument) ?? pictures.sort((a, b) => b.bytes.length - a.bytes.length)[0];
+}
+
 class Unpacker {
   private readonly keptKeys = new Set<string>();
   private partsLeft = LIMITS.parts;
@@ -56,14 +63,15 @@ class Unpacker {
   /** A message's files, or its body when it has none. An attached mail is judged in the same way, on its own. */
   async unpack(message: Message, heading: Heading, depth: number): Promise<Part[]> {
     const body = readBody(message);
-    const hasPdf = message.attachments.some(({ bytes }) => detectMimeType(bytes) === "application/pdf");
-    const hasOtherEvidence = hasPdf || hasAmount(body.rows);
+    const bodyHasAmount = hasAmount(body.rows);
+    const likeliest = likeliestReceipt(message.attachments.slice(0, this.partsLeft));
     const parts: Part[] = [];
     for (const attachment of message.attachments) {
       if (this.partsLeft-- <= 0) {
         parts.push({ kind: "file", dropped: "too_many" });
         break;
       }
+      const hasOtherEvidence = bodyHasAmount || attachment !== likeliest;
       const setting = { placement: body.pictures.get(attachment.contentId ?? ""), hasOtherEvidence };
       parts.push(...(await this.unpackAttachment(attachment, setting, heading, depth)));
     }
@@ -84,7 +92,7 @@ class Unpacker {
       try {
         const inner = await open(bytes);
         const parts = await this.unpack(inner, inner.heading ?? heading, depth + 1);
-        return parts.length > 0 ? parts : drop("file_unsupported");
+        return parts.length > 0 ? parts : drop(isSigned(bytes) ? "signature" : "file_empty");
       } catch {
         return drop("unreadable");
       }

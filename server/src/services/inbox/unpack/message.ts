@@ -35,7 +35,7 @@ const toAttachment = (part: MimePart): Attachment => ({
   bytes: part.content,
   name: part.filename,
   contentId: part.cid,
-  isInline: part.related === true,
+  isInline: part.related || part.contentDisposition === "inline",
 });
 
 function readHeading({ from, subject, headerLines }: ParsedMail): Heading | undefined {

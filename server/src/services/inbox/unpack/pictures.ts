@@ -6,7 +6,7 @@ import type { Attachment } from "./message";
 const MIN_PIXELS = 62_500;
 const MIN_SHOWN_PIXELS = 45_000;
 const CAMERA_PIXELS = 1_900_000;
-const BANNER = { ratio: 2.5, height: 640 };
+const LOGO_PIXELS = 250_000;
 /** Signature pictures turn into plain attachments when a mail is forwarded as text, but keep such names. */
 const DECORATION_NAME = /^(?:image\d{3}\.|outlook-|att\d{5}\.)|logo|banner|signature|icon|header|footer/i;
 const PRINT = { width: 640, greyChroma: 50, contrast: 40, strokePixels: 500 };
@@ -14,7 +14,7 @@ const PRINT = { width: 640, greyChroma: 50, contrast: 40, strokePixels: 500 };
 export interface Setting {
   /** Where the body shows the picture, if it does. */
   placement?: Placement;
-  /** The mail has a PDF, or amounts in its body, so it may well have been sent for those. */
+  /** The mail has amounts in its body, or a likelier attachment, so it may well have been sent for those. */
   hasOtherEvidence: boolean;
 }
 
@@ -43,10 +43,10 @@ async function judge({ bytes, name = "", isInline }: Attachment, { placement, ha
   const ratio = width / height;
   const isSquare = Math.abs(ratio - 1) < 0.1;
   if (width * height < MIN_PIXELS) return true;
-  if (!placement && !isInline && !DECORATION_NAME.test(name)) return false;
+  if (!placement && !isInline && !DECORATION_NAME.test(name) && width * height > LOGO_PIXELS) return false;
 
   if (placement?.isLink) return true;
-  const isBanner = ratio >= BANNER.ratio && height <= BANNER.height;
+  const isBanner = (ratio >= 2.5 && height <= 640) || (ratio >= 1.8 && height <= 320);
   if (width * height >= CAMERA_PIXELS && !isSquare && !isBanner && !/logo/i.test(name)) return false;
   if (shownPixels(placement ?? {}, ratio) < MIN_SHOWN_PIXELS || isBanner) return true;
   if (!isSquare && (ratio < 1 || !hasOtherEvidence)) return false;
