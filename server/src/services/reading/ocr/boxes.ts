@@ -6,7 +6,7 @@ const MIN_MEAN_PROBABILITY = 0.5;
 /** The detector marks a shrunken core of each line. This is PaddleOCR's ratio for growing it back. */
 const UNCLIP_RATIO = 1.5;
 /** The ends get more, or a last digit can be cut in half. */
-const END_MARGIN = 1.4;
+const END_MARGIN = 1.5;
 
 interface Patch {
   /** The ends of its rows of pixels. */

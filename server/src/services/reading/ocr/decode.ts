@@ -4,16 +4,27 @@ export interface LineReading {
   confidence: number;
 }
 
-/** The model was trained mostly on Chinese and is shy of spaces. */
+// The model was trained mostly on Chinese. It is shy of these three, so they count from a lower probability.
 const SPACE_PROBABILITY = 0.1;
-/** It is shy of dollar signs too, and one read as a 5 makes an amount wrong. */
-const DOLLAR_PROBABILITY = 0.05;
+const DOLLAR_PROBABILITY = 0.03;
+const POINT_PROBABILITY = 0.05;
 const DOLLAR_LOOKALIKES = ["5", "S", "s"];
+
+/** Stands for a faint point until the digits after it show whether it was a decimal point. */
+const FAINT_POINT = "·";
+/** Two digits that end a number, after digits that have no point of their own. */
+const BEFORE_CENTS = /(?<=(?<![\d.,:/-])\d{1,5})· ?(?=\d\d(?![\d.,:/-]))/g;
+
+function tidy(text: string): string {
+  return text
+    .replace(BEFORE_CENTS, ".")
+    .replaceAll(FAINT_POINT, "")
+    .replace(/(?<=\d) ?\. ?(?=\d\d\b)/g, ".");
+}
 
 /** Reads the recogniser's output: a probability for each letter of the alphabet at each step along the line. */
 export function decodeLine(probabilities: Float32Array, alphabet: string[]): LineReading {
-  const space = alphabet.length - 1;
-  const dollar = alphabet.indexOf("$");
+  const [space, dollar, point] = [alphabet.length - 1, alphabet.indexOf("$"), alphabet.indexOf(".")];
   const scores: number[] = [];
   let text = "";
   let previous = 0;
@@ -24,17 +35,17 @@ export function decodeLine(probabilities: Float32Array, alphabet: string[]): Lin
     for (let letter = 1; letter <= space; letter++) if (step[letter]! > step[best]!) best = letter;
     if (DOLLAR_LOOKALIKES.includes(alphabet[best]!) && step[dollar]! > DOLLAR_PROBABILITY) best = dollar;
 
-    if (best === 0 || best === space) spaceDue ||= step[space]! > SPACE_PROBABILITY;
-    else if (best === previous) scores.push(Math.max(scores.pop()!, step[best]!));
-    else {
+    if (best === 0 || best === space) {
+      spaceDue ||= step[space]! > SPACE_PROBABILITY;
+      if (step[point]! > POINT_PROBABILITY && /\d$/.test(text)) text += FAINT_POINT;
+    } else if (best === previous) {
+      scores.push(Math.max(scores.pop()!, step[best]!));
+    } else {
       text += (spaceDue && text ? " " : "") + alphabet[best];
       scores.push(step[best]!);
       spaceDue = false;
     }
     previous = best;
   }
-  if (!text) return { text, confidence: 0 };
-  // It also takes the room around a decimal point for a space.
-  text = text.replace(/(?<=\d) ?\. ?(?=\d\d\b)/g, ".");
-  return { text, confidence: scores.reduce((a, b) => a + b) / scores.length };
+  return { text: tidy(text), confidence: scores.reduce((a, b) => a + b, 0) / (scores.length || 1) };
 }

@@ -15,18 +15,21 @@ export interface ScannedPage {
 type Pool = ThreadPool<OcrTasks>;
 type Line = Box & LineReading;
 
-const UPRIGHT_CONFIDENCE = 0.9;
+const UPRIGHT_CONFIDENCE = 0.85;
 const LINES_TO_TRY_TURNED = 4;
 /** More than a page of small print has. A picture of gravel can seem to have thousands. */
 const MAX_LINES = 1500;
 const MIN_CONFIDENCE = 0.5;
 /** A figure below this is read again before anything is made of it. */
-const SURE_FIGURE = 0.85;
+const SURE_FIGURE = 0.75;
+/** Words above this would read no better for a closer look. */
+const SURE_WORDS = 0.95;
 const CLOSENESS: Record<Look, number> = { quick: 1, close: 1.5 };
 
 const quality = (lines: Line[]) =>
   sum(lines, (line) => line.confidence * line.width) / sum(lines, (line) => line.width);
 const isShakyFigure = (line: Line) => line.confidence < SURE_FIGURE && /\d.?\d/.test(line.text);
+const mayImprove = (line: Line) => line.confidence < SURE_WORDS || /\d/.test(line.text);
 
 /** Reads boxes that come longest first. If they read badly, the page may be upside down. */
 async function readUpright(boxes: Box[], read: (box: Box) => Promise<Line>): Promise<Line[]> {
@@ -71,7 +74,9 @@ export async function scanPage(pool: Pool, getPicture: () => Promise<Picture>): 
     boxes: lines.map(toTextBox),
     async lookAgain(indexes) {
       const picture = await getPicture();
-      const closer = lines.map((line, at) => (indexes.includes(at) ? readLine(pool, picture, line, "close") : line));
+      const closer = lines.map((line, at) =>
+        indexes.includes(at) && mayImprove(line) ? readLine(pool, picture, line, "close") : line,
+      );
       return (await Promise.all(closer)).map(toTextBox);
     },
     startOver: async () => (await readLines(pool, await getPicture(), "close")).map(toTextBox),

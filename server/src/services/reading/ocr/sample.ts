@@ -1,10 +1,9 @@
 import { pointIn, rotate, type Box, type Picture } from "../geometry";
 
-/** Shrinking averages several points for each pixel, or thin strokes would fall between them. */
-const tapsFor = (shrink: number) => Math.min(Math.ceil(shrink / 1.8), 3);
+/** Shrinking averages two points each way for a pixel, or thin strokes would fall between them. */
+const tapsFor = (shrink: number) => (shrink > 1.7 ? 2 : 1);
 
-/** The grey levels inside a box, turned level and resized. Beyond the picture, its edge is repeated. */
-export function sample(picture: Picture, box: Box, width: number, height: number): Float32Array {
+function sampleRows(picture: Picture, box: Box, width: number, height: number): Float32Array {
   const { pixels, width: stride } = picture;
   const [maxX, maxY] = [picture.width - 1.001, picture.height - 1.001];
   const tapsAcross = tapsFor(box.width / width);
@@ -32,6 +31,19 @@ export function sample(picture: Picture, box: Box, width: number, height: number
       }
       levels[offset + column]! += total * share;
     }
+  }
+  return levels;
+}
+
+/** The grey levels inside a box, turned level and resized. Beyond the picture, its edge is repeated. */
+export function sample(picture: Picture, box: Box, width: number, height: number): Float32Array {
+  if (Math.abs(Math.sin(box.angle)) < Math.SQRT1_2) return sampleRows(picture, box, width, height);
+  // Walking down a large picture misses the cache at every step, so a sideways box is read across and then turned.
+  const across = { ...box, width: box.height, height: box.width, angle: box.angle + Math.PI / 2 };
+  const turned = sampleRows(picture, across, height, width);
+  const levels = new Float32Array(turned.length);
+  for (let x = 0; x < width; x++) {
+    for (let y = 0; y < height; y++) levels[y * width + x] = turned[(width - 1 - x) * height + y]!;
   }
   return levels;
 }

@@ -14,7 +14,7 @@ import { sample } from "./sample";
  */
 const LOOKS = {
   quick: { height: 32, crop: 0.86, pitch: 13, padding: 8 },
-  close: { height: 48, crop: 0.95, pitch: 15, padding: 32 },
+  close: { height: 48, crop: 1.05, pitch: 15, padding: 32 },
 };
 export type Look = keyof typeof LOOKS;
 
