@@ -83,10 +83,11 @@ describe("a captured file", () => {
     expect(phone.app.getDocuments()).toEqual([]);
   });
 
-  it("is adopted when the app was killed before its record was written", async () => {
+  it("is adopted when the app was killed before its record was written, as soon as there is room", async () => {
     phone.storage.multiSet.mockReturnValueOnce(new Promise(() => {}));
     void phone.capture(photo(7));
     await pass();
+    phone.storage.multiSet.mockRejectedValueOnce(new Error("database or disk is full"));
     await phone.launch();
     await phone.setNetwork(true);
     expect(phone.server.documents().map(({ id }) => uploaded(id))).toEqual([[...photo(7)]]);

@@ -110,6 +110,17 @@ it("sends an edit past a backlog of photos", async () => {
   expect(phone.server.documents()[0].merchant).toBe("Scrubs & Co");
 });
 
+it("redraws a few times for a backlog of 200, and still shows an edit at once", async () => {
+  const [first] = await captureOffline(200);
+  await phone.app.editDocument(first, { merchant: "Scrubs & Co" });
+  expect(phone.app.document(first).merchant).toBe("Scrubs & Co");
+  const lists = new Set();
+  phone.app.useOutboxView.subscribe(({ documents }) => lists.add(documents));
+  await phone.setNetwork(true);
+  expect([uploads(), phone.app.waiting()]).toEqual([200, []]);
+  expect(lists.size).toBeLessThan(50);
+});
+
 it("lets a correction through in place of a refused edit", async () => {
   const id = await phone.capture();
   phone.server.intercept(/^PATCH/, (send, { body }) => (body.docDate === "2026-07-09" ? refuse(422) : send()));

@@ -34,6 +34,7 @@ interface Needs {
   clock: Clock;
   wasRefused(change: Change): boolean;
   onFileAdded(bytes: number): void;
+  onSaved(): void;
 }
 
 const withoutUndefined = <T extends object>(value: T) =>
@@ -42,16 +43,18 @@ const withoutUndefined = <T extends object>(value: T) =>
 const queued = (entry: Entry, change: Change): Entry => ({ ...entry, changes: [...entry.changes, change] });
 
 /** What a user can do. Each action resolves once it is on disk, and none waits for the network. */
-export function createActions({ userId, entries, files, clock, wasRefused, onFileAdded }: Needs) {
+export function createActions({ userId, entries, files, clock, wasRefused, onFileAdded, onSaved }: Needs) {
+  const save = (work: () => Entry[]) => entries.update(work).then(onSaved);
+
   const change = (id: string, work: (entry: Entry, shown: Document) => Entry) =>
-    entries.update(() => {
+    save(() => {
       const entry = entries.get(id);
       if (!entry || isDeleted(entry)) throw new Refusal("document_gone");
       return [work(entry, withChanges(entry))];
     });
 
   const retryFailed = (candidates: () => (Entry | undefined)[]) =>
-    entries.update(() =>
+    save(() =>
       candidates().flatMap((entry) =>
         entry && !isDeleted(entry) && withChanges(entry).status === "failed" ? queued(entry, { kind: "analyse" }) : [],
       ),
@@ -71,7 +74,7 @@ export function createActions({ userId, entries, files, clock, wasRefused, onFil
       // The file goes first. Should the app be killed here, the next start adopts it.
       await files.save(name, file);
       try {
-        await entries.update(() => [entries.get(origin.id) ?? newEntry(origin)]);
+        await save(() => [entries.get(origin.id) ?? newEntry(origin)]);
       } catch (error) {
         // The user hears that it failed and will try again, so it must not be adopted later.
         await files.remove(name);
@@ -104,7 +107,7 @@ export function createActions({ userId, entries, files, clock, wasRefused, onFil
     },
 
     deleteDocument: (id: string) =>
-      entries.update(() => {
+      save(() => {
         const entry = entries.get(id);
         return entry && !isDeleted(entry)
           ? [{ ...entry, document: withChanges(entry), changes: [{ kind: "delete" }] }]

@@ -2,6 +2,7 @@ import type { DocumentsApi } from "../api/documents";
 import { ApiError } from "../api/errors";
 import { createActions } from "./actions";
 import { createDelivery } from "./deliver";
+import { createDisplay } from "./display";
 import { loadEntries } from "./entries";
 import { isDeleted } from "./entry";
 import { createFileCache } from "./file-cache";
@@ -31,12 +32,12 @@ const hasEdits = ({ changes }: Entry) => changes.some(({ kind }) => kind !== "up
 /** Loads a user's documents and keeps them in step with the server. Rejects, having written nothing, if it cannot. */
 export async function openOutbox({ userId, api, records, files, clock, connection, show }: Needs) {
   const [entries, originals] = await Promise.all([loadEntries(records, userId), files.list(originalsFolder(userId))]);
-  // On a full disk they stay orphans until the next start.
-  await entries.update(() => adoptOrphans(entries, originals)).catch(() => {});
+  // A full disk must not keep the app from opening, so each sync tries this again.
+  const adopt = () => entries.update(() => adoptOrphans(entries, originals)).catch(() => {});
+  await adopt();
 
-  let closed = false;
   let progress: OutboxView["progress"] = {};
-  const publish = (view: Partial<OutboxView>) => closed || show(view);
+  const { publish, ...display } = createDisplay(show, clock);
   const relist = createListing((id) => id in progress);
 
   function setProgress(id: string, fraction: number | null) {
@@ -70,6 +71,7 @@ export async function openOutbox({ userId, api, records, files, clock, connectio
 
   /** Skips every wait and asks the server for news. */
   function sync() {
+    void adopt();
     sender.skipWaits();
     return puller.pull();
   }
@@ -83,10 +85,19 @@ export async function openOutbox({ userId, api, records, files, clock, connectio
     if (!connection.getState().online) puller.pullSoon();
   });
   track(entries.all());
+  display.flush();
   puller.pull().then(cache.trim, cache.trim);
 
   return {
-    ...createActions({ userId, entries, files, clock, wasRefused: sender.wasRefused, onFileAdded: cache.noteAdded }),
+    ...createActions({
+      userId,
+      entries,
+      files,
+      clock,
+      wasRefused: sender.wasRefused,
+      onFileAdded: cache.noteAdded,
+      onSaved: display.flush,
+    }),
     cache,
     detail: api.detail,
     sync,
@@ -99,12 +110,11 @@ export async function openOutbox({ userId, api, records, files, clock, connectio
     /** Resolves once the server has every edit and delete, so that a report made there matches the screen. */
     async flush() {
       await sync();
-      const [stuck] = await sender.drain(hasEdits);
-      if (stuck) throw new ApiError(stuck.why === "offline" ? "offline" : "unsent");
+      if (!(await sender.drain(hasEdits))) throw new ApiError(connection.getState().online ? "unsent" : "offline");
     },
 
     async close() {
-      closed = true;
+      display.close();
       unsubscribe();
       sender.stop();
       puller.stop();

@@ -78,7 +78,6 @@ export function createSender({ entries, clock, connection, deliver, onSettled, o
 
   return {
     advance,
-    waiting,
     track(changed: Entry[]) {
       for (const entry of changed) {
         const [head] = entry.changes;
@@ -92,13 +91,13 @@ export function createSender({ entries, clock, connection, deliver, onSettled, o
       for (const { head } of queue.values()) troubles.set(head, { ...troubleOf(head), dueAt: 0, drops: 0 });
       advance();
     },
-    /** Resolves when no entry that matches is left, or nothing more can be sent for now. Gives those left. */
-    async drain(matches: (entry: Entry) => boolean): Promise<Waiting[]> {
-      const isLeft = (id: string) => [queue.get(id)].some((item) => item && matches(item.entry));
-      while (sending.size && [...queue.keys()].some(isLeft)) {
+    /** True once no entry that matches is left, or false once nothing more can be sent for now. */
+    async drain(matches: (entry: Entry) => boolean): Promise<boolean> {
+      const left = () => [...queue.values()].filter(({ entry }) => matches(entry));
+      while (sending.size && left().length) {
         await Promise.race([...sending.values()].map(({ done }) => done));
       }
-      return waiting().filter(({ document }) => isLeft(document.id));
+      return left().length === 0;
     },
     stop() {
       stopped = true;
