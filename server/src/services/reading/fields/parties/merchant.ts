@@ -32,7 +32,10 @@ function joined(bodyHeight: number, upper?: Spot, lower?: Spot): string | null {
   const isLarge = mismatch < 0.13 && height > 1.45 * bodyHeight;
   const isOneHeading = isLarge && confidence > 0.9 && !/[,\d]/.test(end) && !LEGAL_FORM.test(end);
   const runsOn = isNameEnding(end) || /\b(?:and|of)$/i.test(start) || end.startsWith("(");
-  return isOneHeading || (runsOn && (mismatch < 0.5 || LEGAL_FORM.test(end))) ? `${start} ${end}` : null;
+  return isOneHeading ||
+    (runsOn && ((mismatch < 0.5 && lower.line.cells.length === upper.line.cells.length) || LEGAL_FORM.test(end)))
+    ? `${start} ${end}`
+    : null;
 }
 
 const wrappedName = ({ lines, bodyHeight }: Layout, spot: Spot) =>
@@ -41,16 +44,16 @@ const wrappedName = ({ lines, bodyHeight }: Layout, spot: Spot) =>
 function printedCandidates(lines: Line[], firstItemAt: number): Candidate[] {
   const layout = layoutOf(lines, firstItemAt);
   const greeted = lines.map(({ text }) => GREETING.exec(text)?.[1]).find(Boolean);
-  let rank = 0;
+  const namedAts = new Set<number>();
 
   function candidateAt(spot: Spot): Candidate | null {
     const { text } = spot.cell;
     const [tradingName, introducedName, name] = [tradingNameIn(text), introducedNameIn(text), nameIn(text)];
     if (tradingName) return { name: tradingName, spot, score: SCORES.tradingAs };
     if (introducedName) return { name: introducedName, spot, score: SCORES.introduced };
-    return name
-      ? { name: wrappedName(layout, spot) ?? name, spot, score: nameScore(layout, spot, name, rank++) }
-      : null;
+    if (!name) return null;
+    const rank = namedAts.add(spot.at).size - 1;
+    return { name: wrappedName(layout, spot) ?? name, spot, score: nameScore(layout, spot, name, rank) };
   }
 
   return spotsOf(lines).flatMap((spot) => {

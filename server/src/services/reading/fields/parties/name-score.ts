@@ -35,7 +35,7 @@ export function layoutOf(lines: Line[], firstItemAt: number): Layout {
   };
 }
 
-/** How much a cell looks like the seller's name. `rank` counts the names above it. */
+/** How much a cell looks like the seller's name. `rank` counts the lines above it that hold a name. */
 export function nameScore(layout: Layout, spot: Spot, name: string, rank: number): number {
   const { text, height, confidence } = spot.cell;
   const textsTo = (step: 1 | -1) => neighbours(layout.lines, spot, step, 4).map(({ cell }) => cell.text);

@@ -52,7 +52,7 @@ export function nameIn(text: string): string | null {
   if (isSentence && !LEGAL_FORM.test(name) && !(TRADE.test(name) && name.split(" ").length <= 4)) return null;
   const isOtherDetail =
     CONTACT.test(name) ||
-    /:|@\S+\.|eftpos/i.test(name) ||
+    /:|@\S+\.|eftpos|^\w*\d[a-z]+\d\w*$/i.test(name) ||
     datesIn(name).length > 0 ||
     findAmounts(name, true).length > 0;
   return isOtherDetail || (isAddress(name) && !LEGAL_FORM.test(name)) ? null : name;

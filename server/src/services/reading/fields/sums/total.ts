@@ -29,6 +29,12 @@ function judge(entries: Entry[], items: ItemSums): Judged[] {
   const steps = findSteps(entries);
   const paid = paidAmounts(entries);
   const taxes = withRole(entries, "tax");
+  const taxCents = sizeOf(
+    best(
+      taxes.filter((tax) => tax.cents),
+      (tax) => -sizeOf(tax),
+    ) ?? { cents: 0 },
+  );
   const subtotals = withRole(entries, "subtotal").map(sizeOf);
   const hasChange = withRole(entries, "change").some(({ cents }) => cents);
   const largest = best(
@@ -60,10 +66,10 @@ function judge(entries: Entry[], items: ItemSums): Judged[] {
     const isOnTheWay = steps.some(
       ({ from, to }) => from === cents && !steps.some((back) => back.from === to && back.to === from),
     );
-    const isBeforeTax = taxes.some((tax) => tax.cents) && asSum.some(({ concepts }) => concepts.has("excluding"));
+    const lacksTax = taxCents > cents || (taxCents > 0 && asSum.some(({ concepts }) => concepts.has("excluding")));
     const score =
       weight -
-      WITNESS_SCORE * Number(isBeforeTax) +
+      WITNESS_SCORE * Number(lacksTax) +
       WITNESS_SCORE * (witnesses + Number(checks.payments && hasChange)) +
       Number(candidate === largest) +
       (isOnTheWay || isAfterOtherMoney(entries, candidate, candidates) ? RULED_OUT_SCORE : 0);
