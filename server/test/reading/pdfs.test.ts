@@ -37,6 +37,11 @@ describe("a PDF", () => {
             rows.forEach((row, index) => pdf.text(row[column] ?? "", 40 + 400 * column, 40 + 20 * index));
           }
         }),
+      "with a note up its margin": () =>
+        makePdf((pdf) => {
+          addDocket(pdf, rows);
+          pdf.rotate(-90, { origin: [2, 150] }).text("Keep this copy for tax", 2, 150, { lineBreak: false });
+        }),
       "whose text is private-use symbols": () => withCharacterMap((code) => 0xe000 + code),
       "whose text is the wrong letters": () => withCharacterMap((code) => 65 + ((code * 7) % 26)),
       "of a scan with a scanner's footer": () =>

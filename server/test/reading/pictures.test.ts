@@ -37,7 +37,11 @@ describe("a picture of a receipt", () => {
       transparent: inkOnly,
       CMYK: () => sharp(scan).toColourspace("cmyk").jpeg().toBuffer(),
       "16-bit": () => sharp(scan).toColourspace("rgb16").png().toBuffer(),
-      "small in a 48 MP frame": () => receiptPhoto(undefined, { width: 8000, height: 6000, fill: 0.12 }),
+      "small in a 48 MP frame": async () =>
+        sharp(await sharp(photo).resize(750).toBuffer())
+          .extend({ left: 4250, right: 3000, top: 2000, bottom: 3000, background: "#6b5440" })
+          .jpeg({ optimiseCoding: false })
+          .toBuffer(),
     }),
   )("%s", async (_name, make) => {
     const { fields, text, pageCount } = await read(await make());

@@ -5,6 +5,7 @@ import type { TextCell, TextRow } from "./types";
 /** Gaps, as shares of the text's height, that part two words and two cells. */
 const WORD_GAP = 0.12;
 const CELL_GAP = 0.8;
+const MAX_SKEW = 0.45;
 /** Comparing with no more than these keeps an absurdly long row from taking long. */
 const MAX_NEIGHBOURS = 40;
 
@@ -21,6 +22,14 @@ interface Piece extends TextBox {
 const isExact = (box: TextBox) => box.confidence === 1;
 const leftOf = (box: TextBox) => box.x - box.width / 2;
 const rightOf = (box: TextBox) => box.x + box.width / 2;
+
+/** The text that runs each way, levelled, with the main text first. A watermark or a note up the margin comes after. */
+function byDirection(boxes: Piece[]): Piece[][] {
+  if (boxes.length === 0) return [];
+  const levelled = level(boxes);
+  const isAskew = (box: Piece) => Math.abs(box.angle) > MAX_SKEW;
+  return [levelled.filter((box) => !isAskew(box)), ...byDirection(levelled.filter(isAskew))];
+}
 
 function fitsRow(row: Piece[], box: Piece): boolean {
   const y = sum(row, (other) => other.y) / row.length;
@@ -62,11 +71,11 @@ function joinIntoCells(row: Piece[]): TextCell[] {
 
 /** Rebuilds a page's rows from where its text lies, so that a label stays with its amount. */
 export function buildRows(boxes: TextBox[], page: number): PlacedRow[] {
-  const levelled = level(boxes.map((box, index) => ({ ...box, index })).filter((box) => box.text));
-  const pieces = levelled.every(isExact) ? levelled : flatten(levelled);
-  const left = pieces.reduce((least, box) => Math.min(least, leftOf(box)), Infinity);
-  const width = pieces.reduce((most, box) => Math.max(most, rightOf(box) - left), 1);
-  const rows = groupIntoRows(pieces);
+  const groups = byDirection(boxes.map((box, index) => ({ ...box, index })).filter((box) => box.text));
+  const main = groups[0] ?? [];
+  const left = main.reduce((least, box) => Math.min(least, leftOf(box)), Infinity);
+  const width = main.reduce((most, box) => Math.max(most, rightOf(box) - left), 1);
+  const rows = groups.flatMap((pieces) => groupIntoRows(pieces.every(isExact) ? pieces : flatten(pieces)));
   return rows.map((row) => ({
     boxes: row.map((box) => box.index),
     row: {

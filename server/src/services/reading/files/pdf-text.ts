@@ -7,7 +7,8 @@ export interface TextLayer {
   isSound: boolean;
 }
 
-const IMAGE_OBJECT = 3;
+/** Images, and the groups that scanners often wrap them in. */
+const PICTURE_OBJECTS = [3, 5];
 const INVISIBLE_TEXT = 3;
 const AMOUNT = /\d[.,]\d\d(?!\d|[.,]\d)|\$ ?\d/;
 const COMMON_WORD = /\b(the|and|for|you|your|total|date|tax|invoice|receipt|page|from|subject)\b/i;
@@ -64,7 +65,7 @@ function pictureShare(page: number): number {
   const objects = Array.from({ length: pdfium.FPDFPage_CountObjects(page) }, (_, index) =>
     pdfium.FPDFPage_GetObject(page, index),
   );
-  const pictures = objects.filter((object) => pdfium.FPDFPageObj_GetType(object) === IMAGE_OBJECT);
+  const pictures = objects.filter((object) => PICTURE_OBJECTS.includes(pdfium.FPDFPageObj_GetType(object)));
   const area = (object: number) => {
     const [left, bottom, right, top] = readFloats((at) =>
       pdfium.FPDFPageObj_GetBounds(object, at, at + 4, at + 8, at + 12),

@@ -4,9 +4,10 @@ export interface LineReading {
   confidence: number;
 }
 
-// The model was trained mostly on Chinese. It is shy of these three, so they count from a lower probability.
+// The model was trained mostly on Chinese. It is shy of these marks, so they count from a lower probability.
 const SPACE_PROBABILITY = 0.1;
 const DOLLAR_PROBABILITY = 0.03;
+const AMPERSAND_PROBABILITY = 0.05;
 const POINT_PROBABILITY = 0.05;
 const DOLLAR_LOOKALIKES = ["5", "S", "s"];
 
@@ -24,7 +25,8 @@ function tidy(text: string): string {
 
 /** Reads the recogniser's output: a probability for each letter of the alphabet at each step along the line. */
 export function decodeLine(probabilities: Float32Array, alphabet: string[]): LineReading {
-  const [space, dollar, point] = [alphabet.length - 1, alphabet.indexOf("$"), alphabet.indexOf(".")];
+  const space = alphabet.length - 1;
+  const [dollar, point, ampersand] = [alphabet.indexOf("$"), alphabet.indexOf("."), alphabet.indexOf("&")];
   const scores: number[] = [];
   let text = "";
   let previous = 0;
@@ -34,6 +36,7 @@ export function decodeLine(probabilities: Float32Array, alphabet: string[]): Lin
     let best = 0;
     for (let letter = 1; letter <= space; letter++) if (step[letter]! > step[best]!) best = letter;
     if (DOLLAR_LOOKALIKES.includes(alphabet[best]!) && step[dollar]! > DOLLAR_PROBABILITY) best = dollar;
+    if ((best === 0 || best === space) && step[ampersand]! > AMPERSAND_PROBABILITY) best = ampersand;
 
     if (best === 0 || best === space) {
       spaceDue ||= step[space]! > SPACE_PROBABILITY;
