@@ -2,6 +2,7 @@ export * from "./checksums";
 export * from "./claims/changes";
 export * from "./claims/costs";
 export * from "./claims/depreciation";
+export * from "./claims/permissions";
 export * from "./claims/pricing";
 export * from "./claims/totals";
 export * from "./dates";

@@ -77,6 +77,23 @@ test("a later year that the user decided follows the asset's cost and keeps the 
   });
 });
 
+test("a later year's decision stays in its year, through a new date or another decision", () => {
+  const laptop = receipt({ totalCents: 200_000, docDate: "2026-01-01", deductions: [{ equipment: LAPTOP }] });
+  const decided = editDeduction(laptop, laptop.deductions[1].id, { userDecision: "accepted" });
+  expect(claimsIn(editDocument(decided, { docDate: "2026-12-01" }), 2027)).toEqual([]);
+  expect(claimsIn(putDeduction(decided, added(decided, {})), 2026)).toHaveLength(1);
+});
+
+test("marking a refund withdraws the claim", () => {
+  const claimed = receipt({ totalCents: 12_000, deductions: [{ userDecision: "accepted" }] });
+  expect(claimsIn(editDocument(claimed, { isRefund: true }), 2026)).toEqual([]);
+});
+
+test("a whole deduction sent back with another base covers that amount", () => {
+  const document = receipt({ totalCents: 12_000 });
+  expect(bases(putDeduction(document, { ...document.deductions[0], baseCents: 5000 }))).toEqual([5000]);
+});
+
 test("totals count accepted claims of the year alone", () => {
   const accepted = { userDecision: "accepted" };
   const documents = [

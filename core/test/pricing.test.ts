@@ -36,6 +36,22 @@ describe("a basket", () => {
     ]);
   });
 
+  test.each([
+    ["VOID", -10_000, [5000, 0]],
+    ["Discount stethoscope 50% off", -5000, [5000, 5000]],
+    ["Shampoo promo", -1000, [4000, 10_000]],
+    ["Express shipping", 1500, [5500, 11_000]],
+    ["Freight handling course", 1500, [5000, 10_000]],
+  ])("a last line of %j goes where it belongs", (name, amount, wanted) => {
+    const lines = { amounts: [5000, 10_000, amount], names: ["Shampoo", "Stethoscope", name] };
+    expect(bases(receipt({ ...lines, deductions: [{ lines: [0] }, { lines: [1] }] }))).toEqual(wanted);
+  });
+
+  test("an order's discount above its shipping is still the whole basket's", () => {
+    const lines = { amounts: [10_000, 10_000, -4000, 1000], names: ["Tray", "Perfume", "Order discount", "Shipping"] };
+    expect(bases(receipt({ ...lines, deductions: [{ lines: [0] }, { lines: [1] }] }))).toEqual([8500, 8500]);
+  });
+
   test("bases never exceed the total, whatever the lines say", () => {
     const amounts = fc.array(fc.integer({ min: -50_000, max: 500_000 }), { minLength: 3, maxLength: 12 });
     holds(amounts, cents, cents, cents, (amounts, totalCents, gstCents, typed) => {

@@ -6,9 +6,14 @@ export const TODAY = "2027-01-06";
 export const LAPTOP = { lifeYears: 2, lifeAssumed: false, quantity: 1 };
 
 /** A priced document. Each deduction names its `lines` by index, or covers the remainder. */
-export function receipt({ amounts = [], deductions = [{}], today = TODAY, ...fields }) {
+export function receipt({ amounts = [], names = [], deductions = [{}], today = TODAY, ...fields }) {
   const id = randomUUID();
-  const lineItems = amounts.map((amountCents) => ({ id: randomUUID(), description: "", amountCents, quantity: 1 }));
+  const lineItems = amounts.map((amountCents, at) => ({
+    id: randomUUID(),
+    description: names[at] ?? "",
+    amountCents,
+    quantity: 1,
+  }));
   const document = {
     ...blankDocument({ id, source: "camera", mimeType: "image/jpeg", createdAt: "2026-12-01T00:00:00Z" }),
     totalCents: sumCents(amounts),

@@ -2,7 +2,8 @@
 import { effectiveDate, fyOf } from "../financial-year";
 import type { Basis, Deduction, DeductionEdit, DeductionInput } from "../schemas/deduction";
 import type { Document, DocumentEdit, FieldName } from "../schemas/document";
-import { isUsersOwn, priceDocument } from "./pricing";
+import { isDepreciated } from "./depreciation";
+import { isUsersOwn, priceDocument, usersOwn } from "./pricing";
 
 type Origin = Pick<Document, "id" | "source" | "mimeType" | "createdAt"> &
   Partial<Pick<Document, "fileName" | "sender">>;
@@ -82,7 +83,8 @@ export function editDocument(document: Document, edit: DocumentEdit): Document {
     ...edited,
     editedFields: [...new Set([...document.editedFields, ...names])],
     doubtfulFields: document.doubtfulFields.filter((name) => !names.includes(name)),
-    deductions: keepLines(document.deductions, (id) => lineItemIds.has(id)),
+    // What was claimed as a purchase no longer holds once the user says that it is a refund.
+    deductions: edit.isRefund && !document.isRefund ? [] : keepLines(document.deductions, (id) => lineItemIds.has(id)),
   });
 }
 
@@ -117,25 +119,18 @@ export function editDeduction(document: Document, deductionId: string, edit: Ded
   return place(document, { ...deduction, workUsePct, ...edit });
 }
 
-function basisOf(document: Document, { basis, baseCents, costCents = baseCents }: DeductionInput): Basis {
+function basisOf(document: Document, input: DeductionInput): Basis {
+  const { basis, baseCents, costCents = baseCents } = input;
+  // Only an asset's base differs from its cost, so on anything else a different base is a new amount.
+  const cents = isDepreciated(completeDeduction(input)) ? costCents : (baseCents ?? costCents);
   const known = new Set(document.lineItems.map((item) => item.id));
-  if (basis && linesOf({ basis }).every((id) => known.has(id))) return basis;
-  if (costCents === undefined || costCents === document.totalCents) return { kind: "remainder" };
-  return { kind: "amount", cents: costCents };
+  if (basis && cents === costCents && linesOf({ basis }).every((id) => known.has(id))) return basis;
+  return cents === undefined || cents === document.totalCents ? { kind: "remainder" } : { kind: "amount", cents };
 }
 
 /** Adds a deduction, or restores one that was decided offline and that a later analysis has since replaced. */
 export function putDeduction(document: Document, input: DeductionInput): Document {
   const deduction = completeDeduction({ ...input, basis: basisOf(document, input) });
   const coversAll = deduction.basis.kind === "remainder" && !deduction.carried;
-  return place(coversAll ? { ...document, deductions: document.deductions.filter(isUsersOwn) } : document, deduction);
+  return place(coversAll ? { ...document, deductions: usersOwn(document) } : document, deduction);
 }
-
-/** Nothing can be accepted before its amount in Australian dollars is known. A stub's later years have theirs. */
-export const canAccept = (document: Document) => document.locked || document.totalCents !== null;
-
-const CORRECTION_DAYS = 30;
-
-/** For this long after capture, a stub's file can be seen and its date corrected. */
-export const isRecentCapture = ({ createdAt }: Pick<Document, "createdAt">) =>
-  Date.now() - Date.parse(createdAt) < CORRECTION_DAYS * 86_400_000;

@@ -1,35 +1,18 @@
 import { shareOf, sumCents } from "../money";
 import type { Deduction } from "../schemas/deduction";
-import type { Document, LineItem } from "../schemas/document";
+import type { Document } from "../schemas/document";
+import { netAmounts } from "./net-lines";
 
 export type Amounts = Pick<Document, "totalCents" | "gstCents" | "foreign" | "lineItems">;
 
-const CASH_ROUNDING_CENTS = 5;
-
-/** Each line's amount after the discounts printed under it. Discounts below the last item belong to the whole basket. */
-function discountedLines(lineItems: LineItem[]): Map<string, number> {
-  const amounts = new Map<string, number>();
-  let above: LineItem | undefined;
-  let discountCents = 0;
-  for (const item of lineItems) {
-    if (item.amountCents <= 0) {
-      discountCents += item.amountCents;
-      continue;
-    }
-    if (above && above.amountCents + discountCents >= 0) amounts.set(above.id, above.amountCents + discountCents);
-    amounts.set(item.id, item.amountCents);
-    above = item;
-    discountCents = 0;
-  }
-  return amounts;
-}
+export const CASH_ROUNDING_CENTS = 5;
 
 /**
- * Gives the cost of any set of a receipt's lines, with their share of GST and discounts.
+ * Gives the cost of any set of a receipt's lines, with their share of GST, discounts and surcharges.
  * Lines that fall short of the total are not scaled up to it: the gap may be an item that was not read.
  */
 export function lineCosts(receipt: Amounts): (lineItemIds: string[]) => number {
-  const amounts = discountedLines(receipt.lineItems);
+  const amounts = netAmounts(receipt.lineItems);
   const totalCents = receipt.totalCents ?? 0;
   const printedTotal = receipt.foreign?.totalCents ?? totalCents;
   const listed = sumCents(receipt.lineItems.map((item) => item.amountCents));
@@ -45,8 +28,8 @@ export function lineCosts(receipt: Amounts): (lineItemIds: string[]) => number {
 
 /** When the total cannot cover everything, what the user accepted is served first. */
 function precedence({ basis, userDecision, category }: Deduction): number {
-  const isClaim = userDecision !== "rejected" && category !== "none";
-  return (basis.kind === "remainder" ? 3 : 0) + (!isClaim ? 2 : userDecision === "accepted" ? 0 : 1);
+  const mayBeClaimed = userDecision !== "rejected" && category !== "none";
+  return (basis.kind === "remainder" ? 3 : 0) + (!mayBeClaimed ? 2 : userDecision === "accepted" ? 0 : 1);
 }
 
 /** The cost behind each deduction, by id. Together they never exceed the total. */

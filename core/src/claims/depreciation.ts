@@ -14,9 +14,12 @@ export interface DeclineYear {
   declineCents: number;
 }
 
+export const isOverInstantLimit = (costCents: number, quantity: number) =>
+  costCents > INSTANT_CLAIM_LIMIT_CENTS * quantity;
+
 export function isDepreciated(deduction: Deduction): deduction is Deduction & { equipment: Equipment } {
   const { equipment, category, costCents } = deduction;
-  return equipment !== null && category !== "none" && costCents > INSTANT_CLAIM_LIMIT_CENTS * equipment.quantity;
+  return equipment !== null && category !== "none" && isOverInstantLimit(costCents, equipment.quantity);
 }
 
 /** Decline in value by the diminishing value method, for each year to `throughFy` or until nothing is left. */

@@ -28,7 +28,7 @@ export const tfnInputSchema = z.object({
     .refine(isValidTfn, "That TFN fails the checksum. Check each digit."),
 });
 
-export const savedTfnSchema = z.object({ last3: z.string() });
+export const savedTfnSchema = z.object({ last3: z.string().nullable() });
 
 export const emailSchema = z
   .string()

@@ -4,7 +4,7 @@ import { maskText } from "../privacy/mask";
 
 export const idSchema = z.uuid().toLowerCase();
 
-export const momentSchema = z.iso.datetime({ offset: true });
+export const momentSchema = z.iso.datetime({ offset: true }).regex(/^[12]/, "That time is out of range.");
 
 export const fySchema = z.int().min(1900).max(2200);
 

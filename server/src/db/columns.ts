@@ -3,6 +3,7 @@ import { customType } from "drizzle-orm/pg-core";
 /** A `timestamptz` that reads and writes as the ISO text that the API carries. */
 export const moment = customType<{ data: string; driverData: string }>({
   dataType: () => "timestamp with time zone",
+  toDriver: (value) => new Date(value).toISOString(),
   fromDriver: (value) => new Date(value).toISOString(),
 });
 

@@ -7,12 +7,13 @@ import type { Connection, Db } from "../db/types";
 export interface JobData {
   "analyse-document": { userId: string; documentId: string };
   "unpack-mail": { mailId: string; bytes: number };
+  "rejudge-pending": { userId: string; afterId: string };
   "remove-files": { folder: string };
   "tidy-up": Record<string, never>;
 }
 type JobName = keyof JobData;
 
-const JOB_NAMES: JobName[] = ["analyse-document", "unpack-mail", "remove-files", "tidy-up"];
+const JOB_NAMES: JobName[] = ["analyse-document", "rejudge-pending", "unpack-mail", "remove-files", "tidy-up"];
 
 /** A job that throws, or whose process dies, runs again until it succeeds. Handlers count real failures themselves. */
 const QUEUE_OPTIONS = {

@@ -67,6 +67,7 @@ export const accountRoutes = [
     method: "delete",
     path: "/tfn",
     summary: "Remove the TFN",
+    reply: savedTfnSchema,
     handle: ({ context, account }) => deleteTfn(context, account.user.id),
   }),
   route({

@@ -27,7 +27,7 @@ const ROUTES = [
 export function createApiRouter(context: Context): Router {
   const router = Router();
   const guards = [requireSession(context), limitUser(context)];
-  const readJson = express.json({ limit: "256kb" });
+  const readJson = express.json({ type: () => true, limit: "256kb" });
   const readFile = express.raw({ type: () => true, limit: MAX_FILE_BYTES, inflate: false });
 
   router.use((_request, response, next) => {

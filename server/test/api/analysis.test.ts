@@ -54,15 +54,33 @@ describe("the user's word wins", () => {
     expect((await user.must("GET", "/documents")).documents[0]).toMatchObject({ id, deleted: true, merchant: null });
   });
 
-  test("a new occupation re-judges only what is pending, and suggestions keep their ids", async () => {
+  test("a new occupation re-judges only what is pending", async () => {
     const user = await server.newUser();
     const accepted = await claim(user);
-    const pending = await user.analyse(await invoice({ merchant: "Plover Trading" }));
+    const file = await invoice({ merchant: "Plover Trading" });
+    const pending = await Promise.all(Array.from({ length: 25 }, () => user.analyse(file)));
     await user.saveProfile({ occupation: "accountant" });
     expect((await user.document(accepted.id)).deductions).toEqual(accepted.deductions);
-    const [rejudged] = (await user.document(pending.id)).deductions;
-    expect(rejudged.id).toBe(pending.deductions[0].id);
-    expect(rejudged.confidence === "low" || rejudged.category === "none").toBe(true);
+    const isRejudged = ({ id, deductions }) => id === accepted.id || deductions[0].category === "none";
+    await until(async () => (await user.documents()).every(isRejudged));
+    // An Accept that was made before the change must not land on the new suggestion.
+    await expect(decide(user, pending[0].deductions[0])).rejects.toThrow("404");
+  });
+
+  test("a suggestion that still says the same keeps its id", async () => {
+    const user = await server.newUser();
+    const { id, deductions } = await user.analyse(await invoice());
+    const edited = await user.must("PATCH", `/documents/${id}`, { totalCents: 11_000 });
+    expect(edited.deductions).toMatchObject([{ id: deductions[0].id, baseCents: 11_000 }]);
+  });
+
+  test("a foreign receipt cannot be accepted before the dollars charged are entered", async () => {
+    const user = await server.newUser({ occupation: "it" });
+    const rows = [["Gannet Cloud Inc"], ["Receipt"], ["Software subscription", "US$20.00"], ["Total", "US$20.00"]];
+    const { id, deductions } = await user.analyse(await receiptPdf(rows));
+    await expect(decide(user, deductions[0])).rejects.toThrow(/422.*Australian dollars/);
+    await user.must("PATCH", `/documents/${id}`, { totalCents: 3147 });
+    expect((await decide(user, deductions[0], { workUsePct: 100 })).deductibleCents).toBe(3147);
   });
 
   test("a decision on a suggestion that has since been replaced is put back", async () => {
@@ -129,9 +147,11 @@ describe("possible duplicates", () => {
     const user = await server.newUser();
     const first = await user.analyse(await invoice({ merchant: "Kestrel & Co" }));
     const second = await user.analyse(await invoice({ merchant: "KESTREL AND CO PTY LTD" }));
-    expect([first.duplicateOf, second.duplicateOf]).toEqual([null, first.id]);
+    const third = await user.analyse(await invoice({ merchant: "Kestrel & Co" }));
+    expect([first, second, third].map(({ duplicateOf }) => duplicateOf)).toEqual([null, first.id, first.id]);
     await user.must("DELETE", `/documents/${first.id}`);
     expect((await user.document(second.id)).duplicateOf).toBeNull();
+    expect((await user.document(third.id)).duplicateOf).toBe(second.id);
   });
 
   test("an invoice and its payment are marked, and equal monthly bills are not", async () => {

@@ -49,10 +49,17 @@ describe("uploading", () => {
     expect(await user.download(document.id)).toEqual(files[statuses.indexOf(200)]);
   });
 
-  test("the bytes decide the type, and a clock in the future does not decide the year", async () => {
+  test.each(["2099-01-01T00:00:00Z", "1970-01-01T00:05:00Z"])(
+    "a clock at %s does not decide the year",
+    async (createdAt) => {
+      expect((await create(await server.newUser(), { createdAt })).body.document.fy).toBe(thisFy());
+    },
+  );
+
+  test("the bytes decide the type", async () => {
     const user = await server.newUser();
-    const id = await user.upload(await invoice(), { mimeType: "image/png", createdAt: "2099-01-01T00:00:00Z" });
-    expect(await user.document(id)).toMatchObject({ mimeType: "application/pdf", fy: thisFy() });
+    const id = await user.upload(await invoice(), { mimeType: "image/png" });
+    expect((await user.document(id)).mimeType).toBe("application/pdf");
   });
 
   test.each([

@@ -1,7 +1,7 @@
 import { fySpan, type Profile, type ProfileInput, selectableYears } from "@tax-receipts/core";
 import type { Context } from "../../context";
 import { profiles } from "../../db/schema/accounts";
-import { rejudgePending } from "../analysis/judge";
+import { rejudgePending } from "../analysis/rejudging";
 import { invalidValue, notFound } from "../api-error";
 import { withLedger } from "../documents/ledger";
 import { isOccupation } from "../tax-data";
@@ -12,7 +12,7 @@ export function requireProfile({ profile }: Account): Profile {
   return profile;
 }
 
-export async function saveProfile({ db }: Context, account: Account, input: ProfileInput): Promise<Profile> {
+export async function saveProfile({ db, jobs }: Context, account: Account, input: ProfileInput): Promise<Profile> {
   if (!isOccupation(input.occupation)) throw invalidValue("Choose an occupation from the list.");
   const years = selectableYears();
   if (!years.includes(input.currentFy)) {
@@ -25,7 +25,7 @@ export async function saveProfile({ db }: Context, account: Account, input: Prof
   return withLedger(db, userId, async (ledger) => {
     await ledger.tx.insert(profiles).values(values).onConflictDoUpdate({ target: profiles.userId, set: values });
     const fields = ["occupation", "occupationOther", "employmentType"] as const;
-    if (fields.some((field) => before[field] !== values[field])) await rejudgePending(ledger, values);
+    if (fields.some((field) => before[field] !== values[field])) await rejudgePending(jobs, ledger);
     return requireProfile(await loadAccount(ledger.tx, userId));
   });
 }

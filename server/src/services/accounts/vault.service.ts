@@ -34,6 +34,7 @@ export async function saveTfn({ db, agentKey }: Context, userId: string, tfn: st
   return { last3: entry.last3 };
 }
 
-export async function deleteTfn({ db }: Context, userId: string): Promise<void> {
+export async function deleteTfn({ db }: Context, userId: string): Promise<{ last3: null }> {
   await db.delete(tfnVault).where(eq(tfnVault.userId, userId));
+  return { last3: null };
 }

@@ -6,15 +6,14 @@ import { loadAccount, taxpayerOf } from "../accounts/account.service";
 import type { AiClient } from "../ai/client";
 import { prepareReview, reviewPurchase } from "../ai/review";
 import { AnalysisError } from "../analysis-error";
-import { ApiError } from "../api-error";
 import { suggestDeductions } from "../deductions/suggest";
 import { withDuplicateLink } from "../documents/duplicates";
 import { loadFile } from "../documents/file.service";
-import { type Ledger, withLedger } from "../documents/ledger";
+import { type Ledger, unlessAccountDeleted, withLedger } from "../documents/ledger";
 import { findDocument, type StoredDocument } from "../documents/stored-document";
 import { isOutage } from "../outage";
 import { applyFields, applyReading } from "./apply-reading";
-import { judge, purchaseOf, withSuggestions } from "./judge";
+import { purchaseOf, suggestAgain, withSuggestions } from "./suggestions";
 
 type Job = JobData["analyse-document"];
 
@@ -26,21 +25,17 @@ const PASSING_FAULTS: ErrorCode[] = ["reader_failed", "ai_timeout", "ai_unavaila
  * Runs `step` on the document as it is now, since the user may have changed it meanwhile.
  * Does nothing once the document or its account is deleted, or another run of this job has finished it.
  */
-async function ifStillDue<T>(
+function ifStillDue<T>(
   { db }: Context,
   { userId, documentId }: Job,
   step: (document: StoredDocument, ledger: Ledger) => Promise<T>,
-): Promise<T | undefined> {
-  try {
-    return await withLedger(db, userId, async (ledger) => {
-      const document = await findDocument(ledger.tx, userId, documentId);
-      const isDue = document?.status === "uploaded" || document?.status === "analysing";
-      return isDue ? step(document, ledger) : undefined;
-    });
-  } catch (error) {
-    if (error instanceof ApiError && error.code === "not_signed_in") return undefined;
-    throw error;
-  }
+) {
+  const ran = withLedger(db, userId, async (ledger) => {
+    const document = await findDocument(ledger.tx, userId, documentId);
+    const isDue = document?.status === "uploaded" || document?.status === "analysing";
+    return isDue ? step(document, ledger) : undefined;
+  });
+  return unlessAccountDeleted(ran);
 }
 
 const currentTaxpayer = async ({ tx, userId }: Ledger) => taxpayerOf(await loadAccount(tx, userId));
@@ -49,7 +44,7 @@ async function readAndJudge(context: Context, job: Job, started: StoredDocument)
   const reading = await context.reader.read(await loadFile(context, started), sydneyDate());
   await ifStillDue(context, job, async (document, ledger) => {
     const read = await withDuplicateLink(ledger.tx, applyReading(document, reading, context.keys));
-    const judged = await judge(ledger.tx, read, await currentTaxpayer(ledger));
+    const judged = await suggestAgain(ledger.tx, read, await currentTaxpayer(ledger));
     await ledger.save({ ...judged, status: context.ai ? "analysing" : "analysed" });
   });
 }
@@ -67,12 +62,13 @@ async function review(context: Context, ai: AiClient, job: Job): Promise<void> {
 
   const { fields, suggestions } = await reviewPurchase(ai, asked.payload, asked.purchase, asked.suggestions);
   await ifStillDue(context, job, async (document, ledger) => {
-    const settled = await withDuplicateLink(ledger.tx, applyFields(document, fields, []));
+    // A total that the provider picked is still one that the receipt did not bear out.
+    const settled = await withDuplicateLink(ledger.tx, applyFields(document, fields, ["totalCents"]));
     // The reviewed suggestions fit only the document that the provider was shown.
     const reviewed =
       document.revision === asked.revision
         ? withSuggestions(settled, suggestions)
-        : await judge(ledger.tx, settled, await currentTaxpayer(ledger));
+        : await suggestAgain(ledger.tx, settled, await currentTaxpayer(ledger));
     await ledger.save({ ...reviewed, status: "analysed" });
   });
 }

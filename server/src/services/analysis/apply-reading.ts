@@ -3,6 +3,7 @@ import {
   type FieldName,
   fieldNameSchema,
   linesOf,
+  isClaim,
   isUsersOwn,
   maskText,
   maskTogether,
@@ -16,11 +17,16 @@ import type { Reading } from "../reading/types";
 const MAX_NAME_LENGTH = 200;
 const MAX_TEXT_LENGTH = 200_000;
 
-/** Sets the fields given, except those that the user edited or has built a deduction on. */
+/** Whether the user edited the field, or made a decision that would move with it. */
+function isUsersField(document: StoredDocument, name: FieldName): boolean {
+  if (document.editedFields.includes(name)) return true;
+  if (name === "lineItems") return document.deductions.some((own) => isUsersOwn(own) && linesOf(own).length > 0);
+  return (name === "totalCents" || name === "docDate") && document[name] !== null && document.deductions.some(isClaim);
+}
+
+/** Sets the fields given, except the user's. Of those set, the ones in `doubtful` are marked for checking. */
 export function applyFields(document: StoredDocument, fields: DocumentEdit, doubtful: FieldName[]): StoredDocument {
-  const restsOnLines = document.deductions.some((deduction) => isUsersOwn(deduction) && linesOf(deduction).length);
-  const isOpen = (name: FieldName) => !document.editedFields.includes(name) && !(name === "lineItems" && restsOnLines);
-  const names = fieldNameSchema.options.filter((name) => name in fields && isOpen(name));
+  const names = fieldNameSchema.options.filter((name) => name in fields && !isUsersField(document, name));
   return {
     ...document,
     ...Object.fromEntries(names.map((name) => [name, fields[name]])),

@@ -1,5 +1,5 @@
 import { daysBetween } from "@tax-receipts/core";
-import { and, desc, eq, ne, or } from "drizzle-orm";
+import { and, desc, eq, isNull, ne, or } from "drizzle-orm";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
 import type { StoredDocument } from "./stored-document";
@@ -8,8 +8,8 @@ import type { StoredDocument } from "./stored-document";
 const PAYMENT_WINDOW_DAYS = 27;
 const MAX_CANDIDATES = 400;
 
-const { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund, duplicateOf } = documents;
-const COMPARED = { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund, duplicateOf };
+const { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund } = documents;
+const COMPARED = { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund };
 type Compared = Pick<StoredDocument, keyof typeof COMPARED>;
 
 /** "Wattle Pharmacy Pty. Ltd." and "WATTLE PHARMACY" give the same key. */
@@ -35,7 +35,7 @@ function isSamePurchase(a: Compared, b: Compared): boolean {
   return share("referenceHash") || (days > 0 && isClose);
 }
 
-/** The document with its `merchantKey` and `duplicateOf` brought up to date. */
+/** The document with its `merchantKey` and `duplicateOf` brought up to date. A copy points at the first, never at a copy. */
 export async function withDuplicateLink(db: Db, stored: StoredDocument): Promise<StoredDocument> {
   const document = { ...stored, merchantKey: merchantKeyOf(stored.merchant) };
   const alike = or(
@@ -47,9 +47,16 @@ export async function withDuplicateLink(db: Db, stored: StoredDocument): Promise
     : await db
         .select(COMPARED)
         .from(documents)
-        .where(and(eq(documents.userId, document.userId), ne(documents.id, document.id), alike))
+        .where(
+          and(
+            eq(documents.userId, document.userId),
+            ne(documents.id, document.id),
+            isNull(documents.duplicateOf),
+            alike,
+          ),
+        )
         .orderBy(desc(documents.createdAt))
         .limit(MAX_CANDIDATES);
-  const original = candidates.findLast((other) => other.duplicateOf !== document.id && isSamePurchase(document, other));
+  const original = candidates.findLast((other) => isSamePurchase(document, other));
   return { ...document, duplicateOf: original?.id ?? null };
 }

@@ -11,10 +11,11 @@ import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
 import { documents } from "../../db/schema/documents";
 import { type Account, taxpayerOf } from "../accounts/account.service";
-import { judge } from "../analysis/judge";
-import { notFound } from "../api-error";
+import { suggestAgain } from "../analysis/suggestions";
+import { invalidValue, notFound } from "../api-error";
+import { sources } from "../tax-data";
 import { withDuplicateLink } from "./duplicates";
-import { documentFolder } from "./intake.service";
+import { documentFolder } from "./file-keys";
 import { type Ledger, withLedger } from "./ledger";
 import {
   hasDeduction,
@@ -27,7 +28,8 @@ import {
 
 /** Documents that were marked as copies of this one may no longer be. */
 async function relinkCopies({ tx, userId, save }: Ledger, originalId: string) {
-  for (const copy of await selectDocuments(tx, userId, eq(documents.duplicateOf, originalId))) {
+  const copies = await selectDocuments(tx, userId, eq(documents.duplicateOf, originalId));
+  for (const copy of copies.sort((a, b) => a.createdAt.localeCompare(b.createdAt))) {
     const relinked = await withDuplicateLink(tx, copy);
     if (relinked.duplicateOf !== copy.duplicateOf) await save(relinked);
   }
@@ -39,16 +41,23 @@ export function updateDocument({ db }: Context, account: Account, id: string, ed
     const { tx, userId, save } = ledger;
     const before = await requireLiveDocument(tx, userId, id);
     const edited = await withDuplicateLink(tx, { ...before, ...editDocument(before, edit) });
-    const saved = await save(await judge(tx, edited, taxpayerOf(account)));
+    const saved = await save(await suggestAgain(tx, edited, taxpayerOf(account)));
     await relinkCopies(ledger, id);
     return saved;
   });
+}
+
+function refuseUnconverted({ foreign, totalCents }: StoredDocument, { userDecision }: DeductionEdit) {
+  if (userDecision === "accepted" && foreign && totalCents === null) {
+    throw invalidValue("Enter the amount charged in Australian dollars first.");
+  }
 }
 
 export function updateDeduction({ db }: Context, userId: string, id: string, edit: DeductionEdit) {
   return withLedger(db, userId, async ({ tx, save }): Promise<StoredDocument> => {
     const [document] = await selectDocuments(tx, userId, hasDeduction({ id }));
     if (!document) throw notFound("deduction");
+    refuseUnconverted(document, edit);
     return save({ ...document, ...editDeduction(document, id, edit) });
   });
 }
@@ -56,7 +65,10 @@ export function updateDeduction({ db }: Context, userId: string, id: string, edi
 export function addDeduction({ db }: Context, userId: string, input: DeductionInput) {
   return withLedger(db, userId, async ({ tx, save }): Promise<StoredDocument> => {
     const document = await requireLiveDocument(tx, userId, input.documentId);
-    return save({ ...document, ...putDeduction(document, input) });
+    refuseUnconverted(document, input);
+    // A source is shown as ours, so only ours are kept.
+    const source = Object.values(sources).find(({ url }) => url === input.source?.url) ?? null;
+    return save({ ...document, ...putDeduction(document, { ...input, source }) });
   });
 }
 

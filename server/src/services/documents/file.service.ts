@@ -6,7 +6,7 @@ import type { Account } from "../accounts/account.service";
 import { AnalysisError } from "../analysis-error";
 import { ApiError, needsSubscription, notFound } from "../api-error";
 import type { ReceiptFile } from "../reading/types";
-import { fileKey } from "./intake.service";
+import { fileKey } from "./file-keys";
 import { findDocument, type StoredDocument } from "./stored-document";
 import { isLocked, mayOpenFile, showDocument } from "./visibility";
 

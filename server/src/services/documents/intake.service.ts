@@ -5,20 +5,19 @@ import type { Context } from "../../context";
 import { now } from "../../db/columns";
 import { queueAnalysis } from "../analysis/queueing";
 import { ApiError, refusedFile } from "../api-error";
+import { documentFolder, fileKey } from "./file-keys";
 import { withLedger } from "./ledger";
 import { findDocument, NOTHING_READ, requireLiveDocument, type StoredDocument } from "./stored-document";
 
 type Origin = Parameters<typeof blankDocument>[0];
 
-export const documentFolder = ({ userId, id }: StoredDocument) => `${userId}/${id}`;
-
-/** The hash is in the key, so that a racing upload of other bytes cannot overwrite the acknowledged ones. */
-export const fileKey = (document: StoredDocument) => `${documentFolder(document)}/${document.sha256}`;
+const EARLIEST_CAPTURE = Date.parse("2020-01-01");
 
 /** A repeat returns the document as it now is, which may be a tombstone. */
 export function createDocument({ db }: Context, userId: string, origin: Origin): Promise<StoredDocument> {
-  // A phone with a wrong clock must not file a receipt under a year that has not begun.
-  const createdAt = Date.parse(origin.createdAt) < Date.now() ? new Date(origin.createdAt).toISOString() : now();
+  // A phone with a wrong clock must not file a receipt under a year that is long gone or has not begun.
+  const captured = new Date(origin.createdAt);
+  const createdAt = +captured >= EARLIEST_CAPTURE && +captured < Date.now() ? captured.toISOString() : now();
   return withLedger(
     db,
     userId,

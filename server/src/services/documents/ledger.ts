@@ -3,7 +3,7 @@ import { now } from "../../db/columns";
 import { users } from "../../db/schema/accounts";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
-import { notFound, notSignedIn } from "../api-error";
+import { ApiError, notFound, notSignedIn } from "../api-error";
 import type { StoredDocument } from "./stored-document";
 
 /** The only way to write a user's documents. */
@@ -43,3 +43,9 @@ export function withLedger<T>(db: Db, userId: string, work: (ledger: Ledger) => 
     return result;
   });
 }
+
+/** For jobs, which have nothing left to do once the account has gone. */
+export const unlessAccountDeleted = <T>(work: Promise<T>) =>
+  work.catch((error: unknown) => {
+    if (!(error instanceof ApiError && error.code === "not_signed_in")) throw error;
+  });

@@ -11,7 +11,7 @@ import type { Account } from "../accounts/account.service";
 
 const PUBLIC_FIELDS = documentSchema.keyof().options;
 
-const isLockedYear = (account: Account, fy: number) => !account.isSubscriber && fy < account.freeFy;
+export const isLockedYear = (account: Account, fy: number) => !account.isSubscriber && fy < account.freeFy;
 
 export const isLocked = (account: Account, document: Document) =>
   !document.deleted && isLockedYear(account, document.fy);

@@ -1,10 +1,9 @@
 // Keeps a document's pending suggestions in step with its fields and its owner's occupation.
 import { randomUUID } from "node:crypto";
-import { isDeepStrictEqual } from "node:util";
 import {
   completeDeduction,
   type Deduction,
-  isUsersOwn,
+  usersOwn,
   linesOf,
   priceDocument,
   withoutSpentSuggestions,
@@ -14,8 +13,7 @@ import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
 import { suggestDeductions } from "../deductions/suggest";
 import type { Purchase, Suggestion, Taxpayer } from "../deductions/types";
-import type { Ledger } from "../documents/ledger";
-import { hasDeduction, selectDocuments, type StoredDocument } from "../documents/stored-document";
+import { hasDeduction, type StoredDocument } from "../documents/stored-document";
 
 const REMEMBERED_RECEIPTS = 20;
 
@@ -31,12 +29,6 @@ async function pastChoices(db: Db, { userId, id, merchantKey }: StoredDocument):
   return earlier.flatMap(({ deductions }) => deductions).filter(({ userDecision }) => userDecision === "accepted");
 }
 
-/** An asset whose later year the user has decided is theirs as well, or that year would go with it. */
-function usersOwn({ deductions }: StoredDocument): Deduction[] {
-  const decidedAssets = new Set(deductions.filter(isUsersOwn).map(({ carried }) => carried?.fromId));
-  return deductions.filter((deduction) => isUsersOwn(deduction) || decidedAssets.has(deduction.id));
-}
-
 export async function purchaseOf(db: Db, document: StoredDocument, taxpayer: Taxpayer): Promise<Purchase> {
   return {
     document: priceDocument({ ...document, deductions: usersOwn(document) }),
@@ -46,30 +38,24 @@ export async function purchaseOf(db: Db, document: StoredDocument, taxpayer: Tax
   };
 }
 
-const coverage = (deduction: Pick<Deduction, "basis">) => `${deduction.basis.kind} ${linesOf(deduction)}`;
+/** A suggestion that differs in these gets a new id, so that a late Accept never lands on one that nobody saw. */
+const substance = (suggestion: Suggestion) =>
+  [suggestion.category, suggestion.workUsePct, suggestion.basis.kind, linesOf(suggestion)].join();
 
-/** Replaces the suggestions that the user has not touched. One that covers the same lines as before keeps its id. */
+/** Replaces the suggestions that the user has not touched. One that says the same as before keeps its id. */
 export function withSuggestions(document: StoredDocument, suggestions: Suggestion[]): StoredDocument {
   const own = usersOwn(document);
   const replaced = document.deductions.filter((deduction) => !deduction.carried && !own.includes(deduction));
-  const ids = new Map(replaced.map((deduction) => [coverage(deduction), deduction.id]));
+  const ids = new Map(replaced.map((deduction) => [substance(deduction), deduction.id]));
   const suggested = suggestions.map((suggestion) =>
-    completeDeduction({ ...suggestion, id: ids.get(coverage(suggestion)) ?? randomUUID(), documentId: document.id }),
+    completeDeduction({ ...suggestion, id: ids.get(substance(suggestion)) ?? randomUUID(), documentId: document.id }),
   );
   const priced = priceDocument({ ...document, deductions: [...own, ...suggested] });
   return { ...document, ...withoutSpentSuggestions(priced) };
 }
 
 /** Suggests again by the rules. A document of which nothing is known yet gets no suggestion. */
-export async function judge(db: Db, document: StoredDocument, taxpayer: Taxpayer): Promise<StoredDocument> {
+export async function suggestAgain(db: Db, document: StoredDocument, taxpayer: Taxpayer): Promise<StoredDocument> {
   const isKnown = document.rawText !== null || document.totalCents !== null;
   return withSuggestions(document, isKnown ? suggestDeductions(await purchaseOf(db, document, taxpayer)) : []);
-}
-
-export async function rejudgePending({ tx, userId, save }: Ledger, taxpayer: Taxpayer): Promise<void> {
-  const untouched = hasDeduction({ userDecision: "pending", editedByUser: false, carried: null });
-  for (const document of await selectDocuments(tx, userId, untouched)) {
-    const judged = await judge(tx, document, taxpayer);
-    if (!isDeepStrictEqual(judged.deductions, document.deductions)) await save(judged);
-  }
 }
