@@ -68,6 +68,15 @@ test.each([
   expect(answerTo(question)).toContain(fact);
 });
 
+test.each([
+  ["my boss refunds my phone bill, can I claim it too", "reimbursed"],
+  ["I bought boots and wasn't reimbursed", "protective-clothing"],
+  ["can I claim school supplies for my classroom", "teaching"],
+  ["deductions for plumbers", "occupation"],
+])("%s leads with %s", (question, id) => {
+  expect(searchGuide(question)[0].passage.id).toBe(id);
+});
+
 test.each(["whats the weather in Perth", "best coffee in melbourne", "how does stamp duty work", "hello"])(
   "%s is outside the guide",
   (question) => expect(searchGuide(question)).toEqual([]),

@@ -32,7 +32,7 @@ describe("cross-references", () => {
     expect(
       missingFrom(
         Object.keys(sources),
-        Object.values(rules).map(({ source }) => source),
+        Object.values(rules).flatMap(({ source }) => source ?? []),
       ),
     ).toEqual([]);
   });

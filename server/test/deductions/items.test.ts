@@ -47,7 +47,12 @@ table(
   retail | Riverside Gym | Membership | none medium 0
   retail | Corner Store | Membership | D5 low 0
   tradie | The Anvil Bistro | Hammer burger | none high 0
-  office | Ace Dry Cleaners | 2 shirts | D3 low 0`,
+  office | Ace Dry Cleaners | 2 shirts | D3 low 0
+  office | Pay Pals | Oxfam | gifts medium 100
+  office | Hilltop Cosmetics | Velvet foundation | none medium 0
+  office | Riverside Gym | Small group training | none high 0
+  nurse | Nurses Health Fund | Gold plan | none medium 0
+  office | Corner Store | Nike AF1 | D3 low 0`,
 );
 
 table(
@@ -74,6 +79,10 @@ table(
   office | Ibis | 2 nights for conference | D4 medium 100
   other | Lifeline | Donation | gifts high 100
   other | Hill Street Trust | Donation | gifts medium 100
+  nurse | ANMF | Ticket to the awards | none medium 0
+  nurse | Ace Dry Cleaners | Dry clean suit | D3 low 0
+  tradie | Corner Store | Drill shorts | D3 low 0
+  other | Lifeline | Pre-loved lamp | none medium 0
   other | Lifeline | Raffle tickets | none high 0`,
 );
 
@@ -110,6 +119,10 @@ describe("reasons", () => {
     ["ZX-40 Pro", /could not tell/],
   ])("for %s names the rule", (item, rule) => {
     expect(judgeOne("office", "Corner Store", item).reason).toMatch(rule);
+  });
+
+  it("links to the guide for the user's own occupation", () => {
+    expect(judgeOne("nurse", "Corner Store", "Parking fine").source.url).toMatch(/nurses-and-midwives/);
   });
 
   it("tells a contractor where work costs go, but not gifts", () => {

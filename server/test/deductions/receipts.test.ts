@@ -38,6 +38,36 @@ describe("baskets", () => {
     expect(judged("tradie", tools)).toMatchObject([{ basis: { kind: "remainder" }, deductibleCents: 4500 }]);
   });
 
+  it.each([
+    [
+      [
+        ["Chisel", 16000],
+        ["Chisel, wide", 15000],
+      ],
+      true,
+    ],
+    [[["Chisel", 31000, 2]], true],
+    [
+      [
+        ["Chisel", 15000],
+        ["Chisel, wide", 15000],
+      ],
+      false,
+    ],
+    [
+      [
+        ["Chisel", 16000],
+        ["Ladder", 15000],
+      ],
+      false,
+    ],
+    [[["Chisel", 31000]], false],
+    [[["Saw blade", 31000, 10]], false],
+  ])("warns of a possible set in %j: %s", (lines, warned) => {
+    const [{ reason, confidence }] = judged("tradie", receipt("Corner Store", lines));
+    expect([reason.includes("near-identical"), confidence]).toEqual([warned, warned ? "medium" : "high"]);
+  });
+
   it("lets shipping and surcharges follow the goods", () => {
     const order = receipt("Corner Store", [
       ["Stethoscope", 12000],

@@ -1,12 +1,13 @@
 import { claimsIn, formatMoney, fySpan, RETURN_LABELS, sumCents, totalsByCategory } from "@tax-receipts/core";
 import type { Db } from "../../db/types";
 import type { Account } from "../accounts/account.service";
+import { isLockedYear } from "../documents/visibility";
 import { claimedDocuments } from "../review/review.service";
 
 /** The user's own figures for a year, as Review adds them up. */
 export async function describeClaims(db: Db, account: Account, fy: number): Promise<string> {
   const year = fySpan(fy);
-  if (!account.isSubscriber && fy < account.freeFy) {
+  if (isLockedYear(account, fy)) {
     return `Your receipts for ${year} are kept, but past years need the subscription.`;
   }
 

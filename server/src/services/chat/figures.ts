@@ -45,7 +45,9 @@ function countOf(unit: string, question: string): number {
 
 function carRate({ fy, question }: Asked): string {
   const km = Math.min(countOf("km|k|kilomet(?:re|er)", question) || MAX_KILOMETRES, MAX_KILOMETRES);
-  const worked = (cents: number) => ` So ${km.toLocaleString("en-AU")} km of work trips gives ${dollars(km * cents)}.`;
+  const lead = km === MAX_KILOMETRES ? "The limit of" : "So";
+  const worked = (cents: number) =>
+    ` ${lead} ${km.toLocaleString("en-AU")} km of work trips gives ${dollars(km * cents)}.`;
   return rateSentence("carCentsPerKm", "kilometre", fy, worked);
 }
 

@@ -16,6 +16,8 @@ const passageSchema = z.strictObject({
   terms: termsSchema,
   /** Kinds of purchase whose whole vocabulary leads here too. */
   kinds: z.array(z.string()).default([]),
+  /** Its verdict holds whatever was bought, as being paid back does, so it goes ahead of the passage on the thing. */
+  overrules: z.boolean().default(false),
   /** Ways of asking. */
   asks: z.array(z.string()).min(1),
 });

@@ -10,6 +10,7 @@ import { typoFixer } from "./spelling";
 
 /** What a term adds to a passage's score, by its strength. */
 const TERM_SCORES = [1, 3, 5];
+const OVERRULING_SCORE = 8;
 const ITEM_SCORE = 2.5;
 const OCCUPATION_SCORE = 2;
 const WORDING_SCORE = 3;
@@ -24,7 +25,7 @@ const STOP_WORDS = new Set(
 const ABOUT_CLAIMS = /\b(claim|deduct|writ\w+ (\w+ )?off)/;
 const ABOUT_TAX = /\b(tax|ato|return|receipt|expense|work|job|boss|lodg|rate|cost|fee|paid|bought|\d|(im|ive|my)\b)/;
 const GENERAL_QUESTION = /^(what|who|where|why|how|tell|write|best|should|can you)(?! about)/;
-const OPEN_QUESTION = /\b(what|which|anything|list)/;
+const OPEN_QUESTION = /\b(what|which|anything|list|thing|stuff|tip|(?<!\ba (tax |work )?)(deduction|expense))/;
 
 const contentWords = (text: string) => wordsOf(text).filter((word) => !STOP_WORDS.has(word) && !/^\d/.test(word));
 
@@ -41,7 +42,8 @@ const termScores = new Map<string, Map<Passage, number>>();
 const vocabulary = passages.flatMap((passage) =>
   expandTerms(passage.terms).map(({ words, strength }): [string, string[]] => {
     const key = words.join("");
-    termScores.set(key, (termScores.get(key) ?? new Map()).set(passage, TERM_SCORES[strength]));
+    const score = passage.overrules && strength === Strength.decisive ? OVERRULING_SCORE : TERM_SCORES[strength];
+    termScores.set(key, (termScores.get(key) ?? new Map()).set(passage, score));
     return [key, [words.join(" ")]];
   }),
 );

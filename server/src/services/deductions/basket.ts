@@ -24,6 +24,14 @@ export const costOf = (group: Group) => sumCents(group.map((entry) => entry.cost
 export const isDearEquipment = ({ life, category, costCents, quantity }: Entry) =>
   life !== null && category !== "none" && costCents > INSTANT_CLAIM_LIMIT_CENTS * quantity;
 
+/** A set, or near-identical items, cannot be claimed at once if they pass the limit together. Only the user can tell. */
+export function piecesOfPossibleSets(entries: Entry[]): Set<Entry> {
+  const pieces = entries.filter((entry) => entry.life && entry.category !== "none" && !isDearEquipment(entry));
+  const costs = new Map<string, number>();
+  for (const { kind, costCents } of pieces) costs.set(kind.id, (costs.get(kind.id) ?? 0) + costCents);
+  return new Set(pieces.filter(({ kind }) => (costs.get(kind.id) ?? 0) > INSTANT_CLAIM_LIMIT_CENTS));
+}
+
 /** The same item keeps its category and work use. Another of its kind keeps only the work use. */
 function lastChoice({ kind, category, confidence }: Verdict, label: string, pastChoices: Deduction[]) {
   const past = pastChoices.find(

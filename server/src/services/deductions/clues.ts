@@ -28,10 +28,10 @@ export const read = readerFor([items, merchants, subjects, cueIndex, ...modifier
  * The item outweighs the shop, unless the item is vague or the seller sells only one thing.
  */
 const WEIGHTS = {
-  item: [5, 9, 11],
-  respelledItem: [3, 7],
-  sellerInItem: [0, 6, 6],
-  seller: [4, 8, 10],
+  item: [6, 10, 12],
+  respelledItem: [3, 8],
+  sellerInItem: [0, 4, 4],
+  seller: [5, 9, 11],
   itemInSeller: [1, 2, 2],
 };
 const NO_CLUE: Clue = { kindId: UNKNOWN, weight: 0, evidence: "shop" };
@@ -59,9 +59,11 @@ export function itemClue(description: string, wording: Wording): Clue {
   return heaviest(
     clueFrom(bestMatch(matches.filter(({ start }) => start < headLength)), "item"),
     clueFrom(bestMatch(matches), "item"),
-    clueFrom(bestMatch(merchants.find(wording)), "sellerInItem"),
   );
 }
+
+/** A seller that a line names, as on the receipt of a payment service. */
+export const sellerInItemClue = (wording: Wording) => clueFrom(bestMatch(merchants.find(wording)), "sellerInItem");
 
 export const sellerClue = (name: Wording) =>
   heaviest(

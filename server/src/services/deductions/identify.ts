@@ -1,7 +1,18 @@
 // What was bought, whoever bought it.
 import { kindFor } from "../tax-data/knowledge";
 import type { Kind } from "../tax-data/schemas";
-import { type Clue, hasCue, heaviest, itemClue, modified, read, sellerClue, subjectsIn, SURCHARGE } from "./clues";
+import {
+  type Clue,
+  hasCue,
+  heaviest,
+  itemClue,
+  modified,
+  read,
+  sellerClue,
+  sellerInItemClue,
+  subjectsIn,
+  SURCHARGE,
+} from "./clues";
 
 export interface Thing {
   kind: Kind;
@@ -37,7 +48,7 @@ export function identifierFor(merchant: string | null, text: string) {
 
   function line(description: string): Thing {
     const wording = read(description);
-    const { kindId, evidence } = weigh(itemClue(description, wording), seller);
+    const { kindId, evidence } = weigh(itemClue(description, wording), heaviest(seller, sellerInItemClue(wording)));
     const kind = modified(kindFor(kindId), wording);
     return {
       kind,

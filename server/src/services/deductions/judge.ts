@@ -24,7 +24,7 @@ function standingOf({ kind, subjects, isWorkTrip }: Thing, occupation: Occupatio
   const usual = STANDINGS.find((standing) => occupation.kinds[standing].includes(kind.id)) ?? kind.standing;
   if (!kind.onOwnSubject || !subjects.length) return [usual, kind.rule];
   const isAmong = (listed: string[]) => subjects.some((subject) => listed.includes(subject));
-  if (isAmong(occupation.subjects.own)) return [kind.onOwnSubject, kind.rule];
+  if (isAmong(occupation.subjects.own)) return [kind.onOwnSubject, kind.id === UNKNOWN ? "own-field" : kind.rule];
   return isAmong(occupation.subjects.near) ? [usual, kind.rule] : ["possible", "another-field"];
 }
 

@@ -9,6 +9,7 @@ const NOTES = {
   doubtful: "check the amounts, which were hard to read",
   depreciated: "at over $300 it is claimed by its decline in value over several years",
   lifeAssumed: "its life is assumed to be five years, which you can change",
+  set: "a set, or near-identical items, costing over $300 together must be claimed over several years",
   hidden: "it is easy to miss among this receipt's private items",
   remembered: "it starts from your last choice for this merchant",
 };
@@ -31,5 +32,6 @@ export function explain(
   const noted = Object.entries(NOTES).map(([name, clause]) => notes[name as keyof Notes] && clause);
   const checks = [check, ...noted, isWorkExpense && WHERE_IT_GOES[taxpayer.employmentType]].filter(Boolean).join("; ");
   const reason = checks ? `${says} ${checks.charAt(0).toUpperCase()}${checks.slice(1)}.` : says;
-  return { reason: reason.replace("{work}", resolveOccupation(taxpayer).work), source: sourceFor(source) };
+  const occupation = resolveOccupation(taxpayer);
+  return { reason: reason.replace("{work}", occupation.work), source: source ? sourceFor(source) : occupation.source };
 }

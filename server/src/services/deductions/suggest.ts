@@ -1,5 +1,5 @@
 import { type Basis, type Document, linesOf, storableText } from "@tax-receipts/core";
-import { costOf, type Group, groupsOf, isDearEquipment } from "./basket";
+import { costOf, type Group, groupsOf, isDearEquipment, piecesOfPossibleSets } from "./basket";
 import { UNKNOWN } from "./clues";
 import { explain, type Notes } from "./reasons";
 import type { Purchase, Suggestion, Taxpayer } from "./types";
@@ -29,7 +29,7 @@ const hasDoubtfulAmounts = ({ totalCents, foreign, doubtfulFields, lineItems }: 
   doubtfulFields.includes("totalCents") ||
   (doubtfulFields.includes("lineItems") && lineItems.length > 0);
 
-function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Purchase): Suggestion {
+function suggestionFor(group: Group, groups: Group[], mayBeSet: boolean, { document, taxpayer }: Purchase): Suggestion {
   // Private lines share one suggestion, which is only as sure as the least sure of them.
   const lead =
     group.find(({ confidence }) => confidence === "low") ??
@@ -47,6 +47,7 @@ function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Pu
     doubtful: isDoubtful && isClaim,
     depreciated: isDearEquipment(lead),
     lifeAssumed: isDearEquipment(lead) && lead.life?.lifeAssumed === true,
+    set: mayBeSet,
     hidden:
       lead.workUsePct > 0 && groups.some((other) => other[0].category === "none" && costOf(other) > costOf(group)),
     remembered: lead.remembered,
@@ -55,7 +56,7 @@ function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Pu
     category: lead.category,
     basis,
     workUsePct: lead.workUsePct,
-    confidence: isDoubtful && lead.confidence === "high" ? "medium" : lead.confidence,
+    confidence: (isDoubtful || mayBeSet) && lead.confidence === "high" ? "medium" : lead.confidence,
     label: labelOf(group),
     ...explain({ ruleId, category: lead.category }, taxpayer, notes),
     itemKinds: [...new Set(group.map((entry) => entry.kind.id))].filter((id) => id !== UNKNOWN),
@@ -70,5 +71,7 @@ export function suggestDeductions(purchase: Purchase): Suggestion[] {
   if (document.deductions.some(({ basis, carried }) => basis.kind === "remainder" && !carried)) return [];
   if (document.isRefund) return [refund(taxpayer)];
   const groups = groupsOf(purchase);
-  return groups.map((group) => suggestionFor(group, groups, purchase));
+  const pieces = piecesOfPossibleSets(groups.flat());
+  const mayBeSet = (group: Group) => group.some((entry) => pieces.has(entry));
+  return groups.map((group) => suggestionFor(group, groups, mayBeSet(group), purchase));
 }

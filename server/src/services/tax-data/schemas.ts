@@ -19,7 +19,8 @@ export const ruleSchema = z.strictObject({
   says: z.string().endsWith("."),
   /** A clause that tells the user what to check. */
   check: z.string().optional(),
-  source: id,
+  /** Without one, the source is the guide to the user's occupation. */
+  source: id.optional(),
 });
 export type Rule = z.infer<typeof ruleSchema>;
 

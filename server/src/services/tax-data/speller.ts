@@ -61,7 +61,8 @@ export function spellerFor(phrases: string[][]): (words: string[]) => Wording {
   function alone(word: string): string {
     if (!isOdd(word) || /^\d\d/.test(word)) return word;
     // A short word with nothing strange in it is more likely a real one that we lack: "barn" is not "bam".
-    const mayBeMisread = word.length > 4 || /\d/.test(word);
+    // A digit at its end makes it a model name.
+    const mayBeMisread = word.length > 4 || /\d\D/.test(word);
     const mayBeSqueezed = word.length > 5 || !/[aeiou]/.test(word);
     return (
       (mayBeMisread ? withShape(shapeOf(word))[0] : undefined) ??
