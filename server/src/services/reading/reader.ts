@@ -3,12 +3,16 @@ import { Supervisor } from "./threads/supervisor";
 import type { Reader } from "./types";
 
 const HOST = new URL("./host.ts", import.meta.url);
+const HOST_ENV = {
+  ORT_DISABLE_TELEMETRY: "1",
+  // These bound memory: how many pictures are decoded at once, and how much freed memory glibc keeps for threads.
+  UV_THREADPOOL_SIZE: "3",
+  MALLOC_ARENA_MAX: "2",
+};
 
 /** Resolves once the models are loaded. `workers` threads read pictures, and share each page between them. */
 export async function startReader({ workers }: { workers: number }): Promise<Reader> {
-  // libuv's threads decode pictures, and their number bounds the memory that this takes.
-  const env = { ...process.env, ORT_DISABLE_TELEMETRY: "1", UV_THREADPOOL_SIZE: "3" };
-  const supervisor = new Supervisor(() => new HostProcess(HOST, [String(workers)], env));
+  const supervisor = new Supervisor(() => new HostProcess(HOST, [String(workers)], { ...process.env, ...HOST_ENV }));
   await supervisor.ready;
   return {
     concurrency: workers + 1,
