@@ -68,6 +68,34 @@ describe("baskets", () => {
     expect([reason.includes("near-identical"), confidence]).toEqual([warned, warned ? "medium" : "high"]);
   });
 
+  it("keeps dear private equipment apart, ready to be depreciated", () => {
+    const saws = receipt("Corner Store", [
+      ["Mitre saw", 60000],
+      ["Table saw", 50000],
+      ["Milk", 400],
+    ]);
+    const deductions = judged("nurse", saws);
+    expect(deductions).toMatchObject([
+      { category: "none", label: "Mitre saw", equipment: { quantity: 1 } },
+      { category: "none", label: "Table saw", equipment: { quantity: 1 } },
+      { category: "none", label: "Milk", equipment: null },
+    ]);
+    expect(deductions[0].reason).not.toMatch(/decline in value/);
+  });
+
+  it("is not sure of a split basket's share of a discount", () => {
+    const sale = receipt("Corner Store", [
+      ["Chisel", 3000],
+      ["Shampoo", 1000],
+      ["Discount", -400],
+    ]);
+    expect(judged("tradie", sale)[0]).toMatchObject({
+      confidence: "medium",
+      deductibleCents: 2700,
+      reason: expect.stringMatching(/an estimate/),
+    });
+  });
+
   it("lets shipping and surcharges follow the goods", () => {
     const order = receipt("Corner Store", [
       ["Stethoscope", 12000],

@@ -1,5 +1,5 @@
 // Sorts a receipt's lines into the groups that each become one suggestion.
-import { type Deduction, INSTANT_CLAIM_LIMIT_CENTS, lineCosts, linesOf, sumCents } from "@tax-receipts/core";
+import { type Deduction, isOverInstantLimit, lineCosts, linesOf, sumCents } from "@tax-receipts/core";
 import { resolveOccupation } from "../tax-data";
 import { SURCHARGE, UNKNOWN } from "./clues";
 import { identifierFor, type Thing } from "./identify";
@@ -21,15 +21,15 @@ export type Group = [Entry, ...Entry[]];
 
 export const costOf = (group: Group) => sumCents(group.map((entry) => entry.costCents));
 
-export const isDearEquipment = ({ life, category, costCents, quantity }: Entry) =>
-  life !== null && category !== "none" && costCents > INSTANT_CLAIM_LIMIT_CENTS * quantity;
+export const isDearEquipment = ({ life, costCents, quantity }: Entry) =>
+  life !== null && isOverInstantLimit(costCents, quantity);
 
 /** A set, or near-identical items, cannot be claimed at once if they pass the limit together. Only the user can tell. */
 export function piecesOfPossibleSets(entries: Entry[]): Set<Entry> {
   const pieces = entries.filter((entry) => entry.life && entry.category !== "none" && !isDearEquipment(entry));
   const costs = new Map<string, number>();
   for (const { kind, costCents } of pieces) costs.set(kind.id, (costs.get(kind.id) ?? 0) + costCents);
-  return new Set(pieces.filter(({ kind }) => (costs.get(kind.id) ?? 0) > INSTANT_CLAIM_LIMIT_CENTS));
+  return new Set(pieces.filter(({ kind }) => isOverInstantLimit(costs.get(kind.id) ?? 0, 1)));
 }
 
 /** The same item keeps its category and work use. Another of its kind keeps only the work use. */
@@ -63,7 +63,7 @@ function entriesOf({ document, text, taxpayer, pastChoices }: Purchase): Entry[]
     return [entry(thing, { lineItemIds: [], label, costCents: document.totalCents ?? 0, quantity: 1 })];
   }
 
-  // Shipping and surcharges are part of the cost of the dearest thing bought.
+  // Shipping and surcharges get no suggestion of their own: they are listed with the dearest thing bought.
   const taken = new Set(document.deductions.flatMap(linesOf));
   const extras = lines.filter((line) => !goods.includes(line) && !taken.has(line.item.id)).map(({ item }) => item.id);
   const costOfLines = lineCosts(document);
@@ -81,8 +81,9 @@ function entriesOf({ document, text, taxpayer, pastChoices }: Purchase): Entry[]
 }
 
 function groupKey(entry: Entry): string {
-  if (entry.category === "none") return "none";
+  // Private equipment stands alone too, so that it is depreciated if the user claims it after all.
   if (isDearEquipment(entry)) return entry.lineItemIds.join();
+  if (entry.category === "none") return "none";
   return [entry.category, entry.confidence, entry.workUsePct, entry.kind.onTopOfStandard].join();
 }
 

@@ -7,6 +7,7 @@ import type { Taxpayer } from "./types";
 const NOTES = {
   guessed: "we went by the shop, as we did not recognise the item",
   doubtful: "check the amounts, which were hard to read",
+  discounted: "its share of the receipt's discounts is an estimate",
   depreciated: "at over $300 it is claimed by its decline in value over several years",
   lifeAssumed: "its life is assumed to be five years, which you can change",
   set: "a set, or near-identical items, costing over $300 together must be claimed over several years",

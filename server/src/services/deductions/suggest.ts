@@ -42,11 +42,15 @@ function suggestionFor(group: Group, groups: Group[], mayBeSet: boolean, { docum
   const lineItemIds = group.flatMap((entry) => entry.lineItemIds);
   const basis: Basis = coversAll || !lineItemIds.length ? { kind: "remainder" } : { kind: "lines", lineItemIds };
 
+  const isDepreciated = isClaim && isDearEquipment(lead);
+  const sharesDiscount = isClaim && !coversAll && document.lineItems.some((item) => item.amountCents < 0);
+  const isUnsure = isDoubtful || mayBeSet || sharesDiscount;
   const notes: Notes = {
     guessed: lead.guessed && isClaim,
     doubtful: isDoubtful && isClaim,
-    depreciated: isDearEquipment(lead),
-    lifeAssumed: isDearEquipment(lead) && lead.life?.lifeAssumed === true,
+    discounted: sharesDiscount,
+    depreciated: isDepreciated,
+    lifeAssumed: isDepreciated && lead.life?.lifeAssumed === true,
     set: mayBeSet,
     hidden:
       lead.workUsePct > 0 && groups.some((other) => other[0].category === "none" && costOf(other) > costOf(group)),
@@ -56,7 +60,7 @@ function suggestionFor(group: Group, groups: Group[], mayBeSet: boolean, { docum
     category: lead.category,
     basis,
     workUsePct: lead.workUsePct,
-    confidence: (isDoubtful || mayBeSet) && lead.confidence === "high" ? "medium" : lead.confidence,
+    confidence: isUnsure && lead.confidence === "high" ? "medium" : lead.confidence,
     label: labelOf(group),
     ...explain({ ruleId, category: lead.category }, taxpayer, notes),
     itemKinds: [...new Set(group.map((entry) => entry.kind.id))].filter((id) => id !== UNKNOWN),
