@@ -84,6 +84,34 @@ test("details are edited as people type them, and only changes are sent", async 
     .toMatchObject({ totalCents: 129900, gstCents: 4550, editedFields: ["totalCents", "gstCents"] });
 });
 
+test("a reading that does not add up is marked until the user confirms it", async () => {
+  const { page, api } = await newUser(server);
+  const unproven = receipt()
+    .filter(([label]) => !/GST|EFTPOS/.test(label))
+    .map((row) => (row[0] === "TOTAL" ? ["TOTAL", "$187.45"] : row));
+  await importPdf(page, await receiptPdf(unproven));
+  await see(page, /^Check the /);
+  await see(page, /^These items add up to \$87.45/);
+
+  await tap(page, "Looks right");
+  await expect
+    .poll(async () => (await api("GET", "/documents")).documents[0])
+    .toMatchObject({ totalCents: 18745, doubtfulFields: [] });
+});
+
+test("a refund leads to the purchase that it undoes", async () => {
+  const { page } = await newUser(server);
+  await importPdf(page, await receiptPdf(receipt()));
+  await see(page, /Analysed$/);
+  await tap(page, "Edit details");
+  await byRole(page, "checkbox", /refund/).click();
+  await tap(page, "Save");
+
+  await tap(page, "Find the original");
+  expect(await byRole(page, "searchbox", "Search by merchant").inputValue()).toBe("Wombat Creek Hardware");
+  await see(page, "Not claimed");
+});
+
 test("a locked PDF names its cause, and is filled in and claimed by hand", async () => {
   const { page } = await newUser(server);
   await importPdf(page, await receiptPdf(receipt(), { userPassword: "secret" }));

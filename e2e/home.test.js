@@ -29,11 +29,12 @@ test("a dismissed reminder stays away", async () => {
   expect(await button(page, name).count()).toBe(0);
 });
 
-test("a subscriber can look at a past year", async () => {
+test("past years open the Paywall until the user subscribes", async () => {
   const { page, api } = await newUser(server);
-  await button(page, "Past years").waitFor();
+  await tap(page, "Past years");
+  await page.waitForURL("**/paywall");
   await api("POST", "/entitlement/purchase");
-  await page.reload();
+  await page.goto(server.url);
   await importPdf(page, await receiptPdf(receipt({ date: `14/03/${thisFy}`, items: [["Claw hammer", 4400]] })));
   await tap(page, "Accept");
   await tap(page, "Back");

@@ -7,9 +7,11 @@ import { deleteDocument } from "@/lib/store/documents";
 /** Resolves to whether the user went ahead. */
 export async function deleteAfterAsking(document: Document): Promise<boolean> {
   const facts = { title: titleOf(document), amount: formatMoney(claimedCents(document)) };
+  // A locked document does not say whether it was claimed.
+  const warning = document.locked ? "locked" : hasClaim(document) ? "claimed" : "message";
   const confirmed = await confirm({
     title: t("documents.delete.title"),
-    message: t(hasClaim(document) ? "documents.delete.claimed" : "documents.delete.message", facts),
+    message: t(`documents.delete.${warning}`, facts),
     confirmLabel: t("common.delete"),
     destructive: true,
   });
