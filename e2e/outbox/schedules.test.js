@@ -13,14 +13,14 @@ if (!Number.isInteger(SEED) || !(SCHEDULES >= 1)) throw new Error("SEED and SCHE
 const SERVERS = Math.min(availableParallelism(), Math.ceil(SCHEDULES / 100));
 const SCHEDULES_PER_SERVER = 6;
 
-let servers = [];
+const servers = [];
 let pdfs;
 
 beforeAll(async () => {
   const readable = await receiptPdf(receiptRows({ date: sydneyDate().split("-").reverse().join("/") }));
   pdfs = [readable, readable, readable, Buffer.from("%PDF-1.7 cut short")];
-  servers = await Promise.all(Array.from({ length: SERVERS }, () => spawnServer({ READER_THREADS: "1" })));
-});
+  while (servers.length < SERVERS) servers.push(await spawnServer({ READER_THREADS: "1" }));
+}, SERVERS * 120_000);
 afterAll(() => Promise.all(servers.map((server) => server.close())));
 
 /** Starts no more once one has failed. */
