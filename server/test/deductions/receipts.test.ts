@@ -19,6 +19,12 @@ const pharmacy = (fields = {}) =>
   );
 const accepted = (deduction, changes = {}) => ({ ...deduction, userDecision: "accepted", ...changes });
 
+it("is sure of one word among unknown ones only from a seller of work goods", () => {
+  const confidenceAt = (merchant) =>
+    judged("tradie", receipt(merchant, [["Zephyr Vortex goggles", 4500]]))[0].confidence;
+  expect([confidenceAt("Hilltop Hardware"), confidenceAt("QXR")]).toEqual(["high", "medium"]);
+});
+
 describe("baskets", () => {
   it("claims only the work lines, and points them out", () => {
     const deductions = judged("nurse", pharmacy());

@@ -26,6 +26,7 @@ const ABOUT_CLAIMS = /\b(claim|deduct|writ\w+ (\w+ )?off)/;
 const ABOUT_TAX = /\b(tax|ato|return|receipt|expense|work|job|boss|lodg|rate|cost|fee|paid|bought|\d|(im|ive|my)\b)/;
 const GENERAL_QUESTION = /^(what|who|where|why|how|tell|write|best|should|can you)(?! about)/;
 const OPEN_QUESTION = /\b(what|which|anything|list|thing|stuff|tip|(?<!\ba (tax |work )?)(deduction|expense))/;
+const WHAT_TO_CLAIM = /\b(what|anything)( \w+){0,7} (claim|deduct|write off)/;
 
 const contentWords = (text: string) => wordsOf(text).filter((word) => !STOP_WORDS.has(word) && !/^\d/.test(word));
 
@@ -80,7 +81,10 @@ function subjectsIn(text: string): Map<Passage, Map<string, number>> {
       subjects.get(passage)?.set(item.id, ITEM_SCORE);
     }
   }
-  if (findOccupation(text) && OPEN_QUESTION.test(text)) {
+  const namesNothing = [...subjects.values()].every((scores) =>
+    [...scores.values()].every((score) => score < ITEM_SCORE),
+  );
+  if ((findOccupation(text) && OPEN_QUESTION.test(text)) || (namesNothing && WHAT_TO_CLAIM.test(text))) {
     subjects.get(passageFor("occupation"))?.set("occupation", OCCUPATION_SCORE);
   }
   return subjects;

@@ -62,6 +62,12 @@ export function itemClue(description: string, wording: Wording): Clue {
   );
 }
 
+/** One word among several that we do not know, as in "Trail rider goggles", may not be the thing that it seems. */
+export function isPassingMention(wording: Wording): boolean {
+  const known = items.find(wording).reduce((count, { start, end }) => count + end - start, 0);
+  return known === 1 && wording.written.filter((word) => /^[a-z]{3,}$/.test(word)).length > 2;
+}
+
 /** A seller that a line names, as on the receipt of a payment service. */
 export const sellerInItemClue = (wording: Wording) => clueFrom(bestMatch(merchants.find(wording)), "sellerInItem");
 

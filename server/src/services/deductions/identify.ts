@@ -5,6 +5,7 @@ import {
   type Clue,
   hasCue,
   heaviest,
+  isPassingMention,
   itemClue,
   modified,
   read,
@@ -12,6 +13,7 @@ import {
   sellerInItemClue,
   subjectsIn,
   SURCHARGE,
+  UNKNOWN,
 } from "./clues";
 
 export interface Thing {
@@ -42,6 +44,7 @@ export function identifierFor(merchant: string | null, text: string) {
   const name = merchant || rows[0] || "";
   const sellerName = read(name);
   const seller = sellerClue(sellerName);
+  const sellsForWork = seller.kindId !== UNKNOWN && kindFor(seller.kindId).category !== "none";
   const sellerSubjects = subjectsIn(sellerName);
   const body = () => rows.filter((row) => !(name && row.includes(name)) && !hasCue(read(row), "boilerplate"));
   let showsWorkTrip: boolean | undefined;
@@ -50,9 +53,11 @@ export function identifierFor(merchant: string | null, text: string) {
     const wording = read(description);
     const { kindId, evidence } = weigh(itemClue(description, wording), heaviest(seller, sellerInItemClue(wording)));
     const kind = modified(kindFor(kindId), wording);
+    const isUnsupported =
+      evidence === "named" && kind.category !== "none" && !sellsForWork && isPassingMention(wording);
     return {
       kind,
-      evidence: kind.id === kindId ? evidence : "hinted",
+      evidence: kind.id !== kindId || isUnsupported ? "hinted" : evidence,
       subjects: [...subjectsIn(wording), ...sellerSubjects],
       isUpkeep: hasCue(wording, "upkeep"),
       isWorkTrip:
