@@ -40,3 +40,10 @@ test("the printed page shows markup as text, and carries the disclaimer", () => 
   expect(html).toContain("<td>&#60;b&#62;Tools &#38; Co&#60;/b&#62;</td>");
   expect(html).toContain(DISCLAIMER);
 });
+
+test("a date that was not read is left blank, after the dated claims", () => {
+  const report = reportOf(accepted("A", { docDate: null }), accepted("B", { docDate: "2027-01-01" }));
+  const [, dated, undated] = reportCsv(report).split("\r\n");
+  expect(dated).toMatch(/^"D5",2027-01-01,"B",/);
+  expect(undated).toMatch(/^"D5",,"A",/);
+});

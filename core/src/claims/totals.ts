@@ -1,4 +1,3 @@
-import { effectiveDate } from "../financial-year";
 import { sumCents } from "../money";
 import { CLAIM_CATEGORIES, type ClaimCategory, type Deduction } from "../schemas/deduction";
 import type { Document } from "../schemas/document";
@@ -49,13 +48,13 @@ export function workExpenses(claims: Claim[]): { coveredCents: number; onTopCent
   return { coveredCents: sum(false), onTopCents: sum(true) };
 }
 
-/** A year's claims as the rows of every export, by return label and then by date. */
+/** A year's claims as the rows of every export, by return label and then by date, with undated ones last. */
 export function claimRows(documents: Document[], fy: number): ClaimRow[] {
   const rows = documents.flatMap((document) =>
     claimsIn(document, fy).map((claim) => ({
       documentId: document.id,
       category: claim.category,
-      date: effectiveDate(document),
+      date: document.docDate,
       merchant: document.merchant ?? "",
       abn: document.abn,
       description: claim.label,
@@ -66,6 +65,6 @@ export function claimRows(documents: Document[], fy: number): ClaimRow[] {
       deductibleCents: claim.deductibleCents,
     })),
   );
-  const order = (row: ClaimRow) => `${CLAIM_CATEGORIES.indexOf(row.category)} ${row.date} ${row.documentId}`;
+  const order = (row: ClaimRow) => `${CLAIM_CATEGORIES.indexOf(row.category)} ${row.date ?? "~"} ${row.documentId}`;
   return rows.sort((a, b) => (order(a) < order(b) ? -1 : order(a) > order(b) ? 1 : 0));
 }

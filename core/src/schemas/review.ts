@@ -27,7 +27,8 @@ export type AuditReport = z.infer<typeof auditReportSchema>;
 export const claimRowSchema = z.object({
   documentId: idSchema,
   category: z.enum(CLAIM_CATEGORIES),
-  date: z.iso.date(),
+  /** Null when none was read or typed. The day of capture is not a purchase date. */
+  date: z.iso.date().nullable(),
   merchant: z.string(),
   abn: z.string().nullable(),
   description: z.string(),
