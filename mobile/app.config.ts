@@ -25,6 +25,7 @@ const UNUSED_PERMISSIONS = [
 ];
 
 const config: ExpoConfig = {
+  // Shorter than the name in the app, which a launcher would cut off.
   name: "Tax Receipts",
   slug: "tax-receipts",
   version: "0.1.0",
@@ -77,6 +78,7 @@ const config: ExpoConfig = {
       },
     ],
     "./plugins/async-storage-size",
+    "./plugins/no-icloud-backup",
   ],
 };
 

@@ -72,6 +72,12 @@ describe("iOS", () => {
     expect(info.UIFileSharingEnabled).toBeFalsy();
   });
 
+  it("keeps the receipts' folder out of backups from launch", () => {
+    expect(read("ios/TaxReceipts/AppDelegate.swift")).toMatch(
+      /didFinishLaunchingWithOptions.+\.documentDirectory.+isExcludedFromBackup = true.+return super\.application\(application, didFinish/s,
+    );
+  });
+
   it("has a share extension for PDFs and pictures, in the app's own App Group", () => {
     const { NSExtension } = plist.parse(read("ios/SavetoTaxReceipts/ShareExtension-Info.plist"));
     const rule = NSExtension.NSExtensionAttributes.NSExtensionActivationRule;
