@@ -1,5 +1,6 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { DateInput } from "@/components/ui/DateInput";
 
 test("the phone's calendar opens on the stored day and gives back the day picked, in any time zone", async () => {
@@ -10,5 +11,18 @@ test("the phone's calendar opens on the stored day and gives back the day picked
   const calendar = screen.UNSAFE_getByType(DateTimePicker);
   expect(calendar.props.value).toEqual(new Date(2026, 5, 30));
   fireEvent(calendar, "valueChange", {}, new Date(2026, 6, 1, 0, 5));
+  expect(onChange).toHaveBeenCalledWith("2026-07-01");
+});
+
+test("Android's dialog opens once, however often the form is drawn again", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const open = jest.spyOn(DateTimePickerAndroid, "open").mockImplementation(() => {});
+  const onChange = jest.fn();
+  render(<DateInput label="Date" value="2026-06-30" onChange={onChange} />);
+  fireEvent.press(await screen.findByRole("button", { name: "Date: 30 Jun 2026" }));
+  screen.rerender(<DateInput label="Date" value="2026-06-30" onChange={(date) => onChange(date)} />);
+
+  expect(open).toHaveBeenCalledTimes(1);
+  open.mock.lastCall[0].onValueChange({}, new Date(2026, 6, 1));
   expect(onChange).toHaveBeenCalledWith("2026-07-01");
 });

@@ -156,6 +156,16 @@ it("does not take an unreadable draft for an empty one", async () => {
   expect(draft().pages).toHaveLength(1);
 });
 
+it("offers the photos again when the draft's record is garbled", async () => {
+  for (const height of [110, 120]) await shoot(height);
+  await phone.storage.setItem(`user/${phone.app.session().user.id}/draft`, '{"format":1,"val');
+  await phone.launch();
+  require("react-native").Image.getSize = (_, found) => found(3000, 4000);
+  await open();
+  expect(draft().pages[0]).toMatchObject({ width: 3000, height: 4000 });
+  expect(await pageHeights(await save())).toEqual([110, 120]);
+});
+
 it("keeps a draft for its own user", async () => {
   await shoot(11);
   await phone.app.signOut();

@@ -9,11 +9,11 @@ jest.mock("expo-share-intent", () => ({
     addListener: (event, listener) => void (mockNative.listeners[event] = listener),
     getShareIntent: jest.fn(async () => {
       const value = mockNative.pending;
-      mockNative.pending = null;
       if (value instanceof Error) throw value;
+      mockNative.pending = null;
       if (value) mockNative.listeners.onChange({ value });
     }),
-    clearShareIntent() {},
+    clearShareIntent: () => void (mockNative.pending = null),
   },
 }));
 jest.mock("expo-linking", () => ({
@@ -143,6 +143,8 @@ describe("a share on Android", () => {
     mockNative.pending = answer();
     await startListening();
     expect(sheet()).toMatchObject({ shares: [], refused: [{ message: expect.stringContaining("Import PDF") }] });
+    // Otherwise it would be refused again at each foreground.
+    expect(mockNative.pending).toBeNull();
   });
 
   it("stores no TFN from a file's name", async () => {

@@ -89,6 +89,11 @@ test.each([
   ["unclaimed", { deductions: [{ category: "none", confidence: "high" }] }],
   ["failed", { status: "failed", deductions: [{}] }],
   ["claimed", { status: "failed", deductions: [{ userDecision: "accepted" }] }],
+  ["review", { doubtfulFields: ["totalCents"], deductions: [{ userDecision: "accepted" }] }],
+  ["review", { doubtfulFields: ["docDate"], deductions: [{ userDecision: "accepted" }] }],
+  ["review", { docDate: null, deductions: [{ userDecision: "accepted" }] }],
+  ["claimed", { doubtfulFields: ["merchant"], deductions: [{ userDecision: "accepted" }] }],
+  ["unclaimed", { doubtfulFields: ["totalCents"], deductions: [{ userDecision: "rejected" }] }],
   ["locked", { locked: true }],
 ])("a document stands as %s with %j", (standing, fields) => {
   expect(standingOf(receipt({ amounts: [1000], ...fields }))).toBe(standing);

@@ -1,6 +1,6 @@
 import { CaptureFlow } from "@/components/capture/CaptureFlow";
 import { ErrorState, LoadingState, Screen } from "@/components/ui";
-import { useLoadedDraft } from "@/lib/capture/use-loaded-draft";
+import { useLoadedDraft } from "@/lib/capture/useLoadedDraft";
 import { t } from "@/lib/i18n";
 
 export default function CaptureScreen() {

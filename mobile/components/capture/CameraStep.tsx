@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { View } from "react-native";
 import { goBack, IconButton, Inline, Screen, Text, Touchable } from "@/components/ui";
-import { useImportFiles } from "@/lib/capture/use-import-files";
+import { useImportFiles } from "@/lib/capture/useImportFiles";
 import { CameraPreview, type CameraHandle, type CameraStatus, type Photo } from "@/lib/device/camera";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
@@ -25,6 +25,8 @@ export function CameraStep({ page, savedCount, torch, onTorch, onPhoto }: Props)
   const camera = useRef<CameraHandle>(null);
   const focused = useIsFocused();
   const [status, setStatus] = useState<CameraStatus>("starting");
+  const [hasTorch, setHasTorch] = useState(true);
+  const hideTorch = useCallback(() => setHasTorch(false), []);
   const { importFiles, importing } = useImportFiles({ replace: page === null });
   const [shoot, shooting] = useAction(async () => camera.current && onPhoto(await camera.current.takePhoto()));
   const blocked = status === "denied" || status === "unavailable";
@@ -43,11 +45,11 @@ export function CameraStep({ page, savedCount, torch, onTorch, onPhoto }: Props)
       title={page ? t("capture.camera.pageTitle", { page }) : t("capture.title")}
       back
       scroll={false}
-      actions={!blocked && torchButton}
+      actions={status === "ready" && hasTorch && torchButton}
     >
       <View style={styles.finder}>
         {/* It stays mounted under the explanation, to start as soon as it is allowed to. */}
-        {focused && <CameraPreview ref={camera} torch={torch} onStatus={setStatus} />}
+        {focused && <CameraPreview ref={camera} torch={torch} onStatus={setStatus} onNoTorch={hideTorch} />}
         {blocked ? (
           <NoCamera status={status} importing={importing} onImport={importFiles} />
         ) : (

@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Banner, Button, Group, Row, Text } from "@/components/ui";
 import { confirmShares, declineShares, type Refused, type Share } from "@/lib/capture/incoming";
 import { showSaved } from "@/lib/capture/show-saved";
-import { useImportFiles } from "@/lib/capture/use-import-files";
+import { useImportFiles } from "@/lib/capture/useImportFiles";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { useSession } from "@/lib/store/session";

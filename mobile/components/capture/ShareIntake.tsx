@@ -20,10 +20,15 @@ export function ShareIntake() {
     return listenForShares(receiveShares);
   }, []);
 
-  const awaitingSignIn = phase === "signedOut" ? shares.length : 0;
+  // The sheet waits until there is an account to add to, so meanwhile a toast says what became of the share.
+  const firstStep = phase === "signedOut" ? "signInFirst" : phase === "signedIn" && !onboarded && "onboardFirst";
   useEffect(() => {
-    if (awaitingSignIn > 0) toast.success(t("capture.incoming.signInFirst", { count: awaitingSignIn }));
-  }, [awaitingSignIn]);
+    if (!firstStep) return;
+    const kept = shares.length > 0 ? t(`capture.incoming.${firstStep}`, { count: shares.length }) : "";
+    const last = refused.at(-1);
+    if (last) toast.error(`${last.name ?? t("capture.incoming.unnamed")}: ${last.message} ${kept}`.trim());
+    else if (kept) toast.success(kept);
+  }, [firstStep, shares, refused]);
 
   if (phase !== "signedIn" || !onboarded || shares.length + refused.length === 0) return null;
   return <IncomingSheet shares={shares} refused={refused} />;

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { Banner } from "@/components/ui";
-import { useLoadedDraft } from "@/lib/capture/use-loaded-draft";
+import { useLoadedDraft } from "@/lib/capture/useLoadedDraft";
 import { t } from "@/lib/i18n";
 
 /** Leads back to photos that were taken, but not saved, before the app last closed. */

@@ -18,7 +18,7 @@ import { basisForAmount, unclaimedCents } from "@/lib/receipts/lines";
 import { amountText, typedAmount } from "@/lib/receipts/typed";
 import { addDeduction } from "@/lib/store/documents";
 import { mayClaim } from "./actions";
-import { CATEGORY_OPTIONS } from "./CategoryPicker";
+import { CATEGORY_OPTIONS } from "./categories";
 import { typedWorkUse } from "./WorkUse";
 
 const formSchema = (mostCents: number) =>

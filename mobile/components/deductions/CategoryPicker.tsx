@@ -1,12 +1,8 @@
-import { type Category, categorySchema } from "@tax-receipts/core";
+import type { Category } from "@tax-receipts/core";
 import { PickerSheet } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { type DeductionProps, useDeductionChange } from "./actions";
-
-export const CATEGORY_OPTIONS = categorySchema.options.map((value) => ({
-  value,
-  label: t(`common.category.${value}`),
-}));
+import { CATEGORY_OPTIONS } from "./categories";
 
 export function CategoryPicker({ onClose, ...props }: DeductionProps & { onClose: () => void }) {
   const change = useDeductionChange(props);

@@ -8,6 +8,7 @@ import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { isSettled, needsReview, nextToReview, titleOf } from "@/lib/receipts/standing";
 import { useDocuments } from "@/lib/store/documents";
+import { useOriginal } from "@/lib/store/files";
 import { AiPayloadSheet } from "./AiPayloadSheet";
 import { deleteAfterAsking } from "./delete-document";
 import { Facts } from "./Facts";
@@ -50,6 +51,8 @@ export function DetailScreen({ document }: { document: Document }) {
 function Original({ document }: { document: Document }) {
   const [showsAi, setShowsAi] = useState(false);
   const [share, sharing] = useAction(shareOriginal);
+  // Fetched now, so that a receipt seen once can be opened and shared offline.
+  useOriginal(document);
   return (
     <Section label={t("documents.file")}>
       <Group>

@@ -1,4 +1,4 @@
-import { type Document, effectiveDate, formatDay, formatMoney } from "@tax-receipts/core";
+import { type Document, effectiveDate, type FieldName, formatDay, formatMoney } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { memo, useRef } from "react";
 import { Image, View } from "react-native";
@@ -64,11 +64,14 @@ function Thumbnail({ document }: { document: Document }) {
 
 function Summary({ document }: { document: Document }) {
   const styles = useStyles();
-  const { totalCents, foreign, errorCode, source, duplicateOf } = document;
+  const { totalCents, foreign, errorCode, source, duplicateOf, docDate, doubtfulFields } = document;
   const standing = standingOf(document);
-  const total =
+  const amount =
     totalCents !== null ? formatMoney(totalCents) : foreign && formatMoney(foreign.totalCents, foreign.currency);
-  const origin = `${formatDay(effectiveDate(document))} · ${t(`documents.source.${source}`)}`;
+  const marked = (name: FieldName, text: string) =>
+    doubtfulFields.includes(name) ? t("documents.unsure", { text }) : text;
+  const day = formatDay(effectiveDate(document));
+  const origin = `${docDate ? marked("docDate", day) : t("documents.added", { day })} · ${t(`documents.source.${source}`)}`;
   const badge =
     standing === "claimed"
       ? t("documents.claimed", { amount: formatMoney(claimedCents(document)) })
@@ -79,8 +82,8 @@ function Summary({ document }: { document: Document }) {
         <Text variant="strong" numberOfLines={2} grow>
           {titleOf(document)}
         </Text>
-        <Text variant="strong" figures>
-          {total}
+        <Text variant="strong" figures color={doubtfulFields.includes("totalCents") ? "warning" : "text"}>
+          {amount && marked("totalCents", amount)}
         </Text>
       </Inline>
       <Inline wrap gap={space.xs} style={styles.details}>

@@ -1,10 +1,9 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { type Document, type FieldName } from "@tax-receipts/core";
-import { useEffect, useState } from "react";
-import { Controller, FormProvider, useForm } from "react-hook-form";
-import { Button, Checkbox, DateInput, FormField, goBack, Labelled, Screen, Text, toast } from "@/components/ui";
-import { useAction } from "@/lib/hooks/useAction";
-import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
+import { useState } from "react";
+import { Controller, useForm } from "react-hook-form";
+import type { z } from "zod";
+import { Checkbox, DateInput, FormField, FormScreen, Labelled } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { changedFields, editFormSchema, toEditForm } from "@/lib/receipts/edit-form";
 import { editDocument } from "@/lib/store/documents";
@@ -12,23 +11,13 @@ import { LineItemFields } from "./LineItemFields";
 
 export function EditScreen({ document }: { document: Document }) {
   const [opened] = useState(document);
-  const [saved, setSaved] = useState(false);
   const form = useForm({ resolver: zodResolver(editFormSchema), defaultValues: toEditForm(opened) });
-  const { control, formState } = form;
+  const { control } = form;
 
-  const [save, saving] = useAction(
-    form.handleSubmit(async (values) => {
-      const edit = changedFields(opened, values);
-      if (Object.keys(edit).length) await editDocument(document.id, edit);
-      toast.success(t("documents.saved"));
-      setSaved(true);
-    }),
-  );
-  useDiscardGuard(formState.isDirty && !saved);
-  // Leaves only after a render without the guard.
-  useEffect(() => {
-    if (saved) goBack();
-  }, [saved]);
+  async function save(values: z.output<typeof editFormSchema>) {
+    const edit = changedFields(opened, values);
+    if (Object.keys(edit).length) await editDocument(document.id, edit);
+  }
 
   const hintFor = (name: FieldName) => (opened.doubtfulFields.includes(name) ? t("documents.doubtHint") : undefined);
   const field = (name: "merchant" | "totalCents" | "gstCents" | "abn") => ({ control, name, hint: hintFor(name) });
@@ -45,24 +34,11 @@ export function EditScreen({ document }: { document: Document }) {
   );
 
   return (
-    <Screen
-      title={t("documents.edit")}
-      back
-      footer={
-        <>
-          {Object.keys(formState.errors).length > 0 && (
-            <Text variant="small" color="danger">
-              {t("common.checkFields")}
-            </Text>
-          )}
-          <Button label={t("common.save")} busy={saving} onPress={save} />
-        </>
-      }
-    >
+    <FormScreen title={t("documents.edit")} form={form} onSave={save} savedText={t("documents.saved")}>
       {opened.locked ? (
         date
       ) : (
-        <FormProvider {...form}>
+        <>
           <FormField {...field("merchant")} label={t("documents.field.merchant")} autoCapitalize="words" />
           {date}
           <FormField
@@ -80,8 +56,8 @@ export function EditScreen({ document }: { document: Document }) {
             )}
           />
           <LineItemFields />
-        </FormProvider>
+        </>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

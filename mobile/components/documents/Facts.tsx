@@ -1,13 +1,10 @@
-import { type Document, formatAbn, formatDate, formatMoney, localDate } from "@tax-receipts/core";
-import { router } from "expo-router";
+import { type Document, formatAbn, formatDate, formatMoney } from "@tax-receipts/core";
 import { StyleSheet, View } from "react-native";
 import { Card, Icon, IconButton, Inline, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
+import { addedOn } from "@/lib/receipts/standing";
 import { space } from "@/lib/theme";
-
-export const openEditor = ({ id }: Document) => router.push(`/document/${id}/edit`);
-
-export const addedOn = ({ createdAt }: Document) => formatDate(localDate(new Date(createdAt)));
+import { openEditor } from "./open-editor";
 
 const money = (cents: number | null) => (cents === null ? null : formatMoney(cents));
 

@@ -1,7 +1,7 @@
 import { fyLabel, fyName } from "@tax-receipts/core";
 import { useState } from "react";
 import { ScrollView, TextInput, View } from "react-native";
-import { CATEGORY_OPTIONS } from "@/components/deductions/CategoryPicker";
+import { CATEGORY_OPTIONS } from "@/components/deductions/categories";
 import { Chip, Icon, IconButton, type Option, PickerSheet, useFieldStyles } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { type Filters, yearsOf } from "@/lib/receipts/list";

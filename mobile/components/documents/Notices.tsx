@@ -1,12 +1,12 @@
-import { type Document, formatMoney } from "@tax-receipts/core";
+import { type Document, formatMoney, fyName } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { Banner, Button, Inline } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { copiesOf, titleOf } from "@/lib/receipts/standing";
+import { addedOn, copiesOf, hasClaim, titleOf } from "@/lib/receipts/standing";
 import { editDocument, useDocuments } from "@/lib/store/documents";
-import { addedOn, openEditor } from "./Facts";
 import { showDocuments } from "./filter-state";
+import { openEditor } from "./open-editor";
 
 interface Props {
   document: Document;
@@ -18,6 +18,7 @@ export function Notices({ document }: Props) {
   return (
     <>
       <MissingTotal document={document} />
+      <MissingDate document={document} />
       <Doubts document={document} />
       <Duplicate document={document} />
       {document.isRefund && (
@@ -53,6 +54,20 @@ function MissingTotal({ document }: Props) {
       text={t(foreign ? "documents.foreignText" : "documents.noTotalText")}
     >
       <Button label={t(foreign ? "documents.enterAud" : "documents.enterTotal")} onPress={() => openEditor(document)} />
+    </Banner>
+  );
+}
+
+function MissingDate({ document }: Props) {
+  if (document.docDate || !(document.status === "analysed" || hasClaim(document))) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon="calendar-outline"
+      title={t("documents.noDate")}
+      text={t("documents.noDateText", { year: fyName(document.fy) })}
+    >
+      <Button label={t("documents.enterDate")} variant="secondary" onPress={() => openEditor(document)} />
     </Banner>
   );
 }

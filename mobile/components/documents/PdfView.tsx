@@ -4,13 +4,13 @@ import Pdf from "react-native-pdf";
 import { LoadingState } from "@/components/ui";
 import { useOriginal } from "@/lib/store/files";
 import { useColors } from "@/lib/theme";
-import { NoPreview } from "./ZoomablePage";
+import { PdfPages } from "./PdfPages";
 
 export function PdfView({ document }: { document: Document }) {
   const colors = useColors();
   const { uri, failed } = useOriginal(document);
   const [broken, setBroken] = useState(false);
-  if (failed || broken) return <NoPreview />;
+  if (failed || broken) return <PdfPages document={document} />;
   if (!uri) return <LoadingState />;
   return (
     <Pdf

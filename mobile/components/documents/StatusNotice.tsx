@@ -4,7 +4,7 @@ import { Banner, Bar, Button, Inline } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { retryAnalysis, useUploadProgress } from "@/lib/store/documents";
-import { openEditor } from "./Facts";
+import { openEditor } from "./open-editor";
 
 /** Where the document is on its way to being read, or why it stopped. */
 export function StatusNotice({ document }: { document: Document }) {

@@ -7,7 +7,7 @@ import { t } from "@/lib/i18n";
 import { useDocumentImage } from "@/lib/store/files";
 import { makeStyles } from "@/lib/theme";
 
-export function NoPreview() {
+function NoPreview() {
   return (
     <EmptyState
       icon="document-outline"

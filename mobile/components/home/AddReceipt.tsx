@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { Button, Inline } from "@/components/ui";
-import { useImportFiles } from "@/lib/capture/use-import-files";
+import { useImportFiles } from "@/lib/capture/useImportFiles";
 import { t } from "@/lib/i18n";
 
 export function AddReceipt() {

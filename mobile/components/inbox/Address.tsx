@@ -1,6 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { IconButton, Inline, Row, Text } from "@/components/ui";
-import { copyText } from "@/lib/device/clipboard";
+import { CopyButton, Inline, Row, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { loadInbox, useInbox } from "@/lib/store/inbox";
 import { space } from "@/lib/theme";
@@ -17,7 +16,7 @@ export function Address() {
         <Text variant="strong" selectable grow>
           {inbox.address}
         </Text>
-        <IconButton icon="copy-outline" label={t("inbox.copy")} onPress={() => void copyText(inbox.address)} />
+        <CopyButton label={t("inbox.copy")} text={inbox.address} />
       </Inline>
       {!inbox.reachable && (
         <Text variant="small" color="muted" style={styles.note}>

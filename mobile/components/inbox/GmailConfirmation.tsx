@@ -1,7 +1,6 @@
 import type { ForwardingConfirmation } from "@tax-receipts/core";
 import { Linking, View } from "react-native";
-import { Button, Card, IconButton, Inline, Text } from "@/components/ui";
-import { copyText } from "@/lib/device/clipboard";
+import { Button, Card, CopyButton, Inline, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 
 export function GmailConfirmation({ requester, code, link }: ForwardingConfirmation) {
@@ -21,7 +20,7 @@ export function GmailConfirmation({ requester, code, link }: ForwardingConfirmat
               {code}
             </Text>
           </View>
-          <IconButton icon="copy-outline" label={t("inbox.gmail.copyCode")} onPress={() => void copyText(code)} />
+          <CopyButton label={t("inbox.gmail.copyCode")} text={code} />
         </Inline>
       )}
       {link && <Button label={t("inbox.gmail.open")} icon="open-outline" onPress={() => void Linking.openURL(link)} />}

@@ -8,8 +8,7 @@ import {
 } from "@tax-receipts/core";
 import { StyleSheet, View } from "react-native";
 import { showDocuments } from "@/components/documents/filter-state";
-import { Banner, Card, Group, IconButton, Inline, Row, Section, Text, Touchable } from "@/components/ui";
-import { copyText } from "@/lib/device/clipboard";
+import { Banner, Card, CopyButton, Group, Inline, Row, Section, Text, Touchable } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/store/account";
 import { space } from "@/lib/theme";
@@ -62,11 +61,7 @@ function LabelTotal({ total: { category, cents, count }, fy }: { total: Category
           {formatMoney(cents)}
         </Text>
       </Touchable>
-      <IconButton
-        icon="copy-outline"
-        label={t("review.guide.copy", { label })}
-        onPress={() => void copyText(plainAmount(cents))}
-      />
+      <CopyButton label={t("review.guide.copy", { label })} text={plainAmount(cents)} />
     </Inline>
   );
 }

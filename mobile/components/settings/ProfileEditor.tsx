@@ -2,9 +2,9 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { workingYear, type Profile } from "@tax-receipts/core";
 import { useForm } from "react-hook-form";
 import { ProfileFields, profileFormSchema } from "@/components/auth/ProfileFields";
+import { FormScreen } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { saveProfile } from "@/lib/store/account";
-import { SettingsForm } from "./SettingsForm";
 
 export function ProfileEditor({ profile }: { profile: Profile }) {
   const { occupation, occupationOther, employmentType, currentFy, disclaimerAcceptedAt } = profile;
@@ -18,13 +18,14 @@ export function ProfileEditor({ profile }: { profile: Profile }) {
     },
   });
   return (
-    <SettingsForm
+    <FormScreen
+      needsConnection
       title={t("settings.profile.title")}
       form={form}
       onSave={(edited) => saveProfile({ ...edited, disclaimerAcceptedAt })}
       savedText={t("settings.profile.saved")}
     >
       <ProfileFields />
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -2,15 +2,15 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { tfnInputSchema } from "@tax-receipts/core";
 import { useForm } from "react-hook-form";
 import { TfnField } from "@/components/auth/TfnField";
-import { Banner } from "@/components/ui";
+import { Banner, FormScreen } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { saveTfn } from "@/lib/store/account";
-import { SettingsForm } from "./SettingsForm";
 
 export function TfnEditor() {
   const form = useForm({ resolver: zodResolver(tfnInputSchema), defaultValues: { tfn: "" } });
   return (
-    <SettingsForm
+    <FormScreen
+      needsConnection
       title={t("settings.tfn.editTitle")}
       form={form}
       onSave={({ tfn }) => saveTfn(tfn)}
@@ -18,6 +18,6 @@ export function TfnEditor() {
     >
       <TfnField />
       <Banner icon="lock-closed-outline" text={t("settings.tfn.note")} />
-    </SettingsForm>
+    </FormScreen>
   );
 }

@@ -1,4 +1,4 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { type CalendarDate, formatDate, localDate } from "@tax-receipts/core";
 import { useState } from "react";
 import { Platform } from "react-native";
@@ -22,27 +22,22 @@ export function DateInput({ label, value, onChange }: DateInputProps) {
   const colors = useColors();
   const [open, setOpen] = useState(false);
   const shown = value ? formatDate(value) : t("common.pickDate");
+  const calendar = {
+    value: new Date(`${value || localDate()}T00:00`),
+    maximumDate: new Date(),
+    onValueChange: (_event: unknown, date: Date) => onChange(localDate(date)),
+  };
+  // Drawn as a component, Android's dialog would start over each time the form is drawn again.
+  const press = () => (Platform.OS === "android" ? DateTimePickerAndroid.open(calendar) : setOpen(!open));
   return (
     <>
-      <Touchable aria-label={`${label}: ${shown}`} onPress={() => setOpen(!open)} style={[styles.box, styles.opener]}>
+      <Touchable aria-label={`${label}: ${shown}`} onPress={press} style={[styles.box, styles.opener]}>
         <Text color={value ? "text" : "muted"} grow>
           {shown}
         </Text>
         <Icon name="calendar-outline" size={20} color="muted" />
       </Touchable>
-      {open && (
-        <DateTimePicker
-          value={new Date(`${value || localDate()}T00:00`)}
-          maximumDate={new Date()}
-          display={Platform.OS === "ios" ? "inline" : "default"}
-          accentColor={colors.link}
-          onDismiss={() => setOpen(false)}
-          onValueChange={(_event, date) => {
-            setOpen(Platform.OS === "ios");
-            onChange(localDate(date));
-          }}
-        />
-      )}
+      {open && <DateTimePicker {...calendar} display="inline" accentColor={colors.link} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { column, makeStyles, space } from "@/lib/theme";
 import { IconButton } from "./Button";
 import { Inline } from "./Inline";
 import { Text } from "./Text";
+import { ToastHost } from "./Toasts";
 
 /** A panel over the foot of the screen. It shows for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: { title: string; onClose: () => void; children: ReactNode }) {
@@ -34,6 +35,8 @@ export function Sheet({ title, onClose, children }: { title: string; onClose: ()
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      {/* A modal covers the app's own toasts. The host mounted last is the one that shows them. */}
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,8 +1,9 @@
 // The receipt being photographed. Each photo is in app storage from the moment it is taken, so a kill loses none.
+import { Image } from "react-native";
 import type { Photo } from "@/lib/device/camera";
 import { files } from "@/lib/device/files";
 import { newId } from "@/lib/device/ids";
-import { renderJpeg } from "@/lib/device/image-editor";
+import { renderJpeg, type Size } from "@/lib/device/image-editor";
 import { records } from "@/lib/device/records";
 import { discardTemporary } from "@/lib/device/temporary-files";
 import { addDocument, getDocuments } from "@/lib/store/documents";
@@ -29,8 +30,34 @@ const folderOf = (userId: string) => `${userFolder(userId)}/draft`;
 
 const emptyDraft = (userId: string): Draft => ({ userId, id: newId(), pages: [] });
 
+const write = (draft: Draft) => records.set(keyOf(draft.userId), encode(draft));
+
+/** A photo that cannot be measured still becomes a page, which the user can retake or remove. */
+const measure = (uri: string) =>
+  new Promise<Size>((resolve) =>
+    Image.getSize(
+      uri,
+      (width, height) => resolve({ width, height }),
+      () => resolve({ width: 3, height: 4 }),
+    ),
+  );
+
+/** Makes a draft whose record is garbled again from its photos, in the order taken. Only the framing is lost. */
+async function rebuildDraft(userId: string) {
+  const draft = emptyDraft(userId);
+  const photos = await files.list(folderOf(userId));
+  for (const { name } of photos.sort((a, b) => a.modifiedAt - b.modifiedAt)) {
+    const file = `${folderOf(userId)}/${name}`;
+    const uri = await files.uri(file);
+    if (uri) draft.pages.push({ file, ...(await measure(uri)), framing: WHOLE_PICTURE });
+  }
+  await write(draft);
+  return draft;
+}
+
 export async function loadDraft(userId: string) {
-  const draft = decode<Draft>(await records.get(keyOf(userId))) ?? emptyDraft(userId);
+  const stored = await records.get(keyOf(userId));
+  const draft = stored === null ? emptyDraft(userId) : (decode<Draft>(stored) ?? (await rebuildDraft(userId)));
   if (useDraft.getState().draft?.userId === userId) return;
   // The app was killed between saving the document and clearing its draft.
   if (getDocuments().some(({ id }) => id === draft.id)) return discardDraft(userId);
@@ -42,8 +69,6 @@ export async function discardDraft(userId: string) {
   await files.remove(folderOf(userId));
   useDraft.setState({ draft: emptyDraft(userId) });
 }
-
-const write = (draft: Draft) => records.set(keyOf(draft.userId), encode(draft));
 
 /** Puts `replacements` in the place of the page at `index`, and then removes that page's photo. */
 async function splicePage(draft: Draft, index: number, ...replacements: Page[]) {

@@ -9,7 +9,13 @@ export type Photo = { uri: string; width: number; height: number };
 
 export type CameraHandle = { takePhoto(): Promise<Photo> };
 
-export type CameraPreviewProps = { ref: Ref<CameraHandle>; torch: boolean; onStatus(status: CameraStatus): void };
+export type CameraPreviewProps = {
+  ref: Ref<CameraHandle>;
+  torch: boolean;
+  onStatus(status: CameraStatus): void;
+  /** A browser calls this when its camera has no torch. */
+  onNoTorch(): void;
+};
 
 /** Asks for the camera, and fills its parent with the live picture. */
 export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {

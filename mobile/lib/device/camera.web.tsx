@@ -7,7 +7,7 @@ const SHARPEST = { facingMode: "environment", width: { ideal: 4096 }, height: { 
 /** Async, so that a page served over plain HTTP, which has no `mediaDevices`, rejects like any other failure. */
 const openCamera = async () => navigator.mediaDevices.getUserMedia({ video: SHARPEST });
 
-export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
+export function CameraPreview({ ref, torch, onStatus, onNoTorch }: CameraPreviewProps) {
   const video = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
 
@@ -25,9 +25,10 @@ export function CameraPreview({ ref, torch, onStatus }: CameraPreviewProps) {
   }, [onStatus]);
 
   useEffect(() => {
-    if (!track || !("torch" in track.getCapabilities())) return;
+    if (!track) return;
+    if (!("torch" in track.getCapabilities())) return onNoTorch();
     void track.applyConstraints({ ...SHARPEST, advanced: [{ torch } as MediaTrackConstraintSet] });
-  }, [track, torch]);
+  }, [track, torch, onNoTorch]);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {

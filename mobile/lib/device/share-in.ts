@@ -83,7 +83,16 @@ function listenOnAndroid(handle: ShareHandler) {
     copies.forEach(discardTemporary);
   }
 
-  const ask = () => Promise.resolve(ShareIntentModule?.getShareIntent("")).catch(() => handle([]));
+  async function ask() {
+    try {
+      await ShareIntentModule?.getShareIntent("");
+    } catch {
+      // The library keeps a share that it could not read, and would fail on it again at every foreground.
+      await ShareIntentModule?.clearShareIntent(getShareExtensionKey());
+      await handle([]);
+    }
+  }
+
   const subscriptions = [
     // The library's types give the string that iOS sends.
     ShareIntentModule?.addListener("onChange", ({ value }) =>

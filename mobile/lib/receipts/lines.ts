@@ -1,6 +1,7 @@
 // How a receipt's lines and its total are shared among its deductions.
 import {
   type Basis,
+  CASH_ROUNDING_CENTS,
   type Category,
   isUsersOwn,
   categorySchema,
@@ -15,8 +16,6 @@ import {
   sumCents,
 } from "@tax-receipts/core";
 import { awaitsDecision } from "./standing";
-
-const CASH_ROUNDING_CENTS = 5;
 
 /** Later years of an asset repeat its cost, so they have no part in sharing the receipt. */
 export const directDeductions = (document: Document) => document.deductions.filter(({ carried }) => !carried);

@@ -1,5 +1,5 @@
 // Where a document stands for its owner, which is more than its status on the way to being read.
-import { type Deduction, type Document, fyName, isClaim, sumCents } from "@tax-receipts/core";
+import { type Deduction, type Document, formatDate, fyName, isClaim, localDate, sumCents } from "@tax-receipts/core";
 import { t } from "@/lib/i18n";
 
 export const STANDINGS = ["review", "claimed", "unclaimed", "queued", "reading", "failed", "locked"] as const;
@@ -9,9 +9,15 @@ export type Standing = (typeof STANDINGS)[number];
 export const awaitsDecision = ({ userDecision, category, confidence, editedByUser }: Deduction) =>
   userDecision === "pending" && (category !== "none" || (confidence === "low" && !editedByUser));
 
-export const needsReview = (document: Document) => document.deductions.some(awaitsDecision);
-
 export const hasClaim = (document: Document) => document.deductions.some(isClaim);
+
+/** A claim's amount rests on the total, and its year on the date. A stub has neither to check. */
+const hasUnsureClaim = (document: Document) =>
+  hasClaim(document) &&
+  !document.locked &&
+  (!document.docDate || document.doubtfulFields.some((name) => name === "totalCents" || name === "docDate"));
+
+export const needsReview = (document: Document) => document.deductions.some(awaitsDecision) || hasUnsureClaim(document);
 
 export const claimedCents = (document: Document) =>
   sumCents(document.deductions.filter(isClaim).map((claim) => claim.deductibleCents));
@@ -33,6 +39,8 @@ export function titleOf(document: Document): string {
   if (document.locked) return t("documents.lockedTitle", { year: fyName(document.fy) });
   return document.merchant || document.fileName || t(isSettled(document) ? "documents.unnamed" : "documents.new");
 }
+
+export const addedOn = ({ createdAt }: Document) => formatDate(localDate(new Date(createdAt)));
 
 /** The next document down the list that needs review, going round to the top. */
 export function nextToReview(documents: Document[], afterId: string): Document | undefined {

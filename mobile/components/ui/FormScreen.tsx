@@ -1,25 +1,31 @@
 import { useEffect, useState, type ReactNode } from "react";
 import { FormProvider, type FieldValues, type UseFormReturn } from "react-hook-form";
-import { Button, goBack, Screen, Text, toast } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { useDiscardGuard } from "@/lib/hooks/useDiscardGuard";
 import { t } from "@/lib/i18n";
 import { useOnline } from "@/lib/store/connection";
+import { Button } from "./Button";
+import { goBack, Screen } from "./Screen";
+import { Text } from "./Text";
+import { toast } from "./Toasts";
 
 interface Props<Values extends FieldValues, Parsed> {
   title: string;
   form: UseFormReturn<Values, unknown, Parsed>;
   onSave: (values: Parsed) => Promise<void>;
   savedText: string;
+  /** It saves straight to the server. */
+  needsConnection?: boolean;
   children: ReactNode;
 }
 
-/** A screen that saves straight to the server, then closes. A failed save keeps what was typed. */
-export function SettingsForm<Values extends FieldValues, Parsed>({
+/** A screen that saves, then closes. A failed save keeps what was typed, and leaving without one asks first. */
+export function FormScreen<Values extends FieldValues, Parsed>({
   title,
   form,
   onSave,
   savedText,
+  needsConnection,
   children,
 }: Props<Values, Parsed>) {
   const online = useOnline();
@@ -40,7 +46,12 @@ export function SettingsForm<Values extends FieldValues, Parsed>({
 
   const footer = (
     <>
-      {!online && (
+      {Object.keys(form.formState.errors).length > 0 && (
+        <Text variant="small" color="danger">
+          {t("common.checkFields")}
+        </Text>
+      )}
+      {needsConnection && !online && (
         <Text variant="small" color="muted" center>
           {t("settings.needsConnection")}
         </Text>
