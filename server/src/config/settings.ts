@@ -30,7 +30,7 @@ const settingsSchema = z.object({
   DATA_DIR: path.default(envPaths("tax-receipt-assistant", { suffix: "" }).data),
   WEB_DIR: path.default(fileURLToPath(new URL("../../../mobile/dist", import.meta.url))),
   ROLES: listOf(oneOf(ROLES)).default([...ROLES]),
-  READER_THREADS: wholeNumber(1, 64).default(Math.min(availableParallelism(), 8)),
+  READER_THREADS: wholeNumber(1, 64).default(Math.min(availableParallelism(), 6)),
   LOG_LEVEL: oneOf(["error", "warn", "info", "http"]).default("info"),
   TRUST_PROXY: wholeNumber(0, 10).default(0),
   CORS_ORIGINS: listOf(webAddress).default([]),

@@ -21,7 +21,7 @@ const accepted = (deduction, changes = {}) => ({ ...deduction, userDecision: "ac
 
 it("is sure of one word among unknown ones only from a seller of work goods", () => {
   const confidenceAt = (merchant) =>
-    judged("tradie", receipt(merchant, [["Zephyr Vortex goggles", 4500]]))[0].confidence;
+    judged("tradie", receipt(merchant, [["Quillon Brava goggles", 4500]]))[0].confidence;
   expect([confidenceAt("Hilltop Hardware"), confidenceAt("QXR")]).toEqual(["high", "medium"]);
 });
 
