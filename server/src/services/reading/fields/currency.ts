@@ -13,11 +13,21 @@ const MARK = new RegExp(
 const patternsOf = (lists: Record<string, string>) =>
   Object.entries(lists).map(([code, list]) => ({ code, pattern: containingGlued(list) }));
 const NAMES = patternsOf(currencies.names);
-const PLACES = patternsOf(currencies.places);
+/** Postcodes and tax numbers whose shape belongs to one country. */
+const SHAPES = [
+  {
+    code: "USD",
+    pattern: new RegExp(
+      String.raw`[a-z],? ${anyOf(currencies.americanStates.split(" "))},? \d{5}\b|, [A-Z]{2} \d{5}\b`,
+    ),
+  },
+  { code: "GBP", pattern: /[A-Za-z]{4},? [A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}(?:,|$)/ },
+  { code: "NZD", pattern: /\b(?:GST|IRD)\D{0,14}\d{2,3}-\d{3}-\d{3}\b/ },
+  { code: "CAD", pattern: /\b[A-Z]{2},? [A-Z]\d[A-Z] ?\d[A-Z]\d\b/ },
+];
+const PLACES = [...patternsOf(currencies.places), ...SHAPES];
 const AUSTRALIAN = containing(currencies.australianPlaces);
-const AMERICAN_ADDRESS = new RegExp(
-  String.raw`[a-z],? ${anyOf(currencies.americanStates.split(" "))},? \d{5}\b|, [A-Z]{2} \d{5}\b`,
-);
+const CONVERSION = containing(currencies.conversions);
 const MAX_HEADING_LENGTH = 12;
 const STATEMENT = /\b(?:amounts?|prices?|charges?|currency|totals?|figures|billed)\b/i;
 
@@ -34,12 +44,10 @@ function commonest(codes: string[]): string | undefined {
   );
 }
 
-const hasAmericanAddress = (lines: Line[]) => lines.some(({ text }) => AMERICAN_ADDRESS.test(text));
-
 function currencyOfPlace(lines: Line[]): string | undefined {
   if (lines.some(({ text }) => AUSTRALIAN.test(text))) return "AUD";
   const codes = lines.flatMap(({ text }) => PLACES.filter(({ pattern }) => pattern.test(text)).map(({ code }) => code));
-  return commonest(hasAmericanAddress(lines) ? [...codes, "USD"] : codes);
+  return commonest(codes);
 }
 
 /** OCR cannot read the euro sign, but a whole receipt written "12,50" gives it away. */
@@ -57,7 +65,7 @@ export function findCurrency(lines: Line[], entries: Entry[], totals: Entry[]): 
   const place = currencyOfPlace(
     lines.filter((line) => !entries.length || !priced.has(line) || /gst|tax|vat|hst/i.test(line.text)),
   );
-  const marks = others.flatMap(marksIn);
+  const marks = others.filter(({ text }) => !CONVERSION.test(text)).flatMap(marksIn);
   // One stray mark on an Australian receipt is a product's name, an exchange rate or a misread.
   const isStray =
     place === "AUD" && marks.length === 1 && others.some((line) => priced.has(line) && marksIn(line).length);

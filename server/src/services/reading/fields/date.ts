@@ -12,14 +12,19 @@ export interface FoundDate {
   lines: Line[];
 }
 
+const OTHER_SCORE = -0.5;
+const LAST_RESORT_SCORE = 0.5;
 /** Checked in this order. A time of day adds one, and a date that scores nothing is not the purchase date. */
 const LABEL_SCORES: [RegExp, number][] = [
   [containing(words.never), -1],
   [containing(words.issued), 9],
   [containing(words.ordered), 7],
   [containing(words.visit), 2.5],
-  [containing(words.other), -0.5],
+  [containing(words.other), OTHER_SCORE],
+  [/^\W*in\W*$|[a-z](?<!bill|billed|invoice|invoiced|ship|charge) (?:by|to)\W*$/i, OTHER_SCORE],
   [containing(words.paid), 6],
+  // The date of something else, such as "Quote date".
+  [/^\W*[a-z]{3,} date\W*$/i, 2.8],
   [containing(words.plain), 5],
 ];
 const UNLABELLED_SCORE = 3;
@@ -27,7 +32,7 @@ const CHARGE_SCORE = 1.5;
 const MAX_LABEL_LENGTH = 40;
 const TIME = /\d:\d\d/;
 const SPAN_STARTS = /^ ?(?:-|to|until|through) ?(?:\d\d?[-/. ]?(?:\d\d?[-/.]|[a-z]{3})|[a-z]{3,9} \d|20\d\d-)/i;
-const SPAN_ENDS = /(?:\d|\d [a-z]{3,9}) ?(?: -|to|until|through) ?$/i;
+const SPAN_ENDS = /(?<![\w:#-])\d\d?(?:[/.]\d\d?| [a-z]{3,9})? ?(?: -|to|until|through) ?$/i;
 
 function scoreOf(lines: Line[], spot: Spot, before: string, after: string): number {
   if (SPAN_STARTS.test(after) || SPAN_ENDS.test(before)) return 0;
@@ -36,7 +41,9 @@ function scoreOf(lines: Line[], spot: Spot, before: string, after: string): numb
   if (datesOneCharge) return CHARGE_SCORE;
   for (const label of labelsOf(lines, spot, before.slice(-MAX_LABEL_LENGTH))) {
     const score = LABEL_SCORES.find(([pattern]) => pattern.test(label))?.[1];
-    if (score !== undefined) return score + hasTime;
+    // The words next to a date may be no label at all, but the name of a travel agent.
+    const mayBeUnlabelled = score === OTHER_SCORE && !before && !/date|:$/i.test(label);
+    if (score !== undefined) return (mayBeUnlabelled ? LAST_RESORT_SCORE : score) + hasTime;
   }
   const isInSentence = before.length + after.length > MAX_LABEL_LENGTH;
   return UNLABELLED_SCORE + hasTime - (isInSentence && !hasTime ? 2 : 0);
@@ -62,5 +69,6 @@ export function findDate(lines: Line[], latest: CalendarDate, isAmerican: boolea
   const rivals = mentions.filter(
     ({ date, score, line }) => date !== winner.date && score >= winner.score + Number(line.isExact),
   );
-  return { date: winner.date, isDoubtful: rivals.length > 0, lines: [winner, ...rivals].map(({ line }) => line) };
+  const isDoubtful = rivals.length > 0 || winner.score <= LAST_RESORT_SCORE;
+  return { date: winner.date, isDoubtful, lines: [winner, ...rivals].map(({ line }) => line) };
 }

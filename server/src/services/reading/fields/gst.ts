@@ -33,7 +33,8 @@ export function findGst(entries: Entry[], totalCents: number | null): Gst {
   const besideNet = sumRows.flatMap(({ columns }) =>
     columns.filter((cents) => columns.length === 3 && columns.includes(totalCents - cents)),
   );
-  const fitting = [...[...labelled, ...inProse].map(readingsOf), besideNet].flatMap(
+  const afterNet = sumRows.flatMap(({ columns: [net = 0, tax = 0] }) => (isGstOf(tax, net + tax) ? tax : []));
+  const fitting = [...[...labelled, ...inProse].map(readingsOf), besideNet, afterNet].flatMap(
     (readings) => readings.find((cents) => cents > 0 && fits(cents)) ?? [],
   );
   if (fitting.length) return { cents: best(fitting, (cents) => cents) ?? null };

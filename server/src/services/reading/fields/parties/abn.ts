@@ -1,11 +1,15 @@
 import { isValidAbn } from "@tax-receipts/core";
-import { labelsOf, spotsOf, type Line, type Spot } from "../text/lines";
+import { labelsOf, neighbours, spotsOf, type Line, type Spot } from "../text/lines";
 import { best } from "../text/words";
-import { partyOf } from "./blocks";
+import { ADDRESS_BLOCK_LINES, partyOf } from "./blocks";
+import { nameIn } from "./names";
 
 const LABEL = /A[. ]{0,2}[B8][. ]{0,2}[NM](?![a-z]{3})|\babn\b|[Bb]usiness [Nn]umber|BUSINESS NUMBER|\bAbn\b/;
-const CUSTOMERS_LABEL = /(?:your|customer|client|buyer|purchaser|recipient)(?:'?s)? ?a\.?b\.?n/i;
+const CUSTOMERS_LABEL =
+  /(?:your|cust(?:omer|\.)?|client|buyer|purchaser|recipient|member|insured|acct|account)(?:'?s)? ?a\.?b\.?n/i;
 const ELEVEN_DIGITS = /(?<![\d])(?=((?:[\dOoIlSB][ .-]{0,2}){10}[\dOoIlSB])(?!\d))/g;
+/** An ABN under another name counts as this much further from the merchant's. */
+const OTHER_BLOCK_LINES = 10;
 const LOOKALIKES: Record<string, string> = { O: "0", o: "0", I: "1", l: "1", S: "5", B: "8" };
 
 export interface FoundAbn {
@@ -38,7 +42,16 @@ export function findAbn(lines: Line[], merchant: { name: string; spot?: Spot } |
   const isNamed = ({ line }: Spot) => !!firstWord && line.text.toLowerCase().includes(firstWord);
   const distance = ({ line: { row }, cell }: Spot, name = merchant?.spot) =>
     name ? Math.abs(row - name.line.row) + (cell.left > name.cell.right || cell.right < name.cell.left ? 4 : 0) : row;
-  const suppliers = found.filter(({ party, spot }) => party !== "customer" || isNamed(spot));
-  const winner = best(suppliers, ({ party, spot }) => (party === "supplier" || isNamed(spot) ? 0 : -distance(spot)));
+  const above = (spot: Spot, count: number) => neighbours(lines, spot, -1, count).map(({ cell }) => cell);
+  const isUnderMerchant = (spot: Spot, count: number) =>
+    above(spot, count).some((cell) => cell === merchant?.spot?.cell);
+  const isUnderOtherName = (spot: Spot) =>
+    !isUnderMerchant(spot, ADDRESS_BLOCK_LINES) && above(spot, ADDRESS_BLOCK_LINES).some(({ text }) => nameIn(text));
+  const suppliers = found.filter(
+    ({ party, spot }) => party !== "customer" || isNamed(spot) || isUnderMerchant(spot, 1),
+  );
+  const winner = best(suppliers, ({ party, spot }) =>
+    party === "supplier" || isNamed(spot) ? 0 : -distance(spot) - (isUnderOtherName(spot) ? OTHER_BLOCK_LINES : 0),
+  );
   return { abn: winner?.abn ?? null, misread: found.length ? [] : lines.filter(({ text }) => LABEL.test(text)) };
 }

@@ -1,7 +1,19 @@
 import { datesIn } from "../text/dates";
-import { neighbours, spotsOf, type Line, type Spot } from "../text/lines";
+import { neighbour, neighbours, spotsOf, type Line, type Spot } from "../text/lines";
 import { SUPPLIER_HEADING } from "./blocks";
-import { CONTACT, isAddress, isNameEnding, LEGAL_FORM, MALAYSIAN_FORM, OPERATOR, TRADE } from "./names";
+import {
+  CONTACT,
+  COPYRIGHT,
+  isAddress,
+  isNameEnding,
+  isTitle,
+  LEGAL_FORM,
+  MALAYSIAN_FORM,
+  nameIn,
+  OPERATOR,
+  TAGLINE,
+  TRADE,
+} from "./names";
 
 const HEAD_LINES = 14;
 const REGISTRATION = /\bA\.?B\.?N|\d{5,} ?-? ?[A-Z]\b|\b(?:gst|reg)\b/i;
@@ -11,10 +23,14 @@ const PERSON = /^\p{Lu}[\p{L}.]*(?: \p{Lu}[\p{L}'-]*){1,2}$/u;
 /** Type smaller than this part of the width is on a sheet of paper, not a docket. */
 const LETTER_TYPE = 0.028;
 
+const isProperName = (text: string) => !isTitle(text) && /^\p{Lu}/u.test(nameIn(text) ?? "");
+
 /** What the page as a whole says about where a name may stand. */
 export interface Layout {
   lines: Line[];
   bodyHeight: number;
+  /** Of the largest text at the head of the page that could be a name. */
+  nameHeight: number;
   /** The line where the items begin, and the first lines with an address and with a date. */
   headEndAt: number;
   addressAt: number;
@@ -26,10 +42,13 @@ export function layoutOf(lines: Line[], firstItemAt: number): Layout {
   const heights = spots.map(({ cell }) => cell.height).sort((a, b) => a - b);
   const isAddressLine = ({ at, cell: { text } }: Spot) =>
     at > 0 && /\p{L}{4}/u.test(text) && isAddress(text) && !LEGAL_FORM.test(text);
+  const headEndAt = Math.min(HEAD_LINES, firstItemAt);
+  const names = spots.filter(({ at, cell }) => at < headEndAt && isProperName(cell.text));
   return {
     lines,
     bodyHeight: heights[heights.length >> 1] || 1,
-    headEndAt: Math.min(HEAD_LINES, firstItemAt),
+    nameHeight: Math.max(...names.map(({ cell }) => cell.height)),
+    headEndAt,
     addressAt: spots.find(isAddressLine)?.at ?? HEAD_LINES,
     dateAt: spots.find(({ cell }) => datesIn(cell.text).length)?.at ?? Infinity,
   };
@@ -40,11 +59,13 @@ export function nameScore(layout: Layout, spot: Spot, name: string, rank: number
   const { text, height, confidence } = spot.cell;
   const textsTo = (step: 1 | -1) => neighbours(layout.lines, spot, step, 4).map(({ cell }) => cell.text);
   const [above, below] = [textsTo(-1), textsTo(1)];
-  const size = height / layout.bodyHeight;
+  const heading = neighbour(layout.lines, spot, -1)?.cell;
+  const size = isTitle(text) ? 1 : height / layout.bodyHeight;
   const isInHead = spot.at < layout.headEndAt;
   const isLegal = LEGAL_FORM.test(name);
   const isTrade = TRADE.test(name);
-  const isLabelled = SUPPLIER_HEADING.test(text) || above[0]?.replace(SUPPLIER_HEADING, "") === "";
+  const isLabelled =
+    SUPPLIER_HEADING.test(text) || COPYRIGHT.test(text) || above[0]?.replace(SUPPLIER_HEADING, "") === "";
   const isRegistered = [text, ...below].some((other) => REGISTRATION.test(other) || CONTACT.test(other));
   const signsOff = isRegistered && (isTrade || size > 1.2 || /A\.?B\.?N/.test(text + below[0]));
   if (!isInHead && !isLegal && !isLabelled && !signsOff) return -Infinity;
@@ -53,6 +74,7 @@ export function nameScore(layout: Layout, spot: Spot, name: string, rank: number
   const signs: [boolean, number][] = [
     [isInHead, Math.max(1, 3 - 0.7 * rank)],
     [size > 1.1, Math.min(3.5, (size - 1.1) * (spot.line.isExact ? 6 : 4))],
+    [isInHead && size > 1.2 && height === layout.nameHeight, 1.5],
     [isTrade && !isLegal, 2],
     // An Australian "Pty Ltd" is often a family's trust behind the shop. A Malaysian docket goes by its company.
     [isLegal, 1],
@@ -62,7 +84,11 @@ export function nameScore(layout: Layout, spot: Spot, name: string, rank: number
     [isRegistered, 1.5],
     [isAddress(details) || REGISTRATION.test(details), 1.5],
     [!isLegal && size < 1.2 && (above.some(isAddress) || spot.at > layout.dateAt) && !signsOff, -2],
-    [SLOGAN.test(name), -3],
+    [SLOGAN.test(name) || TAGLINE.test(name), -3],
+    // An event has a year in its name.
+    [isTitle(text) || / 20\d\d$/.test(name), -2],
+    // What the business does, in smaller type under its name.
+    [!MALAYSIAN_FORM.test(name) && !!heading && heading.height > 1.15 * height && isProperName(heading.text), -2.5],
     [COMPANY_NUMBER.test(below[0] ?? ""), 1],
     // The person whom a letter is addressed to.
     [height < LETTER_TYPE && size < 1.15 && !isRegistered && !isTrade && PERSON.test(name), -3],

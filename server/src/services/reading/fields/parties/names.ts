@@ -10,14 +10,19 @@ const SDN_BHD =
 export const MALAYSIAN_FORM = containing(words.malaysianForms);
 export const LEGAL_FORM = containing(`${words.legalForms}, ${words.malaysianForms}`);
 export const TRADE = containingGlued(words.trades);
+// OCR may drop the sign and leave the year.
+export const COPYRIGHT = /^(?:©|\(c\)|copyright|20\d\d (?=\p{L}))[ ©\d-]*/iu;
+export const TAGLINE = containing(words.taglines);
 export const OPERATOR = startingWith(words.operators);
 export const CONTACT = startingWith(words.contact);
 
 const UP_TO_LEGAL_FORM = new RegExp(`^.{2,}?${LEGAL_FORM.source}(?: ${LEGAL_FORM.source})?`, "i");
 const TRADING_AS = new RegExp(`${phrase(words.tradingAs)}:? ?(.{3,})`, "i");
 const INTRODUCED = new RegExp(`${phrase(words.introduces)} ([^.!,#(]{3,})`, "i");
+const DECLARED = new RegExp(`^(.{3,60}?),? (?:\\(?ABN[\\d :]+\\)? )?${phrase(words.declares)}`);
 const REGISTRATION = /[ ,|·•(-]*(?:\bA\.?[BC]\.?N\b|\bco\.? ?(?:reg|no)\b|\(?[A-Z]{0,3}\d{5,}).*/i;
 const TITLE_AFTER_NAME = /[ |:-]+(?:tax )?(?:invoice|receipt|logo)$/i;
+const TITLE = new RegExp(`^[^|:-]*${phrase(words.titles)}\\W*$|^${phrase(words.titles)} (?:of|for) `, "i");
 const STREET = containing(words.streets);
 const PLACE = containingGlued(words.places);
 const SENTENCE = startingWith(words.sentenceOpeners);
@@ -29,16 +34,23 @@ const isHeading = madeOf(words.headings);
 /** Nothing but words for a kind of business, like the "Trading Sdn Bhd" that ends a wrapped name. */
 export const isNameEnding = madeOf(`${words.trades}, ${words.legalForms}, ${words.malaysianForms}, m, malaysia, and`);
 
+/** Names the kind of document, like "Rental Agreement", though a shop's name may lead it. */
+export const isTitle = (text: string) => TITLE.test(text);
+
 export const isAddress = (text: string) =>
   PLACE.test(text) || (/\d/.test(text) && STREET.test(text)) || /\b\d{5}\b|^(?:no|lot)\W{0,2}\d/i.test(text);
 
 /** The business name that a cell would give, or null when it is plainly something else. */
 export function nameIn(text: string): string | null {
   const spelled = text
+    .split(" - ")
+    .filter((part, _, parts) => parts.length === 1 || !isHeading(part))
+    .join(" - ")
     .replace(SUPPLIER_HEADING, "")
     .replace(OPERATOR, "")
     .replace(/^#?\d{5,} (?=\p{L})/u, (code) => (LEGAL_FORM.test(text) ? "" : code))
-    .replace(/^(?:©|\(c\)|copyright)[ ©\d-]*/i, "")
+    .replace(COPYRIGHT, "")
+    .replace(/\.? all rights reserved.*/i, "")
     .replace(SDN_BHD, (form) => (/[a-z]/.test(form) ? " Sdn Bhd" : " SDN BHD"));
   const name = (UP_TO_LEGAL_FORM.exec(spelled)?.[0] ?? spelled)
     .replace(REGISTRATION, "")
@@ -62,6 +74,6 @@ export const tradingNameIn = (text: string) => nameIn(TRADING_AS.exec(text)?.[1]
 
 /** The name in a phrase such as "Thank you for shopping at …". */
 export function introducedNameIn(text: string): string | null {
-  const name = nameIn(INTRODUCED.exec(text)?.[1] ?? "");
+  const name = nameIn((INTRODUCED.exec(text) ?? DECLARED.exec(text))?.[1] ?? "");
   return name && /^[\p{Lu}\d]/u.test(name) && !/^(?:us|our)\b/i.test(name) ? name : null;
 }

@@ -75,8 +75,9 @@ function stackedEntries(lines: Line[], { labelCells, amounts }: Group): Entry[] 
   const isBare = !labelCells.some((text) => /[\p{L}\d]/u.test(text));
   const lineAbove = lines[(amounts[0]?.spot.at ?? 0) - 1];
   if (!lineAbove || findAmounts(lineAbove.text, true).length) return [];
-  if (!isBare && (ITEM_HEADING.test(lineAbove.text) || labelCells.some((text) => isWording(text) && !/\d/.test(text))))
-    return [];
+  const isDescription = (text: string) =>
+    (isWording(text) || /gst/i.test(text)) && (!/\d/.test(text) || /\p{L}{4} \p{L}{4}/u.test(text));
+  if (!isBare && (ITEM_HEADING.test(lineAbove.text) || labelCells.some(isDescription))) return [];
   return amounts.flatMap((amount) => {
     const { spot } = amount;
 

@@ -69,6 +69,16 @@ function mendedToAdd(charges: Charge[], sums: number[]): Charge[] | undefined {
   }
 }
 
+/** Without the lines that add the items up again by kind, such as "Food" and "Beverage". */
+function withoutRecap(charges: Entry[]): Entry[] {
+  let running = 0;
+  const sums = charges.map(({ cents }) => (running += cents));
+  const indexOf = new Map(sums.map((sum, index) => [sum, index]));
+  const recapEnds = sums.map((sum) => indexOf.get(2 * sum) ?? 0);
+  const lastItem = recapEnds.findLastIndex((end, index) => index > 0 && end > index);
+  return charges.filter((_, index) => index <= lastItem || index > (recapEnds[lastItem] ?? -1));
+}
+
 export interface ItemSums {
   /** The charges printed above the total, whether or not they add up. */
   listed: Charge[];
@@ -79,10 +89,11 @@ export interface ItemSums {
 export function itemSums(entries: Entry[]): ItemSums {
   const priced = entries.filter(({ columns }) => columns.some(Boolean));
   const charges = priced.filter(isCharge);
-  const firstAt = charges[0]?.at ?? 0;
+  const firstAt = charges[0]?.at ?? Infinity;
   const endAt =
     withRole(entries, "total", "newCharges", "due", "payment").find(({ at, isPlain }) => isPlain && at > firstAt)?.at ??
     Infinity;
+  const totalAt = withRole(entries, "total", "subtotal").find(({ isPlain }) => isPlain)?.at ?? 0;
   const listed = upright(charges.filter(({ at }) => at < endAt).map((entry) => toCharge(entry))).filter(
     ({ cents }) => cents,
   );
@@ -92,6 +103,11 @@ export function itemSums(entries: Entry[]): ItemSums {
     charges.filter(({ concepts }) => !concepts.has("total")),
     charges.filter(({ role }) => role !== "discount"),
     priced.filter((entry) => isCharge(entry) || (entry.at < endAt && mayBeCharge(entry))),
+    // A "Card" or a "Credit card wallet" among the items is being bought.
+    priced.filter((entry) => isCharge(entry) || (entry.role === "payment" && entry.at > firstAt && entry.at < totalAt)),
+    // A former price is noted under an item, outside the column of amounts.
+    charges.filter(({ line, concepts }) => line.cells.length > 1 && !concepts.has("aside")),
+    withoutRecap(charges),
   ];
   const readings = selections.flatMap((selection) =>
     COLUMN_CHOICES.map((choose) =>

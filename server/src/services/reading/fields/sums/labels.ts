@@ -1,5 +1,6 @@
 import vocabulary from "../../../../../data/reading/amount-labels.json";
-import { differsByOneLetter } from "../text/words";
+import phrases from "../../../../../data/reading/label-phrases.json";
+import { differsByOneLetter, phrase } from "../text/words";
 
 export type Concept = keyof typeof vocabulary;
 
@@ -29,6 +30,8 @@ const CONCEPTS = new Map(
   Object.entries(vocabulary).flatMap(([concept, words]) => words.split(" ").map((word) => [word, concept as Concept])),
 );
 const LONG_WORDS = [...CONCEPTS].flatMap(([word, concept]) => (word.length >= 5 && concept !== "aside" ? word : []));
+/** Phrases that mean something other than their words do, by the known words that stand for them. */
+const PHRASES = Object.entries(phrases).map(([word, list]) => ({ word, pattern: new RegExp(phrase(list), "g") }));
 const MAX_GLUED_LENGTH = 32;
 
 /** The known words that OCR ran together, or null when the letters hold anything else. */
@@ -56,12 +59,11 @@ function conceptsOfWord(word: string, isExact: boolean): (Concept | undefined)[]
 }
 
 const wordsOf = (text: string) =>
-  text
-    .toLowerCase()
-    .replace(/\b([gb])[./]([sf])\b(?:\.(t))?/g, "$1$2$3")
+  PHRASES.reduce((shortened, { pattern, word }) => shortened.replace(pattern, word), text.toLowerCase())
+    .replace(/\bg\.s\.t\b/g, "gst")
     .replace(/(?<=[a-z])0(?=[a-z])/g, "o")
     .replace(/['’]/g, "")
-    .replace(/(?<=[a-z]{2})1(?!\d|%)/g, "l")
+    .replace(/(?<=[a-z]{2})(?<!tax)1(?!\d|%)/g, "l")
     .replace(/\b(?:[6c]st|g5t)\b/g, "gst")
     .match(/\p{L}+/gu) ?? [];
 

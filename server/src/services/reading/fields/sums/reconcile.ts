@@ -38,9 +38,13 @@ export function findSums(lines: Line[]): Sums {
   );
   const witnesses = ({ total }: Sums) => total?.witnesses ?? 0;
   const winner = best([asRead, ...others], witnesses) ?? asRead;
-  const isTied = [asRead, ...others].some(
-    (other) => other.total?.cents !== winner.total?.cents && witnesses(other) === witnesses(winner),
-  );
+  // OCR loses some decimal points, never all of them.
+  const isInWholeDollars = (winner.total?.charges?.length ?? 0) > 1 && entries.every(({ cents }) => cents % 100 === 0);
+  const isTied =
+    !isInWholeDollars &&
+    [asRead, ...others].some(
+      (other) => other.total?.cents !== winner.total?.cents && witnesses(other) === witnesses(winner),
+    );
   const isUnproven = winner.total?.cents !== asRead.total?.cents && !winner.total?.charges;
   return winner.total && (isTied || isUnproven) ? { ...winner, total: { ...winner.total, isDoubtful: true } } : winner;
 }

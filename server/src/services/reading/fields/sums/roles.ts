@@ -1,3 +1,4 @@
+import { sumCents } from "@tax-receipts/core";
 import type { Line } from "../text/lines";
 import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
@@ -15,17 +16,35 @@ function isTaxTableHeading({ text, isExact }: Line): boolean {
   return concepts.has("summary") && concepts.has("tax");
 }
 
+/** Where no label says "total", it is the line that the items above add up to, or a bare amount at the head of them. */
+function withUnnamedTotal(entries: Entry[]): Entry[] {
+  if (withRole(entries, "total", "due", "newCharges").length) return entries;
+  const items = withRole(entries, "item", "discount").filter(({ isInProse }) => !isInProse);
+  const [first, ...rest] = items;
+  const isHeadline = !!first && !first.labelCells.length && first.cents === sumCents(rest.map(({ cents }) => cents));
+  let running = 0;
+  const sums = items.filter(({ cents }, index) => (running += cents) === 2 * cents && index > 1);
+  // One item may cost as much as those before it by chance, but then a payment or subtotal counts it too.
+  const isCounted = withRole(entries, "payment", "subtotal").some(({ cents }) => cents === running);
+  const total = isHeadline ? first : isCounted ? undefined : sums.at(-1);
+  return entries.map((entry) => (entry === total ? { ...entry, role: "total", isPlain: false } : entry));
+}
+
 /** Corrects the roles that a label alone gets wrong, by each amount's size and place. */
 export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
+  const priced = entries.filter(({ isGuess }) => !isGuess);
   const sums = withRole(entries, "total", "subtotal", "newCharges", "due", "payment");
+  const taxes = withRole(entries, "tax").slice(0, TAX_TABLE_LINES);
   const largest = sizeOf(best(sums, sizeOf) ?? { cents: 0 });
   const namedWithoutTax = new Set(sums.filter(({ concepts }) => !concepts.has("tax")).map(({ cents }) => cents));
   const firstSumAt = sums.find(({ isPlain }) => isPlain)?.at ?? Infinity;
   const lastTotalAt =
     withRole(entries, "total").findLast(({ isPlain, concepts }) => isPlain && !concepts.has("tax"))?.at ?? Infinity;
-  const hasTotal = withRole(entries, "total", "due", "newCharges").some(
+  const named = withRole(entries, "total", "due", "newCharges").filter(
     (entry) => entry.isPlain && sizeOf(entry) > largest * MAX_TAX_SHARE,
   );
+  const hasTotal = named.some(({ role }) => role !== "due");
+  const largestDue = sizeOf(best(named, sizeOf) ?? { cents: 0 });
   const taxTableAts = new Set(
     lines.flatMap((line, at) =>
       isTaxTableHeading(line) ? Array.from({ length: TAX_TABLE_LINES + 1 }, (_, step) => at + step) : [],
@@ -37,7 +56,8 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
     if (taxTableAts.has(at) && entry.columns.length > 1) return "tax";
     // "Total incl. GST" names the total on one receipt and the tax on another.
     if ((role === "total" || role === "newCharges") && concepts.has("tax") && !namedWithoutTax.has(cents)) {
-      const namesSum = SUM_WORDS.some((concept) => concepts.has(concept));
+      const namesSum =
+        SUM_WORDS.some((concept) => concepts.has(concept)) || taxes.some((tax) => isGstOf(sizeOf(tax), sizeOf(entry)));
       return namesSum && sizeOf(entry) > largest * MAX_TAX_SHARE ? role : "tax";
     }
     const opensWithGst = role === "item" && /^\W*gst\b/i.test(entry.line.text) && !concepts.has("excluding");
@@ -49,16 +69,22 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
     // Among the items, a gift card or a cash book is being bought, and a voucher is a discount.
     const isOnShelf = role === "prepaid" || (role === "payment" && !entry.isPlain && firstSumAt < Infinity);
     if (isOnShelf && at < firstSumAt && !concepts.has("paid")) return "item";
-    // "Total (3 items)" and "Total fees" are the total when nothing else is.
-    if (role === "subtotal" && !hasTotal && concepts.has("total") && (concepts.has("count") || concepts.has("fee")))
-      return "total";
+    // A card slip lists no goods, only the purchase and its surcharge.
+    if (role === "payment" && entry === priced[0] && priced[1]?.concepts.has("fee") && named.length) return "item";
+    // "Total (3 items)" and "Total fees" are the total when nothing else is, or when only an instalment is due.
+    if (role === "subtotal" && concepts.has("total") && (concepts.has("count") || concepts.has("fee"))) {
+      return hasTotal || largestDue >= cents ? role : "total";
+    }
+    if (role === "aside" && at < firstSumAt && /^(?:qty|quantity)\W*\d/i.test(entry.labelCells.join(" ")))
+      return "item";
     // Below the total, a "fleet card" is no longer something on the shelf.
     if (role === "item" && at > lastTotalAt && !entry.isInProse && !concepts.has("fee")) {
       if (concepts.has("change")) return "change";
-      if (concepts.has("prepaid")) return "prepaid";
+      const isPaidByOthers = cents < 0 && at === lastTotalAt + 1 && !concepts.has("reduction");
+      if (concepts.has("prepaid") || isPaidByOthers) return "prepaid";
       if (concepts.has("card") && namedWithoutTax.has(cents)) return "payment";
     }
     return role;
   }
-  return entries.map((entry) => ({ ...entry, role: settle(entry) }));
+  return withUnnamedTotal(entries.map((entry) => ({ ...entry, role: settle(entry) })));
 }

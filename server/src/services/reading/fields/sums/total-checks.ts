@@ -103,8 +103,10 @@ export function hasLooseEnd(entries: Entry[], { cents, entries: printed }: Candi
     if (entry.role === "prepaid") return printed.every(({ at }) => at > entry.at);
     if (entry.at <= lastAt || counted.has(entry)) return false;
     if (entry.role === "rounding") return cents % 5 !== 0;
-    if (entry.role === "item") return entry.concepts.has("fee");
-    return ["total", "due"].includes(entry.role) && sizeOf(entry) > cents && sizeOf(entry) !== cents + cashOut;
+    if (entry.role === "item") return entry.concepts.has("fee") && sizeOf(entry) < cents;
+    // Once the items add up, a "Safety net total" further down is something else.
+    const isTotal = ["total", "due"].includes(entry.role) && (entry.isPlain || !counted.size);
+    return isTotal && sizeOf(entry) > cents && sizeOf(entry) !== cents + cashOut;
   };
   return entries.some((entry) => entry.cents !== 0 && !entry.isInProse && isLoose(entry));
 }

@@ -82,11 +82,12 @@ function judge(entries: Entry[], items: ItemSums): Judged[] {
 function isSure(entries: Entry[], total: Judged): boolean {
   const { cents, weight, checks, witnesses, failures } = total;
   const wasPaid = weight === WEIGHTS.payment || total.entries.some(({ role }) => role === "payment");
-
-  const isNamed = weight > WEIGHTS.payment || checks.payments || (wasPaid && witnesses > 0);
+  const isProven = checks.items && checks.tax && !failures;
+  const isNamed = weight > WEIGHTS.payment || checks.payments || (wasPaid && witnesses > 0) || isProven;
   if (total.entries.some(({ line }) => line.isExact)) {
     const isOnlyAmount = entries.every((entry) => sizeOf(entry) === cents || entry.isInProse || entry.role === "tax");
-    return (isNamed || isOnlyAmount) && (failures < 2 || witnesses > 0);
+    const isSumOfAll = checks.items && !failures && !total.omitsItems;
+    return (isNamed || isOnlyAmount || isSumOfAll) && (failures < 2 || witnesses > 0);
   }
   // GST pins a total down only to within a few cents, and some of the items may add up by chance.
   const isBorneOut = witnesses > Number(checks.tax) + Number(checks.items && total.omitsItems) && witnesses > failures;

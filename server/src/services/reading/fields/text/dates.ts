@@ -11,8 +11,10 @@ const FORMATS = [
   String.raw`(?<!\d)(?<year>20\d\d)[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)${END}`,
   String.raw`(?<![\d$]|\d[/.])(?<day>\d\d?) ?(?<mark>[-/.]) ?(?<month>\d\d?) ?(?:\k<mark>|[-/.](?=20\d\d)) ?${YEAR}`,
   String.raw`(?<![\d$]|\d[:.])${DAY}(?: of |[-/., ]{0,2})${MONTH}[-/.,' ]{0,3}${YEAR}`,
-  String.raw`(?<![a-z])${MONTH}[-/. ]{0,2}${DAY}(?:[-/,. ]{1,2}|(?=20\d\d))(?<year>20\d\d)${END}`,
+  String.raw`(?<![a-z])${MONTH}[-/. ]{0,2}${DAY}(?:[-/,. ]{1,2}| \d\d:\d\d:\d\d |(?=20\d\d))(?<year>20\d\d)${END}`,
   String.raw`(?<!\d)(?<year>20\d\d)[-/ ]${MONTH}[-/ ](?<day>\d\d?)${END}`,
+  // OCR may run a docket number into the day.
+  String.raw`(?<=\d{3})(?<day>\d\d)[-/](?:${MONTH}|(?<month>\d\d))[-/](?<year>20\d\d)${END}`,
   // OCR may lose a slash, or read it as a 1 or a 7.
   String.raw`(?<![\w/-])(?:(?<=date\W{0,3})|(?=\d{2,5}/))(?<day>\d\d)[ /17]?(?<month>\d\d)[ /17]?(?<year>20\d\d)${END}`,
   String.raw`(?<=date\W{0,3})(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)${END}`,

@@ -25,6 +25,8 @@ const VALUE = /^[A-Z]{0,3}\W{0,3}\d[\d\W]*$/;
 
 const NUMBER_WITH_SLIPS = /(?<![a-z\d])[\dOIl]+(?:[.,/:-][\dOIl]+)+(?<![Il])(?![a-z])/gi;
 
+/** Tills flag goods with "%" after the price. A rate is a round number with no dollar sign. */
+const PRICE_WITH_TAX_MARK = /^(\$\d+\.\d\d|\d+\.(?!00)\d\d) ?%$/;
 const SPACED_CAPITALS = /(?<!\S)(?:[A-Z] ){3,}[A-Z](?![A-Za-z])/g;
 const WORD_WITH_ZEROS = /(?<![\w.$])(?=0?[a-z]0*[a-z])[a-z0]+(?![\w.%])/gi;
 
@@ -36,6 +38,7 @@ const tidied = (text: string) =>
     .replace(/[−–—]/g, "-")
     .replace(/[._=*-]{3,}(?!\d{4}\b)|\s/g, " ")
     .replace(/ +/g, " ")
+    .replace(PRICE_WITH_TAX_MARK, "$1")
     .replace(SPACED_CAPITALS, (word) => word.replaceAll(" ", ""))
     .trim();
 
