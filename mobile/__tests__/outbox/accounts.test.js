@@ -1,6 +1,6 @@
-import { Paths } from "expo-file-system";
+import { Directory, Paths } from "expo-file-system";
 import { pass, photo, setUpPhone, storedText } from "./phone";
-import { noReply, refuse } from "./stand-in-server";
+import { never, noReply, refuse } from "./stand-in-server";
 
 const phone = setUpPhone();
 
@@ -98,6 +98,59 @@ it("clears the phone when the account is deleted, and only then", async () => {
   expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: null });
   expect([storedText(), await phone.keychain.getItemAsync()]).toEqual(["{}", null]);
   expect(Paths.document.list().flatMap((folder) => folder.list())).toEqual([]);
+});
+
+describe("a deletion that is cut short", () => {
+  const DELETION = /^DELETE \/account/;
+  const tryToDelete = () => phone.app.deleteAccount().catch(() => {});
+
+  async function expectErased() {
+    await pass(60_000);
+    expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: null });
+    expect(storedText()).toBe("{}");
+    expect([...Paths.document.list().flatMap((folder) => folder.list()), ...Paths.cache.list()]).toEqual([]);
+  }
+
+  beforeEach(() => phone.capture());
+
+  it("clears the phone and its exports at the 401 that follows a lost reply", async () => {
+    new Directory(Paths.cache, "SharedOut").create();
+    phone.server.intercept(DELETION, (send) => (send(), noReply()));
+    await tryToDelete();
+    await expectErased();
+  });
+
+  it("clears the phone after a kill during the call", async () => {
+    phone.server.intercept(DELETION, (send) => (send(), never()));
+    void tryToDelete();
+    await pass();
+    await phone.launch();
+    await expectErased();
+  });
+
+  it("is finished at the next start, even offline, once the server has confirmed it", async () => {
+    jest.spyOn(phone.app.files, "remove").mockReturnValueOnce(never());
+    void tryToDelete();
+    await pass();
+    await phone.setNetwork(false);
+    await phone.launch();
+    await expectErased();
+  });
+
+  it.each([
+    ["never arrived", noReply],
+    ["met an expired token", (send) => (phone.server.expireSessions(), send())],
+  ])("costs no unsent receipt at a later 401 when it %s", async (_, handle) => {
+    phone.server.intercept(/^PUT/, () => refuse(500));
+    await phone.capture(photo(1));
+    phone.server.gate = ({ route }, send) =>
+      DELETION.test(route) ? handle(send) : /^PUT/.test(route) ? refuse(500) : send();
+    await tryToDelete();
+    await pass(20_000);
+    phone.server.expireSessions();
+    await pass(20_000);
+    expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: { unsent: 1 } });
+  });
 });
 
 it("keeps a store's values for each user, even a store made after sign-in", async () => {

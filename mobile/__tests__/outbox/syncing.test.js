@@ -137,3 +137,15 @@ describe("files", () => {
     expect(held.map(({ exists }) => exists)).toEqual([true, false, true, true]);
   });
 });
+
+it("skips no document when a write of several keys fails partway, as it can on iOS", async () => {
+  const ids = [phone.server.mail().id, phone.server.mail().id];
+  phone.storage.multiSet.mockImplementationOnce(async (pairs) => {
+    await phone.storage.setItem(...pairs.at(-1));
+    throw new Error("Failed to write value");
+  });
+  await phone.app.syncDocuments();
+  await phone.launch();
+  await pass();
+  expect(ids.map(phone.app.document)).toMatchObject(ids.map((id) => ({ id })));
+});

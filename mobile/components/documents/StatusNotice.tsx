@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { Banner, Bar, Button, Inline } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { retryAnalysis, useUploadProgress } from "@/lib/store/documents";
+import { retryAnalysis, useUploadProgress, useWaiting } from "@/lib/store/documents";
 import { openEditor } from "./open-editor";
 
 /** Where the document is on its way to being read, or why it stopped. */
@@ -13,15 +13,7 @@ export function StatusNotice({ document }: { document: Document }) {
   if (document.locked) return <Locked document={document} />;
   switch (document.status) {
     case "queued":
-      return (
-        <Banner
-          tone="warning"
-          icon="cloud-upload-outline"
-          title={title}
-          text={t("documents.queuedText")}
-          onPress={() => router.push("/waiting")}
-        />
-      );
+      return <Queued document={document} />;
     case "uploading":
       return (
         <Banner tone="warning" icon="cloud-upload-outline" title={title} text={t("documents.uploadingText")}>
@@ -36,6 +28,21 @@ export function StatusNotice({ document }: { document: Document }) {
     case "analysed":
       return null;
   }
+}
+
+function Queued({ document }: { document: Document }) {
+  const isMissing = useWaiting().some(
+    (waiting) => waiting.document.id === document.id && waiting.why === "file_missing",
+  );
+  return (
+    <Banner
+      tone={isMissing ? "danger" : "warning"}
+      icon="cloud-upload-outline"
+      title={t("documents.status.queued")}
+      text={t(isMissing ? "capture.waiting.why.file_missing" : "documents.queuedText")}
+      onPress={() => router.push("/waiting")}
+    />
+  );
 }
 
 function Failed({ document }: { document: Document }) {

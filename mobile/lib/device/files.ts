@@ -25,8 +25,6 @@ export const files: Files = {
     }
   },
 
-  read: async (name) => fileAt(name).bytes(),
-
   async head(nameOrUri) {
     try {
       const file = nameOrUri.includes(":") ? new File(nameOrUri) : fileAt(nameOrUri);

@@ -23,6 +23,8 @@ const blobAt = async (uri: string) => (await fetch(uri)).blob();
 const storedBlob = async (name: string) =>
   (await get<File>(name, store)) ?? Promise.reject(new Refusal("file_missing"));
 
+export const readFile = (name: string) => storedBlob(name).then(bytesOf);
+
 export const files: Files = {
   async save(name, source) {
     const bytes =
@@ -36,15 +38,13 @@ export const files: Files = {
     forgetUrl(name);
   },
 
-  read: (name) => storedBlob(name).then(bytesOf),
-
   head: (nameOrUri) =>
     (nameOrUri.includes(":") ? blobAt(nameOrUri) : storedBlob(nameOrUri))
       .then(async (blob) => ({ head: await bytesOf(blob.slice(0, SIGNATURE_BYTES)), size: blob.size }))
       .catch(() => null),
 
   // The browser's own digest is missing on a page served without HTTPS.
-  sha256: async (name) => bytesToHex(sha256(await files.read(name))),
+  sha256: async (name) => bytesToHex(sha256(await readFile(name))),
 
   async uri(name) {
     const file = !urls.has(name) && (await get<File>(name, store));

@@ -1,4 +1,4 @@
 import type { AxiosRequestConfig } from "axios";
-import { files } from "./files";
+import { readFile } from "./files.web";
 
-export const fileBody = async (name: string): Promise<AxiosRequestConfig> => ({ data: await files.read(name) });
+export const fileBody = async (name: string): Promise<AxiosRequestConfig> => ({ data: await readFile(name) });

@@ -1,16 +1,16 @@
 import type { SignIn, User } from "@tax-receipts/core";
 import { create } from "zustand";
-import { deleteSession, deleteUser, postSession } from "../api/auth";
+import { deleteSession, postSession } from "../api/auth";
 import { switchToken } from "../api/client";
-import { files } from "../device/files";
 import { watchForeground, watchNetwork } from "../device/network";
 import { records } from "../device/records";
 import { tokenStore } from "../device/token";
 import { loadEntries } from "../sync/entries";
-import { decode, encode, userFolder, userKeys } from "../sync/layout";
+import { decode, encode } from "../sync/layout";
 import { createQueue } from "../sync/turns";
 import { refreshAccount, useAccount } from "./account";
 import { useConnection } from "./connection";
+import { checkDeletion, deleteOnServer, deletionOf, eraseUserData, forgetDeletion } from "./deletion";
 import { refresh } from "./documents";
 import { startOutbox, stopOutbox } from "./outbox";
 import { loadUserStores, resetUserStores } from "./user-store";
@@ -40,6 +40,12 @@ async function enter(user: User, token: string) {
 function showApp(user: User) {
   useSession.setState({ phase: "signedIn", user, expired: null });
   void refreshAccount();
+  settleDeletion();
+}
+
+function settleDeletion() {
+  const { user } = useSession.getState();
+  if (user) inTurn(async () => useSession.getState().user === user && checkDeletion(user.id)).catch(() => {});
 }
 
 /** Stops acting for the user. Their records and files stay on the device. */
@@ -57,11 +63,14 @@ async function expiryOf({ id, email }: User) {
   return { email, unsent: entries.all().filter(({ changes }) => changes.length).length };
 }
 
+const dropToken = () => tokenStore.remove().catch(() => {});
+
 const expire = (user: User, token: string) =>
   inTurn(async () => {
     if (token !== activeToken) return;
+    if (await deletionOf(user.id).catch(() => null)) return erase(user).catch(() => {});
     await leave({ expired: await expiryOf(user).catch(() => null) });
-    await tokenStore.remove().catch(() => {});
+    await dropToken();
   });
 
 /** The keychain can fail after a reinstall or a restore. That only means signing in again. */
@@ -78,6 +87,7 @@ function watchDevice() {
     useConnection.setState({ online });
     if (online) wake();
   });
+  useConnection.subscribe(({ online }, before) => online && !before.online && settleDeletion());
   watchForeground((foreground) => {
     useConnection.setState({ foreground });
     if (foreground) wake();
@@ -92,6 +102,7 @@ export const start = () =>
     if (activeToken) return;
     try {
       const user = decode<User>(await records.get(USER_KEY));
+      if (user && (await deletionOf(user.id)) === "confirmed") return await erase(user);
       const token = user && (await savedToken(user));
       if (!user || !token) return await leave({ expired: user && (await expiryOf(user)) });
       await enter(user, token);
@@ -118,26 +129,29 @@ export async function signIn(input: SignIn) {
   });
 }
 
-async function forgetSignIn() {
-  await records.remove([USER_KEY]);
-  await leave();
-  await tokenStore.remove().catch(() => {});
-}
-
 /** Works offline. Whatever is unsent waits for the same user to come back. */
 export const signOut = () =>
   inTurn(async () => {
     const token = activeToken;
-    await forgetSignIn();
+    await records.remove([USER_KEY]);
+    await leave();
+    await dropToken();
     if (token) deleteSession(token).catch(() => {});
   });
+
+/** What says whose data to erase goes last, so that the next start can finish the work. */
+async function erase({ id }: User) {
+  await leave();
+  await eraseUserData(id);
+  await dropToken();
+  await records.remove([USER_KEY]);
+  await forgetDeletion(id);
+}
 
 export const deleteAccount = () =>
   inTurn(async () => {
     const { user } = useSession.getState();
-    await deleteUser();
-    await forgetSignIn();
     if (!user) return;
-    await files.remove(userFolder(user.id));
-    await records.remove((await records.entries(userKeys(user.id))).map(([key]) => key));
+    await deleteOnServer(user.id);
+    await erase(user);
   });

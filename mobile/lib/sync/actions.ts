@@ -17,6 +17,7 @@ import { originalName } from "./layout";
 import type { Clock, Files } from "./ports";
 import { Refusal } from "./refusal";
 import type { Change, Entry } from "./types";
+import { unblock } from "./unblock";
 
 export interface Capture {
   /** Bytes, or the URI of a temporary file. */
@@ -32,7 +33,7 @@ interface Needs {
   entries: Entries;
   files: Files;
   clock: Clock;
-  wasRefused(change: Change): boolean;
+  isStuck(change: Change): boolean;
   onFileAdded(bytes: number): void;
   onSaved(): void;
 }
@@ -43,14 +44,14 @@ const withoutUndefined = <T extends object>(value: T) =>
 const queued = (entry: Entry, change: Change): Entry => ({ ...entry, changes: [...entry.changes, change] });
 
 /** What a user can do. Each action resolves once it is on disk, and none waits for the network. */
-export function createActions({ userId, entries, files, clock, wasRefused, onFileAdded, onSaved }: Needs) {
+export function createActions({ userId, entries, files, clock, isStuck, onFileAdded, onSaved }: Needs) {
   const save = (work: () => Entry[]) => entries.update(work).then(onSaved);
 
   const change = (id: string, work: (entry: Entry, shown: Document) => Entry) =>
     save(() => {
       const entry = entries.get(id);
       if (!entry || isDeleted(entry)) throw new Refusal("document_gone");
-      return [work(entry, withChanges(entry))];
+      return [unblock(work(entry, withChanges(entry)), isStuck)];
     });
 
   const retryFailed = (candidates: () => (Entry | undefined)[]) =>
@@ -86,10 +87,7 @@ export function createActions({ userId, entries, files, clock, wasRefused, onFil
 
     async editDocument(id: string, typed: DocumentEdit) {
       const edit = withoutUndefined(documentEditSchema.parse(typed));
-      // A correction takes the place of a value that the server refused, which would otherwise block it for ever.
-      const corrected = (earlier: Change): Change =>
-        earlier.kind === "edit" && wasRefused(earlier) ? { kind: "edit", edit: { ...earlier.edit, ...edit } } : earlier;
-      await change(id, (entry) => queued({ ...entry, changes: entry.changes.map(corrected) }, { kind: "edit", edit }));
+      await change(id, (entry) => queued(entry, { kind: "edit", edit }));
     },
 
     async editDeduction(documentId: string, deductionId: string, typed: DeductionEdit) {

@@ -34,21 +34,26 @@ export async function loadEntries(records: Records, userId: string) {
   let listener: (changed: Entry[]) => void = () => {};
   let closed = false;
 
+  const write: Records["setMany"] = (pairs) =>
+    records.setMany(pairs).catch((error) => Promise.reject(new Refusal("disk_full", error)));
+
   /** `work` sees the outcome of every earlier update, and returns the entries to store. */
   const update = (work: () => Entry[], nextPosition?: Position) =>
     inTurn(async () => {
       if (closed) throw new Refusal("signed_out");
       const changed = work().filter((entry) => entry !== all.get(entry.document.id));
-      const pairs = changed.map((entry): [string, string] => [prefix + entry.document.id, encode(entry)]);
-      if (nextPosition && encode(nextPosition) !== encode(position)) {
-        pairs.push([positionKey(userId), encode(nextPosition)]);
-      }
-      if (!pairs.length) return;
+      const hasMoved = nextPosition && encode(nextPosition) !== encode(position);
+      if (!changed.length && !hasMoved) return;
 
-      await records.setMany(pairs).catch((error) => Promise.reject(new Refusal("disk_full", error)));
+      if (changed.length) await write(changed.map((entry) => [prefix + entry.document.id, encode(entry)]));
       for (const entry of changed) all.set(entry.document.id, entry);
-      position = nextPosition ?? position;
-      listener(changed);
+      try {
+        // Written after them, since a position that got ahead of its documents would skip them for good.
+        if (hasMoved) await write([[positionKey(userId), encode(nextPosition)]]);
+        position = nextPosition ?? position;
+      } finally {
+        listener(changed);
+      }
     });
 
   return {

@@ -24,6 +24,9 @@ export const withChanges = ({ document, changes }: Entry) => changes.reduce(appl
 
 export const waitsTo = (entry: Entry, kind: Change["kind"]) => entry.changes.some((change) => change.kind === kind);
 
+/** Whether it changes what a report would say. */
+export const isEdit = ({ kind }: Change) => kind !== "upload" && kind !== "analyse";
+
 export const isDeleted = (entry: Entry) => entry.document.deleted || waitsTo(entry, "delete");
 
 export const newEntry = (origin: Parameters<typeof blankDocument>[0]): Entry => ({

@@ -4,7 +4,7 @@ import { createActions } from "./actions";
 import { createDelivery } from "./deliver";
 import { createDisplay } from "./display";
 import { loadEntries } from "./entries";
-import { isDeleted } from "./entry";
+import { isDeleted, isEdit } from "./entry";
 import { createFileCache } from "./file-cache";
 import { originalsFolder } from "./layout";
 import { createListing } from "./listing";
@@ -27,7 +27,7 @@ interface Needs {
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
-const hasEdits = ({ changes }: Entry) => changes.some(({ kind }) => kind !== "upload" && kind !== "analyse");
+const hasEdits = ({ changes }: Entry) => changes.some(isEdit);
 
 /** Loads a user's documents and keeps them in step with the server. Rejects, having written nothing, if it cannot. */
 export async function openOutbox({ userId, api, records, files, clock, connection, show }: Needs) {
@@ -94,7 +94,7 @@ export async function openOutbox({ userId, api, records, files, clock, connectio
       entries,
       files,
       clock,
-      wasRefused: sender.wasRefused,
+      isStuck: sender.isStuck,
       onFileAdded: cache.noteAdded,
       onSaved: display.flush,
     }),

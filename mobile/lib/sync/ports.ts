@@ -3,7 +3,7 @@
 export interface Records {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
-  /** All or nothing. */
+  /** On iOS a failure can leave some of them written. */
   setMany(pairs: [key: string, value: string][]): Promise<void>;
   remove(keys: string[]): Promise<void>;
   entries(prefix: string): Promise<[key: string, value: string][]>;
@@ -20,7 +20,6 @@ export interface ListedFile {
 export interface Files {
   /** Copies bytes, or the file at a URI. The name appears only once the copy is whole. Rejects with a `Refusal`. */
   save(name: string, source: string | Uint8Array): Promise<void>;
-  read(name: string): Promise<Uint8Array>;
   /** Enough to tell a file's type. Null when it cannot be read. */
   head(nameOrUri: string): Promise<{ head: Uint8Array; size: number } | null>;
   sha256(name: string): Promise<string>;

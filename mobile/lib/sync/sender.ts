@@ -4,6 +4,7 @@ import { confirm, isDeleted, waitsTo, withChanges } from "./entry";
 import type { Clock, Connection } from "./ports";
 import { afterFailure, NO_TROUBLE, type Trouble } from "./retry";
 import type { Change, Entry, Waiting } from "./types";
+import { unblock } from "./unblock";
 
 /** Files and small changes have lanes of their own, so that an edit never waits behind a backlog of photos. */
 const LANES = 2;
@@ -24,19 +25,25 @@ export function createSender({ entries, clock, connection, deliver, onSettled, o
   // Kept by change, so that a delete or a correction starts afresh.
   const troubles = new WeakMap<Change, Trouble>();
   const troubleOf = (change: Change) => troubles.get(change) ?? NO_TROUBLE;
+  /** Waiting will not mend it. */
+  const isStuck = (change: Change) => troubleOf(change).why !== "server";
   let cancelTimer = () => {};
   let stopped = false;
 
   async function send({ document }: Entry, change: Change) {
+    const settle = (outcome: (entry: Entry) => Entry) =>
+      entries.update(() => {
+        const entry = entries.get(document.id);
+        // A delete or a correction may have overtaken the change.
+        return entry?.changes.includes(change) ? [outcome(entry)] : [];
+      });
     try {
       const reply = await deliver(document, change);
-      await entries.update(() => {
-        const entry = entries.get(document.id);
-        // A delete may have overtaken the change.
-        return entry?.changes.includes(change) ? [confirm(entry, change, reply, entries.position().run)] : [];
-      });
+      await settle((entry) => confirm(entry, change, reply, entries.position().run));
     } catch (error) {
       troubles.set(change, afterFailure(troubleOf(change), error, clock.now()));
+      // Should this write fail, the next try makes it again.
+      await settle((entry) => unblock(entry, isStuck)).catch(() => {});
     }
     sending.delete(document.id);
     onSettled(document.id);
@@ -86,7 +93,7 @@ export function createSender({ entries, clock, connection, deliver, onSettled, o
       }
       advance();
     },
-    wasRefused: (change: Change) => troubleOf(change).why === "refused",
+    isStuck,
     skipWaits() {
       for (const { head } of queue.values()) troubles.set(head, { ...troubleOf(head), dueAt: 0, drops: 0 });
       advance();
