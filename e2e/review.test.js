@@ -72,7 +72,9 @@ test("8. Audit score", async () => {
 
   const opened = [];
   for (const index of [0, 1]) {
-    await button(page, "Open Kestrel Clinical Supplies").nth(index).click();
+    await button(page, /^Kestrel Clinical Supplies/)
+      .nth(index)
+      .click();
     await page.waitForURL(/\/document\//);
     opened.push(page.url().split("/").at(-1));
     await tap(page, "Back");

@@ -42,6 +42,6 @@ const useStyles = makeStyles((colors) => ({
   user: { alignSelf: "flex-end", backgroundColor: colors.gold },
   assistant: { alignSelf: "flex-start", backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
   words: { padding: space.md },
-  sources: { paddingHorizontal: space.md, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.border },
+  sources: { padding: space.md, paddingBottom: space.xs, borderTopWidth: 1, borderTopColor: colors.border },
   note: { justifyContent: "flex-end", marginTop: -space.sm },
 }));

@@ -20,7 +20,7 @@ export function Offer() {
         <Text variant="amount" color="onHeader">
           {t("paywall.plan")}
         </Text>
-        <Text color="onHeaderMuted">{t("paywall.staysFree")}</Text>
+        <Text color="onHeaderMuted">{t("paywall.pitch")}</Text>
       </View>
       <Group>
         {FEATURES.map(([feature, icon]) => (
@@ -32,6 +32,7 @@ export function Offer() {
           />
         ))}
       </Group>
+      <Text variant="small">{t("paywall.staysFree")}</Text>
       <Section label={t("paywall.terms")}>
         <Text variant="small" color="muted">
           {t("paywall.termsText")}

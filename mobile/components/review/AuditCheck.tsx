@@ -1,13 +1,13 @@
 import type { AuditIssue, AuditReport, Claim } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { useState } from "react";
-import { Badge, Banner, Button, Card, Inline, Section, Text } from "@/components/ui";
+import { Badge, Banner, Button, Card, Group, Inline, Row, Section, Text } from "@/components/ui";
 import { postAudit } from "@/lib/api/review";
 import { usePaidAction } from "@/lib/hooks/usePaidAction";
 import { t } from "@/lib/i18n";
-import { titleOf } from "@/lib/receipts/standing";
+import { addedOn, titleOf } from "@/lib/receipts/standing";
 import { useIsSubscriber } from "@/lib/store/account";
-import { flush, useDocument } from "@/lib/store/documents";
+import { flush, useDocuments } from "@/lib/store/documents";
 
 const BAND_TONES = { low: "success", medium: "warning", high: "danger" } as const;
 
@@ -65,19 +65,23 @@ function Score({ report: { score, band }, outdated }: { report: AuditReport; out
 }
 
 function Issue({ issue }: { issue: AuditIssue }) {
+  const all = useDocuments();
+  const documents = [issue.documentId, ...issue.relatedDocumentIds].flatMap(
+    (id) => all.find((document) => document.id === id) ?? [],
+  );
   return (
     <Card stripe={issue.severity === "high" ? "danger" : "warning"}>
       <Text>{issue.message}</Text>
-      {[issue.documentId, ...issue.relatedDocumentIds].map((id) => (
-        <DocumentLink key={id} id={id} />
-      ))}
+      <Group>
+        {documents.map((document) => (
+          <Row
+            key={document.id}
+            title={titleOf(document)}
+            subtitle={t(`documents.origin.${document.source}`, { date: addedOn(document) })}
+            onPress={() => router.push(`/document/${document.id}`)}
+          />
+        ))}
+      </Group>
     </Card>
   );
-}
-
-function DocumentLink({ id }: { id: string }) {
-  const document = useDocument(id);
-  if (!document) return null;
-  const label = t("review.audit.open", { name: titleOf(document) });
-  return <Button variant="link" icon="receipt-outline" label={label} onPress={() => router.push(`/document/${id}`)} />;
 }

@@ -6,7 +6,7 @@ import {
   RETURN_LABELS,
   totalsByCategory,
 } from "@tax-receipts/core";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { showDocuments } from "@/components/documents/filter-state";
 import { Banner, Card, CopyButton, Group, Inline, Row, Section, Text, Touchable } from "@/components/ui";
 import { t } from "@/lib/i18n";
@@ -51,14 +51,14 @@ function LabelTotal({ total: { category, cents, count }, fy }: { total: Category
   return (
     <Inline gap={0} style={styles.row}>
       <Touchable onPress={() => showDocuments({ fy, category })} style={styles.total}>
-        <View style={styles.words}>
+        <Inline wrap gap={space.xs} style={styles.figures}>
           <Text variant="strong">{t("review.guide.count", { label, count })}</Text>
-          <Text variant="small" color="muted">
-            {heading}
+          <Text variant="strong" figures>
+            {formatMoney(cents)}
           </Text>
-        </View>
-        <Text variant="strong" figures>
-          {formatMoney(cents)}
+        </Inline>
+        <Text variant="small" color="muted">
+          {heading}
         </Text>
       </Touchable>
       <CopyButton label={t("review.guide.copy", { label })} text={plainAmount(cents)} />
@@ -85,6 +85,6 @@ export function LodgingNotes() {
 
 const styles = StyleSheet.create({
   row: { paddingRight: space.xs },
-  total: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.md, paddingLeft: 14, paddingVertical: 10 },
-  words: { flex: 1 },
+  total: { flex: 1, paddingLeft: 14, paddingVertical: 10 },
+  figures: { justifyContent: "space-between" },
 });

@@ -31,6 +31,6 @@ export function Disclaimer() {
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: TOUCH },
+  link: { flexDirection: "row", alignItems: "center", gap: 6, minHeight: TOUCH, paddingVertical: space.xs },
   disclaimer: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });
