@@ -6,6 +6,7 @@ import type { Db } from "./db/types";
 import type { Jobs } from "./jobs/queue";
 import type { IdTokenVerifier } from "./services/accounts/oidc";
 import type { AiClient } from "./services/ai/client";
+import type { Readings } from "./services/analysis/readings";
 import type { Reader } from "./services/reading/types";
 import type { Storage } from "./services/storage/types";
 
@@ -20,6 +21,7 @@ export interface Context {
   jobs: Jobs;
   storage: Storage;
   reader: Reader;
+  readings: Readings;
   /** Null unless the operator has set a provider. */
   ai: AiClient | null;
   /** Null while sign-in is local. */

@@ -9,6 +9,7 @@ import { startJobs } from "./jobs/queue";
 import { startWorkers } from "./jobs/workers";
 import { createIdTokenVerifier } from "./services/accounts/oidc";
 import { createAiClient } from "./services/ai/client";
+import { createReadings } from "./services/analysis/readings";
 import { startMailListener } from "./services/inbox/listener";
 import { openInstallation } from "./services/installation.service";
 import { startReader } from "./services/reading/reader";
@@ -40,6 +41,7 @@ async function openContext(settings: Settings, log: Logger, onStop: OnStop): Pro
   const jobs = await startJobs(connection, log);
   onStop(jobs.stop);
 
+  const reader = await warmingReader;
   const { AI_BASE_URL: baseUrl, AI_MODEL: model, OIDC_ISSUER: issuer, OIDC_CLIENT_ID: clientId } = settings;
   const aiAccess = { apiKey: settings.AI_API_KEY, timeoutMs: settings.AI_TIMEOUT_MS };
   return {
@@ -49,7 +51,8 @@ async function openContext(settings: Settings, log: Logger, onStop: OnStop): Pro
     db: connection.db,
     jobs,
     storage,
-    reader: await warmingReader,
+    reader,
+    readings: createReadings(reader),
     ai: baseUrl && model ? createAiClient({ baseUrl, model, ...aiAccess }) : null,
     verifyIdToken: issuer && clientId ? createIdTokenVerifier(issuer, clientId) : null,
   };

@@ -1,17 +1,16 @@
 import { eq, lt, sql } from "drizzle-orm";
 import { now } from "../db/columns";
+import { preparedOnce } from "../db/prepared";
 import { rateCounters } from "../db/schema/system";
 import type { Db } from "../db/types";
 
 const { hits, resetsAt } = rateCounters;
 
-/** Counts one hit in a fixed window. The count is in the database, so that a limit holds across processes. */
-export async function countHit(db: Db, key: string, windowMs: number): Promise<{ hits: number; resetsAt: string }> {
-  const fresh = { key, hits: 1, resetsAt: new Date(Date.now() + windowMs).toISOString() };
-  const lapsed = lt(resetsAt, now());
-  const [counted] = await db
+const upsertHit = preparedOnce((db) => {
+  const lapsed = lt(resetsAt, sql.placeholder("now"));
+  return db
     .insert(rateCounters)
-    .values(fresh)
+    .values({ key: sql.placeholder("key"), hits: 1, resetsAt: sql.placeholder("resetsAt") })
     .onConflictDoUpdate({
       target: rateCounters.key,
       set: {
@@ -19,8 +18,15 @@ export async function countHit(db: Db, key: string, windowMs: number): Promise<{
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${resetsAt} end`,
       },
     })
-    .returning({ hits, resetsAt });
-  return counted ?? fresh;
+    .returning({ hits, resetsAt })
+    .prepare("upsert_hit");
+});
+
+/** Counts one hit in a fixed window. The count is in the database, so that a limit holds across processes. */
+export async function countHit(db: Db, key: string, windowMs: number): Promise<{ hits: number; resetsAt: string }> {
+  const first = { hits: 1, resetsAt: new Date(Date.now() + windowMs).toISOString() };
+  const [counted = first] = await upsertHit(db).execute({ ...first, key, now: now() });
+  return counted;
 }
 
 export async function uncountHit(db: Db, key: string): Promise<void> {

@@ -114,9 +114,17 @@ describe("faults", () => {
 
   test("a storage outage uses no attempt", async () => {
     const user = await server.newUser();
+    spyOn("readings", "startEarly").mockReturnValue(undefined);
     const get = spyOn("storage", "get");
     for (let faults = 0; faults < 3; faults++) get.mockRejectedValueOnce(new Outage("File storage is unavailable"));
     expect((await user.analyse(await invoice())).status).toBe("analysed");
+    expect(get).toHaveBeenCalledTimes(4);
+  });
+
+  test("a file that was started early is not read again by its job", async () => {
+    const read = spyOn("reader", "read");
+    await (await server.newUser()).analyse(await invoice());
+    expect(read).toHaveBeenCalledOnce();
   });
 
   test("one user's backlog does not hold up another's receipt", async () => {

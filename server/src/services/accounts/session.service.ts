@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from "node:crypto";
 import { fyOf, type Session, type SignIn, sydneyDate } from "@tax-receipts/core";
-import { and, eq, gt, lt } from "drizzle-orm";
+import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { daysFromNow, now } from "../../db/columns";
+import { preparedOnce } from "../../db/prepared";
 import { sessions, users } from "../../db/schema/accounts";
 import type { Db } from "../../db/types";
 import { notSignedIn } from "../api-error";
@@ -37,12 +38,14 @@ export async function signIn(context: Context, request: SignIn): Promise<Session
   return { token, user, profile };
 }
 
-export async function authenticate(db: Db, token: string): Promise<Account> {
-  const found = await selectAccounts(db)
-    .innerJoin(sessions, eq(sessions.userId, users.id))
-    .where(and(eq(sessions.tokenHash, hashOf(token)), gt(sessions.expiresAt, now())));
-  return toAccount(found);
-}
+const accountBySession = preparedOnce((db) => {
+  const isLive = and(eq(sessions.tokenHash, sql.placeholder("hash")), gt(sessions.expiresAt, sql.placeholder("now")));
+  const holder = db.select({ id: sessions.userId }).from(sessions).where(isLive);
+  return selectAccounts(db).where(eq(users.id, holder)).prepare("account_by_session");
+});
+
+export const authenticate = async (db: Db, token: string): Promise<Account> =>
+  toAccount(await accountBySession(db).execute({ hash: hashOf(token), now: now() }));
 
 export async function signOut(db: Db, token: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, hashOf(token)));

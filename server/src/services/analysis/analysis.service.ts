@@ -1,5 +1,5 @@
 // The analysis job: read the file, apply the rules, and let the AI provider review the result if there is one.
-import { type ErrorCode, sydneyDate } from "@tax-receipts/core";
+import type { ErrorCode } from "@tax-receipts/core";
 import type { Context } from "../../context";
 import type { JobData } from "../../jobs/queue";
 import { loadAccount, taxpayerOf } from "../accounts/account.service";
@@ -8,6 +8,7 @@ import { prepareReview, reviewPurchase } from "../ai/review";
 import { AnalysisError } from "../analysis-error";
 import { suggestDeductions } from "../deductions/suggest";
 import { withDuplicateLink } from "../documents/duplicates";
+import { fileKey } from "../documents/file-keys";
 import { loadFile } from "../documents/file.service";
 import { type Ledger, unlessAccountDeleted, withLedger } from "../documents/ledger";
 import { findDocument, type StoredDocument } from "../documents/stored-document";
@@ -41,7 +42,7 @@ function ifStillDue<T>(
 const currentTaxpayer = async ({ tx, userId }: Ledger) => taxpayerOf(await loadAccount(tx, userId));
 
 async function readAndJudge(context: Context, job: Job, started: StoredDocument): Promise<void> {
-  const reading = await context.reader.read(await loadFile(context, started), sydneyDate());
+  const reading = await context.readings.take(fileKey(started), () => loadFile(context, started));
   await ifStillDue(context, job, async (document, ledger) => {
     const read = await withDuplicateLink(ledger.tx, applyReading(document, reading, context.keys));
     const judged = await suggestAgain(ledger.tx, read, await currentTaxpayer(ledger));

@@ -14,7 +14,9 @@ export async function queueAnalysis(jobs: Jobs, { tx, userId, save }: Ledger, do
 }
 
 /** Tries a failed document again, and leaves any other alone. */
-export function retryAnalysis({ db, jobs }: Context, userId: string, id: string): Promise<StoredDocument> {
+export async function retryAnalysis({ db, jobs }: Context, userId: string, id: string): Promise<StoredDocument> {
+  const seen = await requireLiveDocument(db, userId, id);
+  if (seen.status !== "failed") return seen;
   return withLedger(db, userId, async (ledger) => {
     const document = await requireLiveDocument(ledger.tx, userId, id);
     return document.status === "failed" ? queueAnalysis(jobs, ledger, document) : document;

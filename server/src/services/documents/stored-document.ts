@@ -1,5 +1,6 @@
 import type { Document } from "@tax-receipts/core";
 import { and, eq, type SQL, sql } from "drizzle-orm";
+import { preparedOnce } from "../../db/prepared";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
 import { ApiError, notFound } from "../api-error";
@@ -26,9 +27,17 @@ export async function selectDocuments(db: Db, userId: string, filter: SQL | unde
   return rows.map(fromRow);
 }
 
+const documentById = preparedOnce((db) =>
+  db
+    .select()
+    .from(documents)
+    .where(and(eq(documents.id, sql.placeholder("id")), eq(documents.userId, sql.placeholder("userId"))))
+    .prepare("document_by_id"),
+);
+
 /** Deleted documents are found too, as tombstones. */
 export async function findDocument(db: Db, userId: string, id: string): Promise<StoredDocument | undefined> {
-  return (await selectDocuments(db, userId, eq(documents.id, id)))[0];
+  return (await documentById(db).execute({ id, userId })).map(fromRow)[0];
 }
 
 export async function requireDocument(db: Db, userId: string, id: string): Promise<StoredDocument> {

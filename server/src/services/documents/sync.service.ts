@@ -1,6 +1,7 @@
 import { fyOf, priceDocument, sydneyDate, type SyncPage } from "@tax-receipts/core";
-import { and, eq, getTableColumns, gt } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, sql } from "drizzle-orm";
 import type { Context } from "../../context";
+import { preparedOnce } from "../../db/prepared";
 import { users } from "../../db/schema/accounts";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
@@ -12,6 +13,16 @@ import { showDocument } from "./visibility";
 const PAGE_SIZE = 200;
 
 const { rawText: _text, aiPayload: _payload, ...SYNCED_COLUMNS } = getTableColumns(documents);
+
+const changedRows = preparedOnce((db) =>
+  db
+    .select(SYNCED_COLUMNS)
+    .from(documents)
+    .where(and(eq(documents.userId, sql.placeholder("userId")), gt(documents.revision, sql.placeholder("since"))))
+    .orderBy(documents.revision)
+    .limit(PAGE_SIZE + 1)
+    .prepare("changed_rows"),
+);
 
 /** On the first sync of a new financial year, each asset gets that year's deduction. */
 async function carryAssetsForward(db: Db, account: Account) {
@@ -38,12 +49,7 @@ export async function changesSince({ db, epoch }: Context, account: Account, cur
   const holds = givenView === view && /^\d+$/.test(givenRevision) && Number(givenRevision) <= account.revision;
   const since = holds ? Number(givenRevision) : 0;
 
-  const rows = await db
-    .select(SYNCED_COLUMNS)
-    .from(documents)
-    .where(and(eq(documents.userId, account.user.id), gt(documents.revision, since)))
-    .orderBy(documents.revision)
-    .limit(PAGE_SIZE + 1);
+  const rows = await changedRows(db).execute({ userId: account.user.id, since });
   const page = rows.slice(0, PAGE_SIZE);
   return {
     documents: page.map((row) => showDocument(account, fromRow(row))),
