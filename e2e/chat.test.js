@@ -1,5 +1,5 @@
 import { expect, test } from "vitest";
-import { byRole, field, newUser, openTab, see, tap, text, withServer } from "./support/index.js";
+import { byRole, field, newUser, openTab, see, tap, withServer } from "./support/index.js";
 
 const server = withServer();
 
@@ -29,8 +29,11 @@ test("answers name their sources, a TFN is taken out, and the thread outlasts a 
   await input.fill("My TFN is 876 543 210. Can I claim scrubs?");
   await tap(page, "Send");
   await see(page, "We removed a number that could be a TFN");
-  const isInSight = async () => (await text(page, /Can I claim scrubs\?/).boundingBox()).y > 0;
-  await expect.poll(isInSight).toBe(true);
+  // The long answer has not scrolled its question under the disclaimer.
+  const topOf = async (words) => (await page.getByText(words).last().boundingBox()).y;
+  await expect
+    .poll(async () => (await topOf(/Can I claim scrubs\?/)) - (await topOf(/^General information/)))
+    .toBeGreaterThan(0);
   await page.reload();
   await see(page, /Can I claim scrubs\?/);
   expect(await page.content()).not.toContain("876 543");

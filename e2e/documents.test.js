@@ -1,4 +1,5 @@
 import { expect, test } from "vitest";
+import { receiptScan } from "../server/test/reading/draw.ts";
 import {
   button,
   byRole,
@@ -55,6 +56,16 @@ test("the list is searched and filtered, and a swipe deletes after asking", asyn
     .toBe(1);
 });
 
+test("files just saved are not hidden by an earlier search", async () => {
+  const { page } = await newUser(server);
+  const file = { name: "invoice.pdf", mimeType: "application/pdf", buffer: await receiptPdf(receipt()) };
+  await importFiles(page, file, file);
+  await byRole(page, "searchbox", "Search by merchant").fill("bilby");
+  await openTab(page, "Home");
+  await importFiles(page, file, file);
+  await expect.poll(() => rows(page).count()).toBe(4);
+});
+
 test("details are edited as people type them, and only changes are sent", async () => {
   const { page, api } = await newUser(server);
   await importPdf(page, await receiptPdf(receipt()));
@@ -89,9 +100,17 @@ test("a reading that does not add up is marked until the user confirms it", asyn
   const unproven = receipt()
     .filter(([label]) => !/GST|EFTPOS/.test(label))
     .map((row) => (row[0] === "TOTAL" ? ["TOTAL", "$187.45"] : row));
-  await importPdf(page, await receiptPdf(unproven));
-  await see(page, /^Check the /);
+  await importFiles(page, { name: "scan.png", mimeType: "image/png", buffer: await receiptScan(unproven) });
+  await see(page, /^Check the total/);
   await see(page, /^These items add up to \$87.45/);
+
+  await button(page, "Accept").first().click();
+  await see(page, /^Accepted/);
+  await tap(page, "Back");
+  await see(page, "1 receipt to review");
+  await openTab(page, "Documents");
+  await see(page, "$187.45?");
+  await tap(page, /To review/);
 
   await tap(page, "Looks right");
   await expect
@@ -135,7 +154,12 @@ test("a locked PDF names its cause, and is filled in and claimed by hand", async
   expect(await homeTotal(page)).toBe("$30.00");
 
   await openTab(page, "Documents");
-  await tap(page, /^Bilby Tools/);
+  await tap(page, /^Bilby Tools.*Added \d+ \w+ · shared.*To review/);
+  await tap(page, "Enter the date");
+  await date(page).fill(await date(page).getAttribute("max"));
+  await tap(page, "Save");
+  await tap(page, "Back");
+  await tap(page, /^Bilby Tools \$80.00 \d+ \w+ · shared/);
   await tap(page, "Delete");
   await see(dialog(page), /five years/);
   await tap(dialog(page), "Delete");

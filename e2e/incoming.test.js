@@ -61,10 +61,13 @@ test("a share waits through a restart, sign-in and onboarding, and can be declin
   await byRole(page, "button", "Sign in").waitFor();
   await share(page, "Early.pdf", await receiptPdf(receipt()));
   await see(page, "Your shared file is kept. Sign in to add it.");
+  await share(page, "Notes.pdf", Buffer.from("Just some notes"));
+  await see(page, /^Notes.pdf: This file is not a JPEG.* Sign in to add it/);
 
   await page.reload();
   const email = newEmail();
   await signIn(page, email);
+  await see(page, "Your shared file is kept. Finish setting up to add it.");
   await onboard(page);
   await see(page, "Early.pdf");
   await tap(page, "Don't add");

@@ -91,6 +91,7 @@ test.each([
   ["claimed", { status: "failed", deductions: [{ userDecision: "accepted" }] }],
   ["review", { doubtfulFields: ["totalCents"], deductions: [{ userDecision: "accepted" }] }],
   ["review", { doubtfulFields: ["docDate"], deductions: [{ userDecision: "accepted" }] }],
+  ["review", { doubtfulFields: ["lineItems"], deductions: [{ userDecision: "accepted" }] }],
   ["review", { docDate: null, deductions: [{ userDecision: "accepted" }] }],
   ["claimed", { doubtfulFields: ["merchant"], deductions: [{ userDecision: "accepted" }] }],
   ["unclaimed", { doubtfulFields: ["totalCents"], deductions: [{ userDecision: "rejected" }] }],

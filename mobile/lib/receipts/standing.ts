@@ -1,5 +1,14 @@
 // Where a document stands for its owner, which is more than its status on the way to being read.
-import { type Deduction, type Document, formatDate, fyName, isClaim, localDate, sumCents } from "@tax-receipts/core";
+import {
+  type Deduction,
+  type Document,
+  type FieldName,
+  formatDate,
+  fyName,
+  isClaim,
+  localDate,
+  sumCents,
+} from "@tax-receipts/core";
 import { t } from "@/lib/i18n";
 
 export const STANDINGS = ["review", "claimed", "unclaimed", "queued", "reading", "failed", "locked"] as const;
@@ -11,11 +20,13 @@ export const awaitsDecision = ({ userDecision, category, confidence, editedByUse
 
 export const hasClaim = (document: Document) => document.deductions.some(isClaim);
 
-/** A claim's amount rests on the total, and its year on the date. A stub has neither to check. */
-const hasUnsureClaim = (document: Document) =>
-  hasClaim(document) &&
-  !document.locked &&
-  (!document.docDate || document.doubtfulFields.some((name) => name === "totalCents" || name === "docDate"));
+/** A claim's amount rests on the total and the lines, and its year on the date. A stub has none of them to check. */
+function hasUnsureClaim(document: Document): boolean {
+  const { locked, docDate, doubtfulFields, lineItems } = document;
+  const matters = (name: FieldName) =>
+    name === "totalCents" || name === "docDate" || (name === "lineItems" && lineItems.length > 0);
+  return hasClaim(document) && !locked && (!docDate || doubtfulFields.some(matters));
+}
 
 export const needsReview = (document: Document) => document.deductions.some(awaitsDecision) || hasUnsureClaim(document);
 
