@@ -1,6 +1,7 @@
 import { readSettings } from "../config/settings";
 import { type RunningServer, startServer } from "../server";
 import { operatorCode } from "../services/accounts/local-sign-in";
+import { warmUp } from "../services/reading/warm-up";
 
 function greeting({ context, port, smtpPort }: RunningServer): string {
   const { HOST, DATA_DIR, DATABASE_URL, OIDC_ISSUER, SIGN_IN_CODE } = context.settings;
@@ -25,4 +26,7 @@ export async function serve(): Promise<void> {
     process.on(signal, () => (stopping ??= server.stop().then(() => process.exit())));
   }
   console.log(greeting(server));
+
+  const { settings, reader, log } = server.context;
+  if (settings.ROLES.includes("worker")) warmUp(reader).catch((error) => log.warn("warm-up failed", { error }));
 }

@@ -69,7 +69,7 @@ function occupationClaims({ question, occupation }: Asked): string {
     `For work in ${work}, you can usually claim: ${listed(claimable)}.`,
     `You can't claim: ${listed(wronglyClaimed)}.`,
     `Often missed: ${listed(oftenMissed.map(({ title }) => title))}.`,
-  ].join(" ");
+  ].join("\n\n");
 }
 
 const amount = (rate: keyof Rates) => (asked: Asked) => dollars(nearestKnown(rate, asked.fy).cents);
