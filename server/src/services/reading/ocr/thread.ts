@@ -13,7 +13,7 @@ import { sample } from "./sample";
  * the box that fills it, the pixels from one stroke to the next, and the grey after the end that it was trained to see.
  */
 const LOOKS = {
-  quick: { height: 32, crop: 0.86, pitch: 13, padding: 8 },
+  quick: { height: 32, crop: 0.86, pitch: 11.5, padding: 8 },
   close: { height: 48, crop: 1.05, pitch: 15, padding: 32 },
 };
 export type Look = keyof typeof LOOKS;
