@@ -46,10 +46,11 @@ const isLegacyTfn = (digits: string) =>
  */
 function readExposingDisguises(text: string, take: (token: Token) => void): void {
   let label: Token | undefined;
-  let held: Token[] = [];
+  const held: Token[] = [];
+  let digits = "";
   function release() {
-    held.forEach(take);
-    held = [];
+    for (let token = held.shift(); token; token = held.shift()) take(token);
+    digits = "";
     label = undefined;
   }
   readTokens(text, (token) => {
@@ -57,7 +58,7 @@ function readExposingDisguises(text: string, take: (token: Token) => void): void
     if (token.kind === "label") label = token;
     if (!label || token === label) return take(token);
     held.push(token);
-    const digits = held.reduce((all, part) => all + part.digits, "");
+    digits += token.digits;
     if (isTfn(digits) || (held.length > 1 && isLegacyTfn(digits))) for (const part of held) part.kind = "digits";
     if (digits.length >= TFN_LENGTH) release();
   });
@@ -104,11 +105,14 @@ function suspectPart(run: Run): Span | null {
 function findSuspects(text: string): Span[] {
   const suspects: Span[] = [];
   // The latest runs, which may spell a TFN across the words between them: "876, next 543 and last 210".
-  const parts: Run[] = [];
+  let parts: Run[] = [];
   let partDigits = "";
   readRuns(text, (run) => {
     const canBePart = run.core !== null && run.digits.length > 1;
-    if (parts.length && !(canBePart && run.near)) [parts.length, partDigits] = [0, ""];
+    if (parts.length && !(canBePart && run.near)) {
+      parts = [];
+      partDigits = "";
+    }
     if (canBePart) {
       parts.push(run);
       partDigits += run.digits;

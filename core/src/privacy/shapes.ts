@@ -59,4 +59,7 @@ export const MEASURE = `(?<!\\d[.,])${anyOf(
 /** A million or more, taken whole so that its tail cannot pass for an amount. */
 export const MILLIONS = "\\d{1,3}(?:,\\d{3}){2,5}";
 
+/** Digits with nothing beside them that any shape above needs. Trying this first spares most numbers the rest. */
+export const BARE_NUMBER = "(?<![$£€d] ?)\\d+(?![\\d,.:%/-]| ?(?:[-/cgklmpvw]|[a-z]{2})| \\d{4})";
+
 export const isYear = (digits: string) => /^20[0-4]\d$/.test(digits);

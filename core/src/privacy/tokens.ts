@@ -1,5 +1,5 @@
 import { fold, INVISIBLE } from "./fold";
-import { ALLOWED, MEASURE, MILLIONS } from "./shapes";
+import { ALLOWED, BARE_NUMBER, MEASURE, MILLIONS } from "./shapes";
 
 export const MASK = "[number removed]";
 
@@ -51,6 +51,7 @@ const PIPES = "\\|{2,}|\\|(?:(?=\\w)|(?<=\\w\\|))";
 
 /** Tried in order, each only where one of its first characters stands. */
 const PATTERNS = [
+  ["digits", /\d/, BARE_NUMBER],
   ["allowed", /\d/, ALLOWED],
   ["maybe", /\d/, MEASURE],
   ["digits", /\d/, `${MILLIONS}|\\d+`],
@@ -78,7 +79,7 @@ const MASKED_DIGITS = "0".repeat(10);
 
 type Reading = Pick<Token, "kind" | "digits"> | "separator" | "word";
 
-const isDigit = (character = "") => character >= "0" && character <= "9";
+const isDigitAt = (text: string, at: number) => text.charCodeAt(at) >= 48 && text.charCodeAt(at) <= 57;
 const digitsOf = (number: string) => (number.length < 3 ? number : number.replace(/\D/g, ""));
 
 function readWord(written: string): Reading {
@@ -111,7 +112,12 @@ export function readTokens(text: string, take: (token: Token) => void): void {
     if (name !== "word") return { kind: name, digits: digitsOf(written) };
     let reading = words.get(written);
     if (!reading) words.set(written, (reading = readWord(written)));
-    return besideDigits(reading, written, isDigit(folded[start - 1]), isDigit(folded[end]));
+    return besideDigits(
+      reading,
+      written,
+      start > 0 && isDigitAt(folded, start - 1),
+      end < folded.length && isDigitAt(folded, end),
+    );
   }
 
   let joined = false;
@@ -122,7 +128,7 @@ export function readTokens(text: string, take: (token: Token) => void): void {
     if (reading === "word") joined = false;
     if (typeof reading === "string") continue;
     // The second half of a surrogate pair belongs with the first.
-    if (folded[end] === INVISIBLE) end++;
+    if (folded.startsWith(INVISIBLE, end)) end++;
     take({ kind: reading.kind, digits: reading.digits, start, end, joined });
     joined = reading.kind !== "label";
   }

@@ -39,6 +39,8 @@ function drawTable(pdf: jsPDF, table: Table, top: number): number {
       if (!column) return;
       cell.styles.cellWidth = column.width * pointsPerUnit;
       cell.styles.halign = isFigure(column) ? "right" : "left";
+      // Wrapping is most of the work, and only text needs it.
+      if (column.kind !== "text" && cell.section === "body") cell.styles.overflow = "visible";
     },
     didDrawPage: ({ cursor }) => void (bottom = cursor?.y ?? bottom),
   });

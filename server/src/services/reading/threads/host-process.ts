@@ -1,5 +1,6 @@
 import { fork, type ChildProcess, type StdioOptions } from "node:child_process";
 import { once } from "node:events";
+import { getPriority, setPriority } from "node:os";
 import { answer, ENTRY, type Call, type Reply, type Tasks } from "./messages";
 
 const HEARTBEAT_MS = 1000;
@@ -10,6 +11,8 @@ type Message = { id: number; reply: Reply } | "ready" | "alive";
 
 /** Makes this process the far end of a `HostProcess`. It ends when its parent does, however that ends. */
 export async function host(start: () => Promise<Tasks>): Promise<void> {
+  // Its threads fill every core, and the server must still answer at once.
+  setPriority(Math.min(getPriority() + 5, 19));
   const die = () => process.kill(process.pid, "SIGKILL");
   const send = (message: Message) => process.send!(message, undefined, {}, (error) => error && die());
   process.on("disconnect", die);
