@@ -62,7 +62,7 @@ export function buildReport(fy: number, rows: ClaimRow[]): Report {
         column("ABN", "text", 16),
         column("Bought", "text", 28),
         column("Receipt total", "money", 13),
-        column("Claimed on", "money", 13),
+        column("Base amount", "money", 13),
         column("Work use", "percent", 9),
         column("Amount", "money", 14),
       ],

@@ -38,6 +38,15 @@ export async function backUp(path: string): Promise<void> {
   if (S3_BUCKET) console.log("The files in your bucket are not in it.");
 }
 
+/** Synchronous, because otherwise tar goes on writing after it has reported a failure. */
+function unpack(file: string, cwd: string): void {
+  try {
+    extract({ file, cwd, sync: true, strict: true, preserveOwner: false });
+  } catch (error) {
+    throw new SetupError(`${file} cannot be read as a backup (${(error as NodeJS.ErrnoException).code}).`);
+  }
+}
+
 /** Unpacks aside and then renames, so that a bad or cut-off backup leaves nothing behind. */
 export async function restore(path: string): Promise<void> {
   const { DATA_DIR, LOG_LEVEL } = embeddedSettings();
@@ -50,9 +59,7 @@ export async function restore(path: string): Promise<void> {
       throw new SetupError(`${DATA_DIR} is not empty: set DATA_DIR to an empty folder to restore into.`);
     }
     await mkdir(draft);
-    await extract({ file, cwd: draft, strict: true, preserveOwner: false }).catch((error: NodeJS.ErrnoException) => {
-      throw new SetupError(`${file} cannot be read as a backup (${error.code}).`);
-    });
+    unpack(file, draft);
     if (!existsSync(join(draft, "database"))) throw new SetupError(`${file} is not a backup of this app.`);
 
     const { db, close } = await connectEmbedded(draft, createLogger(LOG_LEVEL));

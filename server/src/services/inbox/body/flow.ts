@@ -29,7 +29,7 @@ export class Flow {
   private style?: Row["style"];
 
   addText(text: string, style: Row["style"]) {
-    for (const [index, line] of text.split("\n").entries()) {
+    for (const [index, line] of text.split(/\r\n?|\n/).entries()) {
       if (index > 0) this.breakLine();
       // The spaces around neighbouring tags count as one, or they would look like a gap between columns.
       this.text += this.endsInSpace && /^ (?! )/.test(line) ? line.slice(1) : line;
