@@ -5,6 +5,7 @@ import { claimRows, sydneyDate } from "@tax-receipts/core";
 import { expect, onTestFinished, test } from "vitest";
 import { renewEpoch } from "../../server/src/services/installation.service.ts";
 import { receiptPdf, receiptRows } from "../../server/test/reading/draw.ts";
+import { printed } from "../../server/test/support/invoices.ts";
 import { isSettled, thisFy, until } from "../../server/test/support/client.ts";
 import { EMBEDDED, temporaryFolder } from "../../server/test/support/environment.ts";
 import { useServer } from "../../server/test/support/server.ts";
@@ -12,7 +13,7 @@ import { createDevice } from "./device.js";
 
 const server = useServer(EMBEDDED);
 
-const pdf = (date = sydneyDate()) => receiptPdf(receiptRows({ date: date.split("-").reverse().join("/") }));
+const pdf = (date = sydneyDate()) => receiptPdf(receiptRows({ date: printed(date) }));
 const byId = (documents) => Object.fromEntries(documents.map((document) => [document.id, document]));
 
 async function phoneOf(user, hooks) {

@@ -2,6 +2,7 @@ import { availableParallelism } from "node:os";
 import { sydneyDate } from "@tax-receipts/core";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { receiptPdf, receiptRows } from "../../server/test/reading/draw.ts";
+import { printed } from "../../server/test/support/invoices.ts";
 import { spawnServer } from "../../server/test/support/server-process.ts";
 import { runSchedule } from "./schedule.js";
 
@@ -17,7 +18,7 @@ const servers = [];
 let pdfs;
 
 beforeAll(async () => {
-  const readable = await receiptPdf(receiptRows({ date: sydneyDate().split("-").reverse().join("/") }));
+  const readable = await receiptPdf(receiptRows({ date: printed(sydneyDate()) }));
   pdfs = [readable, readable, readable, Buffer.from("%PDF-1.7 cut short")];
   while (servers.length < SERVERS) servers.push(await spawnServer({ READER_THREADS: "1" }));
 }, SERVERS * 120_000);

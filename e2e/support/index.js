@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { sydneyDate } from "@tax-receipts/core";
 import { afterAll, beforeAll, expect, onTestFinished } from "vitest";
 import { receiptRows } from "../../server/test/reading/draw.ts";
+import { printed } from "../../server/test/support/invoices.ts";
 import { startPhone } from "./browser.js";
 import { apiAs, startServer } from "./server.js";
 import { onboard, signIn } from "./steps.js";
@@ -12,7 +13,7 @@ export { apiAs, SIGN_IN_CODE } from "./server.js";
 export * from "./steps.js";
 
 /** An invented receipt, dated today unless `date` says otherwise, so that it falls in the free year. */
-export const receipt = (purchase) => receiptRows({ date: sydneyDate().split("-").reverse().join("/"), ...purchase });
+export const receipt = (purchase) => receiptRows({ date: printed(sydneyDate()), ...purchase });
 
 /** One server for the tests of a file. `settings` may be a function, for those that are known only once tests run. */
 export function withServer(settings = {}) {

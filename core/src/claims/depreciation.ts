@@ -3,7 +3,7 @@ import { fyOf, fyStart } from "../financial-year";
 import type { Deduction, Equipment } from "../schemas/deduction";
 
 /** Equipment that costs more than this a unit is claimed over its life. */
-export const INSTANT_CLAIM_LIMIT_CENTS = 30_000;
+const INSTANT_CLAIM_LIMIT_CENTS = 30_000;
 
 /** The life to assume where none is known. */
 export const ASSUMED_LIFE_YEARS = 5;

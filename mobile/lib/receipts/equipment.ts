@@ -1,4 +1,4 @@
-import { ASSUMED_LIFE_YEARS, type Deduction, type Equipment, INSTANT_CLAIM_LIMIT_CENTS } from "@tax-receipts/core";
+import { ASSUMED_LIFE_YEARS, type Deduction, type Equipment, isOverInstantLimit } from "@tax-receipts/core";
 
 export const ASSUMED_EQUIPMENT: Equipment = { lifeYears: ASSUMED_LIFE_YEARS, lifeAssumed: true, quantity: 1 };
 
@@ -7,4 +7,4 @@ export const isUnrecognised = (deduction: Deduction) => deduction.itemKinds.leng
 
 /** Whether being equipment would change what is claimed. */
 export const couldBeAsset = ({ category, costCents }: Pick<Deduction, "category" | "costCents">) =>
-  costCents > INSTANT_CLAIM_LIMIT_CENTS && (category === "D4" || category === "D5");
+  isOverInstantLimit(costCents, 1) && (category === "D4" || category === "D5");
