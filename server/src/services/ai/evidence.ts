@@ -1,7 +1,7 @@
 // What a provider says is believed only where the text that it was given says so too.
 import type { CalendarDate } from "@tax-receipts/core";
-import { findAmounts } from "../reading/fields/text/amounts";
-import { datesIn } from "../reading/fields/text/dates";
+import { findAmounts } from "../fields/text/amounts";
+import { datesIn } from "../fields/text/dates";
 
 /** In cents. A bare whole number, such as a postcode or a quantity, is not an amount. */
 export const amountsIn = (text: string) =>

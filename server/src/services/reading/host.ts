@@ -7,11 +7,11 @@ await host(async (): Promise<Pick<Reader, "read" | "preview">> => {
   // The threads start while the rest of the code loads.
   const [pools, { interpretPages }, { previewPage, readPages }] = await Promise.all([
     startPools(Number(process.argv[3])),
-    import("./interpret"),
+    import("../fields/interpret"),
     import("./pages"),
   ]);
   return {
-    read: async (file, today) => interpretPages(await readPages(pools, file), today),
+    read: async (file, today, hints) => interpretPages(await readPages(pools, file), today, hints),
     preview: (file, view) => previewPage(pools, file, view),
   };
 });

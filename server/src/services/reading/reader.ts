@@ -16,7 +16,7 @@ export async function startReader({ workers }: { workers: number }): Promise<Rea
   await supervisor.ready;
   return {
     concurrency: workers + 1,
-    read: (file, today) => supervisor.call("read", file, today),
+    read: (file, today, hints) => supervisor.call("read", file, today, hints),
     preview: (file, view) => supervisor.call("preview", file, view),
     close: () => supervisor.close(),
   };

@@ -1,4 +1,5 @@
-import type { CalendarDate, Document, FieldName, LineItem, MimeType } from "@tax-receipts/core";
+import type { CalendarDate, MimeType } from "@tax-receipts/core";
+import type { Hints, ReceiptFields } from "../fields/types";
 
 /** A run of text that stands apart from its neighbours. Positions are fractions of the width of the page's text. */
 export interface TextCell {
@@ -20,19 +21,6 @@ export interface TextRow {
   cells: TextCell[];
 }
 
-/** What a receipt says, not yet masked. */
-export interface ReceiptFields extends Pick<
-  Document,
-  "merchant" | "docDate" | "totalCents" | "gstCents" | "abn" | "foreign" | "isRefund"
-> {
-  lineItems: Omit<LineItem, "id">[];
-  doubtfulFields: FieldName[];
-  /** The invoice or order number, which ties an invoice to its later payment receipt. */
-  reference: string | null;
-  /** It asks for payment rather than recording one. */
-  isUnpaid: boolean;
-}
-
 export interface ReceiptFile {
   bytes: Uint8Array;
   mimeType: MimeType;
@@ -49,7 +37,7 @@ export interface Reading {
 export interface Reader {
   /** How many documents it is worth reading at once. */
   readonly concurrency: number;
-  read(file: ReceiptFile, today: CalendarDate): Promise<Reading>;
+  read(file: ReceiptFile, today: CalendarDate, hints?: Hints): Promise<Reading>;
   /** A JPEG of one page, upright, at most `width` pixels wide. */
   preview(file: ReceiptFile, view: { page: number; width: number }): Promise<Uint8Array>;
   close(): Promise<void>;

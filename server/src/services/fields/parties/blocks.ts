@@ -1,4 +1,4 @@
-import words from "../../../../../data/reading/parties.json";
+import words from "../../../../data/reading/parties.json";
 import { neighbours, type Line, type Spot } from "../text/lines";
 import { phrase } from "../text/words";
 

@@ -1,5 +1,5 @@
 import { MAX_CENTS } from "@tax-receipts/core";
-import currencies from "../../../../../data/reading/currencies.json";
+import currencies from "../../../../data/reading/currencies.json";
 import { anyOf } from "./words";
 
 export interface Amount {

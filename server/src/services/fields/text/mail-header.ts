@@ -1,13 +1,6 @@
-import type { CalendarDate } from "@tax-receipts/core";
+import type { MailHeader } from "../types";
 import { datesIn } from "./dates";
 import type { Line } from "./lines";
-
-export interface MailHeader {
-  /** The sender's name and address, as far as they are given. */
-  sender: string;
-  subject: string;
-  date: CalendarDate | null;
-}
 
 const HEADER_LINE = /^(from|forwarded by|date|sent|to|cc|reply-to|subject): ?(.*)/i;
 const FORWARDED = /^(?:fwd?|re) ?:/i;

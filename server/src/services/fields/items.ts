@@ -1,6 +1,6 @@
 import { MAX_LINE_ITEMS } from "@tax-receipts/core";
-import columns from "../../../../data/reading/items.json";
-import type { ReceiptFields } from "../types";
+import columns from "../../../data/reading/items.json";
+import type { ReceiptFields } from "./types";
 import { hasCountColumn, quantityOf } from "./quantity";
 import type { Entry } from "./sums/entries";
 import type { Charge } from "./sums/item-sums";

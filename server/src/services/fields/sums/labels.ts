@@ -1,5 +1,5 @@
-import vocabulary from "../../../../../data/reading/amount-labels.json";
-import phrases from "../../../../../data/reading/label-phrases.json";
+import vocabulary from "../../../../data/reading/amount-labels.json";
+import phrases from "../../../../data/reading/label-phrases.json";
 import { differsByOneLetter, phrase } from "../text/words";
 
 export type Concept = keyof typeof vocabulary;

@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@tax-receipts/core";
-import words from "../../../../../data/reading/dates.json";
+import words from "../../../../data/reading/dates.json";
 import { anyOf } from "./words";
 
 const MONTH = `(?<name>${anyOf([...words.months, ...words.months.map((month) => month.slice(0, 3)), "sept", "0ct", "n0v"])})`;

@@ -1,7 +1,7 @@
-import words from "../../../../../data/reading/parties.json";
+import words from "../../../../data/reading/parties.json";
 import type { Entry } from "../sums/entries";
 import { neighbour, spotsOf, type Line, type Spot } from "../text/lines";
-import type { MailHeader } from "../text/mail-header";
+import type { MailHeader } from "../types";
 import { best, phrase, squashed } from "../text/words";
 import { partyOf } from "./blocks";
 import { layoutOf, nameScore, type Layout } from "./name-score";

@@ -1,4 +1,4 @@
-import words from "../../../../../data/reading/parties.json";
+import words from "../../../../data/reading/parties.json";
 import { findAmounts } from "../text/amounts";
 import { datesIn } from "../text/dates";
 import { containing, containingGlued, madeOf, phrase, startingWith } from "../text/words";

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { extractFields } from "../../../src/services/reading/fields";
+import { extractFields } from "../../src/services/fields";
 import { outcome, rowsOf, TODAY } from "./printed";
 
 /** One purchase, in parts. Each case prints one part another way, and must read the same. */

@@ -1,5 +1,5 @@
 import type { CalendarDate, FieldName } from "@tax-receipts/core";
-import type { ReceiptFields, TextRow } from "../types";
+import type { TextRow } from "../reading/types";
 import { findCurrency, isAmerican } from "./currency";
 import { findDate } from "./date";
 import { findGst } from "./gst";
@@ -13,14 +13,18 @@ import { findSums } from "./sums/reconcile";
 import { toLines, type Line } from "./text/lines";
 import { splitMailHeader } from "./text/mail-header";
 import { withoutOverlaps } from "./text/overlap";
+import type { Extraction, Hints, ReceiptFields } from "./types";
 
 const MAX_DOUBTFUL_ROWS = 12;
 
 const isFaint = ({ cells }: Line) => cells.some(({ confidence }) => confidence < 0.9);
 
-/** What the rows say, and the indexes of scanned rows that are worth a second, closer look. */
-export function extractFields(rows: TextRow[], today: CalendarDate): { fields: ReceiptFields; doubtfulRows: number[] } {
-  const { header: mail, body: lines } = splitMailHeader(withoutOverlaps(toLines(rows)));
+const sourceOf = (line?: Line) => (line ? { row: line.row } : null);
+
+/** What a document's rows say, and where. */
+export function extractFields(rows: TextRow[], today: CalendarDate, hints: Hints = {}): Extraction {
+  const { header, body: lines } = splitMailHeader(withoutOverlaps(toLines(rows)));
+  const mail = header ?? hints.mail ?? null;
   const { entries, total, charges } = findSums(lines);
   const currency = findCurrency(lines, entries, total?.entries ?? []);
   const isForeign = currency !== "AUD";
@@ -64,5 +68,13 @@ export function extractFields(rows: TextRow[], today: CalendarDate): { fields: R
     ...(total?.charges || isForeign ? [] : charges.map(({ entry }) => entry.line)),
   ];
   const doubtfulRows = new Set(suspects.filter(({ isExact }) => !isExact).map(({ row }) => row));
-  return { fields, doubtfulRows: [...doubtfulRows].slice(0, MAX_DOUBTFUL_ROWS) };
+  const sources = {
+    merchant: sourceOf(merchant?.spot?.line),
+    docDate: sourceOf(date.date ? date.lines[0] : undefined),
+    totalCents: sourceOf(total?.entries[0]?.line),
+    gstCents: null,
+    lineItems: charges.slice(0, fields.lineItems.length).map(({ entry }) => ({ row: entry.line.row })),
+  };
+  const runnersUp = { merchant: null, docDate: null, totalCents: null };
+  return { fields, sources, runnersUp, doubtfulRows: [...doubtfulRows].slice(0, MAX_DOUBTFUL_ROWS) };
 }

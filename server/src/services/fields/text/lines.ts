@@ -1,4 +1,4 @@
-import type { TextCell, TextRow } from "../../types";
+import type { TextCell, TextRow } from "../../reading/types";
 
 export interface Line extends TextRow {
   /** Its index among the reader's rows. */

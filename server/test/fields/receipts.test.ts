@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { extractFields } from "../../../src/services/reading/fields";
+import { extractFields } from "../../src/services/fields";
 import { inventedReceipts, outcome, rowsOf, TODAY } from "./printed";
 
 describe.each(inventedReceipts())("$title", ({ text, wanted }) => {

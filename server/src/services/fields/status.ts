@@ -1,4 +1,4 @@
-import words from "../../../../data/reading/status.json";
+import words from "../../../data/reading/status.json";
 import { sizeOf, withRole, type Entry } from "./sums/entries";
 import type { Total } from "./sums/total";
 import type { Line } from "./text/lines";

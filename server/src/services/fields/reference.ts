@@ -1,4 +1,4 @@
-import words from "../../../../data/reading/status.json";
+import words from "../../../data/reading/status.json";
 import { findAmounts } from "./text/amounts";
 import { datesIn } from "./text/dates";
 import { labelsOf, spotsOf, type Line } from "./text/lines";

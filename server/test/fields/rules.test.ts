@@ -1,7 +1,7 @@
 import { MAX_CENTS, MAX_LINE_ITEMS } from "@tax-receipts/core";
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
-import { extractFields } from "../../../src/services/reading/fields";
+import { extractFields } from "../../src/services/fields";
 import { inventedReceipts, rowsOf, TODAY } from "./printed";
 
 const read = (...lines) => extractFields(rowsOf(lines.join("\n")), TODAY).fields;

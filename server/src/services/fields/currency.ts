@@ -1,4 +1,4 @@
-import currencies from "../../../../data/reading/currencies.json";
+import currencies from "../../../data/reading/currencies.json";
 import type { Entry } from "./sums/entries";
 import type { Line } from "./text/lines";
 import { anyOf, best, containing, containingGlued } from "./text/words";

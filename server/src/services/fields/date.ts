@@ -1,5 +1,5 @@
 import type { CalendarDate } from "@tax-receipts/core";
-import words from "../../../../data/reading/dates.json";
+import words from "../../../data/reading/dates.json";
 import { findAmounts } from "./text/amounts";
 import { datesIn } from "./text/dates";
 import { labelsOf, spotsOf, type Line, type Spot } from "./text/lines";
