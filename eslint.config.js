@@ -10,6 +10,46 @@ const noIo = { group: ["node:*", "react*", "expo*"], message: "core/ does no I/O
 const noDatabase = { group: ["**/db/**", "drizzle-orm", "drizzle-orm/*"], message: "Routes call services." };
 const noRoutes = { group: ["**/routes/**", "express"], message: "Services know nothing of HTTP." };
 
+const noAiSdkLater = { selector: "ImportExpression[source.value=/^openai/]", message: noAiSdk.message };
+
+// Node and Chromium have all of these, so no test here would fail. The list is from the source of Hermes 250829098.
+const message = "Hermes, which runs the app on a phone, lacks this.";
+const HERMES_LACKS = {
+  Array: ["fromAsync"],
+  Object: ["groupBy"],
+  Map: ["groupBy"],
+  RegExp: ["escape"],
+  Uint8Array: ["fromBase64", "fromHex"],
+  Intl: ["DisplayNames", "DurationFormat", "ListFormat", "Locale", "PluralRules", "RelativeTimeFormat", "Segmenter"],
+};
+const hermesRules = {
+  "no-restricted-properties": [
+    "error",
+    ...["toSorted", "toBase64", "toHex", "formatRange"].map((property) => ({ property, message })),
+    ...Object.entries(HERMES_LACKS).flatMap(([object, names]) =>
+      names.map((property) => ({ object, property, message })),
+    ),
+  ],
+  "no-restricted-globals": [
+    "error",
+    ...["Atomics", "FinalizationRegistry", "Iterator", "SharedArrayBuffer", "Temporal", "WebAssembly"].map((name) => ({
+      name,
+      message,
+    })),
+  ],
+  "no-restricted-syntax": [
+    "error",
+    noAiSdkLater,
+    { selector: "Literal[regex.flags=/v/]", message: `The v flag: ${message}` },
+    {
+      // As in `map.values().filter(...)`. `Object.values` gives an array.
+      selector:
+        "MemberExpression[property.name=/^(map|filter|flatMap|forEach|find|some|every|reduce|take|drop|toArray)$/] > CallExpression.object:matches([callee.property.name=/^(keys|values|entries)$/][arguments.length=0], [callee.property.name=matchAll])",
+      message: `An iterator's helper: ${message} Spread it into an array first.`,
+    },
+  ],
+};
+
 const restrict = (files, ...patterns) => ({ files, rules: { "no-restricted-imports": ["error", { patterns }] } });
 
 export default tseslint.config(
@@ -20,13 +60,11 @@ export default tseslint.config(
     languageOptions: { globals: globals.node },
     rules: {
       "@typescript-eslint/no-unused-vars": ["error", { argsIgnorePattern: "^_", ignoreRestSiblings: true }],
-      "no-restricted-syntax": [
-        "error",
-        { selector: "ImportExpression[source.value=/^openai/]", message: noAiSdk.message },
-      ],
+      "no-restricted-syntax": ["error", noAiSdkLater],
     },
   },
   { files: ["mobile/**"], ...reactHooks.configs.flat.recommended },
+  { files: ["core/src/**", "mobile/{app,components,lib}/**"], ignores: ["**/*.web.*"], rules: hermesRules },
   { files: ["e2e/**", "bench/**"], languageOptions: { globals: globals.browser } },
   {
     // Jest's mocks and Expo's config plugins are CommonJS.
