@@ -1,8 +1,22 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
-import { formatDate, formatMoney, MASK, maskText, maskTogether, MAX_CENTS, plainAmount } from "../src";
+import {
+  formatDate,
+  formatMoney,
+  MASK,
+  maskAtFullStrength,
+  maskText,
+  maskTogether,
+  MAX_CENTS,
+  plainAmount,
+} from "../src";
 
 const OPTIONS = { seed: 1, numRuns: 2000 };
+const maskForProvider = (text) => maskAtFullStrength([text]).join("");
+const STRENGTHS = [
+  ["kept", maskText],
+  ["sent", maskForProvider],
+];
 const WORDS = "zero one two three four five six seven eight nine".split(" ");
 const LOOK_ALIKES = { 0: "O", 1: "l", 2: "Z", 5: "S", 8: "B" };
 
@@ -42,17 +56,17 @@ const disguisedTfn = fc
   // Hyphens can happen to spell a date, as in 8765 4-3-21, and a date is allowed.
   .filter((tfn) => !/-\p{N}{1,2}-\p{N}{2}/u.test(tfn));
 
-it("leaves no digit of a disguised TFN in a receipt, and takes nothing else", () => {
+it.each(STRENGTHS)("leaves no digit of a disguised TFN in what is %s, and takes nothing else", (_, mask) => {
   const property = fc.property(receipt, disguisedTfn, receipt, (before, tfn, after) => {
     const bare = (text) => text.replace(/\s/g, "");
-    expect(bare(maskText(`${before}${tfn} ${after}`))).toBe(bare(before + MASK + after));
+    expect(bare(mask(`${before}${tfn} ${after}`))).toBe(bare(before + MASK + after));
   });
   fc.assert(property, OPTIONS);
 });
 
 it("lets amounts and dates through, side by side in any order", () => {
   fc.assert(
-    fc.property(receipt, (text) => maskText(text) === text),
+    fc.property(receipt, (text) => maskForProvider(text) === text),
     OPTIONS,
   );
 });
@@ -64,17 +78,26 @@ it("masks a TFN that is cut anywhere between two texts", () => {
   fc.assert(property, OPTIONS);
 });
 
-it("changes nothing the second time", () => {
-  const fragment = fc.oneof(
-    fc.nat(99_999).map(String),
-    fc.nat(999).map(String),
-    fc.constantFrom(..." .,-/:$|%\n", " ", "TFN ", "S", " I ", "one", " km", " and ", " May ", "x", MASK),
-    amount,
-    date,
-  );
-  const property = fc.property(fc.array(fragment, { maxLength: 12 }), (fragments) => {
-    const once = maskText(fragments.join(""));
-    expect(maskText(once)).toBe(once);
+const fragment = fc.oneof(
+  fc.nat(99_999).map(String),
+  fc.nat(999).map(String),
+  fc.constantFrom(..." .,-/:$|%\n", " ", "TFN ", "S", " I ", "one", " km", " and ", " May ", "x", MASK),
+  amount,
+  date,
+);
+const jumble = fc.array(fragment, { maxLength: 12 }).map((fragments) => fragments.join(""));
+
+it.each(STRENGTHS)("changes nothing the second time in what is %s", (_, mask) => {
+  const property = fc.property(jumble, (text) => {
+    expect(mask(mask(text))).toBe(mask(text));
+  });
+  fc.assert(property, OPTIONS);
+});
+
+it("sends no more digits of a stored text than it would of the original", () => {
+  const digitsSent = (text) => maskForProvider(text).replace(/\D/g, "").length;
+  const property = fc.property(jumble, (text) => {
+    expect(digitsSent(maskText(text))).toBeLessThanOrEqual(digitsSent(text));
   });
   fc.assert(property, OPTIONS);
 });

@@ -5,8 +5,12 @@ import { MASK, readTokens, type Token } from "./tokens";
 
 export { MASK };
 
-const LONG_RUN = 6;
 const TFN_LENGTH = 9;
+const LEGACY_TFN_LENGTH = 8;
+
+/** The mask's two strengths, as the shortest unlabelled run that each takes. */
+const WHOLE_TFN = LEGACY_TFN_LENGTH;
+const MOST_OF_A_TFN = 6;
 /** How many characters may lie between a label and its number, or between the parts of one number. */
 const REACH = 40;
 /** Validators disagree on the weights of an old eight-digit TFN, so either set counts. */
@@ -37,7 +41,7 @@ const extended = (digits: string, more: string) => (digits.length > TFN_LENGTH ?
 const isTfn = (digits: string) => digits.length === TFN_LENGTH && isValidTfn(digits);
 
 const isLegacyTfn = (digits: string) =>
-  digits.length === 8 &&
+  digits.length === LEGACY_TFN_LENGTH &&
   LEGACY_WEIGHTS.some((weights) => weights.reduce((sum, weight, i) => sum + weight * Number(digits[i]), 0) % 11 === 0);
 
 /**
@@ -92,17 +96,17 @@ function readRuns(text: string, take: (run: Run) => void): void {
 }
 
 /** The part of a run that must go, judged on its own. */
-function suspectPart(run: Run): Span | null {
+function suspectPart(run: Run, shortestRun: number): Span | null {
   const { core, digits } = run;
   if (!core) return isTfn(digits) ? run : null;
   if (core.digits.length >= TFN_LENGTH) return core;
   if (digits.length >= TFN_LENGTH || isLegacyTfn(digits)) return run;
-  if (core.digits.length >= LONG_RUN) return core;
+  if (core.digits.length >= shortestRun) return core;
   return run.labelled && core.digits.length > 1 && !isYear(core.digits) ? core : null;
 }
 
 /** In order of position. */
-function findSuspects(text: string): Span[] {
+function findSuspects(text: string, shortestRun: number): Span[] {
   const suspects: Span[] = [];
   // The latest runs, which may spell a TFN across the words between them: "876, next 543 and last 210".
   let parts: Run[] = [];
@@ -122,17 +126,17 @@ function findSuspects(text: string): Span[] {
       while ((suspects.at(-1)?.start ?? -1) >= (parts[0]?.start ?? 0)) suspects.pop();
       suspects.push(...parts);
     } else {
-      const suspect = suspectPart(run);
+      const suspect = suspectPart(run, shortestRun);
       if (suspect) suspects.push(suspect);
     }
   });
   return suspects;
 }
 
-/** Masks texts that are read one after another, such as chat turns, so that a TFN split between them is caught. */
-export function maskTogether(texts: readonly string[]): string[] {
+/** The texts are read one after another, so that a TFN split between them is caught. */
+function mask(texts: readonly string[], shortestRun: number): string[] {
   const whole = texts.join("\n");
-  const suspects = findSuspects(whole);
+  const suspects = findSuspects(whole, shortestRun);
   let next = 0;
   let end = -1;
   return texts.map((text) => {
@@ -148,5 +152,11 @@ export function maskTogether(texts: readonly string[]): string[] {
   });
 }
 
-/** Replaces every number that could be a tax file number, and leaves the rest of the text exactly as it is. */
+/** For texts that we keep, such as chat turns. They lose only what could be a whole TFN, or follows a TFN's label. */
+export const maskTogether = (texts: readonly string[]) => mask(texts, WHOLE_TFN);
+
+/** The same for one text. All else stays exactly as it is. */
 export const maskText = (text: string) => maskTogether([text]).join("");
+
+/** For texts that leave the server. They also lose any run that could be most of a TFN. */
+export const maskAtFullStrength = (texts: readonly string[]) => mask(texts, MOST_OF_A_TFN);

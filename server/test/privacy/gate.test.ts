@@ -34,3 +34,7 @@ test.each([
   expect(messages.filter(({ message }) => message.includes("talks to the AI provider"))).toHaveLength(errors);
   expect(messages).toHaveLength(errors);
 });
+
+test("six digits that the store keeps do not pass", () => {
+  expect(gate([{ role: "user", content: "It starts 876 543" }]).text).toBe(`It starts ${MASK}`);
+});

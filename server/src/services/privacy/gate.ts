@@ -1,4 +1,4 @@
-import { maskTogether } from "@tax-receipts/core";
+import { maskAtFullStrength } from "@tax-receipts/core";
 
 export interface Turn {
   role: "system" | "user" | "assistant";
@@ -15,9 +15,9 @@ class GatedPayload {
 
   constructor(turns: readonly Turn[]) {
     // The user's turns are read on their own first, since our replies would part a TFN that they typed in pieces.
-    const typed = maskTogether(turns.filter(({ role }) => role === "user").map(({ content }) => content));
+    const typed = maskAtFullStrength(turns.filter(({ role }) => role === "user").map(({ content }) => content));
     const contents = turns.map(({ role, content }) => (role === "user" ? (typed.shift() ?? "") : content));
-    this.#turns = withContents(turns, maskTogether(contents));
+    this.#turns = withContents(turns, maskAtFullStrength(contents));
   }
 
   get turns(): Turn[] {
