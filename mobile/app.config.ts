@@ -57,6 +57,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     "expo-router",
+    "expo-background-task",
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 180, backgroundColor: NAVY }],
     [
       "expo-camera",
