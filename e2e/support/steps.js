@@ -1,5 +1,5 @@
 // What a user does, found by role and accessible name.
-import { SIGN_IN_CODE } from "./server.js";
+import { codeFor, rememberCode } from "../../server/test/support/client.ts";
 
 /** Screens further down the stack stay in the page, hidden. */
 const shown = (locator) => locator.filter({ visible: true });
@@ -16,10 +16,12 @@ export const tap = (scope, name) => button(scope, name).click();
 export const choose = (scope, name) => byRole(scope, "radio", name).click();
 export const openTab = (page, name) => byRole(page, "tab", name).click();
 
-export async function signIn(page, email) {
+export async function signIn(page, email, code = codeFor(email)) {
   await field(page, "Email").fill(email);
-  await field(page, "Sign-in code").fill(SIGN_IN_CODE);
-  await tap(page, "Sign in");
+  await field(page, "Sign-in code").fill(code);
+  const isSignIn = (reply) => reply.url().endsWith("/auth/session") && reply.request().method() === "POST";
+  const [reply] = await Promise.all([page.waitForResponse(isSignIn), tap(page, "Sign in")]);
+  if (reply.ok()) await rememberCode(new URL(reply.url()).origin, await reply.json());
 }
 
 export async function onboard(page, { occupation = /^Trade/, tfn } = {}) {

@@ -21,7 +21,7 @@ const COMMANDS: Record<string, Command> = {
   },
   "sign-in-code": {
     takes: ["[EMAIL]"],
-    does: "print one person's sign-in code, or the operator's",
+    does: "print one person's sign-in code, or the invitation",
     run: async ([email]) => (await import("./commands/accounts")).printSignInCode(email),
   },
   "link-account": {

@@ -47,6 +47,9 @@ export const signInSchema = z.discriminatedUnion("provider", [
 ]);
 export type SignIn = z.infer<typeof signInSchema>;
 
+/** The code is null where a provider signs people in. */
+export const personalCodeSchema = z.object({ code: z.string().nullable() });
+
 export const userSchema = z.object({ id: idSchema, email: z.string(), createdAt: momentSchema });
 export type User = z.infer<typeof userSchema>;
 

@@ -7,6 +7,7 @@ import { Button, Card, Checkbox, Text } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { saveProfile, saveTfn } from "@/lib/store/account";
+import { PersonalCode } from "./PersonalCode";
 import { ProfileFields, profileFormSchema } from "./ProfileFields";
 import { TfnField } from "./TfnField";
 
@@ -34,6 +35,7 @@ export function OnboardingForm() {
 
   return (
     <FormProvider {...form}>
+      <PersonalCode />
       <Text color="muted">{t("auth.onboarding.intro")}</Text>
       <ProfileFields />
       <TfnField optional />

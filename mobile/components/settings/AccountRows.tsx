@@ -1,3 +1,4 @@
+import { PersonalCode } from "@/components/auth/PersonalCode";
 import { confirm, Group, Row, Section, toast } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
@@ -31,6 +32,7 @@ export function AccountRows() {
 
   return (
     <Section label={t("settings.account.title")}>
+      <PersonalCode />
       <Group>
         <Row
           icon="log-out-outline"

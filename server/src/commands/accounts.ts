@@ -5,7 +5,8 @@ import { readSettings } from "../config/settings";
 import { SetupError } from "../config/setup-error";
 import { connect } from "../db/connect";
 import { linkAccount } from "../services/accounts/identity";
-import { operatorCode, personalCode } from "../services/accounts/local-sign-in";
+import { invitationCode, personalCode } from "../services/accounts/local-sign-in";
+import { openStorage } from "../services/storage/storage.service";
 
 function parseEmail(typed: string): string {
   const { data } = emailSchema.safeParse(typed);
@@ -13,12 +14,13 @@ function parseEmail(typed: string): string {
   return data;
 }
 
-/** Needs only the key, so it works while the server runs. */
-export function printSignInCode(email?: string): void {
+/** Needs no database, so it works while the server runs. */
+export async function printSignInCode(email?: string): Promise<void> {
   const settings = readSettings();
   if (settings.OIDC_ISSUER) throw new SetupError("OIDC_ISSUER is set, so sign-in codes are off.");
-  const secrets = { settings, keys: loadKeys(settings) };
-  console.log(email ? personalCode(secrets, parseEmail(email)) : operatorCode(secrets));
+  const keys = loadKeys(settings);
+  const secrets = { settings, keys, storage: await openStorage(settings, keys) };
+  console.log(email ? await personalCode(secrets, parseEmail(email)) : invitationCode(secrets));
 }
 
 export async function link(email: string, subject: string): Promise<void> {

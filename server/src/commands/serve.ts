@@ -1,16 +1,16 @@
 import { readSettings } from "../config/settings";
 import { type RunningServer, startServer } from "../server";
-import { operatorCode } from "../services/accounts/local-sign-in";
+import { invitationCode } from "../services/accounts/local-sign-in";
 import { warmUp } from "../services/reading/warm-up";
 
 function greeting({ context, port, smtpPort }: RunningServer): string {
   const { HOST, DATA_DIR, DATABASE_URL, OIDC_ISSUER, SIGN_IN_CODE } = context.settings;
   const host = HOST.includes(":") ? `[${HOST}]` : HOST;
-  const code = SIGN_IN_CODE ? "as set in SIGN_IN_CODE" : operatorCode(context);
+  const code = SIGN_IN_CODE ? "as set in SIGN_IN_CODE" : invitationCode(context);
   return [
     "Tax Receipt Assistant is ready.",
     port && `  Open          http://${host}:${port}`,
-    port && !OIDC_ISSUER && `  Sign-in code  ${code}`,
+    port && !OIDC_ISSUER && `  Sign-in code  ${code} (an invitation: it makes new accounts only)`,
     smtpPort && `  Mail          ${host}:${smtpPort}`,
     !DATABASE_URL && `  Data          ${DATA_DIR}`,
   ]

@@ -1,5 +1,6 @@
 import {
   entitlementSchema,
+  personalCodeSchema,
   profileInputSchema,
   profileSchema,
   referenceSchema,
@@ -11,8 +12,9 @@ import {
 import { bearerToken } from "../middleware/auth.middleware";
 import { deleteAccount } from "../services/accounts/account.service";
 import { entitlementOf, purchase } from "../services/accounts/entitlement.service";
+import { personalCode } from "../services/accounts/local-sign-in";
 import { requireProfile, saveProfile } from "../services/accounts/profile.service";
-import { signIn, signOut } from "../services/accounts/session.service";
+import { signIn, signOut, signOutEverywhere } from "../services/accounts/session.service";
 import { deleteTfn, saveTfn } from "../services/accounts/vault.service";
 import { referenceFor } from "../services/tax-data";
 import { route } from "./route";
@@ -32,6 +34,21 @@ export const accountRoutes = [
     path: "/auth/session",
     summary: "End this session",
     handle: ({ context, request }) => signOut(context.db, bearerToken(request)),
+  }),
+  route({
+    method: "delete",
+    path: "/auth/sessions",
+    summary: "End every session of this account",
+    handle: ({ context, account }) => signOutEverywhere(context.db, account.user.id),
+  }),
+  route({
+    method: "get",
+    path: "/auth/code",
+    summary: "The caller's personal sign-in code",
+    reply: personalCodeSchema,
+    handle: async ({ context, account }) => ({
+      code: context.settings.OIDC_ISSUER ? null : await personalCode(context, account.user.email),
+    }),
   }),
   route({
     method: "get",
@@ -95,6 +112,6 @@ export const accountRoutes = [
     method: "delete",
     path: "/account",
     summary: "Delete the account and all that it holds",
-    handle: ({ context, account }) => deleteAccount(context, account.user.id),
+    handle: ({ context, account }) => deleteAccount(context, account.user),
   }),
 ];

@@ -1,8 +1,10 @@
 import { generateKeyPairSync } from "node:crypto";
 import { jwtDecrypt } from "jose";
 import { describe, expect, test } from "vitest";
+import { deriveKeys } from "../../src/config/keys";
 import { tfnVault } from "../../src/db/schema/accounts";
-import { client, signIn } from "../support/client";
+import { personalCode } from "../../src/services/accounts/local-sign-in";
+import { client, codeFor, SIGN_IN_CODE, signIn } from "../support/client";
 import { inDays, setClock } from "../support/clock";
 import { useServer } from "../support/server";
 import { runCli } from "../support/server-process";
@@ -13,7 +15,7 @@ const server = useServer({ AGENT_PUBLIC_KEY: agent.publicKey.export({ type: "spk
 describe("local sign-in", () => {
   test("an address is one account however it is typed, with no profile at first", async () => {
     const first = await signIn(server.url, "casey@example.test");
-    expect((await signIn(server.url, " Casey@Example.TEST ")).id).toBe(first.id);
+    expect((await signIn(server.url, " Casey@Example.TEST ", codeFor(first.email))).id).toBe(first.id);
     expect((await first.call("GET", "/profile")).status).toBe(404);
   });
 
@@ -21,6 +23,37 @@ describe("local sign-in", () => {
     const code = (await runCli(["sign-in-code", "Robin@example.test"], server.env).exited).output.trim();
     await signIn(server.url, "robin@example.test", code.toUpperCase().replaceAll("-", " "));
     await expect(signIn(server.url, "casey@example.test", code)).rejects.toThrow("401");
+  });
+
+  test("the printed code makes an account, and cannot open one", async () => {
+    const attempts = await Promise.allSettled(
+      [1, 2, 3].map(() => signIn(server.url, "lee@example.test", SIGN_IN_CODE)),
+    );
+    expect(attempts.filter(({ status }) => status === "fulfilled")).toHaveLength(1);
+    await expect(signIn(server.url, "LEE@example.test", SIGN_IN_CODE)).rejects.toThrow(/401.*personal code/);
+  });
+
+  test("the code of a deleted account does not open the next one at that address", async () => {
+    const email = "sam@example.test";
+    await (await signIn(server.url, email)).must("DELETE", "/account");
+    const oldCode = codeFor(email);
+    const next = await signIn(server.url, email, SIGN_IN_CODE);
+    await expect(signIn(server.url, email, oldCode)).rejects.toThrow("401");
+    const recovered = (await runCli(["sign-in-code", email], server.env).exited).output.trim();
+    expect(await next.must("GET", "/auth/code")).toEqual({ code: recovered });
+  });
+
+  test("a personal code that the first release printed is still the same", async () => {
+    const secrets = { ...server.context(), keys: deriveKeys("k".repeat(32)) };
+    expect(await personalCode(secrets, "robin@example.test")).toBe("31b4-63ab-1cc1-4942");
+  });
+
+  test("signing out everywhere ends one account's sessions", async () => {
+    const [phone, stranger] = [await server.newUser(), await server.newUser()];
+    const laptop = await signIn(server.url, phone.email);
+    await phone.must("DELETE", "/auth/sessions");
+    const replies = await Promise.all([phone, laptop, stranger].map((user) => user.call("GET", "/profile")));
+    expect(replies.map(({ status }) => status)).toEqual([401, 401, 200]);
   });
 
   test("a token is never stored or logged, and ends on sign-out or after 90 days", async () => {

@@ -86,8 +86,18 @@ export function client(url, token = undefined) {
   };
 }
 
-export async function signIn(url, email, code = SIGN_IN_CODE) {
+const personalCodes = new Map();
+
+/** The invitation until the address has signed in, and its personal code from then on. */
+export const codeFor = (email) => personalCodes.get(email) ?? SIGN_IN_CODE;
+
+export async function rememberCode(url, { token, user }) {
+  personalCodes.set(user.email, (await client(url, token).must("GET", "/auth/code")).code);
+}
+
+export async function signIn(url, email, code = codeFor(email)) {
   const { token, user } = await client(url).must("POST", "/auth/session", { provider: "local", token: code, email });
+  await rememberCode(url, { token, user });
   return { ...client(url, token), id: user.id, email };
 }
 

@@ -6,6 +6,7 @@ import { profiles, subscriptions, tfnVault, users } from "../../db/schema/accoun
 import type { Db } from "../../db/types";
 import { needsSubscription, notSignedIn } from "../api-error";
 import type { Taxpayer } from "../deductions/types";
+import { renewPersonalCode } from "./local-sign-in";
 
 const UPLOAD_GRACE_SECONDS = 3600;
 
@@ -57,7 +58,9 @@ export function requireSubscriber(account: Account): void {
 }
 
 /** Every row goes at once, sessions and the inbox address among them. Jobs remove the files. */
-export async function deleteAccount({ db, jobs }: Context, userId: string): Promise<void> {
+export async function deleteAccount(context: Context, { id: userId, email }: User): Promise<void> {
+  const { db, jobs, settings } = context;
+  if (!settings.OIDC_ISSUER) await renewPersonalCode(context, email);
   await db.transaction(async (tx) => {
     await tx.delete(users).where(eq(users.id, userId));
     await jobs.add(tx, "remove-files", { folder: userId });

@@ -12,27 +12,31 @@ import { verifyLocalCode } from "./local-sign-in";
 import type { Identity } from "./identity";
 
 const SESSION_DAYS = 90;
+const INVITATION_USED =
+  "This address already has an account, which only its personal code opens. Find that in Settings on a device that is signed in, or ask whoever runs the server.";
 
 const hashOf = (token: string) => createHash("sha256").update(token).digest("hex");
 
-async function identify(context: Context, request: SignIn): Promise<Identity> {
+async function identify(context: Context, request: SignIn): Promise<{ identity: Identity; isInvitation?: boolean }> {
   const { verifyIdToken } = context;
-  if (request.provider === "oidc" && verifyIdToken) return verifyIdToken(request.token);
+  if (request.provider === "oidc" && verifyIdToken) return { identity: await verifyIdToken(request.token) };
   if (request.provider === "local" && !verifyIdToken) return verifyLocalCode(context, request);
   throw notSignedIn("This server does not offer that way of signing in.");
 }
 
 export async function signIn(context: Context, request: SignIn): Promise<Session> {
-  const identity = await identify(context, request);
+  const { identity, isInvitation } = await identify(context, request);
   const token = randomBytes(32).toString("base64url");
   await context.db.transaction(async (tx) => {
-    const known = await tx
-      .insert(users)
-      .values({ ...identity, carriedThroughFy: fyOf(sydneyDate()) })
-      .onConflictDoUpdate({ target: [users.issuer, users.subject], set: { email: identity.email } })
-      .returning({ userId: users.id });
-    const session = { tokenHash: hashOf(token), expiresAt: daysFromNow(SESSION_DAYS) };
-    await tx.insert(sessions).values(known.map(({ userId }) => ({ ...session, userId })));
+    const insert = tx.insert(users).values({ ...identity, carriedThroughFy: fyOf(sydneyDate()) });
+    const upsert = isInvitation
+      ? insert.onConflictDoNothing()
+      : insert.onConflictDoUpdate({ target: [users.issuer, users.subject], set: { email: identity.email } });
+    const [user] = await upsert.returning({ id: users.id });
+    if (!user) throw notSignedIn(INVITATION_USED);
+    await tx
+      .insert(sessions)
+      .values({ tokenHash: hashOf(token), userId: user.id, expiresAt: daysFromNow(SESSION_DAYS) });
   });
   const { user, profile } = await authenticate(context.db, token);
   return { token, user, profile };
@@ -49,6 +53,10 @@ export const authenticate = async (db: Db, token: string): Promise<Account> =>
 
 export async function signOut(db: Db, token: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.tokenHash, hashOf(token)));
+}
+
+export async function signOutEverywhere(db: Db, userId: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.userId, userId));
 }
 
 export async function removeExpiredSessions(db: Db): Promise<void> {
