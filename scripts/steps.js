@@ -9,7 +9,7 @@ const inProject = (path) => join(fileURLToPath(new URL("..", import.meta.url)), 
 const WEB_SOURCES = [
   "package-lock.json",
   "core/src",
-  ...["app", "app.config.ts", "assets", "components", "lib", "public"].map((name) => `mobile/${name}`),
+  ...["app", "app.config.ts", "assets", "components", "index.ts", "lib", "public"].map((name) => `mobile/${name}`),
 ];
 
 /** When a file, or anything in a folder, last changed. Zero when it is missing. */

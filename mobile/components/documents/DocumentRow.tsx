@@ -1,18 +1,17 @@
 import { type Document, effectiveDate, type FieldName, formatDay, formatMoney } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { memo, useRef } from "react";
-import { Image, View } from "react-native";
+import { View } from "react-native";
 import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Badge, Icon, Inline, Text, Touchable } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { claimedCents, type Standing, standingOf, titleOf } from "@/lib/receipts/standing";
-import { useDocumentImage } from "@/lib/store/files";
 import { makeStyles, space, type Tone } from "@/lib/theme";
 import { deleteAfterAsking } from "./delete-document";
+import { Thumbnail } from "./Thumbnail";
 
 const TONES: Partial<Record<Standing, Tone>> = { review: "warning", claimed: "success", failed: "danger" };
-const SOURCE_ICONS = { camera: "image-outline", email: "mail-outline", share: "document-outline" } as const;
 
 export const DocumentRow = memo(function DocumentRow({ document }: { document: Document }) {
   const styles = useStyles();
@@ -50,17 +49,6 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: D
     </Swipeable>
   );
 });
-
-function Thumbnail({ document }: { document: Document }) {
-  const styles = useStyles();
-  const { uri } = useDocumentImage(document, { size: "thumbnail" });
-  if (uri) return <Image source={{ uri }} resizeMethod="resize" aria-hidden style={styles.thumbnail} />;
-  return (
-    <View style={styles.thumbnail}>
-      <Icon name={document.locked ? "lock-closed-outline" : SOURCE_ICONS[document.source]} color="muted" />
-    </View>
-  );
-}
 
 function Summary({ document }: { document: Document }) {
   const styles = useStyles();
@@ -111,15 +99,6 @@ const useStyles = makeStyles((colors) => ({
   frame: { marginBottom: -1, borderWidth: 1, borderColor: colors.border },
   opaque: { backgroundColor: colors.card },
   row: { flexDirection: "row", alignItems: "center", gap: space.md, padding: space.md },
-  thumbnail: {
-    width: 42,
-    height: 48,
-    alignItems: "center",
-    justifyContent: "center",
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.inset,
-  },
   summary: { flex: 1, gap: 3 },
   heading: { alignItems: "flex-start" },
   details: { justifyContent: "space-between" },

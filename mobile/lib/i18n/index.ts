@@ -10,8 +10,22 @@ import inbox from "./en-AU/inbox.json";
 import paywall from "./en-AU/paywall.json";
 import review from "./en-AU/review.json";
 import settings from "./en-AU/settings.json";
+import waiting from "./en-AU/waiting.json";
 
-const translation = { auth, capture, chat, common, deductions, documents, home, inbox, paywall, review, settings };
+const translation = {
+  auth,
+  capture,
+  chat,
+  common,
+  deductions,
+  documents,
+  home,
+  inbox,
+  paywall,
+  review,
+  settings,
+  waiting,
+};
 
 declare module "i18next" {
   interface CustomTypeOptions {
