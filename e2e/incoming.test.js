@@ -62,7 +62,7 @@ test("a share waits through a restart, sign-in and onboarding, and can be declin
   await share(page, "Early.pdf", await receiptPdf(receipt()));
   await see(page, "Your shared file is kept. Sign in to add it.");
   await share(page, "Notes.pdf", Buffer.from("Just some notes"));
-  await see(page, /^Notes.pdf: This file is not a JPEG.* Sign in to add it/);
+  await see(page, /^Notes.pdf wasn't kept. This file is not a JPEG.* The other file is kept. Sign in to add it/);
 
   await page.reload();
   const email = newEmail();

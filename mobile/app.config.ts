@@ -37,6 +37,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_ID,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // "Save Image" in the share sheet ends the app without the first, and the App Store refuses it without the second.
+      NSPhotoLibraryAddUsageDescription: "Tax Receipts adds a receipt to your photos only when you choose Save Image.",
+      NSPhotoLibraryUsageDescription: "Tax Receipts reads only the photos that you choose to share with it.",
+    },
   },
   android: {
     package: APP_ID,
@@ -58,6 +63,8 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "expo-background-task",
+    // Built with the iOS 27 SDK, an app with no scene ends at launch.
+    ["expo-build-properties", { ios: { enableSceneSupport: true } }],
     ["expo-splash-screen", { image: "./assets/splash.png", imageWidth: 180, backgroundColor: NAVY }],
     [
       "expo-camera",
@@ -80,6 +87,7 @@ const config: ExpoConfig = {
     ],
     "./plugins/async-storage-size",
     "./plugins/no-icloud-backup",
+    "./plugins/patched-libraries",
   ],
 };
 

@@ -36,8 +36,12 @@ export function install() {
   const record = "node_modules/.package-lock.json";
   if (!isStale(record, ["package-lock.json"])) return;
   run("Installing libraries", "npm install --include=dev --ignore-scripts --no-save --no-audit --no-fund");
+  patchLibraries();
   utimesSync(inProject(record), new Date(), new Date());
 }
+
+/** Mends the native code of libraries. It changes nothing that is already patched. */
+export const patchLibraries = () => run("Patching libraries", "npm exec --no -- patch-package --error-on-fail");
 
 export function buildWeb() {
   if (!isStale("mobile/dist/index.html", WEB_SOURCES)) return;

@@ -35,7 +35,7 @@ export async function onboard(page, { occupation = /^Trade/, tfn } = {}) {
 
 /** From Home. Takes `{ name, mimeType, buffer }` or paths. */
 export async function importFiles(page, ...files) {
-  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(page, "Import PDF")]);
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap(page, /^Import PDF/)]);
   await chooser.setFiles(files);
 }
 

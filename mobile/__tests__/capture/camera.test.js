@@ -18,9 +18,9 @@ jest.mock("expo-router", () => ({ useIsFocused: () => true }));
 const button = (name) => screen.getByRole("button", { name });
 const cameraView = () => screen.UNSAFE_getByType("CameraView");
 
-async function open({ granted, torch = false }) {
+async function open({ granted, torch = false, savedCount = 0 }) {
   Camera.requestCameraPermissionsAsync.mockResolvedValue({ granted });
-  render(<CameraStep page={null} savedCount={0} torch={torch} onTorch={jest.fn()} onPhoto={jest.fn()} />);
+  render(<CameraStep page={null} savedCount={savedCount} torch={torch} onTorch={jest.fn()} onPhoto={jest.fn()} />);
   await act(async () => {});
 }
 
@@ -39,7 +39,7 @@ it("explains a denied camera, links to Settings, and still imports", async () =>
   expect(screen.getByText("The camera is turned off")).toBeOnTheScreen();
   fireEvent.press(button("Open Settings"));
   expect(openSettings).toHaveBeenCalled();
-  await act(async () => fireEvent.press(button("Import PDF")));
+  await act(async () => fireEvent.press(button("Import PDF or photo")));
   expect(getDocumentAsync).toHaveBeenCalledWith({ multiple: true, type: expect.arrayContaining(["application/pdf"]) });
 });
 
@@ -52,9 +52,14 @@ it("starts by itself, with no second prompt, when the user comes back having all
   expect(Camera.requestCameraPermissionsAsync).toHaveBeenCalledTimes(1);
 });
 
+it("has nothing under a second tap on Next receipt", async () => {
+  await open({ granted: true, savedCount: 1 });
+  expect(screen.queryByRole("button", { name: /^Import/ })).toBeNull();
+});
+
 it("offers import when the camera cannot start", async () => {
   await open({ granted: true });
   fireEvent(cameraView(), "mountError");
   expect(screen.getByText("The camera didn't start")).toBeOnTheScreen();
-  expect(button("Import PDF")).toBeEnabled();
+  expect(button("Import PDF or photo")).toBeEnabled();
 });

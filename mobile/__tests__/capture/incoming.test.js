@@ -147,6 +147,12 @@ describe("a share on Android", () => {
     expect(mockNative.pending).toBeNull();
   });
 
+  it("keeps the other files when one is listed by its address alone", async () => {
+    mockNative.pending = { files: [{ contentUri: "content://mail/denied" }, androidFile("a.pdf", pdf())] };
+    await startListening();
+    expect(sheet()).toMatchObject({ shares: [{ name: "a.pdf" }], refused: [{ code: "file_unreadable" }] });
+  });
+
   it("stores no TFN from a file's name", async () => {
     mockNative.pending = { files: [androidFile("TFN 876 543 210 statement.pdf", pdf())] };
     await startListening();
@@ -179,11 +185,13 @@ describe("a share on iOS", () => {
   const group = new Directory(Paths.bundle, "AppGroup");
 
   /** Does what the extension does, and gives the link with which it opens the app. */
-  function shareFromExtension(type = "file") {
-    const { uri } = elsewhere("AppGroup/6F1C2A9E-0B7D-4E55-9A31-5C8E7D2F4B10.pdf", pdf());
-    const list = type === "file" ? { files: [{ path: uri, fileName: "Invoice.pdf" }] } : { weburls: [{ url: "" }] };
-    mockNative.pending = JSON.stringify({ type, ...list });
-    return `taxreceipts://dataUrl=taxreceiptsShareKey?nonce=1#${type}`;
+  function shareFromExtension(...notCopied) {
+    const { uri } = elsewhere("AppGroup/6F1C2A9E-0B7D-4E55-9A31-5C8E7D2F4B10.shared", pdf());
+    mockNative.pending = JSON.stringify({
+      type: "file",
+      files: [...notCopied, { path: uri, fileName: "Invoice.pdf" }],
+    });
+    return "taxreceipts://dataUrl=taxreceiptsShareKey?nonce=1#file";
   }
 
   beforeEach(() => {
@@ -200,9 +208,11 @@ describe("a share on iOS", () => {
     expect(group.list()).toEqual([]);
   });
 
-  it("is taken by an open app, also when the library lists only the web address that came with it", async () => {
+  it("is taken by an open app, which names a file that the extension could not copy", async () => {
     await startListening();
-    await mockNative.listeners.url({ url: shareFromExtension("weburl") });
+    const path = new File(group, "0A1C2A9E-0B7D-4E55-9A31-5C8E7D2F4B10.shared").uri;
+    await mockNative.listeners.url({ url: shareFromExtension({ path, fileName: "In the cloud.pdf" }) });
+    expect(sheet().refused).toMatchObject([{ name: "In the cloud.pdf", code: "file_unreadable" }]);
     await confirm();
     expect(uploads()).toEqual([pdf()]);
   });

@@ -12,9 +12,10 @@ const nameOf = (element) => element.$["android:name"];
 let manifest;
 
 beforeAll(async () => {
-  for (const name of ["app.config.ts", "package.json", "plugins", "assets"]) {
+  for (const name of ["app.config.ts", "package.json", "assets"]) {
     cpSync(join(__dirname, "../..", name), join(project, name), { recursive: true });
   }
+  symlinkSync(join(__dirname, "../../plugins"), join(project, "plugins"), "junction");
   const expo = dirname(require.resolve("expo/package.json"));
   symlinkSync(dirname(expo), join(project, "node_modules"), "junction");
   execFileSync(process.execPath, [join(expo, "bin/cli"), "prebuild", "--no-install"], {
@@ -60,16 +61,45 @@ describe("Android", () => {
     expect(updates.$["android:value"]).toBe("false");
   });
 
+  it("is built with a share module that catches an unreadable share", () => {
+    const source = read(
+      "node_modules/expo-share-intent/android/src/main/java/expo/modules/shareintent/ExpoShareIntentModule.kt",
+    );
+    expect(source).toMatch(/OnNewIntent \{\s+try \{/);
+    expect(source).toContain("uris.map { getFileInfoOrUri(it) }");
+  });
+
   it("has room for years of records", () => {
     expect(read("android/gradle.properties")).toContain("AsyncStorage_db_size_in_MB=512");
   });
 });
 
 describe("iOS", () => {
-  it("has a prompt for the camera, and none for the microphone, photos, location or Face ID", () => {
+  it("has prompts for the camera and photos, and none for the microphone, location or Face ID", () => {
     const info = plist.parse(read("ios/TaxReceipts/Info.plist"));
-    expect(Object.keys(info).filter((key) => key.endsWith("UsageDescription"))).toEqual(["NSCameraUsageDescription"]);
+    expect(
+      Object.keys(info)
+        .filter((key) => key.endsWith("UsageDescription"))
+        .sort(),
+    ).toEqual(["NSCameraUsageDescription", "NSPhotoLibraryAddUsageDescription", "NSPhotoLibraryUsageDescription"]);
     expect(info.UIFileSharingEnabled).toBeFalsy();
+  });
+
+  it("starts in a scene, whose delegate passes links and shares on to the app's", () => {
+    const { UISceneConfigurations } = plist.parse(read("ios/TaxReceipts/Info.plist")).UIApplicationSceneManifest;
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ]);
+    const delegate = read("ios/TaxReceipts/AppDelegate.swift");
+    expect(delegate).toContain("class AppDelegate: ExpoAppDelegate, ExpoReactNativeFactoryProvider");
+    expect(delegate).toContain("super.application(app, open: url, options: options)");
+    expect(delegate).not.toContain("startReactNative");
+  });
+
+  it("has the patched share extension, which copies every file, bytes too, before it opens the app", () => {
+    const extension = read("ios/SavetoTaxReceipts/ShareViewController.swift");
+    expect(extension).toContain("if await self.handleAllFiles() { return }");
+    expect(extension).toContain("let bytes = item as? Data");
   });
 
   it("keeps the receipts' folder out of backups from launch", () => {

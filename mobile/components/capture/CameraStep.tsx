@@ -67,7 +67,8 @@ export function CameraStep({ page, savedCount, torch, onTorch, onPhoto }: Props)
           </Text>
           <Inline>
             <View style={styles.side}>
-              {!page && (
+              {/* In a batch, a double tap on "Next receipt" would land here. */}
+              {!page && savedCount === 0 && (
                 <Tool icon="document-outline" label={t("capture.import")} disabled={importing} onPress={importFiles} />
               )}
             </View>

@@ -21,7 +21,7 @@ export function CaptureFlow({ draft }: { draft: Draft }) {
 
   const [save, saving] = useAction(async (then: "open" | "next") => {
     const id = await saveDraft(draft);
-    if (then === "open") return showSaved([id], { replace: true });
+    if (then === "open") return showSaved([id], "replace");
     toast.success(t("capture.saved", { count: 1 }));
     setSavedCount(savedCount + 1);
     shoot(0);

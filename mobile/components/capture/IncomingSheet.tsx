@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from "@gorhom/bottom-sheet";
+import { usePathname } from "expo-router";
 import { useEffect } from "react";
 import { Keyboard } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -14,6 +15,9 @@ import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { useSession } from "@/lib/store/session";
 import { makeStyles, space } from "@/lib/theme";
+
+/** Leaving these screens would ask whether to discard what is on them. */
+const HOLDS_UNSAVED_WORK = /^\/capture$|\/edit$/;
 
 const formatSize = (bytes: number) =>
   bytes < 1024 ** 2 ? `${Math.ceil(bytes / 1024)} KB` : `${(bytes / 1024 ** 2).toFixed(1)} MB`;
@@ -31,7 +35,8 @@ export function IncomingSheet({ shares, refused }: { shares: Share[]; refused: R
   const insets = useSafeAreaInsets();
   const email = useSession((session) => session.user?.email);
   const { importFiles } = useImportFiles();
-  const [add, adding] = useAction(async () => showSaved(await confirmShares()));
+  const move = HOLDS_UNSAVED_WORK.test(usePathname()) ? "stay" : "push";
+  const [add, adding] = useAction(async () => showSaved(await confirmShares(), move));
   const [close] = useAction(declineShares);
   const count = shares.length;
   // A share can arrive over a form whose keyboard would cover the sheet.

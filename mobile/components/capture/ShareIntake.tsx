@@ -24,10 +24,14 @@ export function ShareIntake() {
   const firstStep = phase === "signedOut" ? "signInFirst" : phase === "signedIn" && !onboarded && "onboardFirst";
   useEffect(() => {
     if (!firstStep) return;
-    const kept = shares.length > 0 ? t(`capture.incoming.${firstStep}`, { count: shares.length }) : "";
+    const count = shares.length;
     const last = refused.at(-1);
-    if (last) toast.error(`${last.name ?? t("capture.incoming.unnamed")}: ${last.message} ${kept}`.trim());
-    else if (kept) toast.success(kept);
+    const kept = [last ? "othersKept" : "kept", firstStep] as const;
+    const words = count > 0 ? kept.map((key) => t(`capture.incoming.${key}`, { count })) : [];
+    if (last) {
+      const name = last.name ?? t("capture.incoming.unnamed");
+      toast.error([t("capture.incoming.notKept", { name, cause: last.message }), ...words].join(" "));
+    } else if (count > 0) toast.success(words.join(" "));
   }, [firstStep, shares, refused]);
 
   if (phase !== "signedIn" || !onboarded || shares.length + refused.length === 0) return null;

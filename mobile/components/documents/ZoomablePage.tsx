@@ -1,8 +1,9 @@
 import type { Document } from "@tax-receipts/core";
 import { useState } from "react";
-import { Image, type LayoutRectangle, View } from "react-native";
+import { type LayoutRectangle, View } from "react-native";
 import { ResumableZoom } from "react-native-zoom-toolkit";
 import { EmptyState, LoadingState } from "@/components/ui";
+import { SharpImage } from "@/components/ui/SharpImage";
 import { t } from "@/lib/i18n";
 import { useDocumentImage } from "@/lib/store/files";
 import { makeStyles } from "@/lib/theme";
@@ -27,8 +28,8 @@ export function ZoomablePage({ document, page }: { document: Document; page?: nu
     <View style={styles.viewer} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>
       {area && (
         <ResumableZoom key={uri} maxScale={4}>
-          <Image
-            source={{ uri }}
+          <SharpImage
+            uri={uri}
             accessible
             aria-label={t("documents.detailTitle")}
             resizeMode="contain"

@@ -27,8 +27,15 @@ export function DateInput({ label, value, onChange }: DateInputProps) {
     maximumDate: new Date(),
     onValueChange: (_event: unknown, date: Date) => onChange(localDate(date)),
   };
-  // Drawn as a component, Android's dialog would start over each time the form is drawn again.
-  const press = () => (Platform.OS === "android" ? DateTimePickerAndroid.open(calendar) : setOpen(!open));
+
+  function press() {
+    // Drawn as a component, Android's dialog would start over each time the form is drawn again.
+    if (Platform.OS === "android") return DateTimePickerAndroid.open(calendar);
+    // iOS opens with today chosen, and reports no tap on the chosen day.
+    if (!open && !value) onChange(localDate());
+    setOpen(!open);
+  }
+
   return (
     <>
       <Touchable aria-label={`${label}: ${shown}`} onPress={press} style={[styles.box, styles.opener]}>

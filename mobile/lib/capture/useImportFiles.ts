@@ -6,7 +6,7 @@ import { showSaved } from "./show-saved";
 /** With `replace`, the new document takes the place of the open screen. */
 export function useImportFiles({ replace = false } = {}) {
   const [importFiles, importing] = useAction(async () =>
-    showSaved(await addPickedFiles(await pickFiles()), { replace }),
+    showSaved(await addPickedFiles(await pickFiles()), replace ? "replace" : "push"),
   );
   return { importFiles, importing };
 }

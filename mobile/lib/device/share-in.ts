@@ -24,14 +24,12 @@ const EXTENSION_COPY = /^[\dA-F-]{36}\./;
 const followedLinks = new Set<string>();
 const inTurn = createQueue();
 
-/**
- * The files in the App Group are the share, and the library only supplies their names. Its own list loses a PDF that
- * came with a web address, and is out of reach once a kill has lost the link.
- */
+/** The files in the App Group are the share. The library's list, which a kill can lose, supplies their names. */
 function listenOnIos(handle: ShareHandler) {
   let listed: { path: string; fileName: string }[] = [];
 
   async function collect(link: string | null) {
+    listed = [];
     const announced = link !== null && isShareLink(link) && !followedLinks.has(link);
     if (announced) {
       followedLinks.add(link);
@@ -44,9 +42,13 @@ function listenOnIos(handle: ShareHandler) {
       .map(({ uri, name, size }) => ({
         uri,
         size,
-        name: listed.find(({ path }) => path.endsWith(name))?.fileName ?? null,
+        name: listed.find(({ path }) => path.endsWith(name))?.fileName || null,
       }));
-    if (announced || files.length > 0) await handle(files);
+    // Listed, but the extension could not copy them. They are refused by name.
+    const missing = listed
+      .filter(({ path }) => !new File(path).exists)
+      .map(({ path, fileName }) => ({ uri: path, size: null, name: fileName || null }));
+    if (announced || files.length > 0) await handle([...files, ...missing]);
     files.forEach(({ uri }) => discardTemporary(uri));
   }
 

@@ -32,8 +32,4 @@ function tidy(find: () => (File | Directory)[]) {
 export const discardTemporary = (uri: string) => tidy(() => (isTemporary(uri) ? [new File(uri)] : []));
 
 /** Removes what a killed app left behind. Call it at start, while nothing is using the caches. */
-export function sweepTemporary() {
-  tidy(() => CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)));
-  // The share extension writes a screenshot twice, and tells us only of the second copy.
-  tidy(() => appGroupEntries().filter(({ name }) => name.startsWith("screenshot_")));
-}
+export const sweepTemporary = () => tidy(() => CACHE_FOLDERS.map((name) => new Directory(Paths.cache, name)));

@@ -1,0 +1,3 @@
+import { patchLibraries } from "./steps.js";
+
+patchLibraries();
