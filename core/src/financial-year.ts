@@ -5,6 +5,8 @@ export const fyOf = (date: CalendarDate) => Number(date.slice(0, 4)) - (date.sli
 
 export const fyStart = (fy: number): CalendarDate => `${fy}-07-01`;
 
+export const fyEnd = (fy: number): CalendarDate => `${fy + 1}-06-30`;
+
 /** "2026–27" */
 export const fySpan = (fy: number) => `${fy}–${String(fy + 1).slice(2)}`;
 
@@ -26,3 +28,11 @@ export const workingYear = (chosenFy: number, today = sydneyDate()) =>
 /** The day that a document counts on: its printed date, or else the day it was captured. */
 export const effectiveDate = (document: { docDate: CalendarDate | null; createdAt: string }) =>
   document.docDate ?? sydneyDate(new Date(document.createdAt));
+
+/** A statement counts in the year that it names. */
+export const documentFy = (document: Parameters<typeof effectiveDate>[0] & { statementFy: number | null }) =>
+  document.statementFy ?? fyOf(effectiveDate(document));
+
+/** Without the subscription, the years before the free one are locked. */
+export const isLockedYear = (viewer: { isSubscriber: boolean; freeFy: number }, fy: number) =>
+  !viewer.isSubscriber && fy < viewer.freeFy;

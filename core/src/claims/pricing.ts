@@ -1,6 +1,6 @@
 import { v5 as derivedId } from "uuid";
 import { type CalendarDate, sydneyDate } from "../dates";
-import { effectiveDate, fyOf } from "../financial-year";
+import { documentFy, effectiveDate, fyOf } from "../financial-year";
 import { percentOf } from "../money";
 import type { Deduction } from "../schemas/deduction";
 import type { Document } from "../schemas/document";
@@ -47,7 +47,7 @@ export function priceDocument(document: Document, today = sydneyDate()): Documen
   if (document.locked) return { ...document, deductions: document.deductions.map(withClaim) };
 
   const purchased = effectiveDate(document);
-  const fy = fyOf(purchased);
+  const fy = documentFy(document);
   const direct = document.deductions.filter((deduction) => !deduction.carried);
   const costs = allocateCosts(document, direct);
   const deductions = direct.flatMap((deduction) => {

@@ -15,6 +15,7 @@ export const RETURN_LABELS: Record<ClaimCategory, { label: string; heading: stri
   D5: { label: "D5", heading: "Other work-related expenses" },
   gifts: { label: "D9", heading: "Gifts or donations" },
   D10: { label: "D10", heading: "Cost of managing tax affairs" },
+  D15: { label: "D15", heading: "Other deductions: income protection" },
 };
 
 export type Claim = Deduction & { category: ClaimCategory };

@@ -1,11 +1,14 @@
 import { z } from "zod";
 import { isValidTfn } from "../checksums";
-import { freeText, fySchema, idSchema, momentSchema } from "./common";
+import { abnSchema, freeText, fySchema, idSchema, momentSchema } from "./common";
 
 export const profileInputSchema = z.object({
   /** An id from `GET /reference`. */
   occupation: z.string().min(1, "Choose your occupation.").max(60),
   occupationOther: freeText(100).nullish(),
+  secondOccupation: z.string().min(1).max(60).nullish(),
+  /** The user's own, by which their sales invoices are known. */
+  abn: abnSchema.nullish(),
   employmentType: z.enum(["employee", "contractor", "mixed"]),
   currentFy: fySchema,
   disclaimerAcceptedAt: momentSchema,

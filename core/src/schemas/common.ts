@@ -1,4 +1,6 @@
 import { z } from "zod";
+import { isValidAbn } from "../checksums";
+import { latestDateAnywhere } from "../dates";
 import { MAX_CENTS } from "../money";
 import { maskText } from "../privacy/mask";
 
@@ -12,6 +14,17 @@ export const centsSchema = z
   .int()
   .min(0, "The amount cannot be negative.")
   .max(MAX_CENTS, "The amount must be below $1,000,000.");
+
+export const dateSchema = z.iso.date("That is not a real date.");
+
+export const pastDateSchema = dateSchema
+  .refine((date) => date <= latestDateAnywhere(), "The date cannot be in the future.")
+  .refine((date) => date >= "1990-01-01", "The date must be in 1990 or later.");
+
+export const abnSchema = z
+  .string()
+  .overwrite((typed) => typed.normalize("NFKC").replace(/[\s\p{Cf}\p{Pd}]|^\s*ABN:?/giu, ""))
+  .refine(isValidAbn, "That is not a valid ABN. Check its 11 digits.");
 
 /** Text that a person typed. Parsing masks it, so that no caller can forget to. */
 export const freeText = (maxLength: number) =>

@@ -1,10 +1,18 @@
 import { z } from "zod";
-import { isValidAbn } from "../checksums";
-import { latestDateAnywhere } from "../dates";
 import { MIME_TYPES } from "../files";
 import { MAX_CENTS } from "../money";
-import { centsSchema, freeText, fySchema, idSchema, momentSchema } from "./common";
-import { deductionSchema, MAX_LINE_ITEMS } from "./deduction";
+import {
+  abnSchema,
+  centsSchema,
+  dateSchema,
+  freeText,
+  fySchema,
+  idSchema,
+  momentSchema,
+  pastDateSchema,
+} from "./common";
+import { deductionSchema, MAX_LINE_ITEMS, thingSchema } from "./deduction";
+import { taxRecordSchema } from "./record";
 
 export const documentStatusSchema = z.enum(["queued", "uploading", "uploaded", "analysing", "analysed", "failed"]);
 export type DocumentStatus = z.infer<typeof documentStatusSchema>;
@@ -23,6 +31,22 @@ export const errorCodeSchema = z.enum([
 ]);
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
+/** A `statement` lists a year's payments. A `credit` is a bill on which nothing was charged. */
+export const documentKindSchema = z.enum([
+  "purchase",
+  "statement",
+  "payslip",
+  "quote",
+  "cart",
+  "declined",
+  "shipping",
+  "credit",
+  "bank-statement",
+  "own-invoice",
+  "other",
+]);
+export type DocumentKind = z.infer<typeof documentKindSchema>;
+
 export const fieldNameSchema = z.enum([
   "merchant",
   "docDate",
@@ -31,6 +55,11 @@ export const fieldNameSchema = z.enum([
   "abn",
   "lineItems",
   "isRefund",
+  "kind",
+  "statementFy",
+  "note",
+  "refundOf",
+  "isSecondPurchase",
 ]);
 export type FieldName = z.infer<typeof fieldNameSchema>;
 
@@ -38,23 +67,33 @@ export const lineItemSchema = z.object({
   id: idSchema,
   description: freeText(200),
   /** The line's total as printed. A discount is negative. */
-  amountCents: z.int().min(-MAX_CENTS).max(MAX_CENTS, "The amount must be below $1,000,000."),
+  amountCents: z
+    .int()
+    .min(-MAX_CENTS, "A discount must be below $1,000,000.")
+    .max(MAX_CENTS, "The amount must be below $1,000,000."),
   quantity: z.int().min(1).max(100_000).default(1),
+  /** On a discount: whether every item shares it, where its place on the receipt or the user has said so. */
+  wholeBasket: z.boolean().optional(),
 });
 export type LineItem = z.infer<typeof lineItemSchema>;
 
 const editableFields = {
   merchant: freeText(200).nullable(),
-  docDate: z.iso.date("That is not a real date.").nullable(),
+  docDate: dateSchema.nullable(),
   totalCents: centsSchema.nullable(),
   gstCents: centsSchema.nullable(),
-  abn: z
-    .string()
-    .overwrite((typed) => typed.normalize("NFKC").replace(/[\s\p{Cf}\p{Pd}]|^\s*ABN:?/giu, ""))
-    .refine(isValidAbn, "That is not a valid ABN. Check its 11 digits.")
-    .nullable(),
+  abn: abnSchema.nullable(),
   lineItems: z.array(lineItemSchema).max(MAX_LINE_ITEMS),
   isRefund: z.boolean(),
+  kind: documentKindSchema,
+  /** The year whose payments it states. It counts there, whenever it was issued. */
+  statementFy: fySchema.nullable(),
+  /** Why it was for work. */
+  note: freeText(500).nullable(),
+  /** On a refund: the purchase that the user says it is for, or "none". Null leaves the match to the year. */
+  refundOf: z.union([idSchema, z.literal("none")]).nullable(),
+  /** The user says that it only looks like a duplicate. */
+  isSecondPurchase: z.boolean(),
 };
 
 export const documentSchema = z.object({
@@ -79,11 +118,17 @@ export const documentSchema = z.object({
   doubtfulFields: z.array(fieldNameSchema),
   /** Set by the user. Analysis leaves these alone. */
   editedFields: z.array(fieldNameSchema),
+  /** The kind that was read, which the user may have overruled. */
+  readKind: documentKindSchema,
+  /** Null until the server has judged it. */
+  things: z.array(thingSchema).nullable(),
   deductions: z.array(deductionSchema),
   /** An earlier document that looks like the same purchase. */
   duplicateOf: idSchema.nullable(),
   /** A stub of a past year's document, for a free user. It holds only deductions that fall in an open year. */
   locked: z.boolean(),
+  /** When a reading or an edit last put it in its year, by the server's clock. */
+  datedAt: momentSchema.nullable(),
   deleted: z.boolean(),
   /** Rises with every change on the server, so that an older reply never replaces a newer one. */
   revision: z.int(),
@@ -119,9 +164,7 @@ export const storedFileSchema = z.object({ sha256: z.string() });
 export const documentEditSchema = z
   .object({
     ...editableFields,
-    docDate: editableFields.docDate
-      .refine((date) => !date || date <= latestDateAnywhere(), "The date cannot be in the future.")
-      .refine((date) => !date || date >= "1990-01-01", "The date must be in 1990 or later."),
+    docDate: pastDateSchema.nullable(),
     lineItems: editableFields.lineItems.refine(
       (items) => new Set(items.map((item) => item.id)).size === items.length,
       "Each line item needs an id of its own.",
@@ -132,6 +175,7 @@ export type DocumentEdit = z.infer<typeof documentEditSchema>;
 
 export const syncPageSchema = z.object({
   documents: z.array(documentSchema),
+  records: z.array(taxRecordSchema),
   cursor: z.string(),
   hasMore: z.boolean(),
   /** The cursor given no longer holds, so this page starts from the beginning. */

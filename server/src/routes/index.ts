@@ -13,6 +13,7 @@ import { inboxRoutes } from "./inbox.routes";
 import { describeApi } from "./openapi";
 import { reviewRoutes } from "./review.routes";
 import { handlerFor } from "./route";
+import { yearRoutes } from "./year.routes";
 
 const ROUTES = [
   ...healthRoutes,
@@ -20,6 +21,7 @@ const ROUTES = [
   ...documentRoutes,
   ...fileRoutes,
   ...inboxRoutes,
+  ...yearRoutes,
   ...reviewRoutes,
   ...chatRoutes,
 ];

@@ -35,6 +35,8 @@ export const profiles = pgTable("profiles", {
   userId: owner().primaryKey(),
   occupation: text().notNull(),
   occupationOther: text(),
+  secondOccupation: text(),
+  abn: text(),
   employmentType: text().$type<Profile["employmentType"]>().notNull(),
   currentFy: integer().notNull(),
   disclaimerAcceptedAt: moment().notNull(),

@@ -26,6 +26,14 @@ export const documents = pgTable(
     gstCents: integer(),
     abn: text(),
     isRefund: boolean().notNull(),
+    kind: text().$type<Document["kind"]>().notNull().default("purchase"),
+    readKind: text().$type<Document["kind"]>().notNull().default("purchase"),
+    statementFy: integer(),
+    note: text(),
+    refundOf: text(),
+    isSecondPurchase: boolean().notNull().default(false),
+    things: jsonb().$type<Document["things"]>(),
+    datedAt: moment(),
     foreign: jsonb().$type<Document["foreign"]>(),
     lineItems: jsonb().$type<Document["lineItems"]>().notNull(),
     deductions: jsonb().$type<Document["deductions"]>().notNull(),
@@ -43,6 +51,8 @@ export const documents = pgTable(
     /** A keyed hash of the invoice number, which could be a TFN if it were stored as printed. */
     referenceHash: text(),
     isUnpaid: boolean().notNull().default(false),
+    /** An edit moved it out of a locked year after the days for correcting it. Only the subscription opens it. */
+    staysLocked: boolean().notNull().default(false),
     failedAttempts: integer().notNull().default(0),
   },
   (table) => [

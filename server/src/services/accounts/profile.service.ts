@@ -20,7 +20,13 @@ export async function saveProfile({ db, jobs }: Context, account: Account, input
   }
 
   const userId = account.user.id;
-  const values = { ...input, userId, occupationOther: (input.occupation === "other" && input.occupationOther) || null };
+  const values = {
+    ...input,
+    userId,
+    secondOccupation: input.secondOccupation ?? null,
+    abn: input.abn ?? null,
+    occupationOther: (input.occupation === "other" && input.occupationOther) || null,
+  };
   const before = taxpayerOf(account);
   return withLedger(db, userId, async (ledger) => {
     await ledger.tx.insert(profiles).values(values).onConflictDoUpdate({ target: profiles.userId, set: values });

@@ -1,4 +1,4 @@
-import { daysBetween } from "@tax-receipts/core";
+import { daysBetween, merchantKeyOf } from "@tax-receipts/core";
 import { and, desc, eq, isNull, ne, or } from "drizzle-orm";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
@@ -11,14 +11,6 @@ const MAX_CANDIDATES = 400;
 const { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund } = documents;
 const COMPARED = { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund };
 type Compared = Pick<StoredDocument, keyof typeof COMPARED>;
-
-/** "Wattle Pharmacy Pty. Ltd." and "WATTLE PHARMACY" give the same key. */
-export const merchantKeyOf = (merchant: string | null) =>
-  merchant
-    ?.normalize("NFKD")
-    .toLowerCase()
-    .replaceAll("&", "and")
-    .replace(/\b(the|pty|ltd|limited|inc)\b|[^\p{L}\d]/gu, "") || null;
 
 /** For two documents with one total: the same receipt twice, or an invoice and the receipt for paying it. */
 function isSamePurchase(a: Compared, b: Compared): boolean {

@@ -6,12 +6,14 @@ import type { Db } from "../../db/types";
 import { ApiError, notFound, notSignedIn } from "../api-error";
 import type { StoredDocument } from "./stored-document";
 
-/** The only way to write a user's documents. */
+/** The only way to write a user's documents and records. */
 export interface Ledger {
   tx: Db;
   userId: string;
   /** Inserts or replaces the document under the user's next revision. */
   save(document: StoredDocument): Promise<StoredDocument>;
+  /** Records take their revisions from the same count, so that one cursor follows both. */
+  nextRevision(): number;
 }
 
 async function insert(tx: Db, document: StoredDocument) {
@@ -38,7 +40,7 @@ export function withLedger<T>(db: Db, userId: string, work: (ledger: Ledger) => 
       return saved;
     }
 
-    const result = await work({ tx, userId, save });
+    const result = await work({ tx, userId, save, nextRevision: () => ++revision });
     if (revision !== user.revision) await tx.update(users).set({ revision }).where(isOwner);
     return result;
   });

@@ -1,4 +1,4 @@
-import type { Document } from "@tax-receipts/core";
+import { type Document, upgradeDeduction } from "@tax-receipts/core";
 import { and, eq, type SQL, sql } from "drizzle-orm";
 import { preparedOnce } from "../../db/prepared";
 import { documents } from "../../db/schema/documents";
@@ -14,10 +14,16 @@ export const NOTHING_READ = {
   merchantKey: null,
   referenceHash: null,
   isUnpaid: false,
+  staysLocked: false,
   failedAttempts: 0,
 };
 
-export const fromRow = <Row extends object>(row: Row) => ({ ...row, currency: "AUD" as const, locked: false });
+export const fromRow = <Row extends Pick<Document, "deductions">>(row: Row) => ({
+  ...row,
+  deductions: row.deductions.map(upgradeDeduction),
+  currency: "AUD" as const,
+  locked: false,
+});
 
 export async function selectDocuments(db: Db, userId: string, filter: SQL | undefined): Promise<StoredDocument[]> {
   const rows = await db

@@ -1,11 +1,12 @@
 import { fyOf, priceDocument, sydneyDate, type SyncPage } from "@tax-receipts/core";
-import { and, eq, getTableColumns, gt, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, gt, lte, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { preparedOnce } from "../../db/prepared";
 import { users } from "../../db/schema/accounts";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
 import type { Account } from "../accounts/account.service";
+import { recordsChanged, showRecord } from "../records/stored-record";
 import { withLedger } from "./ledger";
 import { fromRow, hasDeduction, selectDocuments } from "./stored-document";
 import { showDocument } from "./visibility";
@@ -18,11 +19,22 @@ const changedRows = preparedOnce((db) =>
   db
     .select(SYNCED_COLUMNS)
     .from(documents)
-    .where(and(eq(documents.userId, sql.placeholder("userId")), gt(documents.revision, sql.placeholder("since"))))
+    .where(
+      and(
+        eq(documents.userId, sql.placeholder("userId")),
+        gt(documents.revision, sql.placeholder("since")),
+        lte(documents.revision, sql.placeholder("until")),
+      ),
+    )
     .orderBy(documents.revision)
     .limit(PAGE_SIZE + 1)
     .prepare("changed_rows"),
 );
+
+async function latestRevision(db: Db, userId: string): Promise<number> {
+  const [user] = await db.select({ revision: users.revision }).from(users).where(eq(users.id, userId));
+  return user?.revision ?? 0;
+}
 
 /** On the first sync of a new financial year, each asset gets that year's deduction. */
 async function carryAssetsForward(db: Db, account: Account) {
@@ -49,12 +61,18 @@ export async function changesSince({ db, epoch }: Context, account: Account, cur
   const holds = givenView === view && /^\d+$/.test(givenRevision) && Number(givenRevision) <= account.revision;
   const since = holds ? Number(givenRevision) : 0;
 
-  const rows = await changedRows(db).execute({ userId: account.user.id, since });
-  const page = rows.slice(0, PAGE_SIZE);
+  // Both queries stop at one revision, so that a change between them cannot be passed over.
+  const range = { userId: account.user.id, since, until: await latestRevision(db, account.user.id) };
+  const rows = await changedRows(db).execute(range);
+  const records = await recordsChanged(db, range, PAGE_SIZE + 1);
+  const revisions = [...rows, ...records].map(({ revision }) => revision).sort((a, b) => a - b);
+  const last = revisions.slice(0, PAGE_SIZE).at(-1) ?? since;
+  const isOnPage = ({ revision }: { revision: number }) => revision <= last;
   return {
-    documents: page.map((row) => showDocument(account, fromRow(row))),
-    cursor: `${view}_${page.at(-1)?.revision ?? since}`,
-    hasMore: rows.length > PAGE_SIZE,
+    documents: rows.filter(isOnPage).map((row) => showDocument(account, fromRow(row))),
+    records: records.filter(isOnPage).map((record) => showRecord(account, record)),
+    cursor: `${view}_${last}`,
+    hasMore: revisions.length > PAGE_SIZE,
     restarted: Boolean(cursor) && !holds,
     epoch,
   };

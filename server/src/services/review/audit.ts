@@ -7,11 +7,11 @@ import {
   type Document,
   formatDate,
   formatMoney,
+  merchantKeyOf,
   RETURN_LABELS,
   sumCents,
   totalsByCategory,
 } from "@tax-receipts/core";
-import { merchantKeyOf } from "../documents/duplicates";
 
 const POINTS = { lowConfidence: 15, overBenchmark: 10, duplicate: 5 };
 const MAX_LINKED_DOCUMENTS = 5;
