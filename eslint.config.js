@@ -49,6 +49,10 @@ const hermesRules = {
     },
   ],
 };
+const noLater = (...folders) => ({
+  group: folders.map((folder) => `../${folder}/*`),
+  message: "Imports run one way: edits, analysis, documents, accounts.",
+});
 
 const restrict = (files, ...patterns) => ({ files, rules: { "no-restricted-imports": ["error", { patterns }] } });
 
@@ -77,5 +81,8 @@ export default tseslint.config(
   restrict(["server/src/**"], noMobile, noAiSdk),
   restrict(["server/src/routes/**"], noMobile, noAiSdk, noDatabase),
   restrict(["server/src/services/**"], noMobile, noAiSdk, noRoutes),
+  restrict(["server/src/services/accounts/**"], noMobile, noAiSdk, noRoutes, noLater("documents", "analysis", "edits")),
+  restrict(["server/src/services/documents/**"], noMobile, noAiSdk, noRoutes, noLater("analysis", "edits")),
+  restrict(["server/src/services/analysis/**"], noMobile, noAiSdk, noRoutes, noLater("edits")),
   restrict(["server/src/services/ai/client.ts"], noMobile, noRoutes),
 );

@@ -78,7 +78,14 @@ export function createServer() {
     if (route === "PUT /tfn") return json({ last3: body.tfn.slice(6) });
     if (route === "GET /documents") {
       const later = documents.filter((document) => document.revision > (params.since ?? 0));
-      return json({ documents: later, cursor: String(revision), hasMore: false, restarted: false, epoch: "first" });
+      return json({
+        documents: later,
+        records: [],
+        cursor: String(revision),
+        hasMore: false,
+        restarted: false,
+        epoch: "first",
+      });
     }
     if (route === "POST /documents") {
       const document = owner.documents.get(body.id) ?? save(blankDocument(body), owner);

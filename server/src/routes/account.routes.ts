@@ -13,7 +13,7 @@ import { bearerToken } from "../middleware/auth.middleware";
 import { deleteAccount } from "../services/accounts/account.service";
 import { entitlementOf, purchase } from "../services/accounts/entitlement.service";
 import { personalCode } from "../services/accounts/local-sign-in";
-import { requireProfile, saveProfile } from "../services/accounts/profile.service";
+import { requireProfile, saveProfile } from "../services/edits/profile.service";
 import { signIn, signOut, signOutEverywhere } from "../services/accounts/session.service";
 import { deleteTfn, saveTfn } from "../services/accounts/vault.service";
 import { referenceFor } from "../services/tax-data";

@@ -10,8 +10,8 @@ import {
   syncPageSchema,
 } from "@tax-receipts/core";
 import { z } from "zod";
-import { retryAnalysis } from "../services/analysis/queueing";
-import { addDeduction, deleteDocument, updateDeduction, updateDocument } from "../services/documents/edit.service";
+import { retryAnalysis } from "../services/documents/queueing";
+import { addDeduction, deleteDocument, updateDeduction, updateDocument } from "../services/edits/edit.service";
 import { showDetail } from "../services/documents/file.service";
 import { createDocument } from "../services/documents/intake.service";
 import { changesSince } from "../services/documents/sync.service";

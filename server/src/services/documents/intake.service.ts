@@ -3,7 +3,7 @@ import { subtle } from "node:crypto";
 import { blankDocument, inspectFile } from "@tax-receipts/core";
 import type { Context } from "../../context";
 import { now } from "../../db/columns";
-import { queueAnalysis } from "../analysis/queueing";
+import { queueAnalysis } from "./queueing";
 import { ApiError, refusedFile } from "../api-error";
 import { documentFolder, fileKey } from "./file-keys";
 import { withLedger } from "./ledger";

@@ -40,9 +40,9 @@ export function resolveOccupation({ occupation, occupationOther }: Taxpayer): Oc
   return findOccupation(occupationOther ?? "") ?? occupationFor(OTHER);
 }
 
-/** An estimate, never to be shown as the tax office's figure. */
+/** An estimate, never to be shown as the tax office's figure. Income protection has none, as it follows the salary. */
 export const benchmarkCents = (taxpayer: Taxpayer, category: ClaimCategory) =>
-  resolveOccupation(taxpayer).estimatedBenchmarkDollars[category] * 100;
+  category === "D15" ? Infinity : resolveOccupation(taxpayer).estimatedBenchmarkDollars[category] * 100;
 
 export const referenceFor = (taxpayer: Taxpayer | null): Omit<Reference, "aiEnabled"> => ({
   occupations: occupations.map(({ id, name }) => ({ id, name })),

@@ -67,7 +67,7 @@ export const occupationSchema = z.strictObject({
   subjects: z.strictObject({ own: ids, near: ids }),
   kinds: z.strictObject({ clear: ids, likely: ids, possible: ids, unrelated: ids }),
   /** A year's usual claim. These are our estimates: the tax office publishes none by occupation and label. */
-  estimatedBenchmarkDollars: z.record(z.enum(CLAIM_CATEGORIES), z.int().positive()),
+  estimatedBenchmarkDollars: z.record(z.enum(CLAIM_CATEGORIES).exclude(["D15"]), z.int().positive()),
 });
 
 const yearRatesSchema = z.strictObject({

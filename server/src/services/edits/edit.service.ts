@@ -14,9 +14,9 @@ import { type Account, taxpayerOf } from "../accounts/account.service";
 import { suggestAgain } from "../analysis/suggestions";
 import { invalidValue, notFound } from "../api-error";
 import { sources } from "../tax-data";
-import { withDuplicateLink } from "./duplicates";
-import { documentFolder } from "./file-keys";
-import { type Ledger, withLedger } from "./ledger";
+import { withDuplicateLink } from "../documents/duplicates";
+import { documentFolder } from "../documents/file-keys";
+import { type Ledger, withLedger } from "../documents/ledger";
 import {
   hasDeduction,
   NOTHING_READ,
@@ -24,7 +24,7 @@ import {
   requireLiveDocument,
   selectDocuments,
   type StoredDocument,
-} from "./stored-document";
+} from "../documents/stored-document";
 
 /** Documents that were marked as copies of this one may no longer be. */
 async function relinkCopies({ tx, userId, save }: Ledger, originalId: string) {

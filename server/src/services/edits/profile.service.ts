@@ -5,7 +5,7 @@ import { rejudgePending } from "../analysis/rejudging";
 import { invalidValue, notFound } from "../api-error";
 import { withLedger } from "../documents/ledger";
 import { isOccupation } from "../tax-data";
-import { type Account, loadAccount, taxpayerOf } from "./account.service";
+import { type Account, loadAccount, taxpayerOf } from "../accounts/account.service";
 
 export function requireProfile({ profile }: Account): Profile {
   if (!profile) throw notFound("profile");

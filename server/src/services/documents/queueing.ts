@@ -2,8 +2,8 @@ import { and, eq, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { documents } from "../../db/schema/documents";
 import type { Jobs } from "../../jobs/queue";
-import { type Ledger, withLedger } from "../documents/ledger";
-import { requireLiveDocument, type StoredDocument } from "../documents/stored-document";
+import { type Ledger, withLedger } from "./ledger";
+import { requireLiveDocument, type StoredDocument } from "./stored-document";
 
 /** A user's tenth waiting document goes behind everyone's ninth, so one backlog holds up nobody else. */
 export async function queueAnalysis(jobs: Jobs, { tx, userId, save }: Ledger, document: StoredDocument) {
