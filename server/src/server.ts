@@ -1,3 +1,4 @@
+import { setMaxListeners } from "node:events";
 import { createServer } from "node:http";
 import { createApp } from "./app";
 import { listen } from "./config/listen";
@@ -9,7 +10,6 @@ import { startJobs } from "./jobs/queue";
 import { startWorkers } from "./jobs/workers";
 import { createIdTokenVerifier } from "./services/accounts/oidc";
 import { createAiClient } from "./services/ai/client";
-import { createReadings } from "./services/analysis/readings";
 import { startMailListener } from "./services/inbox/listener";
 import { openInstallation } from "./services/installation.service";
 import { startReader } from "./services/reading/reader";
@@ -28,7 +28,7 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-async function openContext(settings: Settings, log: Logger, onStop: OnStop): Promise<Context> {
+async function openContext(settings: Settings, log: Logger, stopping: AbortSignal, onStop: OnStop): Promise<Context> {
   // The reader warms up while the database opens. Without the worker role it only draws previews.
   const warmingReader = startReader({ workers: settings.ROLES.includes("worker") ? settings.READER_THREADS : 1 });
   warmingReader.catch(() => {});
@@ -50,9 +50,10 @@ async function openContext(settings: Settings, log: Logger, onStop: OnStop): Pro
     log,
     db: connection.db,
     jobs,
+    signals: jobs.signals,
+    stopping,
     storage,
     reader,
-    readings: createReadings(reader),
     ai: baseUrl && model ? createAiClient({ baseUrl, model, ...aiAccess }) : null,
     verifyIdToken: issuer && clientId ? createIdTokenVerifier(issuer, clientId) : null,
   };
@@ -75,14 +76,18 @@ async function startHttp(context: Context, onStop: OnStop): Promise<number> {
 export async function startServer(settings: Settings, log = createLogger(settings.LOG_LEVEL)): Promise<RunningServer> {
   const started: (() => Promise<unknown>)[] = [];
   const onStop: OnStop = (stop) => started.push(stop);
+  const stopping = new AbortController();
+  // Every waiting request listens to it.
+  setMaxListeners(0, stopping.signal);
   async function stop() {
+    stopping.abort();
     for (const stopPart of started.splice(0).reverse()) {
       await stopPart().catch((error) => log.warn("a part did not stop cleanly", { error }));
     }
   }
 
   try {
-    const context = await openContext(settings, log, onStop);
+    const context = await openContext(settings, log, stopping.signal, onStop);
     if (settings.ROLES.includes("worker")) await startWorkers(context);
     const smtp = settings.ROLES.includes("mail") ? await startMailListener(context) : undefined;
     if (smtp) onStop(smtp.close);

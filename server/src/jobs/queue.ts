@@ -1,7 +1,10 @@
 import { sql } from "drizzle-orm";
 import { fromDrizzle, PgBoss } from "pg-boss";
 import type { Logger } from "../config/logger";
+import { listenForSignals, signal } from "../db/signals";
 import type { Connection, Db } from "../db/types";
+import type { Shares } from "../services/fair-limit";
+import { Consumer } from "./consumer";
 
 /** Payloads hold ids only. A job may run more than once, so each handler is safe to repeat. */
 export interface JobData {
@@ -17,7 +20,6 @@ const JOB_NAMES: JobName[] = ["analyse-document", "rejudge-pending", "unpack-mai
 
 /** A job that throws, or whose process dies, runs again until it succeeds. Handlers count real failures themselves. */
 const QUEUE_OPTIONS = {
-  notify: true,
   heartbeatSeconds: 10,
   retryLimit: 100_000,
   retryBackoff: true,
@@ -25,14 +27,13 @@ const QUEUE_OPTIONS = {
   deleteAfterSeconds: 60,
 };
 
-const DRAIN_TIMEOUT_MS = 20_000;
+const TICK_MS = 2000;
 
 export type Jobs = Awaited<ReturnType<typeof startJobs>>;
 
 export async function startJobs({ queueOptions }: Connection, log: Logger) {
   const boss = new PgBoss({
     ...queueOptions,
-    useListenNotify: true,
     openTelemetry: { enabled: false },
     superviseIntervalSeconds: 5,
     monitorIntervalSeconds: 5,
@@ -44,37 +45,40 @@ export async function startJobs({ queueOptions }: Connection, log: Logger) {
   // pg-boss looks a queue up on its own connection the first time, which inside a transaction would wait for ever.
   await Promise.all(JOB_NAMES.map((name) => boss.fetch(name, { maxPriority: -(2 ** 31) })));
 
+  const signals = await listenForSignals(boss.getDb());
+  const consumers: Pick<Consumer<never>, "tick" | "stop">[] = [];
+  const ticks = setInterval(() => consumers.forEach((consumer) => consumer.tick()), TICK_MS);
+
   return {
-    /** The job exists only if `tx` commits. */
+    signals,
+
+    /** The job exists only if `tx` commits. It counts towards the share of the user that it names. */
     async add<Name extends JobName>(
       tx: Db,
       name: Name,
       data: JobData[Name],
       options: { priority?: number; startAfter?: number } = {},
     ) {
-      await boss.send(name, data, { ...options, db: fromDrizzle(tx, sql) });
+      const group = "userId" in data ? { id: data.userId } : undefined;
+      await boss.send(name, data, { ...options, group, db: fromDrizzle(tx, sql) });
+      await tx.execute(sql`select ${signal(`job ${name}`)}`);
     },
 
-    async work<Name extends JobName>(name: Name, concurrency: number, handle: (data: JobData[Name]) => Promise<void>) {
-      for (let started = 0; started < concurrency; started++) {
-        const worker = await boss.work<JobData[Name]>(name, { notifyPollingIntervalSeconds: 2 }, async (jobs) => {
-          try {
-            for (const job of jobs) await handle(job.data);
-          } catch (error) {
-            log.error("job failed", { job: name, error });
-            // pg-boss stores what is thrown, and the real error may quote a receipt.
-            throw new Error("See the log");
-          } finally {
-            // Without this a backlog waits a polling interval for each job.
-            boss.notifyWorker(worker);
-          }
-        });
-      }
+    work<Name extends JobName>(name: Name, shares: Shares, handle: (data: JobData[Name]) => Promise<void>): void {
+      const consumer = new Consumer(boss, log, name, shares, handle);
+      consumers.push(consumer);
+      signals.subscribe(`job ${name}`, () => consumer.wake());
+      consumer.wake();
     },
 
     hourly: (name: JobName) => boss.schedule(name, "0 * * * *", {}),
 
     /** Lets running jobs finish. */
-    stop: () => boss.stop({ timeout: DRAIN_TIMEOUT_MS }),
+    async stop() {
+      await Promise.all(consumers.map((consumer) => consumer.stop()));
+      clearInterval(ticks);
+      await signals.close();
+      await boss.stop();
+    },
   };
 }

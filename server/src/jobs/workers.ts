@@ -8,16 +8,23 @@ import { sparingMemory } from "../services/inbox/memory";
 import { removeOldMail } from "../services/inbox/spool.service";
 import { removeLapsedCounters } from "../services/rate-counter.service";
 
+/** Three documents keep the reader's threads busy. The rest are for other users, whose pages then take turns. */
+const ANALYSES = { total: 12, each: 3 };
+/** Most of a job is then spent waiting for the provider. */
+const ANALYSES_WITH_PROVIDER = { total: 24, each: 8 };
+const ONE_AT_A_TIME = { total: 1, each: 1 };
+
 export async function startWorkers(context: Context): Promise<void> {
-  const { jobs, reader, storage, db, ai } = context;
-  // With a provider most of a job is spent waiting for it, so more jobs keep the reader busy.
-  await jobs.work("analyse-document", reader.concurrency * (ai ? 4 : 1), (job) => analyseDocument(context, job));
-  await jobs.work("unpack-mail", 2, ({ mailId, bytes }) => sparingMemory(bytes, () => fileMail(context, mailId)));
-  await jobs.work("rejudge-pending", 1, ({ userId, afterId }) =>
+  const { jobs, storage, db, ai } = context;
+  jobs.work("analyse-document", ai ? ANALYSES_WITH_PROVIDER : ANALYSES, (job) => analyseDocument(context, job));
+  jobs.work("unpack-mail", { total: 2, each: 1 }, ({ mailId, bytes }) =>
+    sparingMemory(bytes, () => fileMail(context, mailId)),
+  );
+  jobs.work("rejudge-pending", ONE_AT_A_TIME, ({ userId, afterId }) =>
     unlessAccountDeleted(withLedger(db, userId, (ledger) => rejudgePending(jobs, ledger, afterId))),
   );
-  await jobs.work("remove-files", 1, ({ folder }) => storage.removeFolder(folder));
-  await jobs.work("tidy-up", 1, async () => {
+  jobs.work("remove-files", ONE_AT_A_TIME, ({ folder }) => storage.removeFolder(folder));
+  jobs.work("tidy-up", ONE_AT_A_TIME, async () => {
     await removeExpiredSessions(db);
     await removeLapsedCounters(db);
     await removeOldMail(context);

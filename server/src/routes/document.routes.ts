@@ -8,6 +8,8 @@ import {
   documentSchema,
   newDocumentSchema,
   syncPageSchema,
+  type Document,
+  type SyncPage,
 } from "@tax-receipts/core";
 import { z } from "zod";
 import { retryAnalysis } from "../services/documents/queueing";
@@ -17,8 +19,12 @@ import { createDocument } from "../services/documents/intake.service";
 import { changesSince } from "../services/documents/sync.service";
 import { showDeduction, showDocument } from "../services/documents/visibility";
 import { route } from "./route";
+import { waitQuerySchema, waitUntil } from "./waiting";
 
 const changedDeductionSchema = deductionSchema.extend({ document: documentSchema });
+
+const hasNews = (page: SyncPage) => page.restarted || page.documents.length + page.records.length > 0;
+const isSettled = ({ status }: Document) => status === "analysed" || status === "failed";
 
 export const documentRoutes = [
   route({
@@ -35,17 +41,18 @@ export const documentRoutes = [
   route({
     method: "get",
     path: "/documents",
-    summary: "Documents changed since a cursor, deletions included",
-    query: z.object({ since: z.string().optional() }),
+    summary: "Documents changed since a cursor, deletions included. `wait` holds an empty reply until there is one.",
+    query: waitQuerySchema.extend({ since: z.string().optional() }),
     reply: syncPageSchema,
-    handle: ({ context, account, query }) => changesSince(context, account, query.since),
+    handle: (call) => waitUntil(call, (account) => changesSince(call.context, account, call.query.since), hasNews),
   }),
   route({
     method: "get",
     path: "/documents/:id",
-    summary: "One document, with its text and fresh file links",
+    summary: "One document, with its text and fresh file links. `wait` holds the reply until it is analysed or failed.",
+    query: waitQuerySchema,
     reply: documentDetailSchema,
-    handle: ({ context, account, id }) => showDetail(context, account, id),
+    handle: (call) => waitUntil(call, (account) => showDetail(call.context, account, call.id), isSettled),
   }),
   route({
     method: "patch",

@@ -6,7 +6,7 @@ import type { Context } from "../context";
 import type { Account } from "../services/accounts/account.service";
 import { notFound } from "../services/api-error";
 
-interface Call<Body, Query> {
+export interface Call<Body, Query> {
   context: Context;
   /** The caller. An open route has none. */
   account: Account;

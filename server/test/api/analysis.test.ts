@@ -114,29 +114,35 @@ describe("faults", () => {
 
   test("a storage outage uses no attempt", async () => {
     const user = await server.newUser();
-    spyOn("readings", "startEarly").mockReturnValue(undefined);
     const get = spyOn("storage", "get");
     for (let faults = 0; faults < 3; faults++) get.mockRejectedValueOnce(new Outage("File storage is unavailable"));
     expect((await user.analyse(await invoice())).status).toBe("analysed");
     expect(get).toHaveBeenCalledTimes(4);
   });
 
-  test("a file that was started early is not read again by its job", async () => {
-    const read = spyOn("reader", "read");
-    await (await server.newUser()).analyse(await invoice());
-    expect(read).toHaveBeenCalledOnce();
-  });
-
-  test("one user's backlog does not hold up another's receipt", async () => {
+  test("one user's unfinished documents do not hold up another's receipt", async () => {
     const [hoarder, other] = [await server.newUser(), await server.newUser()];
+    const { read } = server.context().reader;
     const [backlog, single] = [await invoice(), await invoice({ merchant: "Single" })];
     const { release, spy } = holdReader();
     for (let count = 0; count < 20; count++) await hoarder.upload(backlog);
-    const id = await other.upload(single);
+    await until(() => spy.mock.calls.length === 3);
+    spy.mockImplementation(read);
+    expect((await other.analyse(single)).status).toBe("analysed");
+    expect(spy).toHaveBeenCalledTimes(4);
     release();
-    await other.settled(id);
-    const turn = spy.mock.calls.findIndex(([file]) => single.equals(file.bytes));
-    expect(turn).toBeLessThanOrEqual(2 * server.context().reader.concurrency + 1);
+  });
+
+  test("deleting a document cancels its reading", async () => {
+    const user = await server.newUser();
+    const file = await invoice({ merchant: "Unwanted" });
+    const { release, spy } = holdReader();
+    const id = await user.upload(file);
+    const [, , , turn] = await until(() => spy.mock.calls.find(([{ bytes }]) => file.equals(bytes)));
+    expect(turn.signal.aborted).toBe(false);
+    await user.must("DELETE", `/documents/${id}`);
+    expect(await until(() => turn.signal.aborted)).toBe(true);
+    release();
   });
 });
 

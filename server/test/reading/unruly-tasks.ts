@@ -2,10 +2,9 @@
 import { setTimeout as sleep } from "node:timers/promises";
 import { isMainThread, threadId } from "node:worker_threads";
 import { host } from "../../src/services/reading/threads/host-process";
-import { serve } from "../../src/services/reading/threads/pool";
 
 const hoard = [];
-const tasks = {
+export const tasks = {
   echo: (value, afterMs = 0) => sleep(afterMs, value),
   identify: () => (isMainThread ? process.pid : threadId),
   hang: () => Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0),
@@ -14,5 +13,5 @@ const tasks = {
   hoard: () => hoard.push(new Uint8Array(100e6)),
 };
 
-if (isMainThread) await host(async () => tasks);
-else serve(tasks);
+const untilCancelled = ({ signal }) => sleep(600_000, null, { signal });
+if (isMainThread) await host(async () => (turn) => ({ ...tasks, untilCancelled: () => untilCancelled(turn) }));

@@ -1,5 +1,5 @@
 // The analysis job: read the file, apply the rules, and let the AI provider review the result if there is one.
-import type { ErrorCode } from "@tax-receipts/core";
+import { type ErrorCode, sydneyDate } from "@tax-receipts/core";
 import type { Context } from "../../context";
 import type { JobData } from "../../jobs/queue";
 import { loadAccount, taxpayerOf } from "../accounts/account.service";
@@ -8,12 +8,12 @@ import { prepareReview, reviewPurchase } from "../ai/review";
 import { AnalysisError } from "../analysis-error";
 import { suggestDeductions } from "../deductions/suggest";
 import { withDuplicateLink } from "../documents/duplicates";
-import { fileKey } from "../documents/file-keys";
 import { loadFile } from "../documents/file.service";
 import { type Ledger, unlessAccountDeleted, withLedger } from "../documents/ledger";
 import { findDocument, type StoredDocument } from "../documents/stored-document";
 import { isOutage } from "../outage";
 import { applyFields, applyReading } from "./apply-reading";
+import { isCancellation, untilDeleted } from "./cancelling";
 import { purchaseOf, suggestAgain, withSuggestions } from "./suggestions";
 
 type Job = JobData["analyse-document"];
@@ -42,7 +42,9 @@ function ifStillDue<T>(
 const currentTaxpayer = async ({ tx, userId }: Ledger) => taxpayerOf(await loadAccount(tx, userId));
 
 async function readAndJudge(context: Context, job: Job, started: StoredDocument): Promise<void> {
-  const reading = await context.readings.take(fileKey(started), () => loadFile(context, started));
+  const reading = await untilDeleted(context.db, started, async (turn) =>
+    context.reader.read(await loadFile(context, started), sydneyDate(), undefined, turn),
+  );
   await ifStillDue(context, job, async (document, ledger) => {
     const read = await withDuplicateLink(ledger.tx, applyReading(document, reading, context.keys));
     const judged = await suggestAgain(ledger.tx, read, await currentTaxpayer(ledger));
@@ -94,6 +96,7 @@ export async function analyseDocument(context: Context, job: Job): Promise<void>
     await readAndJudge(context, job, started);
     if (context.ai) await review(context, context.ai, job);
   } catch (error) {
+    if (isCancellation(error)) return;
     // An outage is no fault of the document's: the queue runs the job again and no attempt is used.
     if (isOutage(error) && !(error instanceof AnalysisError)) throw error;
     const errorCode = error instanceof AnalysisError ? error.code : "reader_failed";

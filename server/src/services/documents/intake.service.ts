@@ -35,7 +35,7 @@ function refuseOtherBytes(document: StoredDocument, sha256: string) {
 
 /** Resolves with the file's hash once the file and its analysis job are durable. A repeat is harmless. */
 export async function attachFile(context: Context, userId: string, id: string, bytes: Uint8Array): Promise<string> {
-  const { db, storage, jobs, readings, settings } = context;
+  const { db, storage, jobs } = context;
   const before = await requireLiveDocument(db, userId, id);
   const inspected = inspectFile(bytes, bytes.length);
   if ("refusal" in inspected) throw refusedFile(inspected.refusal);
@@ -43,9 +43,7 @@ export async function attachFile(context: Context, userId: string, id: string, b
   refuseOtherBytes(before, sha256);
   if (before.sha256) return sha256;
 
-  const key = fileKey({ ...before, sha256 });
-  if (settings.ROLES.includes("worker")) readings.startEarly(key, { bytes, mimeType: inspected.mimeType });
-  await storage.put(key, bytes);
+  await storage.put(fileKey({ ...before, sha256 }), bytes);
   try {
     await withLedger(db, userId, async (ledger) => {
       const document = await requireLiveDocument(ledger.tx, userId, id);

@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import { now } from "../../db/columns";
 import { users } from "../../db/schema/accounts";
 import { documents } from "../../db/schema/documents";
+import { signal } from "../../db/signals";
 import type { Db } from "../../db/types";
 import { ApiError, notFound, notSignedIn } from "../api-error";
 import type { StoredDocument } from "./stored-document";
@@ -41,7 +42,8 @@ export function withLedger<T>(db: Db, userId: string, work: (ledger: Ledger) => 
     }
 
     const result = await work({ tx, userId, save, nextRevision: () => ++revision });
-    if (revision !== user.revision) await tx.update(users).set({ revision }).where(isOwner);
+    const announced = { sent: signal(`user ${userId}`) };
+    if (revision !== user.revision) await tx.update(users).set({ revision }).where(isOwner).returning(announced);
     return result;
   });
 }

@@ -3,15 +3,15 @@ import type { Reader } from "./types";
 import { startPools } from "./pools";
 import { host } from "./threads/host-process";
 
-await host(async (): Promise<Pick<Reader, "read" | "preview">> => {
+await host(async () => {
   // The threads start while the rest of the code loads.
-  const [pools, { interpretPages }, { previewPage, readPages }] = await Promise.all([
+  const [poolsFor, { interpretPages }, { previewPage, readPages }] = await Promise.all([
     startPools(Number(process.argv[3])),
     import("../fields/interpret"),
     import("./pages"),
   ]);
-  return {
-    read: async (file, today, hints) => interpretPages(await readPages(pools, file), today, hints),
-    preview: (file, view) => previewPage(pools, file, view),
-  };
+  return (turn): Omit<Reader, "close"> => ({
+    read: async (file, today, hints) => interpretPages(await readPages(poolsFor(turn), file), today, hints),
+    preview: (file, view) => previewPage(poolsFor(turn), file, view),
+  });
 });

@@ -2,25 +2,27 @@ import type { HeicTasks } from "./files/heic-thread";
 import type { PdfTasks } from "./files/pdf-thread";
 import { loadModels } from "./ocr/models";
 import type { OcrTasks } from "./ocr/thread";
-import { ThreadPool } from "./threads/pool";
+import { SharedPool } from "./threads/pool";
+import type { Turn } from "./types";
 
 /** Each kind of work has its own threads, so that a text PDF never waits behind photos. */
-export interface Pools {
-  ocr: ThreadPool<OcrTasks>;
-  pdf: ThreadPool<PdfTasks>;
-  heic: ThreadPool<HeicTasks>;
-}
+export type Pools = ReturnType<Awaited<ReturnType<typeof startPools>>>;
 
-const DECODER = { size: 1, maxBytes: 300e6 };
+/** A file can stall a decoder until its time limit, so no user may hold both threads. */
+const DECODER = { threads: { total: 2, each: 1 }, maxBytes: 300e6 };
 const at = (path: string) => new URL(path, import.meta.url);
 
-export async function startPools(workers: number): Promise<Pools> {
+async function startOcr(workers: number) {
+  const options = { threads: { total: workers, each: workers }, kept: workers, timeLimitMs: 60_000 };
+  return new SharedPool<OcrTasks>(at("./ocr/thread.ts"), { ...options, data: await loadModels() }).ready();
+}
+
+export async function startPools(workers: number) {
   const [pdf, ocr] = await Promise.all([
-    new ThreadPool<PdfTasks>(at("./files/pdf-thread.ts"), { ...DECODER, timeLimitMs: 20_000 }).warm(),
-    loadModels().then((data) =>
-      new ThreadPool<OcrTasks>(at("./ocr/thread.ts"), { size: workers, timeLimitMs: 60_000, data }).warm(),
-    ),
+    new SharedPool<PdfTasks>(at("./files/pdf-thread.ts"), { ...DECODER, kept: 1, timeLimitMs: 20_000 }).ready(),
+    startOcr(workers),
   ]);
   // The app sends JPEGs, so HEIC is rare enough for its thread to start on demand.
-  return { ocr, pdf, heic: new ThreadPool(at("./files/heic-thread.ts"), { ...DECODER, timeLimitMs: 60_000 }) };
+  const heic = new SharedPool<HeicTasks>(at("./files/heic-thread.ts"), { ...DECODER, kept: 0, timeLimitMs: 60_000 });
+  return (turn: Turn) => ({ ocr: ocr.for(turn), pdf: pdf.for(turn), heic: heic.for(turn) });
 }

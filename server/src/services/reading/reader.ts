@@ -9,15 +9,15 @@ const HOST_ENV = {
   UV_THREADPOOL_SIZE: "3",
   MALLOC_ARENA_MAX: "2",
 };
+const OWN_TURN = { userId: "" };
 
 /** Resolves once the models are loaded. `workers` threads read pictures, and share each page between them. */
 export async function startReader({ workers }: { workers: number }): Promise<Reader> {
   const supervisor = new Supervisor(() => new HostProcess(HOST, [String(workers)], { ...process.env, ...HOST_ENV }));
   await supervisor.ready;
   return {
-    concurrency: workers + 1,
-    read: (file, today, hints) => supervisor.call("read", file, today, hints),
-    preview: (file, view) => supervisor.call("preview", file, view),
+    read: (file, today, hints, turn = OWN_TURN) => supervisor.call(turn, "read", file, today, hints),
+    preview: (file, view, turn = OWN_TURN) => supervisor.call(turn, "preview", file, view),
     close: () => supervisor.close(),
   };
 }

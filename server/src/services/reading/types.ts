@@ -33,12 +33,17 @@ export interface Reading {
   fields: ReceiptFields;
 }
 
-/** `read` and `preview` reject with an `AnalysisError`. */
+/** Whose work a call is, since users take turns at the reader's threads. */
+export interface Turn {
+  userId: string;
+  /** Stops the work, and rejects the call with the signal's reason. */
+  signal?: AbortSignal;
+}
+
+/** A file that cannot be read rejects with an `AnalysisError`. A call with no turn is the server's own. */
 export interface Reader {
-  /** How many documents it is worth reading at once. */
-  readonly concurrency: number;
-  read(file: ReceiptFile, today: CalendarDate, hints?: Hints): Promise<Reading>;
+  read(file: ReceiptFile, today: CalendarDate, hints?: Hints, turn?: Turn): Promise<Reading>;
   /** A JPEG of one page, upright, at most `width` pixels wide. */
-  preview(file: ReceiptFile, view: { page: number; width: number }): Promise<Uint8Array>;
+  preview(file: ReceiptFile, view: { page: number; width: number }, turn?: Turn): Promise<Uint8Array>;
   close(): Promise<void>;
 }

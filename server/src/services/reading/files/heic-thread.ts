@@ -1,7 +1,6 @@
 import decode from "heic-decode";
 import { checkPixels, rejectAsBroken } from "../limits";
 import { share } from "../threads/messages";
-import { serve } from "../threads/pool";
 import type { Colours } from "./image";
 
 /** What `decode.all` gives. Its published types leave out the sizes and `dispose`. */
@@ -9,7 +8,7 @@ type Images = (Awaited<ReturnType<typeof decode.all>>[number] & { width: number;
   dispose(): void;
 };
 
-const tasks = {
+export const tasks = {
   async decode(bytes: Uint8Array): Promise<Colours> {
     const images = (await decode.all({ buffer: bytes }).catch(rejectAsBroken)) as Images;
     try {
@@ -24,4 +23,3 @@ const tasks = {
 };
 
 export type HeicTasks = typeof tasks;
-serve(tasks);

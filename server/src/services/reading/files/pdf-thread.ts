@@ -1,6 +1,5 @@
 import { AnalysisError } from "../../analysis-error";
 import { MAX_PAGES } from "../limits";
-import { serve } from "../threads/pool";
 import type { Colours } from "./image";
 import { readTextLayer } from "./pdf-text";
 import { pageSize, pdfium, render, withDocument, withPage } from "./pdfium";
@@ -11,7 +10,7 @@ const FOR_READING = { pixels: 6e6, shortSide: 1000 };
 const onPage = <Result>(bytes: Uint8Array, index: number, use: (page: number) => Result) =>
   withDocument(bytes, (document) => withPage(document, index, use));
 
-const tasks = {
+export const tasks = {
   countPages(bytes: Uint8Array): number {
     const count = withDocument(bytes, pdfium.FPDF_GetPageCount);
     if (count > MAX_PAGES) throw new AnalysisError("too_many_pages");
@@ -32,4 +31,3 @@ const tasks = {
 };
 
 export type PdfTasks = typeof tasks;
-serve(tasks);

@@ -1,7 +1,6 @@
 import { workerData } from "node:worker_threads";
 import { InferenceSession, Tensor } from "onnxruntime-node";
 import type { Box, Picture } from "../geometry";
-import { serve } from "../threads/pool";
 import { evenOut, stretch } from "./contrast";
 import { decodeLine, type LineReading } from "./decode";
 import type { Models } from "./models";
@@ -31,7 +30,7 @@ async function infer(model: InferenceSession, levels: Float32Array, width: numbe
   return outputs[model.outputNames[0]!]!.data as Float32Array;
 }
 
-const tasks = {
+export const tasks = {
   /** For each pixel of the resized box, the probability that it lies in the core of a line of text. */
   detect: (picture: Picture, box: Box, width: number, height: number) =>
     infer(detector, evenOut(sample(picture, box, width, height), width), width),
@@ -48,4 +47,3 @@ const tasks = {
 };
 
 export type OcrTasks = typeof tasks;
-serve(tasks);

@@ -1,16 +1,19 @@
 import { fork, type ChildProcess, type StdioOptions } from "node:child_process";
-import { once } from "node:events";
+import { addAbortListener, once } from "node:events";
 import { getPriority, setPriority } from "node:os";
-import { answer, ENTRY, type Call, type Reply, type Tasks } from "./messages";
+import type { Turn } from "../types";
+import { answer, type Call, type Reply, type Tasks } from "./messages";
 
+const ENTRY = new URL("./process-entry.js", import.meta.url);
 const HEARTBEAT_MS = 1000;
 /** Counted rather than timed, so that a machine waking from sleep does not look like a hang. */
 const MAX_MISSED_BEATS = 30;
 
+type Order = (Call & { id: number; userId: string }) | { cancel: number };
 type Message = { id: number; reply: Reply } | "ready" | "alive";
 
 /** Makes this process the far end of a `HostProcess`. It ends when its parent does, however that ends. */
-export async function host(start: () => Promise<Tasks>): Promise<void> {
+export async function host(start: () => Promise<(turn: Turn) => Tasks>): Promise<void> {
   // Its threads fill every core, and the server must still answer at once.
   setPriority(Math.min(getPriority() + 5, 19));
   const die = () => process.kill(process.pid, "SIGKILL");
@@ -19,8 +22,18 @@ export async function host(start: () => Promise<Tasks>): Promise<void> {
   // Ctrl-C and service managers signal the whole group. The server decides when reading stops.
   for (const signal of ["SIGINT", "SIGTERM"]) process.on(signal, () => {});
   setInterval(() => send("alive"), HEARTBEAT_MS);
-  const tasks = await start();
-  process.on("message", async (call: Call & { id: number }) => send({ id: call.id, reply: await answer(tasks, call) }));
+  const tasksFor = await start();
+  const underWay = new Map<number, AbortController>();
+  process.on("message", async (order: Order) => {
+    if ("cancel" in order) return underWay.get(order.cancel)?.abort();
+    const cancelling = new AbortController();
+    underWay.set(order.id, cancelling);
+    const reply = await answer(tasksFor({ userId: order.userId, signal: cancelling.signal }), order);
+    // A call that failed may have left tasks waiting.
+    cancelling.abort();
+    underWay.delete(order.id);
+    send({ id: order.id, reply });
+  });
   send("ready");
 }
 
@@ -57,17 +70,25 @@ export class HostProcess {
   }
 
   /** Null if the process ends before it answers. */
-  async call(call: Call): Promise<Reply | null> {
+  async call(call: Call, { userId, signal }: Turn): Promise<Reply | null> {
     await this.ready.catch(() => {});
     if (!this.isAlive) return null;
     const id = ++this.lastId;
-    // A failed send means that the process is ending, which settles the call.
-    this.child.send({ id, ...call }, () => {});
-    return new Promise<Reply | null>((resolve) => this.pending.set(id, resolve)).finally(() => this.pending.delete(id));
+    this.send({ id, userId, ...call });
+    const cancelling = signal && addAbortListener(signal, () => this.send({ cancel: id }));
+    const reply = await new Promise<Reply | null>((resolve) => this.pending.set(id, resolve));
+    this.pending.delete(id);
+    cancelling?.[Symbol.dispose]();
+    return reply;
   }
 
   async kill(): Promise<void> {
     this.child.kill("SIGKILL");
     await this.ended;
+  }
+
+  /** A failed send means that the process is ending, which settles every call. */
+  private send(order: Order): void {
+    this.child.send(order, () => {});
   }
 }

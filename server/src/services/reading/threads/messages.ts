@@ -1,8 +1,6 @@
 import type { ErrorCode } from "@tax-receipts/core";
 import { AnalysisError } from "../../analysis-error";
 
-export const ENTRY = new URL("./entry.js", import.meta.url);
-
 /** The functions that a thread or process offers. */
 export type Tasks = Record<string, (...args: never[]) => unknown>;
 

@@ -1,79 +1,87 @@
-import { once } from "node:events";
-import { getHeapStatistics } from "node:v8";
-import { parentPort, Worker } from "node:worker_threads";
-import { answer, ENTRY, unwrap, type Call, type Reply, type Tasks } from "./messages";
+import { Piscina } from "piscina";
+import { fairLimit, type FairLimit, type Shares } from "../../fair-limit";
+import type { Turn } from "../types";
+import { unwrap, type Call, type Reply, type Tasks } from "./messages";
+
+const ENTRY = new URL("./thread-entry.js", import.meta.url);
+const SPARE_THREAD_LIFE_MS = 30_000;
 
 interface PoolOptions {
-  size: number;
+  threads: Shares;
+  /** How many threads stay ready. The rest start when needed, and end when idle. */
+  kept: number;
   /** A thread that takes longer over one task is taken to be stuck. */
   timeLimitMs: number;
-  /** WebAssembly never gives memory back, so a thread that holds more than this is replaced. */
+  /** WebAssembly never gives memory back, so threads are replaced once one holds more than this. */
   maxBytes?: number;
   /** Given to each thread as `workerData.data`. */
   data?: unknown;
 }
 
-/** Makes this thread a member of a `ThreadPool`. Call it once the thread is ready for work. */
-export function serve(tasks: Tasks): void {
-  parentPort!.on("message", async (call: Call) => {
-    parentPort!.postMessage([await answer(tasks, call), getHeapStatistics().external_memory]);
-  });
-  parentPort!.postMessage("ready");
+/** A pool as one piece of work sees it. */
+export interface ThreadPool<T extends Tasks> {
+  /** How many of its tasks can run at once. */
+  size: number;
+  run<Name extends keyof T & string>(name: Name, ...args: Parameters<T[Name]>): Promise<Awaited<ReturnType<T[Name]>>>;
 }
 
-/** Threads that take small tasks in turn. One that fails or sticks costs its own task, and is replaced. */
-export class ThreadPool<T extends Tasks> {
-  /** An empty place gets its thread when it is next needed. */
-  private readonly free: (Worker | null)[];
-  private readonly waiting: ((place: Worker | null) => void)[] = [];
+/** Threads that run the `tasks` that a module exports, for users in turn. One that fails or sticks costs only its task. */
+export class SharedPool<T extends Tasks> {
+  private piscina: Piscina<Call | null, { reply: Reply; heldBytes: number }>;
+  private readonly inTurn: FairLimit;
 
   constructor(
     private readonly module: URL,
     private readonly options: PoolOptions,
   ) {
-    this.free = new Array<null>(options.size).fill(null);
+    this.piscina = this.start();
+    this.inTurn = fairLimit(options.threads);
   }
 
-  /** Starts every thread now. */
-  async warm(): Promise<this> {
-    await Promise.all(this.free.splice(0).map(async (place) => this.release(place ?? (await this.startThread()))));
+  /** Resolves once the kept threads have loaded. */
+  async ready(): Promise<this> {
+    await Promise.all(Array.from({ length: this.options.kept }, () => this.piscina.run(null)));
     return this;
   }
 
-  async run<Name extends keyof T & string>(name: Name, ...args: Parameters<T[Name]>) {
-    let thread = await this.acquire();
-    let isFit = false;
-    try {
-      thread ??= await this.startThread();
-      const [reply, bytes] = await this.ask(thread, { name, args });
-      isFit = bytes < (this.options.maxBytes ?? Infinity) && !("code" in reply && reply.code === "reader_failed");
-      return unwrap<Awaited<ReturnType<T[Name]>>>(reply);
-    } finally {
-      if (!isFit) void thread?.terminate();
-      this.release(isFit ? thread : null);
+  /** Cancelled work starts no more tasks. One under way finishes, since a new thread would cost more. */
+  for({ userId, signal }: Turn): ThreadPool<T> {
+    return {
+      size: this.options.threads.each,
+      run: (name, ...args) =>
+        this.inTurn(userId, async () => {
+          signal?.throwIfAborted();
+          return unwrap<never>(await this.ask({ name, args }));
+        }),
+    };
+  }
+
+  private start() {
+    const { threads, kept, data } = this.options;
+    const piscina = new Piscina({
+      filename: ENTRY.href,
+      workerData: { module: this.module.href, data },
+      minThreads: kept,
+      maxThreads: threads.total,
+      idleTimeout: SPARE_THREAD_LIFE_MS,
+      // A thread that waits on atomics never runs its event loop, and so never frees memory while idle.
+      atomics: "disabled",
+      recordTiming: false,
+      closeTimeout: 2 * this.options.timeLimitMs,
+    });
+    // A thread that fails between tasks is replaced, and no task is the worse for it.
+    return piscina.on("error", () => {});
+  }
+
+  private async ask(call: Call): Promise<Reply> {
+    const { piscina } = this;
+    const { timeLimitMs, maxBytes = Infinity } = this.options;
+    const { reply, heldBytes } = await piscina.run(call, { signal: AbortSignal.timeout(timeLimitMs) });
+    const isSpoilt = heldBytes > maxBytes || ("code" in reply && reply.code === "reader_failed");
+    if (isSpoilt && piscina === this.piscina) {
+      this.piscina = this.start();
+      void piscina.close();
     }
-  }
-
-  private async startThread(): Promise<Worker> {
-    const thread = new Worker(ENTRY, { workerData: { module: this.module.href, data: this.options.data } });
-    await once(thread, "message");
-    return thread;
-  }
-
-  private async ask(thread: Worker, call: Call): Promise<[Reply, number]> {
-    const limit = new AbortController();
-    const timer = setTimeout(() => limit.abort(), this.options.timeLimitMs);
-    thread.postMessage(call);
-    return (await once(thread, "message", { signal: limit.signal }).finally(() => clearTimeout(timer)))[0];
-  }
-
-  private acquire(): Promise<Worker | null> {
-    return new Promise((resolve) => (this.free.length > 0 ? resolve(this.free.pop()!) : this.waiting.push(resolve)));
-  }
-
-  private release(place: Worker | null): void {
-    const next = this.waiting.shift();
-    if (next) next(place);
-    else this.free.push(place);
+    return reply;
   }
 }

@@ -1,10 +1,12 @@
+import pLimit from "p-limit";
+import type { Turn } from "../types";
 import type { HostProcess } from "./host-process";
 import { unwrap, type Call, type Reply } from "./messages";
 
 /** Keeps a process running. The calls that a crash cuts short are tried again one at a time, so only its cause fails. */
 export class Supervisor {
   private process: HostProcess;
-  private retries = Promise.resolve();
+  private readonly alone = pLimit(1);
   private isClosed = false;
 
   constructor(private readonly start: () => HostProcess) {
@@ -15,9 +17,12 @@ export class Supervisor {
     return this.process.ready;
   }
 
-  async call<Value>(name: string, ...args: unknown[]): Promise<Value> {
-    await this.retries;
-    const reply = (await this.send({ name, args })) ?? (await this.retryAlone({ name, args }));
+  async call<Value>(turn: Turn, name: string, ...args: unknown[]): Promise<Value> {
+    const send = () => this.send({ name, args }, turn);
+    // Waits for any calls that are being tried again.
+    await this.alone(() => {});
+    const reply = (await send()) ?? (await this.alone(send));
+    turn.signal?.throwIfAborted();
     return unwrap(reply ?? { code: "reader_failed", cause: new Error("The reader's process ended.") });
   }
 
@@ -26,14 +31,8 @@ export class Supervisor {
     return this.process.kill();
   }
 
-  private send(call: Call): Promise<Reply | null> {
+  private send(call: Call, turn: Turn): Promise<Reply | null> {
     if (!this.process.isAlive && !this.isClosed) this.process = this.start();
-    return this.process.call(call);
-  }
-
-  private retryAlone(call: Call): Promise<Reply | null> {
-    const reply = this.retries.then(() => this.send(call));
-    this.retries = reply.then(() => {});
-    return reply;
+    return this.process.call(call, turn);
   }
 }
