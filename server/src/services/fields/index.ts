@@ -19,11 +19,13 @@ const MAX_DOUBTFUL_ROWS = 12;
 
 const isFaint = ({ cells }: Line) => cells.some(({ confidence }) => confidence < 0.9);
 
+const addsUp = (lines: Line[]) => !!findSums(lines).total?.charges;
+
 const sourceOf = (line?: Line) => (line ? { row: line.row } : null);
 
 /** What a document's rows say, and where. */
 export function extractFields(rows: TextRow[], today: CalendarDate, hints: Hints = {}): Extraction {
-  const { header, body: lines } = splitMailHeader(withoutOverlaps(toLines(rows)));
+  const { header, body: lines } = splitMailHeader(withoutOverlaps(toLines(rows), addsUp));
   const mail = header ?? hints.mail ?? null;
   const { entries, total, charges } = findSums(lines);
   const currency = findCurrency(lines, entries, total?.entries ?? []);
