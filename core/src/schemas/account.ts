@@ -53,6 +53,10 @@ export type SignIn = z.infer<typeof signInSchema>;
 /** The code is null where a provider signs people in. */
 export const personalCodeSchema = z.object({ code: z.string().nullable() });
 
+export const signOutSchema = z.object({ tokenHash: z.hash("sha256") });
+
+export const accountStateSchema = z.object({ deleted: z.boolean() });
+
 export const userSchema = z.object({ id: idSchema, email: z.string(), createdAt: momentSchema });
 export type User = z.infer<typeof userSchema>;
 

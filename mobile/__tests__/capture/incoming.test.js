@@ -115,6 +115,21 @@ describe("a share on Android", () => {
     expect(await phone.app.files.list("shares")).toEqual([]);
   });
 
+  it("waits for the user who was signed in when it came, and is not offered to the next", async () => {
+    mockNative.pending = { files: [androidFile("mine.pdf", pdf("one"))] };
+    await startListening();
+    await phone.app.signOut({ erase: true });
+    await phone.signIn("ben@example.com");
+    await incoming().restoreShares();
+    expect([sheet().shares, await confirm()]).toEqual([[], []]);
+
+    await phone.app.signOut();
+    await phone.signIn();
+    await incoming().restoreShares();
+    await confirm();
+    expect(uploads()).toEqual([pdf("one")]);
+  });
+
   it("uses the library's copy when the sender's permission has already lapsed", async () => {
     mockNative.pending = { files: [{ ...androidFile("a.pdf", pdf()), contentUri: "content://mail/lapsed" }] };
     await startListening();

@@ -1,4 +1,4 @@
-import { Directory, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { pass, photo, setUpPhone, storedText } from "./phone";
 import { never, noReply, refuse } from "./stand-in-server";
 
@@ -65,12 +65,76 @@ it("keeps the queue through a sign-out, and never runs it under another user", a
   await expectSentOnReturn(2);
 });
 
-it("ends the sign-in on the server too", async () => {
-  await phone.app.signOut();
-  await pass();
-  expect(phone.server.callsTo(/^DELETE \/auth/)).toMatchObject([{ token: expect.any(String) }]);
-  await phone.launch();
-  expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: null });
+const storedFiles = (folder = Paths.document) =>
+  folder.list().flatMap((item) => (item instanceof Directory ? storedFiles(item) : [item.name]));
+
+describe("signing out", () => {
+  it("offline ends the session on the server once the connection is back, and keeps no token", async () => {
+    const { token } = phone.server.calls.findLast((call) => call.token);
+    await phone.setNetwork(false);
+    await phone.app.signOut();
+    await phone.launch();
+    expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: null });
+    expect(storedText() + (await phone.keychain.getItemAsync())).not.toContain(token);
+    expect(phone.server.sessionCount()).toBe(1);
+    await phone.setNetwork(true);
+    expect(phone.server.sessionCount()).toBe(0);
+  });
+
+  it("everywhere needs a connection", async () => {
+    await phone.signIn();
+    await phone.setNetwork(false);
+    await expect(phone.app.signOut({ everywhere: true })).rejects.toMatchObject({ code: "offline" });
+    expect(phone.app.session().phase).toBe("signedIn");
+    await phone.setNetwork(true);
+    await phone.app.signOut({ everywhere: true });
+    expect(phone.server.sessionCount()).toBe(0);
+  });
+
+  it("erases the device's copy when asked, but never while a receipt waits", async () => {
+    await queue(1);
+    await phone.app.signOut({ erase: true });
+    await expectSentOnReturn(1);
+    await phone.app.signOut({ erase: true });
+    await pass();
+    expect([storedText(), storedFiles()]).toEqual(["{}", []]);
+  });
+});
+
+describe("an account deleted from another device", () => {
+  const deletion = () => require("@/lib/store/deletion");
+
+  it.each([
+    ["signed in", () => {}],
+    ["signed out", () => phone.app.signOut()],
+  ])("leaves only the unsent file on a device that is %s, until that is erased too", async (_, prepare) => {
+    await phone.capture(photo(9));
+    await phone.setNetwork(false);
+    const unsent = await phone.capture(photo(1));
+    await prepare();
+    phone.server.deleteAccount();
+    await phone.setNetwork(true);
+    await pass(1000);
+    expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: null });
+    expect([storedText(), storedFiles()]).toEqual(["{}", [`${unsent}.jpg`]]);
+
+    await phone.launch();
+    const [name] = deletion().useDeletion.getState().rescued;
+    expect(await new File((await deletion().rescuedFile(name)).uri).bytes()).toEqual(photo(1));
+    await deletion().eraseRescued();
+    expect(storedFiles()).toEqual([]);
+  });
+
+  it("is erased without disturbing the user who has the device now", async () => {
+    await phone.capture();
+    const { id } = phone.app.session().user;
+    await phone.app.signOut();
+    await phone.signIn("ben@example.com");
+    phone.server.deleteAccount();
+    await phone.setForeground(true);
+    expect(phone.app.session().user.email).toBe("ben@example.com");
+    expect([storedText().includes(id), storedFiles()]).toEqual([false, []]);
+  });
 });
 
 it("asks for a sign-in, and wipes nothing, when the keychain fails", async () => {
@@ -107,16 +171,17 @@ describe("a deletion that is cut short", () => {
   async function expectErased() {
     await pass(60_000);
     expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: null });
+    expect(require("@/lib/store/deletion").useDeletion.getState().justDeleted).toBe(true);
     expect(storedText()).toBe("{}");
     expect([...Paths.document.list().flatMap((folder) => folder.list()), ...Paths.cache.list()]).toEqual([]);
   }
 
   beforeEach(() => phone.capture());
 
-  it("clears the phone and its exports at the 401 that follows a lost reply", async () => {
+  it("clears the phone and its exports, and reports success after a lost reply", async () => {
     new Directory(Paths.cache, "SharedOut").create();
     phone.server.intercept(DELETION, (send) => (send(), noReply()));
-    await tryToDelete();
+    await phone.app.deleteAccount();
     await expectErased();
   });
 

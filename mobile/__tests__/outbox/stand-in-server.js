@@ -26,6 +26,7 @@ export const never = () => new Promise(() => {});
 export function createServer() {
   const accounts = new Map();
   const sessions = new Map();
+  const deletedIds = new Set();
   let revision = 0;
 
   function account(email = "ana@example.com") {
@@ -68,12 +69,19 @@ export function createServer() {
       sessions.set(issued, account(body.email));
       return json({ token: issued, user, profile });
     }
+    if (route === "POST /auth/sign-out") {
+      const hashOf = (text) => createHash("sha256").update(text).digest("hex");
+      sessions.delete([...sessions.keys()].find((issued) => hashOf(issued) === body.tokenHash));
+      return noContent;
+    }
+    if (route.startsWith("GET /accounts/")) return json({ deleted: deletedIds.has(path.split("/")[2]) });
     const owner = sessions.get(token);
     if (!owner) return refuse(401);
     const documents = [...owner.documents.values()];
     const id = path.split("/")[2];
 
-    if (route === "DELETE /auth/session" || route === "DELETE /account") return (sessions.delete(token), noContent);
+    if (route === "DELETE /auth/sessions") return (sessions.clear(), noContent);
+    if (route === "DELETE /account") return (server.deleteAccount(owner.user.email), noContent);
     if (route === "GET /profile") return json(owner.profile);
     if (route === "PUT /tfn") return json({ last3: body.tfn.slice(6) });
     if (route === "GET /documents") {
@@ -106,6 +114,13 @@ export function createServer() {
     callsTo: (pattern) => server.calls.filter(({ route }) => pattern.test(route)),
     documents: (email) => [...account(email).documents.values()].filter(({ deleted }) => !deleted),
     expireSessions: () => sessions.clear(),
+    sessionCount: () => sessions.size,
+
+    deleteAccount(email = "ana@example.com") {
+      deletedIds.add(account(email).user.id);
+      for (const [token, owner] of sessions) if (owner === account(email)) sessions.delete(token);
+      accounts.delete(email);
+    },
 
     /** Stands between the app and the server, for as long as it is set. */
     gate: null,

@@ -11,7 +11,7 @@ const refreshed = () => refreshAccount().then(() => true);
 export default function Onboarding() {
   const hasOccupations = useAccount((account) => account.reference !== null);
   const { data: tried, retry } = useRemote(refreshed);
-  const [leave] = useAction(signOut);
+  const [leave] = useAction(() => signOut({ erase: true }));
   const waiting = tried ? <ErrorState text={t("auth.onboarding.noOccupations")} onRetry={retry} /> : <LoadingState />;
   return (
     <Screen

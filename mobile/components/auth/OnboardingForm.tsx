@@ -6,7 +6,7 @@ import { z } from "zod";
 import { Button, Card, Checkbox, Text } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { saveProfile, saveTfn } from "@/lib/store/account";
+import { deleteTfn, saveProfile, saveTfn } from "@/lib/store/account";
 import { PersonalCode } from "./PersonalCode";
 import { ProfileFields, profileFormSchema } from "./ProfileFields";
 import { TfnField } from "./TfnField";
@@ -28,7 +28,8 @@ export function OnboardingForm() {
   const [finish, busy] = useAction(
     form.handleSubmit(async ({ tfn, ...profile }) => {
       // The profile goes last, because saving it leaves this screen.
-      if (tfn) await saveTfn(tfn);
+      // An empty field also takes back a TFN that an earlier, failed try had saved.
+      await (tfn ? saveTfn(tfn) : deleteTfn());
       await saveProfile({ ...profile, disclaimerAcceptedAt: new Date().toISOString() });
     }),
   );

@@ -20,11 +20,17 @@ const EMPLOYMENT_TYPES = profileInputSchema.shape.employmentType.options.map((va
 
 /** The fields of `profileFormSchema`, for use inside a `FormProvider`. */
 export function ProfileFields() {
-  const { control } = useFormContext<z.input<typeof profileFormSchema>>();
+  const { control, setValue } = useFormContext<z.input<typeof profileFormSchema>>();
   const occupations = useAccount((account) => account.reference?.occupations) ?? [];
   const occupation = useController({ control, name: "occupation" });
   const employment = useController({ control, name: "employmentType" }).field;
   const year = useController({ control, name: "currentFy" }).field;
+
+  function chooseOccupation(id: string) {
+    occupation.field.onChange(id);
+    // A field that is no longer shown must not fail the form.
+    if (id !== "other") setValue("occupationOther", "", { shouldValidate: true });
+  }
 
   return (
     <>
@@ -33,7 +39,7 @@ export function ProfileFields() {
         placeholder={t("auth.occupationPlaceholder")}
         options={occupations.map(({ id, name }) => ({ value: id, label: name }))}
         value={occupation.field.value}
-        onChange={occupation.field.onChange}
+        onChange={chooseOccupation}
         error={occupation.fieldState.error?.message}
       />
       {occupation.field.value === "other" && (

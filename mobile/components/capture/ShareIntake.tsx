@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { toast } from "@/components/ui";
-import { receiveShares, restoreShares, useIncoming } from "@/lib/capture/incoming";
+import { isOfferedTo, receiveShares, restoreShares, useIncoming } from "@/lib/capture/incoming";
 import { listenForShares } from "@/lib/device/share-in";
 import { sweepTemporary } from "@/lib/device/temporary-files";
 import { t } from "@/lib/i18n";
@@ -10,15 +10,15 @@ import { IncomingSheet } from "./IncomingSheet";
 
 /** Takes shared files from the moment the app starts, and asks about them once a user is there to answer. */
 export function ShareIntake() {
-  const phase = useSession((session) => session.phase);
+  const { phase, user } = useSession();
   const onboarded = useAccount((account) => account.profile !== null);
   const { shares, refused } = useIncoming();
 
   useEffect(() => {
     sweepTemporary();
-    restoreShares().catch(() => toast.error(t("capture.incoming.unreadable")));
     return listenForShares(receiveShares);
   }, []);
+  useEffect(() => void restoreShares().catch(() => toast.error(t("capture.incoming.unreadable"))), [user]);
 
   // The sheet waits until there is an account to add to, so meanwhile a toast says what became of the share.
   const firstStep = phase === "signedOut" ? "signInFirst" : phase === "signedIn" && !onboarded && "onboardFirst";
@@ -34,6 +34,7 @@ export function ShareIntake() {
     } else if (count > 0) toast.success(words.join(" "));
   }, [firstStep, shares, refused]);
 
-  if (phase !== "signedIn" || !onboarded || shares.length + refused.length === 0) return null;
-  return <IncomingSheet shares={shares} refused={refused} />;
+  const offered = shares.filter((share) => isOfferedTo(user, share));
+  if (phase !== "signedIn" || !onboarded || offered.length + refused.length === 0) return null;
+  return <IncomingSheet shares={offered} refused={refused} />;
 }

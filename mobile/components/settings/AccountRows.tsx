@@ -1,22 +1,14 @@
+import { useState } from "react";
 import { PersonalCode } from "@/components/auth/PersonalCode";
-import { confirm, Group, Row, Section, toast } from "@/components/ui";
+import { confirm, Group, Row, Section } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { useWaiting } from "@/lib/store/documents";
-import { deleteAccount, signOut, useSession } from "@/lib/store/session";
+import { deleteAccount, useSession } from "@/lib/store/session";
+import { SignOutSheet } from "./SignOutSheet";
 
 export function AccountRows() {
-  const email = useSession((session) => session.user?.email);
-  const unsent = useWaiting().length;
-
-  const [leave, leaving] = useAction(async () => {
-    const question = {
-      title: t("settings.account.unsentTitle", { count: unsent }),
-      message: t("settings.account.unsentMessage", { count: unsent, email }),
-      confirmLabel: t("settings.account.signOutAnyway"),
-    };
-    if (unsent === 0 || (await confirm(question))) await signOut();
-  });
+  const user = useSession((session) => session.user);
+  const [leaving, setLeaving] = useState(false);
 
   const [erase, erasing] = useAction(async () => {
     const confirmed = await confirm({
@@ -25,9 +17,7 @@ export function AccountRows() {
       confirmLabel: t("settings.account.deleteConfirm"),
       destructive: true,
     });
-    if (!confirmed) return;
-    await deleteAccount();
-    toast.success(t("settings.account.deleted"));
+    if (confirmed) await deleteAccount();
   });
 
   return (
@@ -37,12 +27,11 @@ export function AccountRows() {
         <Row
           icon="log-out-outline"
           title={t("settings.account.signOut")}
-          subtitle={email}
-          disabled={leaving}
-          onPress={leave}
+          subtitle={user?.email} onPress={() => setLeaving(true)}
         />
         <Row icon="trash-outline" title={t("settings.account.delete")} danger disabled={erasing} onPress={erase} />
       </Group>
+{leaving && user && <SignOutSheet user={user} onClose={() => setLeaving(false)} />}
     </Section>
   );
 }

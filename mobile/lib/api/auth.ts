@@ -1,5 +1,6 @@
-import { healthSchema, personalCodeSchema, sessionSchema, type SignIn, signInSchema } from "@tax-receipts/core";
-import { request, send, sendUnder } from "./client";
+import { accountStateSchema, healthSchema, personalCodeSchema, sessionSchema, type SignIn, signInSchema } from "@tax-receipts/core";
+import { z } from "zod";
+import { request, requestAsNobody, send } from "./client";
 
 export const getHealth = () => request(healthSchema, { url: "/health" });
 
@@ -8,6 +9,11 @@ export const postSession = (input: SignIn) =>
 
 export const getPersonalCode = () => request(personalCodeSchema, { url: "/auth/code" });
 
-export const deleteSession = (token: string) => sendUnder(token, { method: "DELETE", url: "/auth/session" });
+export const postSignOut = (tokenHash: string) =>
+  requestAsNobody(z.unknown(), { method: "POST", url: "/auth/sign-out", data: { tokenHash } });
+
+export const deleteSessions = () => send({ method: "DELETE", url: "/auth/sessions" });
+
+export const getAccountState = (userId: string) => requestAsNobody(accountStateSchema, { url: `/accounts/${userId}` });
 
 export const deleteUser = () => send({ method: "DELETE", url: "/account", timeout: 60_000 });

@@ -25,5 +25,5 @@ export const request = <T>(schema: ZodType<T>, config: AxiosRequestConfig) => cl
 /** For a call whose reply does not matter. */
 export const send = (config: AxiosRequestConfig): Promise<unknown> => request(z.unknown(), config);
 
-/** Makes one call under a token that is no longer the app's. */
-export const sendUnder = (token: string, config: AxiosRequestConfig) => clientFor(token).request(z.unknown(), config);
+/** For a call that needs no session, and that outlasts a change of user. */
+export const requestAsNobody = <T>(schema: ZodType<T>, config: AxiosRequestConfig) => clientFor(null).request(schema, config);

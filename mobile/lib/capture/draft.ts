@@ -6,9 +6,10 @@ import { newId } from "@/lib/device/ids";
 import { renderJpeg, type Size } from "@/lib/device/image-editor";
 import { records } from "@/lib/device/records";
 import { discardTemporary } from "@/lib/device/temporary-files";
+import { draftFolder } from "@/lib/store/device-users";
 import { addDocument, getDocuments } from "@/lib/store/documents";
 import { createUserStore } from "@/lib/store/user-store";
-import { decode, encode, userFolder, userKeys } from "@/lib/sync/layout";
+import { decode, encode, userKeys } from "@/lib/sync/layout";
 import { Refusal } from "@/lib/sync/refusal";
 import { planImage, WHOLE_PICTURE, type Framing } from "./framing";
 import { joinPages } from "./join-pages";
@@ -26,7 +27,6 @@ export type Draft = { userId: string; id: string; pages: Page[] };
 export const useDraft = createUserStore<{ draft: Draft | null }>({ draft: null });
 
 const keyOf = (userId: string) => `${userKeys(userId)}draft`;
-const folderOf = (userId: string) => `${userFolder(userId)}/draft`;
 
 const emptyDraft = (userId: string): Draft => ({ userId, id: newId(), pages: [] });
 
@@ -45,9 +45,9 @@ const measure = (uri: string) =>
 /** Makes a draft whose record is garbled again from its photos, in the order taken. Only the framing is lost. */
 async function rebuildDraft(userId: string) {
   const draft = emptyDraft(userId);
-  const photos = await files.list(folderOf(userId));
+  const photos = await files.list(draftFolder(userId));
   for (const { name } of photos.sort((a, b) => a.modifiedAt - b.modifiedAt)) {
-    const file = `${folderOf(userId)}/${name}`;
+    const file = `${draftFolder(userId)}/${name}`;
     const uri = await files.uri(file);
     if (uri) draft.pages.push({ file, ...(await measure(uri)), framing: WHOLE_PICTURE });
   }
@@ -66,7 +66,7 @@ export async function loadDraft(userId: string) {
 
 export async function discardDraft(userId: string) {
   await records.remove([keyOf(userId)]);
-  await files.remove(folderOf(userId));
+  await files.remove(draftFolder(userId));
   useDraft.setState({ draft: emptyDraft(userId) });
 }
 
@@ -81,7 +81,7 @@ async function splicePage(draft: Draft, index: number, ...replacements: Page[]) 
 
 /** Makes the photo the page at `index`: a retake, or with an index past the end, a new page. */
 export async function keepPhoto(draft: Draft, index: number, { uri, width, height }: Photo) {
-  const page = { file: `${folderOf(draft.userId)}/${newId()}.jpg`, width, height, framing: WHOLE_PICTURE };
+  const page = { file: `${draftFolder(draft.userId)}/${newId()}.jpg`, width, height, framing: WHOLE_PICTURE };
   await files.save(page.file, uri).finally(() => discardTemporary(uri));
   await splicePage(draft, index, page);
   renderAhead(page);

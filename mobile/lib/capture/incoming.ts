@@ -6,20 +6,30 @@ import { files } from "@/lib/device/files";
 import { newId } from "@/lib/device/ids";
 import { records } from "@/lib/device/records";
 import { discardTemporary, type IncomingFile } from "@/lib/device/temporary-files";
+import { lastUser, sharesFolder } from "@/lib/store/device-users";
 import { addDocument } from "@/lib/store/documents";
-import { decode, encode } from "@/lib/sync/layout";
+import { useSession } from "@/lib/store/session";
+import { onSignOut } from "@/lib/store/user-store";
+import { decode, encode, userKeys } from "@/lib/sync/layout";
 import { Refusal } from "@/lib/sync/refusal";
 
-/** A shared file that is safe in app storage. It belongs to nobody until a user confirms it. */
-export type Share = { id: string; name: string | null; size: number };
+/** A shared file that is safe in app storage. It belongs to whoever was signed in when it came, or else to nobody. */
+export type Share = { id: string; name: string | null; size: number; userId?: string };
 
 export type Refused = { name: string | null; code: string; message: string };
 
 /** What the sheet has to show. */
 export const useIncoming = create<{ shares: Share[]; refused: Refused[] }>(() => ({ shares: [], refused: [] }));
 
-/** The start of both a share's file name and its record's key. */
-const SHARES = "shares/";
+const keysOf = (userId?: string) => `${userId ? userKeys(userId) : ""}shares/`;
+const keyOf = ({ id, userId }: Share) => keysOf(userId) + id;
+const pathOf = ({ id, userId }: Pick<Share, "id" | "userId">) => `${userId ? sharesFolder(userId) : "shares"}/${id}`;
+
+export const isOfferedTo = (user: { id: string } | null, { userId }: Share) => !userId || userId === user?.id;
+
+const offeredNow = () => useIncoming.getState().shares.filter((share) => isOfferedTo(useSession.getState().user, share));
+
+onSignOut(() => useIncoming.setState(({ shares }) => ({ shares: shares.filter(({ userId }) => !userId), refused: [] })));
 
 /** A name may hold a TFN. It is cut to a document's limit only once it is masked, so that no half number escapes. */
 const safeName = (name: string | null) => (name ? storableText(maskText(name), 200) : null);
@@ -58,18 +68,18 @@ function offer(arrived: Share[]) {
 }
 
 async function keepShare(uri: string, name: string | null): Promise<Share> {
-  const id = newId();
+  const place = { id: newId(), userId: (await lastUser())?.id };
   try {
-    await files.save(SHARES + id, uri);
-    const copy = await files.head(SHARES + id);
+    await files.save(pathOf(place), uri);
+    const copy = await files.head(pathOf(place));
     if (!copy) throw new Refusal("file_unreadable");
     const verdict = inspectFile(copy.head, copy.size);
     if ("refusal" in verdict) throw new Refusal(verdict.refusal);
-    const share = { id, name, size: copy.size };
-    await records.set(SHARES + id, encode(share));
+    const share = { ...place, name, size: copy.size };
+    await records.set(keyOf(share), encode(share));
     return share;
   } catch (error) {
-    await files.remove(SHARES + id);
+    await files.remove(pathOf(place));
     throw error;
   }
 }
@@ -80,25 +90,27 @@ export async function receiveShares(shared: IncomingFile[]) {
   offer(await takeEach(shared, keepShare));
 }
 
-/** Offers again what was shared, and neither confirmed nor declined, before the app last closed. */
+/** Offers again what was shared, and neither confirmed nor declined, before the app closed or its user left. */
 export async function restoreShares() {
-  offer((await records.entries(SHARES)).flatMap(([, stored]) => decode<Share>(stored) ?? []));
+  const user = await lastUser();
+  const kept = [...(await records.entries(keysOf())), ...(user ? await records.entries(keysOf(user.id)) : [])];
+  offer(kept.flatMap(([, stored]) => decode<Share>(stored) ?? []));
 }
 
-async function forget({ id }: Share) {
-  await records.remove([SHARES + id]);
-  useIncoming.setState(({ shares }) => ({ shares: shares.filter((share) => share.id !== id) }));
-  await files.remove(SHARES + id);
+async function forget(share: Share) {
+  await records.remove([keyOf(share)]);
+  useIncoming.setState(({ shares }) => ({ shares: shares.filter(({ id }) => id !== share.id) }));
+  await files.remove(pathOf(share));
 }
 
 /** Gives the shares to the signed-in user, and returns the ids of the new documents. One that fails stays on offer. */
 export async function confirmShares() {
-  const { shares } = useIncoming.getState();
+  const shares = offeredNow();
   useIncoming.setState({ refused: [] });
   const ids: string[] = [];
   for (const share of shares) {
     try {
-      const file = await files.uri(SHARES + share.id);
+      const file = await files.uri(pathOf(share));
       if (!file) throw new Refusal("file_missing");
       ids.push(await addDocument({ id: share.id, file, source: "share", fileName: share.name }));
       await forget(share);
@@ -111,5 +123,5 @@ export async function confirmShares() {
 
 export async function declineShares() {
   useIncoming.setState({ refused: [] });
-  await Promise.all(useIncoming.getState().shares.map(forget));
+  await Promise.all(offeredNow().map(forget));
 }

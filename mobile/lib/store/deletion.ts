@@ -1,46 +1,55 @@
-// A note of an account's deletion stays on the phone until its data is gone, in case the reply is lost or the app is killed.
-import { getProfile } from "../api/account";
-import { deleteUser } from "../api/auth";
-import { describeError } from "../api/errors";
+// What a device does about an account that is deleted, whether from here or from another device.
+import { detectMimeType, FILE_EXTENSIONS, MIME_TYPES } from "@tax-receipts/core";
+import { create } from "zustand";
+import { getAccountState } from "../api/auth";
 import { files } from "../device/files";
 import { records } from "../device/records";
-import { sweepTemporary } from "../device/temporary-files";
-import { decode, encode, userFolder, userKeys } from "../sync/layout";
+import { decode, encode } from "../sync/layout";
+import { unsentOf } from "./device-users";
 
-type Deletion = "asked" | "confirmed";
+const RESCUED = "rescued";
+
+/** For Sign-in to show. `rescued` names the files that a deleted account never sent. */
+export const useDeletion = create(() => ({ justDeleted: false, rescued: [] as string[] }));
 
 const keyOf = (userId: string) => `deletion/${userId}`;
 
-export const deletionOf = async (userId: string) => decode<Deletion>(await records.get(keyOf(userId)));
+/** The note stays until the data is gone, so that an erasure cut short is finished even offline. */
+export const noteDeletion = (userId: string) => records.set(keyOf(userId), encode("confirmed"));
 
-const note = (userId: string, deletion: Deletion) => records.set(keyOf(userId), encode(deletion));
+export const isDeletionNoted = async (userId: string) => decode(await records.get(keyOf(userId))) === "confirmed";
 
 export const forgetDeletion = (userId: string) => records.remove([keyOf(userId)]);
 
-export async function deleteOnServer(userId: string) {
-  const askedBefore = await deletionOf(userId);
-  // A full disk must not stop a deletion.
-  await note(userId, "asked").catch(() => {});
-  try {
-    await deleteUser();
-  } catch (error) {
-    // This call deleted nothing if it was refused, even with a 401.
-    const { status } = describeError(error);
-    if (status !== null && status < 500 && !askedBefore) await forgetDeletion(userId);
-    throw error;
+/** Only the server's own word counts: a 401 or an unknown user may be an ended session or a restored backup. */
+export const isDeletedOnServer = (userId: string) =>
+  getAccountState(userId).then(
+    ({ deleted }) => deleted,
+    () => false,
+  );
+
+export async function loadRescued() {
+  useDeletion.setState({ rescued: (await files.list(RESCUED)).map(({ name }) => name) });
+}
+
+/** Copies the user's unsent files out of the folder that is about to be erased. Safe to repeat. */
+export async function rescueUnsent(userId: string) {
+  for (const path of (await unsentOf(userId)).paths) {
+    const [uri, start] = [await files.uri(path), await files.head(path)];
+    const mimeType = start && detectMimeType(start.head);
+    const id = path.replace(/^.*\/|\..*$/g, "");
+    if (uri && mimeType) await files.save(`${RESCUED}/${id}.${FILE_EXTENSIONS[mimeType]}`, uri);
   }
-  await note(userId, "confirmed").catch(() => {});
+  await loadRescued();
 }
 
-/** An account that still answers was not deleted, so a later 401 must not take its unsent receipts. */
-export async function checkDeletion(userId: string) {
-  if ((await deletionOf(userId)) !== "asked") return;
-  await getProfile();
-  await forgetDeletion(userId);
+export async function rescuedFile(name: string) {
+  const mimeType = MIME_TYPES.find((type) => name.endsWith(`.${FILE_EXTENSIONS[type]}`));
+  const uri = await files.uri(`${RESCUED}/${name}`);
+  return mimeType && uri ? { mimeType, uri } : null;
 }
 
-export async function eraseUserData(userId: string) {
-  await files.remove(userFolder(userId));
-  sweepTemporary();
-  await records.remove((await records.entries(userKeys(userId))).map(([key]) => key));
+export async function eraseRescued() {
+  await files.remove(RESCUED);
+  await loadRescued();
 }

@@ -1,22 +1,19 @@
 import type { SignIn, User } from "@tax-receipts/core";
 import { create } from "zustand";
-import { deleteSession, postSession } from "../api/auth";
+import { deleteSessions, deleteUser, postSession } from "../api/auth";
 import { switchToken } from "../api/client";
 import { watchForeground, watchNetwork } from "../device/network";
-import { records } from "../device/records";
 import { tokenStore } from "../device/token";
-import { loadEntries } from "../sync/entries";
 import { decode, encode } from "../sync/layout";
 import { createQueue } from "../sync/turns";
 import { refreshAccount, useAccount } from "./account";
 import { useConnection } from "./connection";
-import { checkDeletion, deleteOnServer, deletionOf, eraseUserData, forgetDeletion } from "./deletion";
+import { forgetDeletion, isDeletedOnServer, isDeletionNoted, loadRescued, noteDeletion, rescueUnsent, useDeletion } from "./deletion";
+import { eraseUserData, forgetLastUser, forgetUserOnDevice, hasUnsent, lastUser, noteUserOnDevice, setLastUser, unsentOf, userIdsOnDevice } from "./device-users";
 import { refresh } from "./documents";
+import { noteEndedSession, reportEndedSessions } from "./ended-sessions";
 import { startOutbox, stopOutbox } from "./outbox";
 import { loadUserStores, resetUserStores } from "./user-store";
-
-/** Who signed in last. It outlives an expired token, so that Sign-in can say what is waiting. */
-const USER_KEY = "session-user";
 
 interface SessionState {
   phase: "loading" | "unreadable" | "signedOut" | "signedIn";
@@ -39,14 +36,24 @@ async function enter(user: User, token: string) {
 
 function showApp(user: User) {
   useSession.setState({ phase: "signedIn", user, expired: null });
+  useDeletion.setState({ justDeleted: false });
   void refreshAccount();
-  settleDeletion();
 }
 
-function settleDeletion() {
-  const { user } = useSession.getState();
-  if (user) inTurn(async () => useSession.getState().user === user && checkDeletion(user.id)).catch(() => {});
+/** Clears away each account that was deleted while this device was not listening. */
+async function clearDeletedAccounts() {
+  for (const userId of await userIdsOnDevice()) {
+    // The signed-in user hears of it through a 401.
+    if (userId === useSession.getState().user?.id || !(await isDeletedOnServer(userId))) continue;
+    await inTurn(async () => {
+      await rescueUnsent(userId);
+      await eraseDeleted(userId);
+    });
+  }
 }
+
+/** What fails is tried again at the next start, reconnection or return to the foreground. */
+const settleWithServer = () => void Promise.allSettled([reportEndedSessions(), clearDeletedAccounts()]);
 
 /** Stops acting for the user. Their records and files stay on the device. */
 async function leave(shown: Partial<SessionState> = {}) {
@@ -58,19 +65,16 @@ async function leave(shown: Partial<SessionState> = {}) {
   await stopped;
 }
 
-async function expiryOf({ id, email }: User) {
-  const entries = await loadEntries(records, id);
-  return { email, unsent: entries.all().filter(({ changes }) => changes.length).length };
-}
+const expiryOf = async ({ id, email }: User) => ({ email, unsent: (await unsentOf(id)).documents });
 
 const dropToken = () => tokenStore.remove().catch(() => {});
 
 const expire = (user: User, token: string) =>
   inTurn(async () => {
     if (token !== activeToken) return;
-    if (await deletionOf(user.id).catch(() => null)) return erase(user).catch(() => {});
     await leave({ expired: await expiryOf(user).catch(() => null) });
     await dropToken();
+    settleWithServer();
   });
 
 /** The keychain can fail after a reinstall or a restore. That only means signing in again. */
@@ -82,12 +86,16 @@ const savedToken = (user: User) =>
     .catch(() => null);
 
 function watchDevice() {
-  const wake = () => useSession.getState().phase === "signedIn" && void refresh();
+  function wake() {
+    const { phase } = useSession.getState();
+    if (phase === "signedIn") void refresh();
+    if (phase !== "loading") settleWithServer();
+  }
   watchNetwork((online) => {
     useConnection.setState({ online });
     if (online) wake();
   });
-  useConnection.subscribe(({ online }, before) => online && !before.online && settleDeletion());
+  useConnection.subscribe(({ online }, before) => online && !before.online && settleWithServer());
   watchForeground((foreground) => {
     useConnection.setState({ foreground });
     if (foreground) wake();
@@ -101,8 +109,9 @@ export const start = () =>
     watching = true;
     if (activeToken) return;
     try {
-      const user = decode<User>(await records.get(USER_KEY));
-      if (user && (await deletionOf(user.id)) === "confirmed") return await erase(user);
+      await loadRescued();
+      const user = await lastUser();
+      if (user && (await isDeletionNoted(user.id))) return await eraseDeleted(user.id);
       const token = user && (await savedToken(user));
       if (!user || !token) return await leave({ expired: user && (await expiryOf(user)) });
       await enter(user, token);
@@ -110,17 +119,20 @@ export const start = () =>
     } catch {
       await leave({ phase: "unreadable" });
     }
-  });
+  }).then(settleWithServer);
 
 export async function signIn(input: SignIn) {
   const { user, token, profile } = await postSession(input);
   await inTurn(async () => {
     if (activeToken) await leave();
     try {
+      // Whoever was here before leaves their data behind.
+      const before = await lastUser();
+      if (before) await noteUserOnDevice(before.id);
       await enter(user, token);
       useAccount.setState({ profile });
       await tokenStore.set(encode({ userId: user.id, token }));
-      await records.set(USER_KEY, encode(user));
+      await setLastUser(user);
       showApp(user);
     } catch (error) {
       await leave();
@@ -129,29 +141,51 @@ export async function signIn(input: SignIn) {
   });
 }
 
-/** Works offline. Whatever is unsent waits for the same user to come back. */
-export const signOut = () =>
+/**
+ * Works offline, unless it is `everywhere`. Whatever is unsent waits for the same user to come back, and while there is
+ * any, nothing is erased.
+ */
+export const signOut = ({ erase = false, everywhere = false } = {}) =>
   inTurn(async () => {
-    const token = activeToken;
-    await records.remove([USER_KEY]);
+    const { user } = useSession.getState();
+    if (!user || !activeToken) return;
+    if (everywhere) await deleteSessions();
+    // A full disk must not keep anyone signed in.
+    await Promise.allSettled([noteEndedSession(activeToken), noteUserOnDevice(user.id)]);
+    await forgetLastUser();
     await leave();
     await dropToken();
-    if (token) deleteSession(token).catch(() => {});
-  });
+    if (erase && !(await hasUnsent(user.id))) {
+      await eraseUserData(user.id);
+      await forgetUserOnDevice(user.id);
+    }
+  }).then(settleWithServer);
 
 /** What says whose data to erase goes last, so that the next start can finish the work. */
-async function erase({ id }: User) {
-  await leave();
-  await eraseUserData(id);
-  await dropToken();
-  await records.remove([USER_KEY]);
-  await forgetDeletion(id);
+async function eraseDeleted(userId: string) {
+  const isLastUser = (await lastUser())?.id === userId;
+  // A full disk must not stop a deletion.
+  await noteDeletion(userId).catch(() => {});
+  if (isLastUser) {
+    useDeletion.setState({ justDeleted: true });
+    await leave();
+    await dropToken();
+  }
+  await eraseUserData(userId);
+  await forgetUserOnDevice(userId);
+  if (isLastUser) await forgetLastUser();
+  await forgetDeletion(userId);
 }
 
 export const deleteAccount = () =>
   inTurn(async () => {
     const { user } = useSession.getState();
     if (!user) return;
-    await deleteOnServer(user.id);
-    await erase(user);
+    try {
+      await deleteUser();
+    } catch (error) {
+      // Only the reply may have been lost.
+      if (!(await isDeletedOnServer(user.id))) throw error;
+    }
+    await eraseDeleted(user.id);
   });

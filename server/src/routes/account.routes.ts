@@ -1,4 +1,5 @@
 import {
+  accountStateSchema,
   entitlementSchema,
   personalCodeSchema,
   profileInputSchema,
@@ -7,14 +8,15 @@ import {
   savedTfnSchema,
   sessionSchema,
   signInSchema,
+  signOutSchema,
   tfnInputSchema,
 } from "@tax-receipts/core";
 import { bearerToken } from "../middleware/auth.middleware";
-import { deleteAccount } from "../services/accounts/account.service";
+import { deleteAccount, isAccountDeleted } from "../services/accounts/account.service";
 import { entitlementOf, purchase } from "../services/accounts/entitlement.service";
 import { personalCode } from "../services/accounts/local-sign-in";
 import { requireProfile, saveProfile } from "../services/edits/profile.service";
-import { signIn, signOut, signOutEverywhere } from "../services/accounts/session.service";
+import { endSession, signIn, signOut, signOutEverywhere } from "../services/accounts/session.service";
 import { deleteTfn, saveTfn } from "../services/accounts/vault.service";
 import { referenceFor } from "../services/tax-data";
 import { route } from "./route";
@@ -34,6 +36,14 @@ export const accountRoutes = [
     path: "/auth/session",
     summary: "End this session",
     handle: ({ context, request }) => signOut(context.db, bearerToken(request)),
+  }),
+  route({
+    method: "post",
+    path: "/auth/sign-out",
+    summary: "End the session whose token has this SHA-256, for a device that has already dropped the token",
+    open: true,
+    body: signOutSchema,
+    handle: ({ context, body }) => endSession(context.db, body.tokenHash),
   }),
   route({
     method: "delete",
@@ -113,5 +123,13 @@ export const accountRoutes = [
     path: "/account",
     summary: "Delete the account and all that it holds",
     handle: ({ context, account }) => deleteAccount(context, account.user),
+  }),
+  route({
+    method: "get",
+    path: "/accounts/:id",
+    summary: "Whether an account was deleted. A live id and an unknown one get the same answer.",
+    open: true,
+    reply: accountStateSchema,
+    handle: async ({ context, id }) => ({ deleted: await isAccountDeleted(context.db, id) }),
   }),
 ];

@@ -1,4 +1,4 @@
-import { generateKeyPairSync } from "node:crypto";
+import { createHash, generateKeyPairSync, randomUUID } from "node:crypto";
 import { jwtDecrypt } from "jose";
 import { describe, expect, test } from "vitest";
 import { deriveKeys } from "../../src/config/keys";
@@ -54,6 +54,21 @@ describe("local sign-in", () => {
     await phone.must("DELETE", "/auth/sessions");
     const replies = await Promise.all([phone, laptop, stranger].map((user) => user.call("GET", "/profile")));
     expect(replies.map(({ status }) => status)).toEqual([401, 401, 200]);
+  });
+
+  test("a session can be ended by its token's hash, which opens nothing", async () => {
+    const user = await server.newUser();
+    const tokenHash = createHash("sha256").update(user.token).digest("hex");
+    expect((await client(server.url, tokenHash).call("GET", "/profile")).status).toBe(401);
+    await client(server.url).must("POST", "/auth/sign-out", { tokenHash });
+    expect((await user.call("GET", "/profile")).status).toBe(401);
+  });
+
+  test("a device with no session can learn that its account was deleted, and nothing else", async () => {
+    const [gone, live] = [await server.newUser(), await server.newUser()];
+    await gone.must("DELETE", "/account");
+    const states = [gone.id, live.id, randomUUID()].map((id) => client(server.url).must("GET", `/accounts/${id}`));
+    expect(await Promise.all(states)).toEqual([{ deleted: true }, { deleted: false }, { deleted: false }]);
   });
 
   test("a token is never stored or logged, and ends on sign-out or after 90 days", async () => {

@@ -31,6 +31,11 @@ export const sessions = pgTable(
   (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
+/** Only the random id is kept, so that a device can learn at any time that its account is gone. */
+export const deletedAccounts = pgTable("deleted_accounts", {
+  id: uuid().primaryKey(),
+});
+
 export const profiles = pgTable("profiles", {
   userId: owner().primaryKey(),
   occupation: text().notNull(),

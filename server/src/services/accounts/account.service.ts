@@ -2,7 +2,7 @@ import { type Profile, sydneyDate, fyOf, type User, workingYear } from "@tax-rec
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
 import { now } from "../../db/columns";
-import { profiles, subscriptions, tfnVault, users } from "../../db/schema/accounts";
+import { deletedAccounts, profiles, subscriptions, tfnVault, users } from "../../db/schema/accounts";
 import type { Db } from "../../db/types";
 import { needsSubscription, notSignedIn } from "../api-error";
 import type { Taxpayer } from "../deductions/types";
@@ -57,12 +57,16 @@ export function requireSubscriber(account: Account): void {
   if (!account.isSubscriber) throw needsSubscription();
 }
 
+export const isAccountDeleted = async (db: Db, userId: string) =>
+  (await db.$count(deletedAccounts, eq(deletedAccounts.id, userId))) > 0;
+
 /** Every row goes at once, sessions and the inbox address among them. Jobs remove the files. */
 export async function deleteAccount(context: Context, { id: userId, email }: User): Promise<void> {
   const { db, jobs, settings } = context;
   if (!settings.OIDC_ISSUER) await renewPersonalCode(context, email);
   await db.transaction(async (tx) => {
     await tx.delete(users).where(eq(users.id, userId));
+    await tx.insert(deletedAccounts).values({ id: userId }).onConflictDoNothing();
     await jobs.add(tx, "remove-files", { folder: userId });
     // Once more, for a file that was still arriving.
     await jobs.add(tx, "remove-files", { folder: userId }, { startAfter: UPLOAD_GRACE_SECONDS });

@@ -51,9 +51,11 @@ const accountBySession = preparedOnce((db) => {
 export const authenticate = async (db: Db, token: string): Promise<Account> =>
   toAccount(await accountBySession(db).execute({ hash: hashOf(token), now: now() }));
 
-export async function signOut(db: Db, token: string): Promise<void> {
-  await db.delete(sessions).where(eq(sessions.tokenHash, hashOf(token)));
+export async function endSession(db: Db, tokenHash: string): Promise<void> {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
 }
+
+export const signOut = (db: Db, token: string) => endSession(db, hashOf(token));
 
 export async function signOutEverywhere(db: Db, userId: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.userId, userId));
