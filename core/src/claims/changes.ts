@@ -34,6 +34,7 @@ export function blankDocument({ id, source, mimeType, createdAt, fileName, sende
     refundOf: null,
     isSecondPurchase: false,
     things: null,
+    holdsTfn: null,
     datedAt: null,
     currency: "AUD",
     foreign: null,

@@ -6,7 +6,7 @@ import { MASK, readTokens, type Token } from "./tokens";
 export { MASK };
 
 const TFN_LENGTH = 9;
-const LEGACY_TFN_LENGTH = 8;
+export const LEGACY_TFN_LENGTH = 8;
 
 /** The mask's two strengths, as the shortest unlabelled run that each takes. */
 const WHOLE_TFN = LEGACY_TFN_LENGTH;
@@ -69,7 +69,7 @@ function readExposingDisguises(text: string, take: (token: Token) => void): void
   release();
 }
 
-function readRuns(text: string, take: (run: Run) => void): void {
+export function readRuns(text: string, take: (run: Run) => void): void {
   let run: Run | undefined;
   let labelReach = -1;
   let sinceCore = "";

@@ -118,6 +118,8 @@ export const documentSchema = z.object({
   doubtfulFields: z.array(fieldNameSchema),
   /** Set by the user. Analysis leaves these alone. */
   editedFields: z.array(fieldNameSchema),
+  /** A TFN stands in the file, so warn before the original is shared or exported. Null until its text is searched. */
+  holdsTfn: z.boolean().nullable().default(null),
   /** The kind that was read, which the user may have overruled. */
   readKind: documentKindSchema,
   /** Null until the server has judged it. */

@@ -26,15 +26,24 @@ export function DeletedNotice() {
   });
 
   if (count === 0) {
-    return justDeleted && <Banner icon="trash-outline" title={t("auth.deleted.title")} text={t("auth.deleted.erased")} />;
+    return (
+      justDeleted && <Banner icon="trash-outline" title={t("auth.deleted.title")} text={t("auth.deleted.erased")} />
+    );
   }
   return (
-    <Banner tone="warning" icon="trash-outline" title={t("auth.deleted.title")} text={t("auth.deleted.unsent", { count })}>
+    <Banner
+      tone="warning"
+      icon="trash-outline"
+      title={t("auth.deleted.title")}
+      text={t("auth.deleted.unsent", { count })}
+    >
       <Group>
         {rescued.map((name, index) => {
           const title = t("auth.deleted.receipt", { number: index + 1 });
           const right = <Icon name="share-outline" color="muted" />;
-          return <Row key={name} icon="document-outline" title={title} right={right} onPress={() => share(name, title)} />;
+          return (
+            <Row key={name} icon="document-outline" title={title} right={right} onPress={() => share(name, title)} />
+          );
         })}
       </Group>
       <Button label={t("auth.deleted.erase", { count })} variant="secondary" onPress={erase} />

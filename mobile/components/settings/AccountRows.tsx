@@ -27,11 +27,12 @@ export function AccountRows() {
         <Row
           icon="log-out-outline"
           title={t("settings.account.signOut")}
-          subtitle={user?.email} onPress={() => setLeaving(true)}
+          subtitle={user?.email}
+          onPress={() => setLeaving(true)}
         />
         <Row icon="trash-outline" title={t("settings.account.delete")} danger disabled={erasing} onPress={erase} />
       </Group>
-{leaving && user && <SignOutSheet user={user} onClose={() => setLeaving(false)} />}
+      {leaving && user && <SignOutSheet user={user} onClose={() => setLeaving(false)} />}
     </Section>
   );
 }

@@ -1,4 +1,11 @@
-import { accountStateSchema, healthSchema, personalCodeSchema, sessionSchema, type SignIn, signInSchema } from "@tax-receipts/core";
+import {
+  accountStateSchema,
+  healthSchema,
+  personalCodeSchema,
+  sessionSchema,
+  type SignIn,
+  signInSchema,
+} from "@tax-receipts/core";
 import { z } from "zod";
 import { request, requestAsNobody, send } from "./client";
 

@@ -26,4 +26,5 @@ export const request = <T>(schema: ZodType<T>, config: AxiosRequestConfig) => cl
 export const send = (config: AxiosRequestConfig): Promise<unknown> => request(z.unknown(), config);
 
 /** For a call that needs no session, and that outlasts a change of user. */
-export const requestAsNobody = <T>(schema: ZodType<T>, config: AxiosRequestConfig) => clientFor(null).request(schema, config);
+export const requestAsNobody = <T>(schema: ZodType<T>, config: AxiosRequestConfig) =>
+  clientFor(null).request(schema, config);

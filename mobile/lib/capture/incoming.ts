@@ -27,9 +27,12 @@ const pathOf = ({ id, userId }: Pick<Share, "id" | "userId">) => `${userId ? sha
 
 export const isOfferedTo = (user: { id: string } | null, { userId }: Share) => !userId || userId === user?.id;
 
-const offeredNow = () => useIncoming.getState().shares.filter((share) => isOfferedTo(useSession.getState().user, share));
+const offeredNow = () =>
+  useIncoming.getState().shares.filter((share) => isOfferedTo(useSession.getState().user, share));
 
-onSignOut(() => useIncoming.setState(({ shares }) => ({ shares: shares.filter(({ userId }) => !userId), refused: [] })));
+onSignOut(() =>
+  useIncoming.setState(({ shares }) => ({ shares: shares.filter(({ userId }) => !userId), refused: [] })),
+);
 
 /** A name may hold a TFN. It is cut to a document's limit only once it is masked, so that no half number escapes. */
 const safeName = (name: string | null) => (name ? storableText(maskText(name), 200) : null);

@@ -8,8 +8,26 @@ import { decode, encode } from "../sync/layout";
 import { createQueue } from "../sync/turns";
 import { refreshAccount, useAccount } from "./account";
 import { useConnection } from "./connection";
-import { forgetDeletion, isDeletedOnServer, isDeletionNoted, loadRescued, noteDeletion, rescueUnsent, useDeletion } from "./deletion";
-import { eraseUserData, forgetLastUser, forgetUserOnDevice, hasUnsent, lastUser, noteUserOnDevice, setLastUser, unsentOf, userIdsOnDevice } from "./device-users";
+import {
+  forgetDeletion,
+  isDeletedOnServer,
+  isDeletionNoted,
+  loadRescued,
+  noteDeletion,
+  rescueUnsent,
+  useDeletion,
+} from "./deletion";
+import {
+  eraseUserData,
+  forgetLastUser,
+  forgetUserOnDevice,
+  hasUnsent,
+  lastUser,
+  noteUserOnDevice,
+  setLastUser,
+  unsentOf,
+  userIdsOnDevice,
+} from "./device-users";
 import { refresh } from "./documents";
 import { noteEndedSession, reportEndedSessions } from "./ended-sessions";
 import { startOutbox, stopOutbox } from "./outbox";

@@ -39,6 +39,7 @@ export const documents = pgTable(
     deductions: jsonb().$type<Document["deductions"]>().notNull(),
     doubtfulFields: jsonb().$type<Document["doubtfulFields"]>().notNull(),
     editedFields: jsonb().$type<Document["editedFields"]>().notNull(),
+    holdsTfn: boolean(),
     duplicateOf: uuid(),
     deleted: boolean().notNull(),
     createdAt: moment().notNull(),
@@ -63,6 +64,9 @@ export const documents = pgTable(
     index()
       .on(table.duplicateOf)
       .where(sql`${table.duplicateOf} is not null`),
+    index("documents_unsearched_index")
+      .on(table.id)
+      .where(sql`${table.holdsTfn} is null and ${table.rawText} is not null`),
     index("documents_waiting_index")
       .on(table.userId)
       .where(sql`${table.status} = 'uploaded'`),

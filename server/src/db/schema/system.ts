@@ -9,6 +9,8 @@ export const installation = pgTable("installation", {
   fileKeyId: text().notNull(),
   /** Seals TFNs until an agent's key is set. Its private half was never kept. */
   placeholderAgentKey: text().notNull(),
+  /** When the remains of deleted data were last cleared away. */
+  scrubbedAt: moment(),
 });
 
 /** A migration makes this table unlogged: it is written on every request, and losing it in a crash does no harm. */

@@ -2,6 +2,7 @@ import {
   type DocumentEdit,
   type FieldName,
   fieldNameSchema,
+  holdsTfn,
   linesOf,
   isClaim,
   isUsersOwn,
@@ -56,6 +57,7 @@ export function applyReading(document: StoredDocument, reading: Reading, keys: K
     isUnpaid,
     referenceHash: reference && keys.sign("invoice number", document.userId, reference),
     pageCount: reading.pageCount,
+    holdsTfn: holdsTfn(reading.text),
     rawText: storableText(maskText(reading.text), MAX_TEXT_LENGTH),
   };
 }
