@@ -68,11 +68,13 @@ export function createDevice(origin, userId) {
     const onReachable = (online) => online === connection.getState().online || connection.setState({ online });
 
     // An axios instance takes its transport from the defaults at the moment it is made.
-    axios.defaults.adapter = (config) => onWire(config, () => overHttp({ ...config, proxy: false }));
+    axios.defaults.adapter = (config) =>
+      // The test's clock decides when time passes, so the server holds no request.
+      onWire(config, () => overHttp({ ...config, params: { ...config.params, wait: undefined }, proxy: false }));
     const client = createClient({ origin, token, onReachable, onUnauthorized });
     const api = alterApi(createDocumentsApi(client, async (name) => ({ data: blobs.get(name) })));
 
-    const view = { documents: [], byId: new Map() };
+    const view = { documents: [], byId: new Map(), records: [] };
     const storage = { records: through(records, onDisk), files: through(files, onDisk) };
     const show = (changed) => Object.assign(view, changed);
     const outbox = await openOutbox({ userId, api, ...storage, clock, connection, show });

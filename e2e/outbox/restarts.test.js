@@ -31,11 +31,13 @@ async function phoneOf(user, hooks) {
     return id;
   }
   const accept = (id, workUsePct) =>
-    app.editDeduction(id, app.view.byId.get(id).deductions[0].id, {
-      category: "D5",
-      workUsePct,
-      userDecision: "accepted",
-    });
+    app.editDeductions([
+      {
+        documentId: id,
+        deductionId: app.view.byId.get(id).deductions[0].id,
+        edit: { category: "D5", workUsePct, userDecision: "accepted" },
+      },
+    ]);
   return { ...app, blobs: device.blobs, catchUp, capture, accept };
 }
 
@@ -123,7 +125,7 @@ test.each([true, false])("a restored server gets back what it lacks (new epoch: 
   const file = await pdf();
   const added = await phone.capture(file);
   await phone.editDocument(edited, { merchant: "After the backup" });
-  await phone.deleteDocument(deleted);
+  await phone.deleteDocuments([deleted]);
   await Promise.all([phone.accept(edited, 50), phone.accept(added, 25)]);
   await phone.catchUp();
   const claims = claimRows(phone.view.documents, thisFy());
@@ -156,4 +158,30 @@ test("after a restore, a newer edit stands, and a claim whose file is gone every
   expect(await user.document(edited)).toMatchObject({ merchant: "Newer", gstCents: 100 });
   expect(claimRows(await user.documents(), thisFy())).toEqual(claims);
   expect(phone.view.waiting).toMatchObject([{ document: { id: evicted }, why: "file_missing" }]);
+});
+
+test("a restored server gets back its records, a vehicle before its trips, and keeps a newer one", async () => {
+  const user = await server.newUser();
+  const phone = await phoneOf(user);
+  const date = sydneyDate();
+  const home = (hours, id = randomUUID()) => ({ id, kind: "home", date, hours });
+  const [edited, deleted, newer] = [home(1), home(2), home(3)];
+  await phone.saveRecords([edited, deleted, newer]);
+  await phone.catchUp();
+  const restore = await backUp();
+
+  const vehicle = { id: randomUUID(), kind: "vehicle", name: "Corolla", isCar: true };
+  const trip = { id: randomUUID(), kind: "trip", date, km: 12, purpose: "Home visit", vehicleId: vehicle.id };
+  await phone.saveRecords([vehicle, trip, home(4, edited.id), home(5, newer.id)]);
+  await phone.deleteRecords([deleted.id]);
+  await phone.catchUp();
+
+  await restore({ newEpoch: true });
+  await user.must("PUT", `/records/${newer.id}`, home(6));
+  await phone.sync();
+  await phone.catchUp();
+  const theirs = (await user.must("GET", "/documents")).records.filter((record) => !record.deleted);
+  expect(theirs).toHaveLength(4);
+  expect(byId(theirs)).toMatchObject(byId([vehicle, trip, home(4, edited.id), home(6, newer.id)]));
+  expect(byId(phone.view.records)).toEqual(byId(theirs));
 });

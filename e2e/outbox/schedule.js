@@ -33,7 +33,7 @@ function eventsFor({ device, model, random, pdfs, serial }) {
     decide: [
       deduction ? 6 : 0,
       () => {
-        const saved = app.editDeduction(document.id, deduction.id, decision);
+        const saved = app.editDeductions([{ documentId: document.id, deductionId: deduction.id, edit: decision }]);
         write(deduction.id, workUse(deduction.id), decision.workUsePct, saved);
       },
     ],
@@ -45,7 +45,7 @@ function eventsFor({ device, model, random, pdfs, serial }) {
         write(id, workUse(id), decision.workUsePct, saved);
       },
     ],
-    delete: [document ? 2 : 0, () => model.deleted(name, document.id, app.deleteDocument(document.id))],
+    delete: [document ? 2 : 0, () => model.deleted(name, document.id, app.deleteDocuments([document.id]))],
     retry: [1, () => void app.retryAllFailed().catch(() => {})],
     foreground: [3, () => void app.sync().catch(() => {})],
     wait: [3, () => app.clock.advance(random.pick([500, 15_000, MINUTE, 30 * MINUTE]))],

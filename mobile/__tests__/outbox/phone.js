@@ -40,7 +40,7 @@ export function setUpPhone() {
   let network;
 
   /** Kills the running app, if there is one, and starts another on the same storage. */
-  function launch() {
+  function launch(entryPoint = "start") {
     jest.clearAllTimers();
     jest.resetModules();
     jest.doMock("expo-file-system", () => fileSystem);
@@ -62,7 +62,17 @@ export function setUpPhone() {
       };
       return { config, ...(await phone.server.receive(call)) };
     };
-    const stores = ["session", "account", "documents", "outbox", "connection", "files", "user-store"];
+    const stores = [
+      "session",
+      "account",
+      "documents",
+      "records",
+      "background",
+      "outbox",
+      "connection",
+      "files",
+      "user-store",
+    ];
     const modules = Object.assign({}, ...stores.map((name) => require(`../../lib/store/${name}`)));
     const view = () => modules.useOutboxView.getState();
     phone.app = {
@@ -73,7 +83,7 @@ export function setUpPhone() {
       session: () => modules.useSession.getState(),
       isOnline: () => modules.useConnection.getState().online,
     };
-    return phone.app.start();
+    return phone.app[entryPoint]();
   }
 
   async function signIn(email = "ana@example.com") {

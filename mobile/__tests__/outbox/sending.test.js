@@ -87,6 +87,21 @@ it("waits as long as a rate limit asks", async () => {
   expect(phone.app.waiting()).toMatchObject([{ nextTryAt: Date.now() + 7000 }]);
 });
 
+it.each([429, 503])("keeps files that get a %d, shows why, and sends their edits meanwhile", async (status) => {
+  const ids = await captureOffline(6);
+  await phone.app.editDocument(ids[5], { merchant: "Scrubs & Co" });
+  phone.server.intercept(UPLOAD, () => ({ ...refuse(status, "No room today."), headers: { "Retry-After": "3600" } }));
+  await phone.setForeground(true);
+  await pass(30 * MINUTE);
+  expect(uploads()).toBe(2);
+  expect(phone.app.waiting()).toMatchObject(ids.map(() => ({ what: "upload", message: "No room today." })));
+  expect(phone.server.documents().map(({ merchant }) => merchant)).toContain("Scrubs & Co");
+
+  phone.server.gate = null;
+  await pass(30 * MINUTE + 1000);
+  expect(phone.server.account().files.size).toBe(6);
+});
+
 it.each([
   ["is refused", () => refuse(415), "refused"],
   ["always breaks the connection", noReply, "server"],
@@ -163,13 +178,74 @@ it("sends while reachability stays unknown, and never has NetInfo call out", asy
   expect(settings.reachabilityShouldRun()).toBe(false);
 });
 
-it("asks seldom when nothing is being read, and not at all in the background", async () => {
+it("shows mail the moment it arrives, through one held request, and asks nothing in the background", async () => {
+  await pass(1000);
   phone.server.calls = [];
   await pass(MINUTE);
-  expect(phone.server.calls).toHaveLength(4);
+  expect(phone.server.calls).toHaveLength(2);
+  const { id } = phone.server.mail();
+  await pass(1);
+  expect(phone.app.document(id).status).toBe("analysed");
+
   await phone.setForeground(false);
+  phone.server.calls = [];
   await pass(10 * MINUTE);
-  expect(phone.server.calls).toHaveLength(4);
+  expect([phone.server.calls, phone.app.isOnline()]).toEqual([[], true]);
+});
+
+it("asks at most once a second when held requests come straight back", async () => {
+  phone.server.intercept(/^GET \/documents$/, (send, { params }) => (delete params.wait, send()));
+  await phone.app.refresh();
+  phone.server.calls = [];
+  await pass(MINUTE);
+  expect(phone.server.calls.length).toBeLessThanOrEqual(60);
+});
+
+it("sends from the background task, whether or not the app was running", async () => {
+  await captureOffline(2);
+  phone.server.intercept(UPLOAD, () => refuse(503), 2);
+  await phone.launch();
+  await pass();
+  await Promise.all([phone.app.sendInBackground(), phone.app.sendInBackground()]);
+  expect([phone.app.waiting(), uploads()]).toEqual([[], 4]);
+
+  await captureOffline(1);
+  phone.server.gate = null;
+  await phone.launch("sendInBackground");
+  expect([phone.app.waiting(), uploads()]).toEqual([[], 5]);
+});
+
+describe("a batch", () => {
+  async function acceptOffline(count) {
+    const documents = Array.from({ length: count }, () => phone.server.mail());
+    await phone.app.refresh();
+    await phone.setNetwork(false);
+    const edit = { userDecision: "accepted" };
+    return documents.map(({ id, deductions }) => ({ documentId: id, deductionId: deductions[0].id, edit }));
+  }
+  const accepted = (documents) => documents.filter(({ deductions }) => deductions[0].userDecision === "accepted");
+
+  it("of 500 accepts is one write, shows at once, survives a kill and pauses whole for a rate limit", async () => {
+    const changes = await acceptOffline(500);
+    phone.storage.multiSet.mockClear();
+    await phone.app.editDeductions(changes);
+    expect(phone.storage.multiSet).toHaveBeenCalledTimes(1);
+    expect(accepted(phone.app.getDocuments())).toHaveLength(500);
+
+    phone.server.intercept(/deductions/, () => ({ ...refuse(429), headers: { "retry-after": "7" } }), 2);
+    await phone.launch();
+    await pass(6000);
+    expect(phone.server.callsTo(/deductions/).length).toBeLessThan(10);
+    await pass(2000);
+    expect([accepted(phone.server.documents()).length, phone.app.waiting()]).toEqual([500, []]);
+  }, 120_000);
+
+  it("saves nothing when one of its receipts has been deleted", async () => {
+    const changes = await acceptOffline(4);
+    await phone.app.deleteDocuments([changes[2].documentId, changes[3].documentId]);
+    await expect(phone.app.editDeductions(changes)).rejects.toMatchObject({ code: "document_gone" });
+    expect([phone.app.getDocuments().length, accepted(phone.app.getDocuments())]).toEqual([2, []]);
+  });
 });
 
 it("retries failed documents singly or all at once", async () => {

@@ -1,6 +1,10 @@
 // Just enough of the API to put the app in each situation. e2e/outbox runs the same code against the real server.
 import {
   blankDocument,
+  choicesFor,
+  deletionRefusal,
+  mergeChoices,
+  recordRefusal,
   completeDeduction,
   editDeduction,
   editDocument,
@@ -28,18 +32,48 @@ export function createServer() {
   const sessions = new Map();
   const deletedIds = new Set();
   let revision = 0;
+  const held = new Set();
 
   function account(email = "ana@example.com") {
     const user = { id: randomUUID(), email, createdAt: NOW };
     const profile = { userId: user.id, occupation: "nurse", occupationOther: null, employmentType: "employee" };
     Object.assign(profile, { currentFy: 2026, disclaimerAcceptedAt: NOW, tfnLast3: null });
-    if (!accounts.has(email)) accounts.set(email, { user, profile, documents: new Map(), files: new Map() });
+    if (!accounts.has(email))
+      accounts.set(email, { user, profile, documents: new Map(), records: new Map(), files: new Map() });
     return accounts.get(email);
   }
 
-  function save(document, owner = account()) {
-    owner.documents.set(document.id, { ...document, revision: ++revision, updatedAt: new Date().toISOString() });
-    return owner.documents.get(document.id);
+  function store(table, item) {
+    table.set(item.id, { ...item, revision: ++revision, updatedAt: new Date().toISOString() });
+    for (const release of held) release();
+    return table.get(item.id);
+  }
+
+  const save = (document, owner = account()) => store(owner.documents, document);
+  const saveRecord = (record, owner = account()) => store(owner.records, { deleted: false, ...record });
+  const live = (table) => [...table.values()].filter(({ deleted }) => !deleted);
+
+  function onRecord(owner, id, { method, body }) {
+    const records = live(owner.records);
+    if (method === "DELETE") {
+      const refusal = deletionRefusal(id, records);
+      return refusal ? refuse(422, refusal) : json(saveRecord({ id, kind: "hidden", deleted: true }, owner));
+    }
+    if (owner.records.get(id)?.deleted) return refuse(410);
+    const input = body.kind === "year" ? mergeChoices(choicesFor(records, body.fy), body) : { ...body, id };
+    const refusal = recordRefusal(input, records);
+    return refusal ? refuse(422, refusal) : json(saveRecord(input, owner));
+  }
+
+  function onSync(owner, { since = 0, wait }) {
+    const later = (table) => [...table.values()].filter((item) => item.revision > since);
+    const page = { documents: later(owner.documents), records: later(owner.records), cursor: String(revision) };
+    if (!wait || revision > since) return json({ ...page, hasMore: false, restarted: false, epoch: "first" });
+    return new Promise((resolve) => {
+      const release = () => held.delete(release) && resolve(onSync(owner, { since }));
+      held.add(release);
+      setTimeout(release, wait * 1000);
+    });
   }
 
   function onDocument(owner, document, { method, path, body }) {
@@ -84,17 +118,8 @@ export function createServer() {
     if (route === "DELETE /account") return (server.deleteAccount(owner.user.email), noContent);
     if (route === "GET /profile") return json(owner.profile);
     if (route === "PUT /tfn") return json({ last3: body.tfn.slice(6) });
-    if (route === "GET /documents") {
-      const later = documents.filter((document) => document.revision > (params.since ?? 0));
-      return json({
-        documents: later,
-        records: [],
-        cursor: String(revision),
-        hasMore: false,
-        restarted: false,
-        epoch: "first",
-      });
-    }
+    if (route === "GET /documents") return onSync(owner, params);
+    if (path.startsWith("/records/")) return onRecord(owner, id, call);
     if (route === "POST /documents") {
       const document = owner.documents.get(body.id) ?? save(blankDocument(body), owner);
       return json({ document, uploadUrl: `/api/documents/${body.id}/file` });
@@ -110,9 +135,11 @@ export function createServer() {
   const server = {
     account,
     save,
+    saveRecord,
     calls: [],
     callsTo: (pattern) => server.calls.filter(({ route }) => pattern.test(route)),
-    documents: (email) => [...account(email).documents.values()].filter(({ deleted }) => !deleted),
+    documents: (email) => live(account(email).documents),
+    records: (email) => live(account(email).records),
     expireSessions: () => sessions.clear(),
     sessionCount: () => sessions.size,
 

@@ -74,3 +74,25 @@ describe.each(["before", "after"])("a claim refused for want of a total, and men
     expect(phone.server.callsTo(/deductions/).length).toBeLessThan(5);
   });
 });
+
+it("lets the user discard a change that is refused, and sends the one behind it", async () => {
+  const { id } = phone.server.mail();
+  await phone.app.refresh();
+  phone.server.intercept(/^PATCH/, (send, { body }) => (body.docDate ? refuse(422, "Not that day.") : send()));
+  await phone.app.editDocument(id, { docDate: "2026-07-09" });
+  await phone.app.editDocument(id, { merchant: "Scrubs & Co" });
+  await pass();
+  expect(phone.app.waiting()).toMatchObject([{ why: "refused", message: "Not that day.", canDiscard: true }]);
+
+  await phone.app.discardWaiting(id);
+  await phone.app.flush();
+  const outcome = { docDate: null, merchant: "Scrubs & Co" };
+  expect([phone.app.document(id), theirs()]).toMatchObject([outcome, outcome]);
+});
+
+it("never discards a file", async () => {
+  phone.server.intercept(/^PUT/, () => refuse(415));
+  const id = await phone.capture();
+  await phone.app.discardWaiting(id);
+  expect(phone.app.waiting()).toMatchObject([{ what: "upload", canDiscard: false }]);
+});

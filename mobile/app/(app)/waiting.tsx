@@ -4,7 +4,7 @@ import { t } from "@/lib/i18n";
 
 export default function WaitingScreen() {
   return (
-    <Screen title={t("capture.waiting.title")} back scroll={false}>
+    <Screen title={t("waiting.title")} back scroll={false}>
       <WaitingList />
     </Screen>
   );

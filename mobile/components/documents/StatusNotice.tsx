@@ -31,15 +31,13 @@ export function StatusNotice({ document }: { document: Document }) {
 }
 
 function Queued({ document }: { document: Document }) {
-  const isMissing = useWaiting().some(
-    (waiting) => waiting.document.id === document.id && waiting.why === "file_missing",
-  );
+  const isMissing = useWaiting().some((waiting) => waiting.id === document.id && waiting.why === "file_missing");
   return (
     <Banner
       tone={isMissing ? "danger" : "warning"}
       icon="cloud-upload-outline"
       title={t("documents.status.queued")}
-      text={t(isMissing ? "capture.waiting.why.file_missing" : "documents.queuedText")}
+      text={t(isMissing ? "waiting.why.file_missing" : "documents.queuedText")}
       onPress={() => router.push("/waiting")}
     />
   );

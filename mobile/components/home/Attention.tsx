@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { showDocuments } from "@/components/documents/filter-state";
 import { Banner } from "@/components/ui";
+import { UpdateNotice } from "@/components/waiting/UpdateNotice";
 import { t } from "@/lib/i18n";
 import { needsReview, standingOf } from "@/lib/receipts/standing";
 import { useOnline } from "@/lib/store/connection";
@@ -15,6 +16,7 @@ export function Attention() {
   const failed = documents.filter((document) => standingOf(document) === "failed").length;
   return (
     <>
+      <UpdateNotice />
       <Waiting />
       {!documents.length && !syncing && (
         <Banner icon="receipt-outline" title={t("home.start")} text={t("home.startText")} />

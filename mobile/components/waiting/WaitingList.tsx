@@ -14,7 +14,7 @@ export function WaitingList() {
   const waiting = useWaiting();
   const failed = useDocuments().filter((document) => standingOf(document) === "failed");
 
-  const rows: ReactElement[] = waiting.map((item) => <WaitingCard key={item.document.id} waiting={item} />);
+  const rows: ReactElement[] = waiting.map((item) => <WaitingCard key={item.id} waiting={item} />);
   if (waiting.length > 0) rows.unshift(<SendNow key="send" />);
   if (failed.length > 0) rows.push(<RetryAll key="retry" count={failed.length} />);
   rows.push(...failed.map((document) => <FailedCard key={`failed ${document.id}`} document={document} />));
@@ -25,11 +25,7 @@ export function WaitingList() {
       renderItem={({ item }) => item}
       contentContainerStyle={styles.list}
       ListEmptyComponent={
-        <EmptyState
-          icon="cloud-done-outline"
-          title={t("capture.waiting.empty")}
-          text={t("capture.waiting.emptyText")}
-        />
+        <EmptyState icon="cloud-done-outline" title={t("waiting.empty")} text={t("waiting.emptyText")} />
       }
     />
   );
@@ -38,14 +34,14 @@ export function WaitingList() {
 function SendNow() {
   const [send, sending] = useAction(async () => {
     await sendNow();
-    if (!useConnection.getState().online) toast.error(t("capture.waiting.stillOffline"));
+    if (!useConnection.getState().online) toast.error(t("waiting.stillOffline"));
   });
   return (
     <>
       <Text color="muted" style={styles.note}>
-        {t("capture.waiting.safe")}
+        {t("waiting.safe")}
       </Text>
-      <Button label={t("capture.waiting.sendNow")} icon="cloud-upload-outline" busy={sending} onPress={send} />
+      <Button label={t("waiting.sendNow")} icon="cloud-upload-outline" busy={sending} onPress={send} />
     </>
   );
 }
@@ -53,15 +49,9 @@ function SendNow() {
 function RetryAll({ count }: { count: number }) {
   const [retry, retrying] = useAction(retryAllFailed);
   return (
-    <Section label={t("capture.waiting.failed")}>
+    <Section label={t("waiting.failed")}>
       {count > 1 && (
-        <Button
-          label={t("capture.waiting.retryAll")}
-          variant="secondary"
-          icon="refresh"
-          busy={retrying}
-          onPress={retry}
-        />
+        <Button label={t("waiting.retryAll")} variant="secondary" icon="refresh" busy={retrying} onPress={retry} />
       )}
     </Section>
   );

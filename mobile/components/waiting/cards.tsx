@@ -1,13 +1,16 @@
 import type { Document } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { View } from "react-native";
-import { Badge, Bar, Button, Card, Inline, Text } from "@/components/ui";
+import { deleteAfterAsking } from "@/components/documents/delete-document";
+import { Thumbnail } from "@/components/documents/Thumbnail";
+import { Badge, Bar, Button, Card, confirm, Inline, Text, toast, Touchable } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { titleOf } from "@/lib/receipts/standing";
-import { retryAnalysis, useUploadProgress } from "@/lib/store/documents";
-import type { Waiting } from "@/lib/sync/types";
+import { discardWaiting, retryAnalysis, useUploadProgress } from "@/lib/store/documents";
+import type { Subject, Waiting } from "@/lib/sync/types";
 import { space } from "@/lib/theme";
+import { subjectTitle } from "./titles";
 
 const clockTime = new Intl.DateTimeFormat("en-AU", { hour: "numeric", minute: "2-digit" });
 const dayAndTime = new Intl.DateTimeFormat("en-AU", {
@@ -20,30 +23,66 @@ const dayAndTime = new Intl.DateTimeFormat("en-AU", {
 const open = ({ id }: Document) => router.push(`/document/${id}`);
 
 function explain({ why, message, nextTryAt }: Waiting) {
-  const reason = t(`capture.waiting.why.${why}`);
+  const reason = t(`waiting.why.${why}`);
   if (why !== "server" && why !== "refused") return reason;
-  const next = nextTryAt
-    ? t("capture.waiting.nextTry", { time: clockTime.format(nextTryAt) })
-    : t("capture.waiting.nextOpen");
-  return [reason, why === "refused" && message, next].filter(Boolean).join(" ");
+  const next = nextTryAt ? t("waiting.nextTry", { time: clockTime.format(nextTryAt) }) : t("waiting.nextOpen");
+  return [reason, message, next].filter(Boolean).join(" ");
 }
 
 export function WaitingCard({ waiting }: { waiting: Waiting }) {
-  const { document, what, why } = waiting;
-  const progress = useUploadProgress(document.id);
+  const { id, document, what, why, canDiscard } = waiting;
+  const progress = useUploadProgress(id);
   const stuck = why === "refused" || why === "file_missing";
+  const heading = <Heading subject={waiting} badge={t(`waiting.what.${what}`)} isDeleted={what === "delete"} />;
   return (
-    <Card stripe={stuck ? "danger" : "warning"} onPress={what === "delete" ? undefined : () => open(document)}>
-      <Heading document={document} badge={t(`capture.waiting.what.${what}`)} />
+    <Card stripe={stuck ? "danger" : "warning"}>
+      {document && what !== "delete" ? <Touchable onPress={() => open(document)}>{heading}</Touchable> : heading}
       <Text variant="small" color={stuck ? "danger" : "text"}>
         {explain(waiting)}
       </Text>
       {progress !== undefined && (
-        <View role="progressbar" aria-label={t("capture.waiting.progress")} aria-valuenow={Math.round(progress * 100)}>
+        <View role="progressbar" aria-label={t("waiting.progress")} aria-valuenow={Math.round(progress * 100)}>
           <Bar share={progress} />
         </View>
       )}
+      {canDiscard && <Discard waiting={waiting} />}
+      {document && stuck && what === "upload" && !canDiscard && <DeleteReceipt document={document} />}
     </Card>
+  );
+}
+
+function Discard({ waiting }: { waiting: Waiting }) {
+  const name = subjectTitle(waiting);
+  const [discard] = useAction(async () => {
+    const confirmed = await confirm({
+      title: t("waiting.discard.title"),
+      message: t("waiting.discard.message", { name }),
+      confirmLabel: t("waiting.discard.confirm"),
+      destructive: true,
+    });
+    if (!confirmed) return;
+    await discardWaiting(waiting.id);
+    toast.success(t("waiting.discard.done"));
+  });
+  return (
+    <Inline>
+      <Button
+        label={t("waiting.discard.label")}
+        accessibilityLabel={t("waiting.discard.labelOne", { name })}
+        variant="link"
+        icon="close-circle-outline"
+        onPress={discard}
+      />
+    </Inline>
+  );
+}
+
+function DeleteReceipt({ document }: { document: Document }) {
+  const [remove] = useAction(() => deleteAfterAsking(document));
+  return (
+    <Inline>
+      <Button label={t("waiting.deleteReceipt")} variant="link" icon="trash-outline" onPress={remove} />
+    </Inline>
   );
 }
 
@@ -52,20 +91,20 @@ export function FailedCard({ document }: { document: Document }) {
   const name = titleOf(document);
   return (
     <Card stripe="danger">
-      <Heading document={document} />
+      <Heading subject={{ document }} />
       <Text variant="small">{t(`documents.error.${document.errorCode ?? "reader_failed"}`)}</Text>
       <Inline gap={space.xl} wrap>
         <Button
-          label={t("capture.waiting.retry")}
-          accessibilityLabel={t("capture.waiting.retryOne", { name })}
+          label={t("waiting.retry")}
+          accessibilityLabel={t("waiting.retryOne", { name })}
           variant="link"
           icon="refresh"
           busy={retrying}
           onPress={retry}
         />
         <Button
-          label={t("capture.waiting.open")}
-          accessibilityLabel={t("capture.waiting.openOne", { name })}
+          label={t("waiting.open")}
+          accessibilityLabel={t("waiting.openOne", { name })}
           variant="link"
           icon="create-outline"
           onPress={() => open(document)}
@@ -75,17 +114,21 @@ export function FailedCard({ document }: { document: Document }) {
   );
 }
 
-/** Receipts that have not been read share one title, so the time of capture tells them apart. */
-function Heading({ document, badge }: { document: Document; badge?: string }) {
+/** Receipts that have not been read share one title, so the picture and the time of capture tell them apart. */
+function Heading({ subject, badge, isDeleted }: { subject: Subject; badge?: string; isDeleted?: boolean }) {
+  const { document } = subject;
   return (
-    <Inline style={{ alignItems: "flex-start" }}>
+    <Inline gap={space.md} style={{ alignItems: "flex-start" }}>
+      {document && !isDeleted && <Thumbnail document={document} />}
       <View style={{ flex: 1 }}>
         <Text variant="strong" numberOfLines={2}>
-          {titleOf(document)}
+          {subjectTitle(subject)}
         </Text>
-        <Text variant="small" color="muted">
-          {t("capture.waiting.added", { when: dayAndTime.format(new Date(document.createdAt)) })}
-        </Text>
+        {document && (
+          <Text variant="small" color="muted">
+            {t("waiting.added", { when: dayAndTime.format(new Date(document.createdAt)) })}
+          </Text>
+        )}
       </View>
       {badge && <Badge label={badge} />}
     </Inline>

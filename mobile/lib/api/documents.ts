@@ -6,17 +6,29 @@ import {
   documentDetailSchema,
   type DocumentEdit,
   documentSchema,
+  type RecordInput,
   storedFileSchema,
-  syncPageSchema,
 } from "@tax-receipts/core";
 import type { AxiosProgressEvent, AxiosRequestConfig } from "axios";
 import { z } from "zod";
 import type { Client } from "./http";
+import { pageSchema } from "./page";
 
 /** A file may take as long as it needs on a slow link, so long as it keeps moving. */
 const STALL_MS = 60_000;
 
-const holdsDocument = z.object({ document: documentSchema }).transform(({ document }) => document);
+/** Below the 30 s after which many proxies cut a silent connection. */
+const HOLD_SECONDS = 25;
+
+/** All that is read of the reply to a change, so that a later server's replies still count. */
+const stampSchema = documentSchema.pick({ revision: true, updatedAt: true, deleted: true, sha256: true });
+export type Stamp = z.infer<typeof stampSchema>;
+
+const recordStampSchema = stampSchema.omit({ sha256: true });
+export type RecordStamp = z.infer<typeof recordStampSchema>;
+
+const createdSchema = createdDocumentSchema.extend({ document: stampSchema });
+const holdsStamp = z.object({ document: stampSchema }).transform(({ document }) => document);
 const bytesSchema = z.custom<ArrayBuffer>().transform((buffer) => new Uint8Array(buffer));
 
 export type DocumentsApi = ReturnType<typeof createDocumentsApi>;
@@ -47,12 +59,21 @@ export function createDocumentsApi(
   }
 
   return {
-    changesSince: (since?: string) => request(syncPageSchema, { url: "/documents", params: { since } }),
+    changesSince: (since?: string) => request(pageSchema, { url: "/documents", params: { since } }),
+
+    /** The server holds its reply until it has news. */
+    nextChanges: (since: string | undefined, signal: AbortSignal) =>
+      request(pageSchema, {
+        url: "/documents",
+        params: { since, wait: HOLD_SECONDS },
+        timeout: (HOLD_SECONDS + 10) * 1000,
+        signal,
+      }),
 
     detail: (id: string) => request(documentDetailSchema, { url: `/documents/${id}` }),
 
     create: ({ id, source, mimeType, createdAt, fileName }: Document) =>
-      request(createdDocumentSchema, {
+      request(createdSchema, {
         method: "POST",
         url: "/documents",
         // Only the server can vouch for mail, so one that it has lost goes back as a shared file.
@@ -66,17 +87,20 @@ export function createDocumentsApi(
 
     download: (url: string, params?: object) => transfer(bytesSchema, { url, params, responseType: "arraybuffer" }),
 
-    edit: (id: string, data: DocumentEdit) =>
-      request(documentSchema, { method: "PATCH", url: `/documents/${id}`, data }),
+    edit: (id: string, data: DocumentEdit) => request(stampSchema, { method: "PATCH", url: `/documents/${id}`, data }),
 
     editDeduction: (id: string, data: DeductionEdit) =>
-      request(holdsDocument, { method: "PATCH", url: `/deductions/${id}`, data }),
+      request(holdsStamp, { method: "PATCH", url: `/deductions/${id}`, data }),
 
-    putDeduction: (data: DeductionInput) =>
-      request(holdsDocument, { method: "PUT", url: `/deductions/${data.id}`, data }),
+    putDeduction: (data: DeductionInput) => request(holdsStamp, { method: "PUT", url: `/deductions/${data.id}`, data }),
 
-    analyse: (id: string) => request(documentSchema, { method: "POST", url: `/documents/${id}/analyse` }),
+    analyse: (id: string) => request(stampSchema, { method: "POST", url: `/documents/${id}/analyse` }),
 
     remove: (id: string) => request(z.null(), { method: "DELETE", url: `/documents/${id}` }),
+
+    saveRecord: ({ id, ...data }: RecordInput) =>
+      request(recordStampSchema, { method: "PUT", url: `/records/${id}`, data }),
+
+    removeRecord: (id: string) => request(recordStampSchema, { method: "DELETE", url: `/records/${id}` }),
   };
 }

@@ -38,10 +38,11 @@ export function describeError(error: unknown): {
   status: number | null;
   code: string;
   message: string;
+  retryAfterMs?: number;
 } {
   const local = { offline: false, status: null };
   if (error instanceof Refusal) return { ...local, code: error.code, message: error.message };
   if (error instanceof ZodError) return { ...local, code: "invalid", message: error.issues[0]?.message ?? "" };
-  const { status, code, message } = error instanceof ApiError ? error : new ApiError("unknown");
-  return { offline: code === "offline", status, code, message };
+  const { status, code, message, retryAfterMs } = error instanceof ApiError ? error : new ApiError("unknown");
+  return { offline: code === "offline", status, code, message, retryAfterMs };
 }

@@ -51,7 +51,8 @@ export function createClient({ origin, token, onReachable, onUnauthorized }: Nee
           .then(outcomeOf)
           .catch(() => undefined);
     if (closed) throw new Refusal("signed_out");
-    onReachable(outcome !== undefined);
+    // A call that the app gave up says nothing about the server.
+    if (!config.signal?.aborted) onReachable(outcome !== undefined);
     if (!outcome) throw new ApiError("offline");
     if (outcome instanceof ApiError) {
       if (outcome.status === 401 && token) onUnauthorized();

@@ -1,6 +1,6 @@
 import type { DeductionEdit, DeductionInput, DocumentEdit } from "@tax-receipts/core";
 import { newId } from "../device/ids";
-import type { Capture } from "../sync/actions";
+import type { Capture, DeductionChange } from "../sync/actions";
 import { refreshAccount } from "./account";
 import { outbox, syncDocuments, useOutboxView } from "./outbox";
 
@@ -11,19 +11,26 @@ export const useDocument = (id: string | null | undefined) => useOutboxView((vie
 export const useWaiting = () => useOutboxView((view) => view.waiting);
 export const useUploadProgress = (id: string) => useOutboxView((view) => view.progress[id]);
 export const useFirstSync = () => useOutboxView((view) => view.firstSync);
+/** Whether the server holds anything that this version of the app cannot show. */
+export const useNeedsUpdate = () => useOutboxView((view) => view.skipped > 0);
 
 export const addDocument = async ({ id = newId(), ...capture }: Omit<Capture, "id"> & { id?: string }) =>
   outbox().addDocument({ id, ...capture });
 
 export const editDocument = async (id: string, edit: DocumentEdit) => outbox().editDocument(id, edit);
 
-export const editDeduction = async (documentId: string, deductionId: string, edit: DeductionEdit) =>
-  outbox().editDeduction(documentId, deductionId, edit);
+/** One write for them all. If any is refused, none is saved. */
+export const editDeductions = async (changes: DeductionChange[]) => outbox().editDeductions(changes);
+
+export const editDeduction = (documentId: string, deductionId: string, edit: DeductionEdit) =>
+  editDeductions([{ documentId, deductionId, edit }]);
 
 export const addDeduction = async (input: Omit<DeductionInput, "id">) =>
   outbox().addDeduction({ ...input, id: newId() });
 
-export const deleteDocument = async (id: string) => outbox().deleteDocument(id);
+export const deleteDocuments = async (ids: string[]) => outbox().deleteDocuments(ids);
+export const deleteDocument = (id: string) => deleteDocuments([id]);
+export const discardWaiting = async (id: string) => outbox().discard(id);
 export const retryAnalysis = async (id: string) => outbox().retryAnalysis(id);
 export const retryAllFailed = async () => outbox().retryAllFailed();
 export const sendNow = async () => outbox().sendNow();

@@ -14,9 +14,11 @@ import { createUserStore } from "./user-store";
 export const useOutboxView = createUserStore<OutboxView>({
   documents: [],
   byId: new Map(),
+  records: [],
   waiting: [],
   progress: {},
   firstSync: true,
+  skipped: 0,
 });
 
 const clock: Clock = {

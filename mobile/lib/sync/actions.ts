@@ -28,30 +28,55 @@ export interface Capture {
   id: string;
 }
 
+export interface DeductionChange {
+  documentId: string;
+  deductionId: string;
+  edit: DeductionEdit;
+}
+
 interface Needs {
   userId: string;
   entries: Entries;
   files: Files;
   clock: Clock;
-  isStuck(change: Change): boolean;
+  save(work: () => Entry[]): Promise<void>;
+  /** Whether the document's first waiting change is stuck. */
+  isStuck(id: string): boolean;
   onFileAdded(bytes: number): void;
-  onSaved(): void;
 }
+
+/** A document's id, and how to make its change from the document as the user sees it. */
+type Step = [id: string, changeFor: (shown: Document) => Change];
 
 const withoutUndefined = <T extends object>(value: T) =>
   Object.fromEntries(Object.entries(value).filter(([, field]) => field !== undefined)) as T;
 
 const queued = (entry: Entry, change: Change): Entry => ({ ...entry, changes: [...entry.changes, change] });
 
-/** What a user can do. Each action resolves once it is on disk, and none waits for the network. */
-export function createActions({ userId, entries, files, clock, isStuck, onFileAdded, onSaved }: Needs) {
-  const save = (work: () => Entry[]) => entries.update(work).then(onSaved);
+function decisionStep({ documentId, deductionId, edit: typed }: DeductionChange): Step {
+  const edit = withoutUndefined(deductionEditSchema.parse(typed));
+  return [
+    documentId,
+    (shown) => {
+      const result = editDeduction(shown, deductionId, edit).deductions.find(({ id }) => id === deductionId);
+      if (!result) throw new Refusal("deduction_gone");
+      return { kind: "editDeduction", edit, result };
+    },
+  ];
+}
 
-  const change = (id: string, work: (entry: Entry, shown: Document) => Entry) =>
+/** What a user can do. Each action resolves once it is on disk, and none waits for the network. */
+export function createActions({ userId, entries, files, clock, save, isStuck, onFileAdded }: Needs) {
+  /** Queues a change for each step, in one write. If any step is refused, none is saved. */
+  const queueAll = (steps: Step[]) =>
     save(() => {
-      const entry = entries.get(id);
-      if (!entry || isDeleted(entry)) throw new Refusal("document_gone");
-      return [unblock(work(entry, withChanges(entry)), isStuck)];
+      const changed = new Map<string, Entry>();
+      for (const [id, changeFor] of steps) {
+        const entry = changed.get(id) ?? entries.get(id);
+        if (!entry || isDeleted(entry)) throw new Refusal("document_gone");
+        changed.set(id, queued(entry, changeFor(withChanges(entry))));
+      }
+      return [...changed].map(([id, entry]) => (isStuck(id) ? unblock(entry) : entry));
     });
 
   const retryFailed = (candidates: () => (Entry | undefined)[]) =>
@@ -87,30 +112,24 @@ export function createActions({ userId, entries, files, clock, isStuck, onFileAd
 
     async editDocument(id: string, typed: DocumentEdit) {
       const edit = withoutUndefined(documentEditSchema.parse(typed));
-      await change(id, (entry) => queued(entry, { kind: "edit", edit }));
+      await queueAll([[id, () => ({ kind: "edit", edit })]]);
     },
 
-    async editDeduction(documentId: string, deductionId: string, typed: DeductionEdit) {
-      const edit = withoutUndefined(deductionEditSchema.parse(typed));
-      await change(documentId, (entry, shown) => {
-        const result = editDeduction(shown, deductionId, edit).deductions.find(({ id }) => id === deductionId);
-        if (!result) throw new Refusal("deduction_gone");
-        return queued(entry, { kind: "editDeduction", edit, result });
-      });
-    },
+    editDeductions: async (changes: DeductionChange[]) => queueAll(changes.map(decisionStep)),
 
     async addDeduction(typed: DeductionInput) {
       const deduction = withoutUndefined(deductionInputSchema.parse(typed));
-      await change(deduction.documentId, (entry) => queued(entry, { kind: "addDeduction", deduction }));
+      await queueAll([[deduction.documentId, () => ({ kind: "addDeduction", deduction })]]);
     },
 
-    deleteDocument: (id: string) =>
-      save(() => {
-        const entry = entries.get(id);
-        return entry && !isDeleted(entry)
-          ? [{ ...entry, document: withChanges(entry), changes: [{ kind: "delete" }] }]
-          : [];
-      }),
+    deleteDocuments: (ids: string[]) =>
+      save(() =>
+        ids.flatMap((id): Entry[] => {
+          const entry = entries.get(id);
+          if (!entry || isDeleted(entry)) return [];
+          return [{ ...entry, document: withChanges(entry), changes: [{ kind: "delete" }] }];
+        }),
+      ),
 
     retryAnalysis: (id: string) => retryFailed(() => [entries.get(id)]),
     retryAllFailed: () => retryFailed(entries.all),

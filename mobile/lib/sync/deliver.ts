@@ -1,10 +1,10 @@
-import type { Document } from "@tax-receipts/core";
-import type { DocumentsApi } from "../api/documents";
+import type { Document, TaxRecord } from "@tax-receipts/core";
+import type { DocumentsApi, RecordStamp, Stamp } from "../api/documents";
 import { ApiError, hasStatus } from "../api/errors";
 import { originalName } from "./layout";
 import type { Files } from "./ports";
 import { Refusal } from "./refusal";
-import type { Change } from "./types";
+import type { Change, RecordChange } from "./types";
 
 interface Needs {
   userId: string;
@@ -13,9 +13,17 @@ interface Needs {
   onProgress(id: string, fraction: number): void;
 }
 
-/** Makes the calls for one change. Resolves to the server's copy of the document afterwards. */
+/** A change to something that was deleted elsewhere has nothing left to do. */
+const unlessDeleted =
+  <Held extends object>(held: Held) =>
+  (error: unknown) =>
+    hasStatus(error, 410) ? { ...held, deleted: true } : Promise.reject(error);
+
+export type Delivery = ReturnType<typeof createDelivery>;
+
+/** Makes the calls for one change. */
 export function createDelivery({ userId, api, files, onProgress }: Needs) {
-  async function upload(document: Document): Promise<Document> {
+  async function upload(document: Document): Promise<Stamp> {
     const { document: created, uploadUrl } = await api.create(document);
     if (created.deleted) return created;
     const name = originalName(userId, document);
@@ -27,10 +35,10 @@ export function createDelivery({ userId, api, files, onProgress }: Needs) {
     onProgress(document.id, 0);
     const stored = await api.upload(uploadUrl, name, document.mimeType, (sent) => onProgress(document.id, sent));
     if (stored.sha256 !== sha256) throw new ApiError("garbled");
-    return { ...created, sha256, status: "uploaded" };
+    return { ...created, sha256 };
   }
 
-  async function call(document: Document, change: Change): Promise<Document> {
+  async function call(document: Document, change: Change): Promise<Stamp> {
     switch (change.kind) {
       case "upload":
         return upload(document);
@@ -52,8 +60,12 @@ export function createDelivery({ userId, api, files, onProgress }: Needs) {
     }
   }
 
-  return (document: Document, change: Change): Promise<Document> =>
-    call(document, change).catch((error) =>
-      hasStatus(error, 410) ? { ...document, deleted: true } : Promise.reject(error),
-    );
+  return {
+    ofDocument: (document: Document, change: Change) => call(document, change).catch(unlessDeleted(document)),
+
+    ofRecord({ id, revision, updatedAt }: TaxRecord, change: RecordChange): Promise<RecordStamp> {
+      const sent = change.kind === "save" ? api.saveRecord(change.input) : api.removeRecord(id);
+      return sent.catch(unlessDeleted({ revision, updatedAt }));
+    },
+  };
 }

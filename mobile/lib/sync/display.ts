@@ -1,31 +1,32 @@
 import type { Clock } from "./ports";
 import type { OutboxView } from "./types";
 
-const BACKLOG = 10;
 const PACE_MS = 250;
 
+interface Needs {
+  clock: Clock;
+  /** Gives what has changed since it was last called. */
+  render(): Partial<OutboxView>;
+  show(view: Partial<OutboxView>): void;
+  isBacklog(): boolean;
+}
+
 /** Passes changes on to the screens. A backlog changes the list many times a second, so its changes go in batches. */
-export function createDisplay(show: (view: Partial<OutboxView>) => void, clock: Clock) {
-  let unshown: Partial<OutboxView> = {};
-  let waitingCount = 0;
+export function createDisplay({ clock, render, show, isBacklog }: Needs) {
   let cancelBatch: (() => void) | null = null;
   let closed = false;
 
   function flush() {
     cancelBatch?.();
     cancelBatch = null;
-    const view = unshown;
-    unshown = {};
-    if (!closed) show(view);
+    if (!closed) show(render());
   }
 
   return {
     flush,
-    publish(view: Partial<OutboxView>) {
-      Object.assign(unshown, view);
-      waitingCount = view.waiting?.length ?? waitingCount;
-      if (waitingCount <= BACKLOG) flush();
-      else cancelBatch ??= clock.after(PACE_MS, flush);
+    noteChange() {
+      if (isBacklog()) cancelBatch ??= clock.after(PACE_MS, flush);
+      else flush();
     },
     close: () => void (closed = true),
   };

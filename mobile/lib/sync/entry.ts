@@ -1,5 +1,6 @@
 // How one document's entry changes. No I/O.
 import { blankDocument, type Document, editDeduction, editDocument, putDeduction } from "@tax-receipts/core";
+import type { Stamp } from "../api/documents";
 import type { Change, Entry, Run } from "./types";
 
 function apply(document: Document, change: Change): Document {
@@ -53,19 +54,24 @@ export function receive(entry: Entry | undefined, document: Document, run: Run):
 }
 
 /**
- * Moves a change that the server has taken into the phone's copy. `reply` only dates it: the contents come with the
+ * Moves a change that the server has taken into the phone's copy. The reply only dates it: the contents come with the
  * next sync, which alone can tell whether the database was restored meanwhile.
  */
-export function confirm(entry: Entry, change: Change, reply: Document, run: Run): Entry {
-  if (reply.deleted) return tombstone(reply);
-  const changes = entry.changes.filter((other) => other !== change);
-  if (entry.run === null) return { document: reply, run, changes };
-
+export function confirm(
+  entry: Entry,
+  change: Change,
+  { deleted, revision, updatedAt, sha256 }: Stamp,
+  run: Run,
+): Entry {
   const held = entry.document;
-  const isKnown = held.revision >= reply.revision && held.updatedAt >= reply.updatedAt;
-  const document = isKnown ? held : { ...apply(held, change), revision: reply.revision, updatedAt: reply.updatedAt };
+  if (deleted) return tombstone(held);
+  const changes = entry.changes.filter((other) => other !== change);
+  const isKnown = entry.run !== null && held.revision >= revision && held.updatedAt >= updatedAt;
+  const document = isKnown ? held : { ...apply(held, change), revision, updatedAt };
   const fileArrived = change.kind === "upload" && document.status === "queued";
-  return { ...entry, changes, document: fileArrived ? { ...document, ...fileOf(reply) } : document };
+  return {
+    changes,
+    run: entry.run ?? run,
+    document: fileArrived ? { ...document, sha256, status: "uploaded" } : document,
+  };
 }
-
-const fileOf = ({ sha256 }: Document) => ({ sha256, status: "uploaded" as const });

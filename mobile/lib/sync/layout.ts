@@ -5,6 +5,7 @@ const FORMAT = 1;
 
 export const userKeys = (userId: string) => `user/${userId}/`;
 export const documentKeys = (userId: string) => `${userKeys(userId)}document/`;
+export const recordKeys = (userId: string) => `${userKeys(userId)}record/`;
 export const positionKey = (userId: string) => `${userKeys(userId)}position`;
 
 export const userFolder = (userId: string) => `users/${userId}`;

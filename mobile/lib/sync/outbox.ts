@@ -3,16 +3,22 @@ import { ApiError } from "../api/errors";
 import { createActions } from "./actions";
 import { createDelivery } from "./deliver";
 import { createDisplay } from "./display";
-import { loadEntries } from "./entries";
-import { isDeleted, isEdit } from "./entry";
+import { idOf, loadEntries } from "./entries";
+import { isDeleted } from "./entry";
 import { createFileCache } from "./file-cache";
 import { originalsFolder } from "./layout";
-import { createListing } from "./listing";
 import { adoptOrphans } from "./orphans";
+import { storePage } from "./pages";
+import { createParcels } from "./parcels";
 import type { Clock, Connection, Files, Records } from "./ports";
 import { createPuller } from "./puller";
+import { createRecordActions } from "./record-actions";
 import { createSender } from "./sender";
-import type { Entry, OutboxView } from "./types";
+import type { AnyEntry, OutboxView } from "./types";
+import { createView } from "./view";
+
+/** With more than this waiting, screens hear of progress in batches. */
+const BACKLOG = 10;
 
 interface Needs {
   userId: string;
@@ -27,46 +33,39 @@ interface Needs {
 
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
-const hasEdits = ({ changes }: Entry) => changes.some(isEdit);
-
-/** Loads a user's documents and keeps them in step with the server. Rejects, having written nothing, if it cannot. */
+/** Loads a user's documents and records and keeps them in step with the server. If it rejects, it wrote nothing. */
 export async function openOutbox({ userId, api, records, files, clock, connection, show }: Needs) {
   const [entries, originals] = await Promise.all([loadEntries(records, userId), files.list(originalsFolder(userId))]);
   // A full disk must not keep the app from opening, so each sync tries this again.
   const adopt = () => entries.update(() => adoptOrphans(entries, originals)).catch(() => {});
   await adopt();
 
-  let progress: OutboxView["progress"] = {};
-  const { publish, ...display } = createDisplay(show, clock);
-  const relist = createListing((id) => id in progress);
-
-  function setProgress(id: string, fraction: number | null) {
-    const { [id]: before, ...others } = progress;
-    progress = fraction === null ? others : { ...others, [id]: fraction };
-    const entry = entries.get(id);
-    // Only the start and the end of an upload change the list.
-    const statusChanged = (before === undefined) !== (fraction === null);
-    publish(entry && statusChanged ? { progress, ...relist([entry]) } : { progress });
-  }
-
+  const view = createView(entries, () => sender.waiting());
+  const display = createDisplay({ clock, show, render: view.render, isBacklog: () => sender.count() > BACKLOG });
   const cache = createFileCache(userId, entries, files, api);
-  const puller = createPuller({ entries, api, clock, connection, heldOriginals: cache.heldOriginals });
-  const sender = createSender({
+  const puller = createPuller({
     entries,
+    api,
     clock,
     connection,
-    deliver: createDelivery({ userId, api, files, onProgress: setProgress }),
-    onWaiting: (waiting) => publish({ waiting }),
-    onSettled(id) {
-      setProgress(id, null);
-      puller.pullSoon();
-    },
+    store: (page) => storePage(page, entries, cache.heldOriginals),
+  });
+  const sender = createSender({
+    clock,
+    connection,
+    onAdvance: display.noteChange,
+    onSettled: (id) => view.setProgress(id, null),
   });
 
-  function track(changed: Entry[]) {
-    publish({ firstSync: !entries.position().finished, ...(changed.length > 0 && relist(changed)) });
-    puller.track(changed);
-    sender.track(changed);
+  function onProgress(id: string, fraction: number) {
+    view.setProgress(id, fraction);
+    display.noteChange();
+  }
+  const parcelOf = createParcels(entries, createDelivery({ userId, api, files, onProgress }));
+
+  function track(changed: AnyEntry[]) {
+    view.touch(changed);
+    sender.track(changed.map((entry) => [idOf(entry), parcelOf(entry)]));
   }
 
   /** Skips every wait and asks the server for news. */
@@ -78,39 +77,36 @@ export async function openOutbox({ userId, api, records, files, clock, connectio
 
   entries.watch((changed) => {
     track(changed);
-    if (changed.some(isDeleted)) void cache.trim();
+    if (changed.some((entry) => "document" in entry && isDeleted(entry))) void cache.trim();
   });
   const unsubscribe = connection.subscribe(() => {
     sender.advance();
-    if (!connection.getState().online) puller.pullSoon();
+    puller.onConnectionChange();
   });
-  track(entries.all());
+  track([...entries.all(), ...entries.allRecords()]);
   display.flush();
   puller.pull().then(cache.trim, cache.trim);
 
+  const save = (work: () => AnyEntry[]) => entries.update(work).then(display.flush);
+
   return {
-    ...createActions({
-      userId,
-      entries,
-      files,
-      clock,
-      isStuck: sender.isStuck,
-      onFileAdded: cache.noteAdded,
-      onSaved: display.flush,
-    }),
+    ...createActions({ userId, entries, files, clock, save, isStuck: sender.isStuck, onFileAdded: cache.noteAdded }),
+    ...createRecordActions({ entries, save }),
     cache,
     detail: api.detail,
     sync,
+    discard: (id: string) => sender.discard(id).then(display.flush),
 
     async sendNow() {
       await sync().catch(() => {});
       await sender.drain(() => true);
     },
 
-    /** Resolves once the server has every edit and delete, so that a report made there matches the screen. */
+    /** Resolves once the server has every edit, record and delete, so that a report made there matches the screen. */
     async flush() {
       await sync();
-      if (!(await sender.drain(hasEdits))) throw new ApiError(connection.getState().online ? "unsent" : "offline");
+      const isDrained = await sender.drain(({ hasEdits }) => hasEdits);
+      if (!isDrained) throw new ApiError(connection.getState().online ? "unsent" : "offline");
     },
 
     async close() {

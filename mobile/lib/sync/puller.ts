@@ -1,91 +1,89 @@
-import type { Document, SyncPage } from "@tax-receipts/core";
 import type { DocumentsApi } from "../api/documents";
+import type { Page } from "../api/page";
 import type { Entries } from "./entries";
-import { isDeleted, receive } from "./entry";
 import type { Clock, Connection } from "./ports";
-import { mayBeForgotten, rejoin } from "./restore";
-import { coalesce } from "./turns";
-import type { Entry } from "./types";
+import { coalesce, createQueue } from "./turns";
 
-/** While a document is being read, so that its result shows within a second. */
-const BRISK_MS = 400;
-/** For mail and other devices, and the longest wait between tries while offline. */
-const IDLE_MS = 15_000;
+/** The least time from one held request to the next. After news it is short, since more is likely on its way. */
+const SPACING_MS = { afterNews: 100, afterNothing: 1000 };
+const LONGEST_RETRY_MS = 15_000;
 
 interface Needs {
   entries: Entries;
   api: DocumentsApi;
   clock: Clock;
   connection: Connection;
-  heldOriginals(): Promise<Set<string>>;
+  store(page: Page): Promise<void>;
 }
 
-/** Follows the server's changes. While offline, its tries are what finds the server again. */
-export function createPuller({ entries, api, clock, connection, heldOriginals }: Needs) {
-  const beingRead = new Set<string>();
-  let timer = { at: Infinity, cancel: () => {} };
+/**
+ * Follows the server's changes, through one request that the server holds until it has news. While offline, its
+ * tries are what finds the server again.
+ */
+export function createPuller({ entries, api, clock, connection, store }: Needs) {
+  const inTurn = createQueue();
+  /** Ends the wait or the held request that is under way. */
+  let cancel = () => {};
   let failures = 0;
   let stopped = false;
 
-  async function store({ documents, cursor, hasMore, restarted, epoch }: SyncPage) {
-    const { run: lastRun, finished } = entries.position();
-    const run = restarted || epoch !== lastRun.epoch ? { number: lastRun.number + 1, epoch } : lastRun;
-    const held = run.number === finished ? new Set() : await heldOriginals();
-    const rejoined = (entry: Entry | undefined, theirs: Document | null) =>
-      entry && mayBeForgotten(entry, theirs, run) ? rejoin(entry, theirs, run, held.has(entry.document.id)) : null;
+  function next(step: () => Promise<void>, ms: number) {
+    cancel();
+    if (stopped || !connection.getState().foreground) return;
+    cancel = clock.after(ms, () => void step().catch(() => {}));
+  }
 
-    const take = (theirs: Document) => {
-      const entry = entries.get(theirs.id);
-      return rejoined(entry, theirs) ?? receive(entry, theirs, run);
-    };
-    await entries.update(() => documents.map(take), { cursor, run, finished });
-    if (hasMore || run.number === finished) return;
+  const retry = () => next(pull, Math.min(LONGEST_RETRY_MS, 1000 * 2 ** failures++));
 
-    // The server has now been read from start to end, so it lacks whatever it has not mentioned.
-    const lacking = () => entries.all().flatMap((entry) => rejoined(entry, null) ?? []);
-    await entries.update(lacking, { cursor, run, finished: run.number });
+  async function readToEnd() {
+    for (let more = true; more;) {
+      const page = await api.changesSince(entries.position().cursor);
+      await store(page);
+      more = page.hasMore;
+    }
   }
 
   const pull = coalesce(async () => {
+    cancel();
     try {
-      for (let more = true; more;) {
-        const page = await api.changesSince(entries.position().cursor);
-        await store(page);
-        more = page.hasMore;
-      }
-      failures = 0;
-      pullIn(beingRead.size ? BRISK_MS : IDLE_MS);
+      await inTurn(readToEnd);
     } catch (error) {
-      pullIn(Math.min(IDLE_MS, 1000 * 2 ** failures++));
+      retry();
       throw error;
     }
+    failures = 0;
+    next(listen, SPACING_MS.afterNews);
   });
 
-  /** Never puts off a pull that is due sooner. */
-  function pullIn(ms: number) {
-    const at = clock.now() + ms;
-    if (stopped || at >= timer.at) return;
-    timer.cancel();
-    const cancel = clock.after(ms, () => {
-      timer.at = Infinity;
-      if (connection.getState().foreground) pull().catch(() => {});
-    });
-    timer = { at, cancel };
+  async function listen() {
+    const request = new AbortController();
+    const { signal } = request;
+    cancel = () => request.abort();
+    const { cursor } = entries.position();
+    const askedAt = clock.now();
+    try {
+      const page = await api.nextChanges(cursor, signal);
+      // A pull that has begun meanwhile brings the same, and this page could set its position back.
+      await inTurn(async () => signal.aborted || store(page));
+      if (signal.aborted) return;
+      const spacing = page.cursor === cursor ? SPACING_MS.afterNothing : SPACING_MS.afterNews;
+      next(page.hasMore ? pull : listen, Math.max(0, askedAt + spacing - clock.now()));
+    } catch {
+      if (!signal.aborted) retry();
+    }
   }
 
   return {
     pull,
-    pullSoon: () => pullIn(BRISK_MS),
-    track(changed: Entry[]) {
-      for (const entry of changed) {
-        const { id, status } = entry.document;
-        if ((status === "uploaded" || status === "analysing") && !isDeleted(entry)) beingRead.add(id);
-        else beingRead.delete(id);
-      }
+    /** A held request would not notice that the server has gone, and must not outlive the foreground. */
+    onConnectionChange() {
+      const { online, foreground } = connection.getState();
+      if (!foreground) cancel();
+      else if (!online) next(pull, SPACING_MS.afterNothing);
     },
     stop() {
       stopped = true;
-      timer.cancel();
+      cancel();
     },
   };
 }

@@ -7,6 +7,8 @@ const SENTENCES = {
   disk_full: "This could not be saved, because your phone's storage is full. Free some space and try again.",
   document_gone: "This receipt has been deleted.",
   deduction_gone: "This suggestion has just changed. Check it again.",
+  record_gone: "This record has been deleted.",
+  record_invalid: "This record cannot be saved.",
   signed_out: "You are signed out. Sign in and try again.",
 };
 
@@ -14,8 +16,8 @@ const SENTENCES = {
 export class Refusal extends Error {
   readonly code: keyof typeof SENTENCES;
 
-  constructor(code: keyof typeof SENTENCES, cause?: unknown) {
-    super(SENTENCES[code], { cause });
+  constructor(code: keyof typeof SENTENCES, cause?: unknown, message: string = SENTENCES[code]) {
+    super(message, { cause });
     this.code = code;
   }
 }

@@ -6,17 +6,25 @@ import {
   type FieldName,
   fieldNameSchema,
   isUsersOwn,
+  recordFieldsSchema,
+  type TaxRecord,
 } from "@tax-receipts/core";
 import { isDeleted, waitsTo, withChanges } from "./entry";
-import type { Change, Entry, Run } from "./types";
+import { withChange } from "./record-entry";
+import type { Change, Entry, RecordChange, RecordEntry, Run } from "./types";
 
-/** Whether the server may have forgotten something that it once confirmed. `theirs` is its copy, if it has one. */
-export function mayBeForgotten(entry: Entry, theirs: Document | null, run: Run): boolean {
-  if (!entry.run || isDeleted(entry) || theirs?.deleted) return false;
-  if (entry.run.epoch !== run.epoch) return true;
+type Copy = { revision: number };
+
+/** Whether the server may have forgotten what it vouched for in an earlier run. `theirs` is its copy, if it has one. */
+function isWoundBack(vouched: Run | null, mine: Copy, theirs: Copy | null, run: Run): boolean {
+  if (!vouched) return false;
+  if (vouched.epoch !== run.epoch) return true;
   // A new tier or year also starts a run. So does a database that was wound back without a new epoch.
-  return entry.run.number !== run.number && (!theirs || theirs.revision < entry.document.revision);
+  return vouched.number !== run.number && (!theirs || theirs.revision < mine.revision);
 }
+
+export const mayBeForgotten = (entry: Entry, theirs: Document | null, run: Run) =>
+  !isDeleted(entry) && !theirs?.deleted && isWoundBack(entry.run, entry.document, theirs, run);
 
 const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
 
@@ -55,4 +63,20 @@ export function rejoin(entry: Entry, theirs: Document | null, run: Run, holdsFil
   const wasUploaded = entry.document.sha256 !== null;
   if (!serverHasFile && wasUploaded && !waitsTo(entry, "upload")) changes.push({ kind: "upload" });
   return { document: theirs ?? { ...entry.document, revision: 0, sha256: null, status: "queued" }, run, changes };
+}
+
+function recordChangeLacking({ record: mine, change }: RecordEntry, theirs: TaxRecord | null): RecordChange | null {
+  // What someone has saved since the restore stands.
+  if (theirs && (theirs.deleted || (!change && theirs.updatedAt >= mine.updatedAt))) return null;
+  if (mine.deleted || change?.kind === "delete") return { kind: "delete" };
+  const shown = withChange({ record: mine, run: null, change });
+  // This phone holds nothing of a record in a locked year.
+  const fields = recordFieldsSchema.safeParse(shown).data;
+  return fields ? { kind: "save", input: { ...fields, id: mine.id } } : change;
+}
+
+/** Joins a record to the restored database. Null when the server cannot have forgotten it. */
+export function rejoinRecord(entry: RecordEntry, theirs: TaxRecord | null, run: Run): RecordEntry | null {
+  if (!isWoundBack(entry.run, entry.record, theirs, run)) return null;
+  return { record: theirs ?? { ...entry.record, revision: 0 }, run, change: recordChangeLacking(entry, theirs) };
 }

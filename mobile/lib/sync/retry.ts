@@ -1,4 +1,4 @@
-import { ApiError, describeError } from "../api/errors";
+import { describeError } from "../api/errors";
 import type { Waiting } from "./types";
 
 const WAITS_MS = [1, 5, 30].map((minutes) => minutes * 60_000);
@@ -18,12 +18,13 @@ export interface Trouble {
 
 export const NO_TROUBLE: Trouble = { failures: 0, drops: 0, dueAt: 0, why: "server", message: null };
 
+/** The server has refused it, or has failed on it at every try so far. */
+export const isPersistent = ({ why, failures }: Trouble) => why === "refused" || failures >= WAITS_MS.length;
+
 export function afterFailure({ failures, drops }: Trouble, error: unknown, now: number): Trouble {
-  const { offline, status, code, message } = describeError(error);
+  const { offline, status, code, message, retryAfterMs } = describeError(error);
   if (offline && drops < FREE_DROPS) return { ...NO_TROUBLE, failures, drops: drops + 1 };
-  if (error instanceof ApiError && error.retryAfterMs) {
-    return { ...NO_TROUBLE, failures, dueAt: now + error.retryAfterMs, message };
-  }
+  if (retryAfterMs) return { ...NO_TROUBLE, failures, dueAt: now + retryAfterMs, message };
   const refused = status !== null && status < 500;
   return {
     failures: failures + 1,

@@ -1,110 +1,126 @@
-import type { Document } from "@tax-receipts/core";
-import type { Entries } from "./entries";
-import { confirm, isDeleted, waitsTo, withChanges } from "./entry";
+import { describeError } from "../api/errors";
+import type { Lane, Parcel } from "./parcels";
 import type { Clock, Connection } from "./ports";
-import { afterFailure, NO_TROUBLE, type Trouble } from "./retry";
-import type { Change, Entry, Waiting } from "./types";
-import { unblock } from "./unblock";
+import { afterFailure, isPersistent, NO_TROUBLE, type Trouble } from "./retry";
+import type { Waiting } from "./types";
 
-/** Files and small changes have lanes of their own, so that an edit never waits behind a backlog of photos. */
-const LANES = 2;
+/** An edit never waits behind a backlog of photos. Records go singly, since each is checked against those before it. */
+const WIDTHS: Record<Lane, number> = { files: 2, changes: 2, records: 1 };
 
 interface Needs {
-  entries: Entries;
   clock: Clock;
   connection: Connection;
-  deliver(document: Document, change: Change): Promise<Document>;
   onSettled(id: string): void;
-  onWaiting(waiting: Waiting[]): void;
+  /** The waiting list may have changed. */
+  onAdvance(): void;
 }
 
-/** Sends each document's changes in order. One document's trouble never holds up another. */
-export function createSender({ entries, clock, connection, deliver, onSettled, onWaiting }: Needs) {
-  const queue = new Map<string, { entry: Entry; head: Change; document: Document }>();
-  const sending = new Map<string, { isFile: boolean; done: Promise<void> }>();
+/** Sends each document's and record's changes in order. Trouble with one never holds up another. */
+export function createSender({ clock, connection, onSettled, onAdvance }: Needs) {
+  const queue = new Map<string, Parcel>();
+  const sending = new Map<string, { lane: Lane; done: Promise<void> }>();
   // Kept by change, so that a delete or a correction starts afresh.
-  const troubles = new WeakMap<Change, Trouble>();
-  const troubleOf = (change: Change) => troubles.get(change) ?? NO_TROUBLE;
-  /** Waiting will not mend it. */
-  const isStuck = (change: Change) => troubleOf(change).why !== "server";
+  const troubles = new WeakMap<object, Trouble>();
+  /** When the server asks for a pause, it would tell the rest of that lane the same. */
+  const pauses = new Map<Lane, Trouble>();
   let cancelTimer = () => {};
   let stopped = false;
 
-  async function send({ document }: Entry, change: Change) {
-    const settle = (outcome: (entry: Entry) => Entry) =>
-      entries.update(() => {
-        const entry = entries.get(document.id);
-        // A delete or a correction may have overtaken the change.
-        return entry?.changes.includes(change) ? [outcome(entry)] : [];
-      });
+  function troubleOf({ head, lane }: Parcel): Trouble {
+    const own = troubles.get(head) ?? NO_TROUBLE;
+    const pause = pauses.get(lane);
+    return pause && pause.dueAt > own.dueAt ? { ...own, dueAt: pause.dueAt, message: pause.message } : own;
+  }
+
+  /** Whether later changes should go ahead of the first. An allowance can keep a file back for a day. */
+  function isStuck(parcel: Parcel) {
+    const isPaused = (pauses.get(parcel.lane)?.dueAt ?? 0) > clock.now();
+    return troubleOf(parcel).why !== "server" || (parcel.lane === "files" && isPaused);
+  }
+
+  async function send(parcel: Parcel) {
     try {
-      const reply = await deliver(document, change);
-      await settle((entry) => confirm(entry, change, reply, entries.position().run));
+      await parcel.send();
     } catch (error) {
-      troubles.set(change, afterFailure(troubleOf(change), error, clock.now()));
-      // Should this write fail, the next try makes it again.
-      await settle((entry) => unblock(entry, isStuck)).catch(() => {});
+      const trouble = afterFailure(troubleOf(parcel), error, clock.now());
+      troubles.set(parcel.head, trouble);
+      if (describeError(error).retryAfterMs) pauses.set(parcel.lane, trouble);
+      const stuck = [...queue.values()].filter(isStuck);
+      // Should a write fail, the next try makes it again.
+      await Promise.allSettled(stuck.map(({ unblock }) => unblock?.()));
     }
-    sending.delete(document.id);
-    onSettled(document.id);
+    sending.delete(parcel.id);
+    onSettled(parcel.id);
     advance();
   }
 
   function startDue() {
     const now = clock.now();
-    const idle = [...queue].filter(([id]) => !sending.has(id));
-    const due = idle.filter(([, { head }]) => troubleOf(head).dueAt <= now);
-    due.sort(([, a], [, b]) => troubleOf(a.head).drops - troubleOf(b.head).drops);
-    for (const [id, { entry, head }] of due) {
-      const isFile = head.kind === "upload";
-      const busy = [...sending.values()].filter((other) => other.isFile === isFile).length;
-      if (busy < LANES) sending.set(id, { isFile, done: send(entry, head) });
+    const idle = [...queue.values()].filter(({ id }) => !sending.has(id));
+    const due = idle.filter((parcel) => troubleOf(parcel).dueAt <= now);
+    const room = { ...WIDTHS };
+    for (const { lane } of sending.values()) room[lane]--;
+    for (const parcel of due.sort((a, b) => troubleOf(a).drops - troubleOf(b).drops)) {
+      if (room[parcel.lane] <= 0 || parcel.waitsForAnother?.()) continue;
+      room[parcel.lane]--;
+      sending.set(parcel.id, { lane: parcel.lane, done: send(parcel) });
     }
-    const nextAt = Math.min(...idle.map(([, { head }]) => troubleOf(head).dueAt).filter((at) => at > now));
+    const nextAt = Math.min(...idle.map((parcel) => troubleOf(parcel).dueAt).filter((at) => at > now));
     if (nextAt < Infinity) cancelTimer = clock.after(nextAt - now, advance);
   }
 
-  function waiting(): Waiting[] {
-    const { online } = connection.getState();
-    return [...queue].map(([id, { entry, head, document }]) => {
-      const what = isDeleted(entry) ? "delete" : waitsTo(entry, "upload") ? "upload" : "changes";
-      const { dueAt, why, message } = troubleOf(head);
-      const item = { document, what, message: null, nextTryAt: null } as const;
-      if (sending.has(id)) return { ...item, why: "sending" };
-      if (dueAt > clock.now()) return { ...item, why, message, nextTryAt: dueAt < Infinity ? dueAt : null };
-      return { ...item, why: online ? "next" : "offline" };
-    });
+  function standingOf(parcel: Parcel): Waiting {
+    const { id, subject, what } = parcel;
+    const trouble = troubleOf(parcel);
+    const { dueAt, why, message } = trouble;
+    const item = { ...subject, id, what, message: null, nextTryAt: null, canDiscard: false };
+    if (sending.has(id)) return { ...item, why: "sending" };
+    if (dueAt <= clock.now()) return { ...item, why: connection.getState().online ? "next" : "offline" };
+    const canDiscard = Boolean(parcel.discard) && isPersistent(trouble);
+    return { ...item, why, message, canDiscard, nextTryAt: dueAt < Infinity ? dueAt : null };
   }
 
   function advance() {
     cancelTimer();
     if (stopped) return;
     if (connection.getState().online) startDue();
-    onWaiting(waiting());
+    onAdvance();
   }
 
   return {
     advance,
-    track(changed: Entry[]) {
-      for (const entry of changed) {
-        const [head] = entry.changes;
-        if (head) queue.set(entry.document.id, { entry, head, document: withChanges(entry) });
-        else queue.delete(entry.document.id);
+    count: () => queue.size,
+    waiting: () => [...queue.values()].map(standingOf),
+    /** Takes what each id now has waiting, or null. */
+    track(parcels: [id: string, parcel: Parcel | null][]) {
+      for (const [id, parcel] of parcels) {
+        if (parcel) queue.set(id, parcel);
+        else queue.delete(id);
       }
       advance();
     },
-    isStuck,
+    isStuck(id: string) {
+      const parcel = queue.get(id);
+      return parcel !== undefined && isStuck(parcel);
+    },
+    /** Gives up the first change that waits, unless it has gone through since the user was asked. */
+    async discard(id: string) {
+      await sending.get(id)?.done;
+      const parcel = queue.get(id);
+      if (parcel && isPersistent(troubleOf(parcel))) await parcel.discard?.();
+    },
     skipWaits() {
-      for (const { head } of queue.values()) troubles.set(head, { ...troubleOf(head), dueAt: 0, drops: 0 });
+      pauses.clear();
+      for (const parcel of queue.values()) troubles.set(parcel.head, { ...troubleOf(parcel), dueAt: 0, drops: 0 });
       advance();
     },
-    /** True once no entry that matches is left, or false once nothing more can be sent for now. */
-    async drain(matches: (entry: Entry) => boolean): Promise<boolean> {
-      const left = () => [...queue.values()].filter(({ entry }) => matches(entry));
-      while (sending.size && left().length) {
+    /** True once nothing that matches is left, or false once nothing more can be sent for now. */
+    async drain(matches: (parcel: Parcel) => boolean): Promise<boolean> {
+      const isAnyLeft = () => [...queue.values()].some(matches);
+      while (sending.size && isAnyLeft()) {
         await Promise.race([...sending.values()].map(({ done }) => done));
       }
-      return left().length === 0;
+      return !isAnyLeft();
     },
     stop() {
       stopped = true;

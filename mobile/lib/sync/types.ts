@@ -1,6 +1,14 @@
-import type { Deduction, DeductionEdit, DeductionInput, Document, DocumentEdit } from "@tax-receipts/core";
+import type {
+  Deduction,
+  DeductionEdit,
+  DeductionInput,
+  Document,
+  DocumentEdit,
+  RecordInput,
+  TaxRecord,
+} from "@tax-receipts/core";
 
-/** Something that the server has yet to confirm. Each kind is safe to send twice. */
+/** Something about a document that the server has yet to confirm. Each kind is safe to send twice. */
 export type Change =
   | { kind: "upload" }
   /** Puts a document back on a restored server ahead of its file, which this phone may no longer hold. */
@@ -29,22 +37,41 @@ export interface Entry {
   changes: Change[];
 }
 
-export interface Waiting {
-  document: Document;
+export type RecordChange = { kind: "save"; input: RecordInput } | { kind: "delete" };
+
+/** The same for one record. A record travels whole, so its latest change replaces any that waited. */
+export interface RecordEntry {
+  record: TaxRecord;
+  run: Run | null;
+  change: RecordChange | null;
+}
+
+export type AnyEntry = Entry | RecordEntry;
+
+/** What a waiting change is about, as the user sees it. */
+export type Subject = { document: Document; record?: undefined } | { record: TaxRecord; document?: undefined };
+
+export type Waiting = Subject & {
+  id: string;
   what: "upload" | "changes" | "delete";
   why: "next" | "sending" | "offline" | "server" | "refused" | "file_missing";
   /** The server's own sentence. */
   message: string | null;
   /** After a failure, null means the next time that the app comes to the foreground. */
   nextTryAt: number | null;
-}
+  /** It keeps failing, and giving it up would lose no file. */
+  canDiscard: boolean;
+};
 
 /** What screens see. */
 export interface OutboxView {
   documents: Document[];
   byId: ReadonlyMap<string, Document>;
+  records: TaxRecord[];
   waiting: Waiting[];
   /** From 0 to 1, for each file on its way up. */
   progress: Record<string, number>;
   firstSync: boolean;
+  /** How many of the server's documents and records this version of the app cannot understand. */
+  skipped: number;
 }

@@ -63,9 +63,21 @@ function past(head: Change, later: Change[]): Change[] | null {
   }
 }
 
-/** Gives the same entry unless its first change is stuck and a later one can pass or mend it. */
-export function unblock(entry: Entry, isStuck: (change: Change) => boolean): Entry {
+/** For an entry whose first change is stuck. Gives the same entry unless a later change can pass or mend it. */
+export function unblock(entry: Entry): Entry {
   const [head, ...later] = entry.changes;
-  const changes = head && isStuck(head) && past(head, later);
+  const changes = head && past(head, later);
   return changes ? { ...entry, changes } : entry;
+}
+
+const isDecision = (change: Change) => change.kind === "editDeduction" || change.kind === "addDeduction";
+
+/** An upload is given up by deleting its receipt, and a deletion is final. */
+export const isDiscardable = ({ kind }: Change) => kind !== "upload" && kind !== "create" && kind !== "delete";
+
+/** Later decisions on a discarded claim go with it, since each would bring it back whole. */
+export function discardChange(entry: Entry, discarded: Change): Entry {
+  const isSameClaim = (change: Change) =>
+    isDecision(change) && isDecision(discarded) && deductionOf(change).id === deductionOf(discarded).id;
+  return { ...entry, changes: entry.changes.filter((change) => change !== discarded && !isSameClaim(change)) };
 }

@@ -6,6 +6,7 @@ import { Exports } from "@/components/review/Exports";
 import { LodgingNotes, MyTaxGuide } from "@/components/review/MyTaxGuide";
 import { NotCounted } from "@/components/review/NotCounted";
 import { Disclaimer, Screen } from "@/components/ui";
+import { UpdateNotice } from "@/components/waiting/UpdateNotice";
 import { useYear } from "@/lib/hooks/useYear";
 import { t } from "@/lib/i18n";
 import { refresh, useDocuments } from "@/lib/store/documents";
@@ -15,6 +16,7 @@ export default function Review() {
   const claims = useDocuments().flatMap((document) => claimsIn(document, fy));
   return (
     <Screen title={t("common.tabs.review")} onRefresh={refresh}>
+      <UpdateNotice />
       <YearTotal claims={claims} />
       <NotCounted fy={fy} />
       <MyTaxGuide claims={claims} fy={fy} />
