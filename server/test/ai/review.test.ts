@@ -1,6 +1,7 @@
 import { describe, expect, test } from "vitest";
 import { createAiClient } from "../../src/services/ai/client";
 import { prepareReview, reviewPurchase } from "../../src/services/ai/review";
+import { sourceFor } from "../../src/services/tax-data";
 import { useStandIn } from "./use-stand-in";
 
 const standIn = await useStandIn();
@@ -15,14 +16,14 @@ function purchaseOf(document = {}, text = TEXT) {
   return {
     document: { ...UNREAD, doubtfulFields: [], editedFields: [], ...document },
     text,
-    pastChoices: [],
+    habits: [],
     taxpayer: { occupation: "nurse", occupationOther: null, employmentType: "employee" },
   };
 }
 
-function review(reply, { document = {}, suggestion = {}, pastChoices = [] } = {}) {
+function review(reply, { document = {}, suggestion = {}, habits = [] } = {}) {
   standIn.behaviour = { reply: { ...NO_OPINION, ...reply } };
-  const purchase = { ...purchaseOf(document), pastChoices };
+  const purchase = { ...purchaseOf(document), habits };
   const suggestions = [{ ...UNKNOWN_ITEM, reason: "The rules' reason.", ...suggestion }];
   return reviewPurchase(createAiClient(standIn.settings), prepareReview(purchase, suggestions), purchase, suggestions);
 }
@@ -103,10 +104,37 @@ describe("suggestions", () => {
   test.each([
     ["brings in an amount", { reason: "Claim $950 for this." }, {}],
     ["is about no suggestion", { number: 2 }, {}],
-    ["goes against the user's last choice", {}, { pastChoices: [{ label: "Pen torch" }] }],
+    [
+      "goes against the user's last choice",
+      {},
+      { habits: [{ itemKind: "torch" }], suggestion: { itemKinds: ["torch"] } },
+    ],
     ["is about a refund", {}, { document: { isRefund: true } }],
   ])("an opinion that %s is dropped", async (_, opinion, options) => {
-    expect(await revised(opinion, options)).toEqual([{ ...UNKNOWN_ITEM, reason: "The rules' reason." }]);
+    const untouched = { ...UNKNOWN_ITEM, reason: "The rules' reason.", ...options.suggestion };
+    expect(await revised(opinion, options)).toEqual([untouched]);
+  });
+
+  test.each([
+    ["income-protection", "D15"],
+    ["vehicle", "D1"],
+    ["loan-principal", "none"],
+  ])("%s stays at %s, with the rules' reason", async (kind, category) => {
+    const suggestion = { category, confidence: "high", itemKinds: [kind] };
+    const [kept] = await revised({}, { suggestion });
+    expect(kept).toMatchObject({ category, reason: "The rules' reason." });
+    expect(kept.confidence).not.toBe("high");
+  });
+
+  test("dear equipment still says that it is depreciated", async () => {
+    const source = sourceFor("dear-equipment");
+    const [moved] = await revised({ category: "D4" }, { suggestion: { source } });
+    expect(moved).toMatchObject({ category: "D4", source, reason: expect.stringMatching(/decline in value/) });
+  });
+
+  test("a long first sentence does not become the card's one line", async () => {
+    const reason = `Nurses use these ${"again and ".repeat(10)}again.`;
+    expect(await revised({ reason })).toMatchObject([{ reason: `The rules' reason. ${reason}` }]);
   });
 
   test("a reply cannot accept a claim or carry a TFN back", async () => {

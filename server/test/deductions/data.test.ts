@@ -12,7 +12,15 @@ import {
 } from "../../src/services/tax-data";
 import { readData } from "../../src/services/tax-data/files";
 import { ratesSchema } from "../../src/services/tax-data/schemas";
-import { itemTerms, kinds, merchantTerms, modifiers, rules, subjectTerms } from "../../src/services/tax-data/knowledge";
+import {
+  itemTerms,
+  kinds,
+  lifeRules,
+  merchantTerms,
+  modifiers,
+  rules,
+  subjectTerms,
+} from "../../src/services/tax-data/knowledge";
 import { expandTerms, MAX_TERM_WORDS } from "../../src/services/tax-data/terms";
 import { taxpayer } from "./purchases";
 
@@ -47,6 +55,12 @@ describe("cross-references", () => {
       missingFrom(
         [...kindIds, ...categorySchema.options],
         modifiers.flatMap(({ of }) => of),
+      ),
+    ).toEqual([]);
+    expect(
+      missingFrom(
+        kindIds,
+        lifeRules.flatMap(({ of }) => of),
       ),
     ).toEqual([]);
     expect(missingFrom(reachable, kindIds)).toEqual(["unknown"]);

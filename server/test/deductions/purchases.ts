@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
-import { blankDocument, completeDeduction, type Deduction, type Document, priceDocument } from "@tax-receipts/core";
+import { blankDocument, completeDeduction, type Document, type Habit, priceDocument } from "@tax-receipts/core";
 import { suggestDeductions } from "../../src/services/deductions/suggest";
+import { thingsIn } from "../../src/services/deductions/things";
 import type { Taxpayer } from "../../src/services/deductions/types";
 
 export type Line = [description: string, amountCents: number, quantity?: number];
@@ -10,6 +11,7 @@ export function receipt(merchant: string | null, lines: Line[], fields: Partial<
     ...blankDocument({ id: randomUUID(), source: "camera", mimeType: "image/jpeg", createdAt: "2027-01-01T00:00:00Z" }),
     merchant,
     docDate: "2027-01-01",
+    fy: 2026,
     totalCents: lines.reduce((sum, [, cents]) => sum + cents, 0),
     lineItems: lines.map(([description, amountCents, quantity = 1]) => ({
       id: randomUUID(),
@@ -29,19 +31,15 @@ export const taxpayer = (occupation: string, rest: Partial<Taxpayer> = {}): Taxp
 });
 
 /** The suggestions for a receipt, priced as the analysis prices them. */
-export function judged(
-  who: string | Taxpayer,
-  document: Document,
-  { text = "", pastChoices = [] as Deduction[] } = {},
-) {
+export function judged(who: string | Taxpayer, document: Document, { text = "", habits = [] as Habit[] } = {}) {
   const suggestions = suggestDeductions({
     document,
     text,
-    pastChoices,
+    habits,
     taxpayer: typeof who === "string" ? taxpayer(who) : who,
   }).map((suggestion) => completeDeduction({ ...suggestion, id: randomUUID(), documentId: document.id }));
   const { deductions } = priceDocument(
-    { ...document, deductions: [...document.deductions, ...suggestions] },
+    { ...document, things: thingsIn(document, text), deductions: [...document.deductions, ...suggestions] },
     "2027-01-06",
   );
   return deductions.slice(document.deductions.length);

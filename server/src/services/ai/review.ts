@@ -7,9 +7,12 @@ import {
   documentEditSchema,
   MASK,
   parseAmount,
+  storableText,
 } from "@tax-receipts/core";
 import { z } from "zod";
+import { explainedAsDepreciated, isOfDearEquipment, isSettled } from "../deductions/settled";
 import type { Purchase, Suggestion } from "../deductions/types";
+import { UNCLAIMED } from "../deductions/verdict";
 import { gate, type GatedPayload } from "../privacy/gate";
 import type { AiClient } from "./client";
 import { amountsIn, hasDate, hasName, hasOnlyAmountsFrom } from "./evidence";
@@ -58,20 +61,40 @@ function settledFields(review: Review, { document, text }: Purchase): DocumentEd
 const lowerOf = (...ratings: Confidence[]) =>
   confidenceSchema.options.findLast((rating) => ratings.includes(rating)) ?? "low";
 
+const MAX_HEADLINE_LENGTH = 80;
+/** Leaves room for a note on depreciation. */
+const MAX_REASON_LENGTH = 500;
+
+/** What the rules said of a suggestion no longer holds once it is in another category. */
+const MOVED = { source: null, onTopOfStandard: false };
+
+const headlineOf = (reason: string) => reason.split(/(?<=\.) /, 1)[0] ?? reason;
+
+/** A card shows a reason's first sentence alone, so a long one gets a short one before it. */
+function withHeadline(reason: string, headline: string): string {
+  const whole = headlineOf(reason).length > MAX_HEADLINE_LENGTH ? `${headline} ${reason}` : reason;
+  return storableText(whole, MAX_REASON_LENGTH);
+}
+
 /** The provider may doubt anything, but only the rules can be sure, and only they can lift what they call private. */
 function revised(suggestion: Suggestion, opinion: Opinion, sent: string): Suggestion {
-  const reason = deductionSchema.shape.reason.safeParse(opinion.reason).data;
-  if (!reason || !hasOnlyAmountsFrom(sent, reason)) return suggestion;
+  const given = deductionSchema.shape.reason.safeParse(opinion.reason).data;
+  if (!given || !hasOnlyAmountsFrom(sent, given)) return suggestion;
   const { category } = opinion;
   const isKnown = suggestion.itemKinds.length > 0;
   const ceiling = isKnown ? suggestion.confidence : "medium";
-  const workUsePct = category === "none" ? 0 : isKnown ? suggestion.workUsePct : opinion.workUsePct;
-  if (category === suggestion.category) {
-    return { ...suggestion, reason, workUsePct, confidence: lowerOf(opinion.confidence, ceiling) };
-  }
+  const isMoved = category !== suggestion.category;
   const isPrivate = isKnown && suggestion.category === "none";
-  const confidence = lowerOf(opinion.confidence, ceiling, isPrivate ? "low" : "medium");
-  return { ...suggestion, category, reason, workUsePct, confidence, source: null, onTopOfStandard: false };
+  const confidence = lowerOf(opinion.confidence, ceiling, !isMoved ? "high" : isPrivate ? "low" : "medium");
+  if (isSettled(suggestion)) return { ...suggestion, confidence };
+
+  const reason = withHeadline(given, isMoved ? "The AI review saw this differently." : headlineOf(suggestion.reason));
+  if (category === "none") {
+    return { ...suggestion, ...UNCLAIMED, reason, confidence, ...(isMoved && MOVED) };
+  }
+  const workUsePct = isKnown ? suggestion.workUsePct : opinion.workUsePct;
+  const reviewed = { ...suggestion, category, reason, workUsePct, confidence, ...(isMoved && MOVED) };
+  return isOfDearEquipment(suggestion) ? explainedAsDepreciated(reviewed) : reviewed;
 }
 
 /** `fields` holds only doubtful or empty fields that stand in the text. No suggestion is added, dropped or accepted. */
@@ -87,7 +110,7 @@ export async function reviewPurchase(
     fields: settledFields(review, purchase),
     suggestions: suggestions.map((suggestion, index) => {
       const opinion = opinions.find(({ number }) => number === index + 1);
-      const isUsersChoice = purchase.pastChoices.some(({ label }) => label === suggestion.label);
+      const isUsersChoice = purchase.habits.some(({ itemKind }) => suggestion.itemKinds.includes(itemKind));
       return opinion && !isUsersChoice ? revised(suggestion, opinion, payload.text) : suggestion;
     }),
   };

@@ -12,6 +12,7 @@ import { and, desc, eq, ne } from "drizzle-orm";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
 import { suggestDeductions } from "../deductions/suggest";
+import { thingsIn } from "../deductions/things";
 import type { Purchase, Suggestion, Taxpayer } from "../deductions/types";
 import { hasDeduction, type StoredDocument } from "../documents/stored-document";
 
@@ -34,7 +35,16 @@ export async function purchaseOf(db: Db, document: StoredDocument, taxpayer: Tax
     document: priceDocument({ ...document, deductions: usersOwn(document) }),
     text: document.rawText ?? "",
     taxpayer,
-    pastChoices: await pastChoices(db, document),
+    habits: (await pastChoices(db, document)).flatMap(({ itemKinds, ...choice }) =>
+      itemKinds.map((itemKind) => ({
+        ...choice,
+        kind: "habit",
+        seller: "",
+        itemKind,
+        deductionId: choice.id,
+        userDecision: "accepted",
+      })),
+    ),
   };
 }
 
@@ -50,7 +60,8 @@ export function withSuggestions(document: StoredDocument, suggestions: Suggestio
   const suggested = suggestions.map((suggestion) =>
     completeDeduction({ ...suggestion, id: ids.get(substance(suggestion)) ?? randomUUID(), documentId: document.id }),
   );
-  const priced = priceDocument({ ...document, deductions: [...own, ...suggested] });
+  const things = thingsIn(document, document.rawText ?? "");
+  const priced = priceDocument({ ...document, things, deductions: [...own, ...suggested] });
   return { ...document, ...withoutSpentSuggestions(priced) };
 }
 

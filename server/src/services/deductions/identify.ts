@@ -1,29 +1,37 @@
 // What was bought, whoever bought it.
+import { isOverInstantLimit, type Thing } from "@tax-receipts/core";
 import { kindFor } from "../tax-data/knowledge";
 import type { Kind } from "../tax-data/schemas";
+import type { Wording } from "../tax-data/speller";
 import {
   type Clue,
-  hasCue,
   heaviest,
   isPassingMention,
   itemClue,
   modified,
-  read,
   sellerClue,
   sellerInItemClue,
   subjectsIn,
   SURCHARGE,
   UNKNOWN,
 } from "./clues";
+import { headNounOf } from "./head-noun";
+import { lifeOf } from "./life";
+import { hasCue, read, titleOf } from "./title";
+import { vehicleOrItsCost, withoutNamesOfVehicles } from "./vehicles";
 
-export interface Thing {
+export interface Identity extends Pick<Thing, "life" | "role"> {
   kind: Kind;
   evidence: Clue["evidence"];
   /** The fields of work or study that it mentions. */
   subjects: string[];
-  /** A repair, hire or spare for equipment, which is not itself equipment. */
-  isUpkeep: boolean;
   isWorkTrip: boolean;
+}
+
+export interface Price {
+  /** Null when it is not known. */
+  costCents: number | null;
+  quantity: number;
 }
 
 const MAX_TEXT_ROWS = 60;
@@ -44,34 +52,41 @@ export function identifierFor(merchant: string | null, text: string) {
   const name = merchant || rows[0] || "";
   const sellerName = read(name);
   const seller = sellerClue(sellerName);
-  const sellsForWork = seller.kindId !== UNKNOWN && kindFor(seller.kindId).category !== "none";
+  const sellerKind = kindFor(seller.kindId);
+  const sellsForWork = seller.kindId !== UNKNOWN && sellerKind.category !== "none";
   const sellerSubjects = subjectsIn(sellerName);
   const body = () => rows.filter((row) => !(name && row.includes(name)) && !hasCue(read(row), "boilerplate"));
-  let showsWorkTrip: boolean | undefined;
+  let bodyWordings: Wording[] | undefined;
+  const readBody = () => (bodyWordings ??= body().map(read));
 
-  function line(description: string): Thing {
-    const wording = read(description);
-    const { kindId, evidence } = weigh(itemClue(description, wording), heaviest(seller, sellerInItemClue(wording)));
-    const kind = modified(kindFor(kindId), wording);
-    const isUnsupported =
-      evidence === "named" && kind.category !== "none" && !sellsForWork && isPassingMention(wording);
+  function line(description: string, { costCents, quantity }: Price): Identity {
+    const title = withoutNamesOfVehicles(titleOf(description), costCents);
+    const sale = { title, sellerKind, isDear: isOverInstantLimit(costCents ?? 0, 1) };
+    const headNoun = headNounOf(sale);
+    const { kindId, evidence } = weigh(itemClue(headNoun), heaviest(seller, sellerInItemClue(title)));
+    const isDearEach = isOverInstantLimit(costCents ?? 0, quantity);
+    const found = { ...sale, headNoun, evidence, isDearEach, kind: kindFor(kindId) };
+    const kind = modified(vehicleOrItsCost(found, costCents), title, () => [sellerName, ...readBody()]);
+    const life = lifeOf({ ...found, kind });
+    const isUnsupported = evidence === "named" && kind.category !== "none" && !sellsForWork && isPassingMention(title);
     return {
       kind,
+      life,
+      // The fixed home rate absorbs running costs, never equipment.
+      role: life && kind.role === "home-cost" ? null : (kind.role ?? null),
       evidence: kind.id !== kindId || isUnsupported ? "hinted" : evidence,
-      subjects: [...subjectsIn(wording), ...sellerSubjects],
-      isUpkeep: hasCue(wording, "upkeep"),
-      isWorkTrip:
-        kind.use === "trip" &&
-        (hasCue(wording, "workTrip") || (showsWorkTrip ??= body().some((row) => hasCue(read(row), "workTrip")))),
+      subjects: [...subjectsIn(title), ...sellerSubjects],
+      isWorkTrip: kind.use === "trip" && [title, ...readBody()].some((wording) => hasCue(wording, "workTrip")),
     };
   }
 
   /** Loose text also holds adverts and terms of sale, so it only hints, and a seller of one thing comes first. */
-  function whole(): Thing {
-    const bySeller = line("");
+  function whole(costCents: number | null): Identity {
+    const price = { costCents, quantity: 1 };
+    const bySeller = line("", price);
     if (bySeller.evidence === "hinted") return bySeller;
     const named = body()
-      .map(line)
+      .map((row) => line(row, price))
       .find(({ evidence, kind }) => evidence === "named" && kind.id !== SURCHARGE);
     return named ? { ...named, evidence: "hinted" } : bySeller;
   }

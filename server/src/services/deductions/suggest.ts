@@ -1,13 +1,14 @@
 import { type Basis, type Document, linesOf, storableText } from "@tax-receipts/core";
+import { occupationsOf } from "../tax-data";
 import { costOf, type Group, groupsOf, isDearEquipment, piecesOfPossibleSets } from "./basket";
 import { UNKNOWN } from "./clues";
-import { explain, type Notes } from "./reasons";
+import { equipmentNotes, explain, type Notes } from "./reasons";
 import type { Purchase, Suggestion, Taxpayer } from "./types";
 
 const NAMED_IN_LABEL = 2;
 
 function labelOf(group: Group): string {
-  const named = group.slice(0, NAMED_IN_LABEL).map((entry) => entry.label);
+  const named = group.slice(0, NAMED_IN_LABEL).map((line) => line.label);
   const more = group.length - named.length;
   return storableText(named.join(", ") + (more ? ` and ${more} more` : ""), 200);
 }
@@ -18,9 +19,13 @@ const refund = (taxpayer: Taxpayer): Suggestion => ({
   workUsePct: 0,
   confidence: "medium",
   label: "Refund",
-  ...explain({ ruleId: "refund", category: "none" }, taxpayer),
+  ...explain({ ruleId: "refund", category: "none", occupation: occupationsOf(taxpayer)[0] }, taxpayer),
   itemKinds: [],
   equipment: null,
+  question: null,
+  staysLow: false,
+  vehicleId: null,
+  forBusiness: false,
   onTopOfStandard: false,
 });
 
@@ -39,18 +44,16 @@ function suggestionFor(group: Group, groups: Group[], mayBeSet: boolean, { docum
   const isClaim = lead.category !== "none";
   const ruleId = !isClaim && group.length > 1 && lead.ruleId === "unknown" ? "some-unknown" : lead.ruleId;
   const coversAll = groups.length === 1 && !document.deductions.some((own) => linesOf(own).length);
-  const lineItemIds = group.flatMap((entry) => entry.lineItemIds);
+  const lineItemIds = group.flatMap((line) => line.lineItemIds);
   const basis: Basis = coversAll || !lineItemIds.length ? { kind: "remainder" } : { kind: "lines", lineItemIds };
 
-  const isDepreciated = isClaim && isDearEquipment(lead);
   const sharesDiscount = isClaim && !coversAll && document.lineItems.some((item) => item.amountCents < 0);
   const isUnsure = isDoubtful || mayBeSet || sharesDiscount;
   const notes: Notes = {
-    guessed: lead.guessed && isClaim,
+    guessed: isClaim && lead.evidence === "shop" && lead.kind.id !== UNKNOWN,
     doubtful: isDoubtful && isClaim,
     discounted: sharesDiscount,
-    depreciated: isDepreciated,
-    lifeAssumed: isDepreciated && lead.life?.lifeAssumed === true,
+    ...equipmentNotes(lead, isDearEquipment(lead)),
     set: mayBeSet,
     hidden:
       lead.workUsePct > 0 && groups.some((other) => other[0].category === "none" && costOf(other) > costOf(group)),
@@ -62,9 +65,16 @@ function suggestionFor(group: Group, groups: Group[], mayBeSet: boolean, { docum
     workUsePct: lead.workUsePct,
     confidence: isUnsure && lead.confidence === "high" ? "medium" : lead.confidence,
     label: labelOf(group),
-    ...explain({ ruleId, category: lead.category }, taxpayer, notes),
-    itemKinds: [...new Set(group.map((entry) => entry.kind.id))].filter((id) => id !== UNKNOWN),
-    equipment: group.length === 1 && lead.life ? { ...lead.life, quantity: lead.quantity } : null,
+    ...explain({ ...lead, ruleId }, taxpayer, notes),
+    itemKinds: [...new Set(group.map((line) => line.kind.id))].filter((id) => id !== UNKNOWN),
+    equipment:
+      group.length === 1 && lead.life
+        ? { lifeYears: lead.life.years, lifeAssumed: lead.life.assumed, quantity: 1 }
+        : null,
+    question: lead.question,
+    staysLow: isClaim && lead.kind.staysLow,
+    vehicleId: lead.vehicleId,
+    forBusiness: lead.forBusiness,
     onTopOfStandard: isClaim && lead.kind.onTopOfStandard,
   };
 }
@@ -76,6 +86,6 @@ export function suggestDeductions(purchase: Purchase): Suggestion[] {
   if (document.isRefund) return [refund(taxpayer)];
   const groups = groupsOf(purchase);
   const pieces = piecesOfPossibleSets(groups.flat());
-  const mayBeSet = (group: Group) => group.some((entry) => pieces.has(entry));
+  const mayBeSet = (group: Group) => group.some((line) => pieces.has(line));
   return groups.map((group) => suggestionFor(group, groups, mayBeSet(group), purchase));
 }

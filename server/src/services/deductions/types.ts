@@ -1,6 +1,6 @@
-import type { Deduction, Document, Profile } from "@tax-receipts/core";
+import type { Deduction, Document, Habit, Profile } from "@tax-receipts/core";
 
-export type Taxpayer = Pick<Profile, "occupation" | "occupationOther" | "employmentType">;
+export type Taxpayer = Pick<Profile, "occupation" | "occupationOther" | "secondOccupation" | "employmentType">;
 
 /** A deduction before it has an id or figures. */
 export type Suggestion = Pick<
@@ -14,6 +14,10 @@ export type Suggestion = Pick<
   | "source"
   | "itemKinds"
   | "equipment"
+  | "question"
+  | "staysLow"
+  | "vehicleId"
+  | "forBusiness"
   | "onTopOfStandard"
 >;
 
@@ -23,6 +27,6 @@ export interface Purchase {
   /** The receipt's masked text, for what the line items alone do not say. */
   text: string;
   taxpayer: Taxpayer;
-  /** What this user accepted before from the same merchant, newest first. */
-  pastChoices: Deduction[];
+  /** The user's last decision on each kind of thing from this seller. */
+  habits: Habit[];
 }

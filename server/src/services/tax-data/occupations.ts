@@ -35,17 +35,33 @@ export function findOccupation(text: string): Occupation | undefined {
   return match && occupationFor(match.id);
 }
 
-export function resolveOccupation({ occupation, occupationOther }: Taxpayer): Occupation {
-  if (occupation !== OTHER && isOccupation(occupation)) return occupationFor(occupation);
-  return findOccupation(occupationOther ?? "") ?? occupationFor(OTHER);
+/** The main one comes first. Other stands for the occupation nearest to what the user typed. */
+export function occupationsOf(taxpayer: Taxpayer): [Occupation, ...Occupation[]] {
+  const resolved = (id: string) =>
+    id !== OTHER && isOccupation(id)
+      ? occupationFor(id)
+      : (findOccupation(taxpayer.occupationOther ?? "") ?? occupationFor(OTHER));
+  const main = resolved(taxpayer.occupation);
+  const second = taxpayer.secondOccupation ? resolved(taxpayer.secondOccupation) : main;
+  return second === main ? [main] : [main, second];
 }
 
+/** The main occupation. */
+export const resolveOccupation = (taxpayer: Taxpayer) => occupationsOf(taxpayer)[0];
+
 /** An estimate, never to be shown as the tax office's figure. Income protection has none, as it follows the salary. */
-export const benchmarkCents = (taxpayer: Taxpayer, category: ClaimCategory) =>
-  category === "D15" ? Infinity : resolveOccupation(taxpayer).estimatedBenchmarkDollars[category] * 100;
+export function benchmarkCents(taxpayer: Taxpayer, category: ClaimCategory): number {
+  if (category === "D15") return Infinity;
+  return Math.max(...occupationsOf(taxpayer).map((occupation) => occupation.estimatedBenchmarkDollars[category])) * 100;
+}
+
+function oftenMissedBy(taxpayer: Taxpayer) {
+  const tips = occupationsOf(taxpayer).flatMap((occupation) => occupation.oftenMissed);
+  return [...new Map(tips.map((tip) => [tip.id, tip])).values()];
+}
 
 export const referenceFor = (taxpayer: Taxpayer | null): Omit<Reference, "aiEnabled"> => ({
   occupations: occupations.map(({ id, name }) => ({ id, name })),
-  oftenMissed: taxpayer ? resolveOccupation(taxpayer).oftenMissed : [],
+  oftenMissed: taxpayer ? oftenMissedBy(taxpayer) : [],
   standardDeductions,
 });

@@ -15,9 +15,9 @@ const standingSchema = z.enum(STANDINGS);
 export type Standing = z.infer<typeof standingSchema>;
 
 export const ruleSchema = z.strictObject({
-  /** One sentence. In it and in `check`, `{work}` stands for the line of work. */
-  says: z.string().endsWith("."),
-  /** A clause that tells the user what to check. */
+  /** One short sentence, which a card shows alone. */
+  says: z.string().endsWith(".").max(64),
+  /** A clause that says more, or what to check. `{work}` stands for the line of work. */
   check: z.string().optional(),
   /** Without one, the source is the guide to the user's occupation. */
   source: id.optional(),
@@ -36,6 +36,17 @@ export const kindSchema = z.strictObject({
   use: z.enum(["mixed", "trip"]).optional(),
   /** Set on equipment. */
   lifeYears: z.union([z.number().positive(), z.literal("unknown")]).optional(),
+  /** Set on what is not kept. A kind with neither this nor a life is equipment only when it is dear. */
+  form: z.enum(["service", "consumable"]).optional(),
+  role: z.enum(["vehicle", "vehicle-cost", "home-cost"]).optional(),
+  /** Kinds that are sold side by side, so that a word for one bears out a word for another. */
+  department: id.optional(),
+  /** The label that it had in earlier returns. */
+  formerly: z.strictObject({ beforeFy: z.int(), category: categorySchema }).optional(),
+  /** The law leaves no doubt about its label, so an AI provider may not move it. */
+  settled: z.boolean().default(false),
+  /** No answer from the user makes it a safe claim. */
+  staysLow: z.boolean().default(false),
   /** Kinds of seller that know better: a shirt on a dry cleaner's receipt is laundry. */
   yieldsTo: ids,
   onTopOfStandard: z.boolean().default(false),
@@ -47,10 +58,31 @@ export const modifierSchema = z.strictObject({
   /** Kinds, or whole categories. */
   of: z.array(z.string()),
   becomes: id,
+  /** The words may stand anywhere on the receipt, as "car loan" does above a line of interest. */
+  anywhere: z.boolean().default(false),
   terms: termsSchema,
 });
 
-export const cuesSchema = z.strictObject({ upkeep: termsSchema, workTrip: termsSchema, boilerplate: termsSchema });
+/** Words that set the effective life of some kinds of equipment, as "cordless" does a drill's. */
+export const lifeRuleSchema = z.strictObject({ of: ids, years: z.number().positive(), terms: termsSchema });
+
+export const cuesSchema = z.strictObject({
+  /** Something done to a thing, or paid for its use. */
+  upkeep: termsSchema,
+  /** Upkeep that is also sold with the thing itself. */
+  thrownIn: termsSchema,
+  /** Holds a word of upkeep or service, but describes goods. */
+  ofGoods: termsSchema,
+  service: termsSchema,
+  /** Used up, though its kind also holds things that last. */
+  supply: termsSchema,
+  /** Makes equipment of the word before it. */
+  machine: termsSchema,
+  /** May follow a thing's name without being a thing. */
+  trailing: termsSchema,
+  workTrip: termsSchema,
+  boilerplate: termsSchema,
+});
 
 export const missedSchema = oftenMissedSchema.omit({ id: true }).extend({ source: id });
 
