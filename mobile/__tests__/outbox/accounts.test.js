@@ -41,7 +41,10 @@ it("goes to Sign-in once when several calls get 401, and names what waits, also 
   await phone.setNetwork(true);
   expect(changes).toHaveBeenCalledTimes(1);
   await phone.launch();
-  expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: { email: "ana@example.com", unsent: 3 } });
+  expect(phone.app.session()).toMatchObject({
+    phase: "signedOut",
+    expired: { email: "ana@example.com", unsent: { receipts: 3 } },
+  });
 });
 
 it("does not let a 401 for an old token end a new session", async () => {
@@ -141,7 +144,7 @@ it("asks for a sign-in, and wipes nothing, when the keychain fails", async () =>
   await queue(2);
   phone.keychain.getItemAsync.mockRejectedValue(new Error("Could not decrypt the value"));
   await phone.launch();
-  expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: { unsent: 2 } });
+  expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: { unsent: { receipts: 2 } } });
   await expectSentOnReturn(2);
 });
 
@@ -214,7 +217,7 @@ describe("a deletion that is cut short", () => {
     await pass(20_000);
     phone.server.expireSessions();
     await pass(20_000);
-    expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: { unsent: 1 } });
+    expect(phone.app.session()).toMatchObject({ phase: "signedOut", expired: { unsent: { receipts: 1 } } });
   });
 });
 

@@ -87,3 +87,22 @@ it("keeps the same list while only documents change, and the same record while o
   await phone.app.saveRecord(home(2));
   expect(phone.app.getRecords()[0]).toBe(before[0]);
 });
+
+it("counts a waiting record and a waiting deletion as changes, which signing out does not erase", async () => {
+  const sent = await phone.capture();
+  await phone.setNetwork(false);
+  await phone.app.deleteDocument(sent);
+  await phone.app.saveRecord(home(8));
+  phone.keychain.getItemAsync.mockResolvedValueOnce(null);
+  await phone.launch();
+  expect(phone.app.session().expired.unsent).toEqual({ receipts: 0, changes: 2 });
+
+  await phone.setNetwork(true);
+  await phone.signIn();
+  await phone.setNetwork(false);
+  await phone.app.saveRecord(home(1));
+  await phone.app.signOut({ erase: true });
+  await phone.setNetwork(true);
+  await phone.signIn();
+  expect(phone.server.records()).toHaveLength(2);
+});

@@ -1,6 +1,7 @@
 import { Banner, Button, LoadingState, toast } from "@/components/ui";
 import { getHealth } from "@/lib/api/auth";
 import { prepareProviderSignIn } from "@/lib/device/oidc";
+import { describeUnsent } from "@/components/waiting/unsent";
 import { useAction } from "@/lib/hooks/useAction";
 import { useRemote } from "@/lib/hooks/useRemote";
 import { t } from "@/lib/i18n";
@@ -37,7 +38,8 @@ export function SignInOptions() {
 export function ExpiredNotice() {
   const expired = useSession((session) => session.expired);
   if (!expired) return null;
-  const { email, unsent } = expired;
-  const text = unsent ? t("auth.waiting", { email, count: unsent }) : t("auth.expiredText", { email });
+  const { email } = expired;
+  const unsent = describeUnsent(expired.unsent);
+  const text = unsent.count ? t("auth.waiting", { email, ...unsent }) : t("auth.expiredText", { email });
   return <Banner tone="warning" icon="time-outline" title={t("auth.expired")} text={text} />;
 }

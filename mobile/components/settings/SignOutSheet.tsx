@@ -2,15 +2,17 @@ import { useCallback, useState } from "react";
 import { Platform } from "react-native";
 import { PersonalCode } from "@/components/auth/PersonalCode";
 import { Banner, Button, Checkbox, Sheet, Text } from "@/components/ui";
+import { describeUnsent } from "@/components/waiting/unsent";
 import { useAction } from "@/lib/hooks/useAction";
 import { useRemote } from "@/lib/hooks/useRemote";
 import { t } from "@/lib/i18n";
 import { hasUnsent } from "@/lib/store/device-users";
 import { useWaiting } from "@/lib/store/documents";
 import { signOut } from "@/lib/store/session";
+import { countUnsent } from "@/lib/sync/unsent";
 
 export function SignOutSheet({ user, onClose }: { user: { id: string; email: string }; onClose: () => void }) {
-  const count = useWaiting().length;
+  const { count, what } = describeUnsent(countUnsent(useWaiting().map((waiting) => waiting.what)));
   const { data: hasFiles } = useRemote(useCallback(async () => count > 0 || hasUnsent(user.id), [user.id, count]));
   // A browser is more often shared than a phone.
   const [erase, setErase] = useState(Platform.OS === "web");
@@ -23,7 +25,7 @@ export function SignOutSheet({ user, onClose }: { user: { id: string; email: str
         <Banner
           tone="warning"
           icon="cloud-upload-outline"
-          title={t("settings.account.unsentTitle", { count })}
+          title={t("settings.account.unsentTitle", { count, what })}
           text={t("settings.account.unsentMessage", { count, email: user.email })}
         />
       )}

@@ -4,8 +4,8 @@ import { files } from "../device/files";
 import { records } from "../device/records";
 import { sweepTemporary } from "../device/temporary-files";
 import { loadEntries } from "../sync/entries";
-import { waitsTo } from "../sync/entry";
 import { decode, encode, originalName, userFolder, userKeys } from "../sync/layout";
+import { countUnsent, whatWaits } from "../sync/unsent";
 
 /** Who signed in last. It outlives an expired token, so that Sign-in can say what is waiting. */
 const LAST_USER = "session-user";
@@ -33,21 +33,22 @@ export async function userIdsOnDevice() {
 
 const pathsIn = async (folder: string) => (await files.list(folder)).map(({ name }) => `${folder}/${name}`);
 
-/** `documents` counts those with a change that the server lacks, and `paths` names each file that it lacks. */
+/** `counts` are of what waits in the outbox, and `paths` names each file that the server lacks. */
 export async function unsentOf(userId: string) {
-  const waiting = (await loadEntries(records, userId)).all().filter(({ changes }) => changes.length);
-  const uploads = waiting.filter((entry) => waitsTo(entry, "upload") && !waitsTo(entry, "delete"));
+  const entries = await loadEntries(records, userId);
+  const waiting = [...entries.all(), ...entries.allRecords()].flatMap((entry) => whatWaits(entry) ?? []);
+  const uploads = entries.all().filter((entry) => whatWaits(entry) === "upload");
   const paths = [
     ...uploads.map(({ document }) => originalName(userId, document)),
     ...(await pathsIn(draftFolder(userId))),
     ...(await pathsIn(sharesFolder(userId))),
   ];
-  return { documents: waiting.length, paths };
+  return { counts: countUnsent(waiting), paths };
 }
 
 export async function hasUnsent(userId: string) {
-  const { documents, paths } = await unsentOf(userId);
-  return documents + paths.length > 0;
+  const { counts, paths } = await unsentOf(userId);
+  return counts.changes + paths.length > 0;
 }
 
 export async function eraseUserData(userId: string) {

@@ -6,6 +6,7 @@ import { watchForeground, watchNetwork } from "../device/network";
 import { tokenStore } from "../device/token";
 import { decode, encode } from "../sync/layout";
 import { createQueue } from "../sync/turns";
+import type { Unsent } from "../sync/unsent";
 import { refreshAccount, useAccount } from "./account";
 import { useConnection } from "./connection";
 import {
@@ -36,7 +37,7 @@ import { loadUserStores, resetUserStores } from "./user-store";
 interface SessionState {
   phase: "loading" | "unreadable" | "signedOut" | "signedIn";
   user: User | null;
-  expired: { email: string; unsent: number } | null;
+  expired: { email: string; unsent: Unsent } | null;
 }
 
 export const useSession = create<SessionState>(() => ({ phase: "loading", user: null, expired: null }));
@@ -83,7 +84,7 @@ async function leave(shown: Partial<SessionState> = {}) {
   await stopped;
 }
 
-const expiryOf = async ({ id, email }: User) => ({ email, unsent: (await unsentOf(id)).documents });
+const expiryOf = async ({ id, email }: User) => ({ email, unsent: (await unsentOf(id)).counts });
 
 const dropToken = () => tokenStore.remove().catch(() => {});
 

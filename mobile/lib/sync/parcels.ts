@@ -2,10 +2,11 @@
 import type { TaxRecord } from "@tax-receipts/core";
 import type { Delivery } from "./deliver";
 import type { Entries } from "./entries";
-import { confirm, isDeleted, isEdit, waitsTo, withChanges } from "./entry";
+import { confirm, isEdit, withChanges } from "./entry";
 import { confirmRecord, vehicleIdOf, withChange } from "./record-entry";
 import type { AnyEntry, Entry, RecordEntry, Subject, Waiting } from "./types";
 import { discardChange, isDiscardable, unblock } from "./unblock";
+import { whatWaits } from "./unsent";
 
 export type Lane = "files" | "changes" | "records";
 
@@ -33,7 +34,8 @@ export function createParcels(entries: Entries, delivery: Delivery) {
   function ofDocument(entry: Entry): Parcel | null {
     const { id } = entry.document;
     const [head] = entry.changes;
-    if (!head) return null;
+    const what = whatWaits(entry);
+    if (!head || !what) return null;
     const settle = (outcome: (entry: Entry) => Entry) =>
       entries.update(() => {
         const latest = entries.get(id);
@@ -44,7 +46,7 @@ export function createParcels(entries: Entries, delivery: Delivery) {
       id,
       head,
       subject: { document: withChanges(entry) },
-      what: isDeleted(entry) ? "delete" : waitsTo(entry, "upload") ? "upload" : "changes",
+      what,
       lane: head.kind === "upload" ? "files" : "changes",
       hasEdits: entry.changes.some(isEdit),
       async send() {
@@ -68,7 +70,8 @@ export function createParcels(entries: Entries, delivery: Delivery) {
   function ofRecord(entry: RecordEntry): Parcel | null {
     const { id } = entry.record;
     const head = entry.change;
-    if (!head) return null;
+    const what = whatWaits(entry);
+    if (!head || !what) return null;
     const record = withChange(entry);
     const settle = (outcome: (entry: RecordEntry) => RecordEntry) =>
       entries.update(() => {
@@ -79,7 +82,7 @@ export function createParcels(entries: Entries, delivery: Delivery) {
       id,
       head,
       subject: { record },
-      what: head.kind === "delete" ? "delete" : "changes",
+      what,
       lane: "records",
       hasEdits: true,
       waitsForAnother: () => (head.kind === "save" ? isUnsent(vehicleIdOf(head.input)) : isVehicleInUse(record)),
