@@ -1,6 +1,6 @@
 import type { Logger } from "../config/logger";
 import type { Settings } from "../config/settings";
-import { connectEmbedded } from "./embedded";
+import { connectEmbedded } from "./embedded/connect";
 import { connectPostgres } from "./postgres";
 import type { Connection } from "./types";
 

@@ -3,7 +3,8 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 import pg from "pg";
 import { describeError, type Logger } from "../config/logger";
 import { SetupError } from "../config/setup-error";
-import { type Connection, type Db, MIGRATIONS, ORM_OPTIONS } from "./types";
+import { ormOn } from "./orm";
+import { type Connection, MIGRATIONS } from "./types";
 
 const MIGRATION_LOCK = 4870;
 
@@ -27,17 +28,5 @@ export async function connectPostgres(connectionString: string, log: Logger): Pr
   await migrateInTurn(options);
 
   const pool = new pg.Pool({ ...options, query_timeout: 20_000 });
-  pool.on("error", (error) => log.warn("database connection lost", { error }));
-  // A connection that drops while in use rejects its query, and also emits an error that would end the process.
-  pool.on("connect", (client) => client.on("error", () => {}));
-
-  const db: Db = drizzle(pool, ORM_OPTIONS);
-  // Drizzle never returns a connection whose BEGIN failed, so a few outages would empty the pool.
-  db.transaction = async (work, config) => {
-    const client = await pool.connect();
-    return drizzle(client, ORM_OPTIONS)
-      .transaction(work as never, config)
-      .finally(() => client.release()) as never;
-  };
-  return { db, queueOptions: { ...options, max: 5 }, close: () => pool.end() };
+  return { db: ormOn(pool, log), queueOptions: { ...options, max: 5 }, close: () => pool.end() };
 }

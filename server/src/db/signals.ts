@@ -3,12 +3,12 @@ import { EventEmitter } from "node:events";
 import { sql } from "drizzle-orm";
 import type { Db as Driver } from "pg-boss";
 
-const CHANNEL = "tax_receipts";
+export const SIGNAL_CHANNEL = "tax_receipts";
 
 export type Topic = `user ${string}` | `job ${string}`;
 
 /** An expression that sends the signal when its transaction commits. */
-export const signal = (topic: Topic) => sql`pg_notify(${CHANNEL}, ${topic})`;
+export const signal = (topic: Topic) => sql`pg_notify(${SIGNAL_CHANNEL}, ${topic})`;
 
 export type Signals = Awaited<ReturnType<typeof listenForSignals>>;
 
@@ -17,7 +17,7 @@ export async function listenForSignals(driver: Driver) {
   const topics = new EventEmitter().setMaxListeners(0);
   // Signals are lost while the connection is down, so everyone looks again when it comes back.
   const wakeAll = () => topics.eventNames().forEach((topic) => topics.emit(topic));
-  const { close } = await driver.listen!(CHANNEL, (topic) => topics.emit(topic), wakeAll);
+  const { close } = await driver.listen!(SIGNAL_CHANNEL, (topic) => topics.emit(topic), wakeAll);
   return {
     /** Returns the function that unsubscribes. */
     subscribe(topic: Topic, wake: () => void): () => void {

@@ -15,6 +15,4 @@ export interface Connection {
   close(): Promise<void>;
 }
 
-export const ORM_OPTIONS = { casing: "snake_case" } as const;
-
 export const MIGRATIONS = { migrationsFolder: fileURLToPath(new URL("../../migrations", import.meta.url)) };

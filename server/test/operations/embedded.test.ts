@@ -2,7 +2,7 @@ import fs from "node:fs";
 import { syncBuiltinESMExports } from "node:module";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
-import { openDurablePglite } from "../../src/db/durable-pglite";
+import { createDurablePglite, openDurablePglite } from "../../src/db/embedded/durable-pglite";
 import { client } from "../support/client";
 import { EMBEDDED, freePort, temporaryFolder } from "../support/environment";
 import { claim, invoice } from "../support/invoices";
@@ -18,7 +18,9 @@ function scratchFolder() {
 
 // This reaches into PGlite's internals, so it is what tells us when an upgrade has broken them.
 test("a commit flushes the write-ahead log to disk", async () => {
-  const pglite = await openDurablePglite(join(scratchFolder(), "database"));
+  const folder = join(scratchFolder(), "database");
+  await createDurablePglite(folder);
+  const pglite = await openDurablePglite(folder, () => {});
   const fsync = vi.spyOn(fs, "fsyncSync");
   syncBuiltinESMExports();
   await pglite.exec("create table notes (id int)");

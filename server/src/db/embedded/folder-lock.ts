@@ -1,7 +1,7 @@
 import { closeSync, mkdirSync, openSync } from "node:fs";
 import { join } from "node:path";
 import { tryLock } from "fs-native-extensions";
-import { SetupError } from "../config/setup-error";
+import { SetupError } from "../../config/setup-error";
 
 export const LOCK_FILE = "lock";
 
