@@ -23,6 +23,7 @@ export * from "./schemas/chat";
 export * from "./schemas/common";
 export * from "./schemas/deduction";
 export * from "./schemas/document";
+export * from "./schemas/evidence";
 export * from "./schemas/inbox";
 export * from "./schemas/record";
 export * from "./schemas/reference";

@@ -3,10 +3,13 @@ export interface Point {
   y: number;
 }
 
-/** A rectangle about its centre. `angle` is the direction of its text, in radians clockwise. */
-export interface Box extends Point {
+export interface Size {
   width: number;
   height: number;
+}
+
+/** A rectangle about its centre. `angle` is the direction of its text, in radians clockwise. */
+export interface Box extends Point, Size {
   angle: number;
 }
 
@@ -16,10 +19,8 @@ export interface TextBox extends Box {
 }
 
 /** Grey pixels, row by row. */
-export interface Picture {
+export interface Picture extends Size {
   pixels: Uint8Array;
-  width: number;
-  height: number;
   /** Which way the camera says that the text runs. */
   angle?: number;
 }
@@ -57,6 +58,27 @@ export function enclose(points: Point[], angle: number): Box {
   }
   const centre = rotate({ x: (left + right) / 2, y: (top + bottom) / 2 }, angle);
   return { ...centre, width: right - left, height: bottom - top, angle };
+}
+
+export const wholeOf = ({ width, height }: Size): Box => ({ x: width / 2, y: height / 2, width, height, angle: 0 });
+
+/** How far a point lies from a box's centre, along and across its text. */
+export const offsetIn = (box: Box, { x, y }: Point) => rotate({ x: x - box.x, y: y - box.y }, -box.angle);
+
+export function isInside(box: Box, point: Point): boolean {
+  const { x, y } = offsetIn(box, point);
+  return Math.abs(x) <= box.width / 2 && Math.abs(y) <= box.height / 2;
+}
+
+/** The box without what reaches past the page's furthest corners. */
+export function keepWithin(box: Box, page: Box): Box {
+  const all = enclose(corners(page), box.angle);
+  const clamp = (value: number, size: number) => Math.min(Math.max(value, -size / 2), size / 2);
+  const inside = corners(box).map((corner) => {
+    const { x, y } = offsetIn(all, corner);
+    return pointIn(all, { x: clamp(x, all.width), y: clamp(y, all.height) });
+  });
+  return enclose(inside, box.angle);
 }
 
 /** `angle` as a turn of at most half a `period` either way. */

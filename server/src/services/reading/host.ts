@@ -5,13 +5,13 @@ import { host } from "./threads/host-process";
 
 await host(async () => {
   // The threads start while the rest of the code loads.
-  const [poolsFor, { interpretPages }, { previewPage, readPages }] = await Promise.all([
+  const [poolsFor, { interpretFile }, { previewPage, readFile }] = await Promise.all([
     startPools(Number(process.argv[3])),
     import("../fields/interpret"),
     import("./pages"),
   ]);
   return (turn): Omit<Reader, "close"> => ({
-    read: async (file, today, hints) => interpretPages(await readPages(poolsFor(turn), file), today, hints),
+    read: async (file, today, hints) => interpretFile(await readFile(poolsFor(turn), file), today, hints),
     preview: (file, view) => previewPage(poolsFor(turn), file, view),
   });
 });

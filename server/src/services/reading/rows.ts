@@ -13,6 +13,7 @@ const MAX_NEIGHBOURS = 40;
 export interface PlacedRow {
   row: TextRow;
   boxes: number[];
+  boxesByCell: number[][];
 }
 
 interface Piece extends TextBox {
@@ -50,14 +51,16 @@ function groupIntoRows(boxes: Piece[]): Piece[][] {
   return rows;
 }
 
-function joinIntoCells(row: Piece[]): TextCell[] {
+function joinIntoCells(row: Piece[]) {
   const cells: TextCell[] = [];
+  const boxesByCell: number[][] = [];
   for (const box of row.toSorted((a, b) => leftOf(a) - leftOf(b))) {
     const { text, height, confidence } = box;
     const last = cells.at(-1);
     const gap = last ? (leftOf(box) - last.right) / Math.min(height, last.height) : Infinity;
     if (!last || gap > CELL_GAP) {
       cells.push({ text, left: leftOf(box), right: rightOf(box), height, confidence });
+      boxesByCell.push([box.index]);
       continue;
     }
     // Only a text layer is placed exactly enough to show that two pieces are one word.
@@ -65,8 +68,9 @@ function joinIntoCells(row: Piece[]): TextCell[] {
     last.right = Math.max(last.right, rightOf(box));
     last.height = Math.max(last.height, height);
     last.confidence = Math.min(last.confidence, confidence);
+    boxesByCell.at(-1)!.push(box.index);
   }
-  return cells;
+  return { cells, boxesByCell };
 }
 
 /** Rebuilds a page's rows from where its text lies, so that a label stays with its amount. */
@@ -75,18 +79,18 @@ export function buildRows(boxes: TextBox[], page: number): PlacedRow[] {
   const main = groups[0] ?? [];
   const left = main.reduce((least, box) => Math.min(least, leftOf(box)), Infinity);
   const width = main.reduce((most, box) => Math.max(most, rightOf(box) - left), 1);
-  const rows = groups.flatMap((pieces) => groupIntoRows(pieces.every(isExact) ? pieces : flatten(pieces)));
-  return rows.map((row) => ({
-    boxes: row.map((box) => box.index),
-    row: {
-      page,
-      top: (row[0]!.y - rows[0]![0]!.y) / width,
-      cells: joinIntoCells(row).map((cell) => ({
-        ...cell,
-        left: (cell.left - left) / width,
-        right: (cell.right - left) / width,
-        height: cell.height / width,
-      })),
-    },
-  }));
+  const rows = groups.flatMap((pieces) => groupIntoRows(pieces.some(isExact) ? pieces : flatten(pieces)));
+  const scaled = (cell: TextCell) => ({
+    ...cell,
+    left: (cell.left - left) / width,
+    right: (cell.right - left) / width,
+    height: cell.height / width,
+  });
+  return rows.map((row) => {
+    const { cells, boxesByCell } = joinIntoCells(row);
+    const top = (row[0]!.y - rows[0]![0]!.y) / width;
+    return { boxes: boxesByCell.flat(), boxesByCell, row: { page, top, cells: cells.map(scaled) } };
+  });
 }
+
+export const toText = (rows: TextRow[]) => rows.map((row) => row.cells.map((cell) => cell.text).join("  ")).join("\n");

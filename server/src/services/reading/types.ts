@@ -1,5 +1,7 @@
-import type { CalendarDate, MimeType } from "@tax-receipts/core";
+import type { CalendarDate, MimeType, PageRange } from "@tax-receipts/core";
+import type { Layout } from "../fields/locate";
 import type { Hints, ReceiptFields } from "../fields/types";
+import type { Box } from "./geometry";
 
 /** A run of text that stands apart from its neighbours. Positions are fractions of the width of the page's text. */
 export interface TextCell {
@@ -24,13 +26,26 @@ export interface TextRow {
 export interface ReceiptFile {
   bytes: Uint8Array;
   mimeType: MimeType;
+  /** Only these pages are read and shown, and they count from 1. */
+  pageRange?: PageRange | null;
 }
 
+/** Of the first invoice in a file. */
 export interface Reading {
   /** The rows, one a line, not yet masked. */
   text: string;
   pageCount: number;
   fields: ReceiptFields;
+  layout: Layout;
+  /** The pages of each further invoice, which are left for readings of their own. */
+  laterParts: PageRange[];
+}
+
+export interface PreviewView {
+  page: number;
+  width: number;
+  /** From the layout of a reading. Without it the whole page is shown. */
+  frame?: Box;
 }
 
 /** Whose work a call is, since users take turns at the reader's threads. */
@@ -44,6 +59,6 @@ export interface Turn {
 export interface Reader {
   read(file: ReceiptFile, today: CalendarDate, hints?: Hints, turn?: Turn): Promise<Reading>;
   /** A JPEG of one page, upright, at most `width` pixels wide. */
-  preview(file: ReceiptFile, view: { page: number; width: number }, turn?: Turn): Promise<Uint8Array>;
+  preview(file: ReceiptFile, view: PreviewView, turn?: Turn): Promise<Uint8Array>;
   close(): Promise<void>;
 }

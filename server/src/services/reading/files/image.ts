@@ -1,5 +1,15 @@
 import sharp, { type Sharp, type SharpOptions } from "sharp";
-import type { Picture } from "../geometry";
+import {
+  corners,
+  enclose,
+  keepWithin,
+  rotate,
+  scaleBox,
+  wholeOf,
+  type Box,
+  type Picture,
+  type Size,
+} from "../geometry";
 import { checkPixels, rejectAsBroken, WORKING_PIXELS } from "../limits";
 import { share } from "../threads/messages";
 
@@ -50,4 +60,36 @@ export async function toPreview(image: Image, width: number): Promise<Uint8Array
     .jpeg()
     .toBuffer()
     .catch(rejectAsBroken);
+}
+
+const toPixels = (image: Sharp) => image.raw().toBuffer({ resolveWithObject: true }).catch(rejectAsBroken);
+
+/** A level box as whole pixels that lie within a picture. */
+function toRectangle(box: Box, { width, height }: Size) {
+  const within = (value: number, least: number, most: number) => Math.min(Math.max(Math.round(value), least), most);
+  const left = within(box.x - box.width / 2, 0, width - 1);
+  const top = within(box.y - box.height / 2, 0, height - 1);
+  return { left, top, width: within(box.width, 1, width - left), height: within(box.height, 1, height - top) };
+}
+
+/** What lies in `frame`, turned level. The frame is on the pixels of `toPicture`, in shares of their width. */
+export async function toFramedPreview(image: Image, frame: Box, width: number): Promise<Uint8Array> {
+  const { orientation = 1, autoOrient: oriented, ...stored } = await measure(image);
+  const isMirrored = EXIF_ANGLES[orientation] === undefined;
+  const full = isMirrored ? oriented : stored;
+  const fittingWidth = Math.min(full.width, width / frame.width, MAX_PREVIEW_HEIGHT / frame.height);
+  const size = { width: Math.ceil(fittingWidth), height: Math.ceil((fittingWidth * full.height) / full.width) };
+  const wanted = scaleBox(frame, fittingWidth);
+
+  // Cutting first leaves the fewest pixels to turn.
+  const around = toRectangle(keepWithin(enclose(corners(wanted), 0), wholeOf(size)), size);
+  const shrunk = open(image, { autoOrient: isMirrored }).resize({ ...size, fit: "fill" });
+  const cut = await toPixels(shrunk.extract(around));
+  const degrees = (-frame.angle * 180) / Math.PI;
+  const level = await toPixels(sharp(cut.data, { raw: cut.info }).rotate(degrees, { background: "white" }));
+
+  const fromCentre = { x: wanted.x - around.left - around.width / 2, y: wanted.y - around.top - around.height / 2 };
+  const { x, y } = rotate(fromCentre, -frame.angle);
+  const levelled = { ...wanted, x: level.info.width / 2 + x, y: level.info.height / 2 + y };
+  return sharp(level.data, { raw: level.info }).extract(toRectangle(levelled, level.info)).jpeg().toBuffer();
 }

@@ -1,14 +1,16 @@
-import { corners, enclose, rotate, sum, type Box, type TextBox } from "../geometry";
-import { pageSize, pdfium, readFloats } from "./pdfium";
+import { corners, enclose, rotate, type Box, type Size, type TextBox } from "../geometry";
+import { findLetterhead, pictureShare, picturesOn } from "./pdf-pictures";
+import { pageSize, pdfium, placeOnPage, readFloats } from "./pdfium";
 
+/** Positions are in points from the top left of the page as it is shown. */
 export interface TextLayer {
+  size: Size;
   words: TextBox[];
   /** False when the layer is missing, garbled, or not where the page's content is. */
   isSound: boolean;
+  letterhead: Box | null;
 }
 
-/** Images, and the groups that scanners often wrap them in. */
-const PICTURE_OBJECTS = [3, 5];
 const INVISIBLE_TEXT = 3;
 const AMOUNT = /\d[.,]\d\d(?!\d|[.,]\d)|\$ ?\d/;
 const COMMON_WORD = /\b(the|and|for|you|your|total|date|tax|invoice|receipt|page|from|subject)\b/i;
@@ -61,21 +63,6 @@ function readWords(text: number) {
   });
 }
 
-function pictureShare(page: number): number {
-  const objects = Array.from({ length: pdfium.FPDFPage_CountObjects(page) }, (_, index) =>
-    pdfium.FPDFPage_GetObject(page, index),
-  );
-  const pictures = objects.filter((object) => PICTURE_OBJECTS.includes(pdfium.FPDFPageObj_GetType(object)));
-  const area = (object: number) => {
-    const [left, bottom, right, top] = readFloats((at) =>
-      pdfium.FPDFPageObj_GetBounds(object, at, at + 4, at + 8, at + 12),
-    );
-    return (right - left) * (top - bottom);
-  };
-  const { width, height } = pageSize(page);
-  return sum(pictures, area) / (width * height);
-}
-
 export function readTextLayer(page: number): TextLayer {
   const text = pdfium.FPDFText_LoadPage(page);
   const words = readWords(text);
@@ -83,9 +70,16 @@ export function readTextLayer(page: number): TextLayer {
 
   // Invisible text over a scan is another program's guess, so it does not make a layer sound.
   const visible = words.flatMap((word) => (word.isHidden ? [] : word.text)).join(" ");
-  if ((visible.match(DAMAGED)?.length ?? 0) > visible.length / 20) return { words: [], isSound: false };
+  const size = pageSize(page);
+  const isGarbled = (visible.match(DAMAGED)?.length ?? 0) > visible.length / 20;
+  if (isGarbled) return { size, words: [], isSound: false, letterhead: null };
+
+  const place = placeOnPage(page);
+  const pictures = picturesOn(page);
   return {
-    words: words.map((word) => ({ ...word, text: word.text.replace(DAMAGED, "").normalize("NFKC") })),
-    isSound: AMOUNT.test(visible) || (COMMON_WORD.test(visible) && pictureShare(page) < 0.1),
+    size,
+    words: words.map((word) => ({ ...word, ...place(word), text: word.text.replace(DAMAGED, "").normalize("NFKC") })),
+    isSound: AMOUNT.test(visible) || (COMMON_WORD.test(visible) && pictureShare(page, pictures) < 0.1),
+    letterhead: findLetterhead(page, pictures),
   };
 }

@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { init } from "@embedpdf/pdfium";
 import { AnalysisError } from "../../analysis-error";
-import type { Picture } from "../geometry";
+import { rotate, wholeOf, type Box, type Picture } from "../geometry";
 import { WORKING_PIXELS } from "../limits";
 import { share } from "../threads/messages";
 
@@ -75,22 +75,36 @@ export function pageSize(page: number) {
   return { width: pdfium.FPDF_GetPageWidthF(page), height: pdfium.FPDF_GetPageHeightF(page) };
 }
 
-export function render(page: number, wantedScale: number, channels: 1 | 4): Picture {
+/** Moves a box from the page's own space, with y negated, to the page as it is shown: cropped and rotated. */
+export function placeOnPage(page: number): (box: Box) => Box {
+  const { width, height } = pageSize(page);
+  const turn = (pdfium.FPDFPage_GetRotation(page) * Math.PI) / 2;
+  pdfium.FPDF_PageToDevice(page, 0, 0, Math.round(width), Math.round(height), 0, 0, 0, scratch, scratch + 4);
+  const [originX = 0, originY = 0] = new Int32Array(heap().buffer, scratch, 2);
+  return (box) => {
+    const { x, y } = rotate(box, turn);
+    return { x: x + originX, y: y + originY, width: box.width, height: box.height, angle: box.angle + turn };
+  };
+}
+
+/** `part` is a level box on the page as it is shown. */
+export function render(page: number, wantedScale: number, channels: 1 | 4, part = wholeOf(pageSize(page))): Picture {
   const size = pageSize(page);
-  const scale = Math.min(wantedScale, Math.sqrt(WORKING_PIXELS / size.width / size.height));
+  const allowed = Math.min(wantedScale, Math.sqrt(WORKING_PIXELS / part.width / part.height));
   // A width in fours leaves no padding at the end of a row.
-  const width = Math.max(Math.floor((size.width * scale) / 4), 1) * 4;
-  const height = Math.ceil(size.height * Math.min(scale, width / size.width));
+  const width = Math.max(Math.floor((part.width * allowed) / 4), 1) * 4;
+  const scale = Math.min(allowed, width / part.width);
+  const height = Math.ceil(part.height * scale);
   const bitmap = pdfium.FPDFBitmap_CreateEx(width, height, BITMAP_FORMATS[channels], 0, 0);
   if (!bitmap) throw new AnalysisError("too_many_pixels");
   pdfium.FPDFBitmap_FillRect(bitmap, 0, 0, width, height, 0xffffffff);
   pdfium.FPDF_RenderPageBitmap(
     bitmap,
     page,
-    0,
-    0,
-    width,
-    height,
+    Math.round((part.width / 2 - part.x) * scale),
+    Math.round((part.height / 2 - part.y) * scale),
+    Math.max(Math.round(size.width * scale), 1),
+    Math.ceil(size.height * scale),
     0,
     WITH_ANNOTATIONS | (channels === 4 ? RED_FIRST : 0),
   );

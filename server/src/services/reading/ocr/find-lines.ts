@@ -1,4 +1,14 @@
-import { corners, enclose, mainAngle, pointIn, rotate, typical, wrapAngle, type Box, type Picture } from "../geometry";
+import {
+  corners,
+  enclose,
+  keepWithin,
+  mainAngle,
+  typical,
+  wholeOf,
+  wrapAngle,
+  type Box,
+  type Picture,
+} from "../geometry";
 import type { ThreadPool } from "../threads/pool";
 import { detectLines } from "./detect";
 import type { OcrTasks } from "./thread";
@@ -28,13 +38,7 @@ function frameAround(boxes: Box[], page: Box): Box {
   const angle = page.angle + wrapAngle(mainAngle(boxes, Math.PI) - page.angle, Math.PI);
   const text = enclose(boxes.flatMap(corners), angle);
   const roomy = { ...text, width: 1.5 * text.width, height: text.height + 0.3 * Math.max(text.width, text.height) };
-  const all = enclose(corners(page), angle);
-  const clamp = (value: number, size: number) => Math.min(Math.max(value, -size / 2), size / 2);
-  const inside = corners(roomy).map((corner) => {
-    const { x, y } = rotate({ x: corner.x - all.x, y: corner.y - all.y }, -angle);
-    return pointIn(all, { x: clamp(x, all.width), y: clamp(y, all.height) });
-  });
-  return enclose(inside, angle);
+  return keepWithin(roomy, page);
 }
 
 /**
@@ -42,8 +46,7 @@ function frameAround(boxes: Box[], page: Box): Box {
  * `closeness` multiplies every zoom.
  */
 export async function findLines(pool: ThreadPool<OcrTasks>, picture: Picture, closeness: number): Promise<Box[]> {
-  const { width, height, angle = 0 } = picture;
-  const page = enclose(corners({ x: width / 2, y: height / 2, width, height, angle: 0 }), angle);
+  const page = enclose(corners(wholeOf(picture)), picture.angle ?? 0);
   let last = { frame: page, zoom: limitZoom(page, closeness * firstZoom(page)) };
   let boxes = await detectLines(pool, picture, last.frame, last.zoom);
 

@@ -1,6 +1,7 @@
-import { sum, type Box, type Picture, type TextBox } from "../geometry";
+import { sum, wholeOf, type Box, type Picture, type TextBox } from "../geometry";
 import type { ThreadPool } from "../threads/pool";
 import type { LineReading } from "./decode";
+import { detectLines } from "./detect";
 import { findLines } from "./find-lines";
 import type { Look, OcrTasks } from "./thread";
 
@@ -81,4 +82,10 @@ export async function scanPage(pool: Pool, getPicture: () => Promise<Picture>): 
     },
     startOver: async () => (await readLines(pool, await getPicture(), "close")).map(toTextBox),
   };
+}
+
+/** Reads an upright picture whose size of print is known, in one close look. `zoom` is for the detector. */
+export async function scanLevelPicture(pool: Pool, picture: Picture, zoom: number): Promise<TextBox[]> {
+  const boxes = (await detectLines(pool, picture, wholeOf(picture), zoom)).slice(0, MAX_LINES);
+  return (await Promise.all(boxes.map((box) => readLine(pool, picture, box, "close")))).map(toTextBox);
 }
