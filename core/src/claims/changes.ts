@@ -6,9 +6,9 @@ import { isDepreciated } from "./depreciation";
 import { isUsersOwn, priceDocument, usersOwn } from "./pricing";
 
 type Origin = Pick<Document, "id" | "source" | "mimeType" | "createdAt"> &
-  Partial<Pick<Document, "fileName" | "sender">>;
+  Partial<Pick<Document, "fileName" | "sender" | "pageRange">>;
 
-export function blankDocument({ id, source, mimeType, createdAt, fileName, sender }: Origin): Document {
+export function blankDocument({ id, source, mimeType, createdAt, fileName, sender, pageRange }: Origin): Document {
   return {
     id,
     source,
@@ -17,6 +17,7 @@ export function blankDocument({ id, source, mimeType, createdAt, fileName, sende
     sender: sender ?? null,
     sha256: null,
     pageCount: null,
+    pageRange: pageRange ?? null,
     status: "queued",
     errorCode: null,
     fy: fyOf(effectiveDate({ docDate: null, createdAt })),

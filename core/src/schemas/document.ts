@@ -12,6 +12,7 @@ import {
   pastDateSchema,
 } from "./common";
 import { deductionSchema, MAX_LINE_ITEMS, thingSchema } from "./deduction";
+import { evidenceSchema, pageRangeSchema } from "./evidence";
 import { taxRecordSchema } from "./record";
 
 export const documentStatusSchema = z.enum(["queued", "uploading", "uploaded", "analysing", "analysed", "failed"]);
@@ -106,7 +107,10 @@ export const documentSchema = z.object({
   sender: z.string().nullable(),
   /** Null until the server holds the file. */
   sha256: z.string().nullable(),
+  /** Of its own pages. Null until it is read. */
   pageCount: z.int().nullable(),
+  /** Its pages, when its file holds several invoices. */
+  pageRange: pageRangeSchema.nullable().default(null),
   status: documentStatusSchema,
   errorCode: errorCodeSchema.nullable(),
   fy: fySchema,
@@ -144,8 +148,10 @@ export const documentDetailSchema = documentSchema.extend({
   rawText: z.string().nullable(),
   /** The exact masked text that went to the AI provider, or null when nothing left the server. */
   aiPayload: z.string().nullable(),
+  /** Null until it is read, and for what release 0.1 read. */
+  evidence: evidenceSchema.nullable().default(null),
   fileUrl: z.string().nullable(),
-  /** Takes `&page=` (from 1) and `&width=` (pixels). */
+  /** Takes `&page=` (from 1), `&width=` (pixels) and `&upright=false` (the page as it came). */
   previewUrl: z.string().nullable(),
 });
 export type DocumentDetail = z.infer<typeof documentDetailSchema>;
@@ -156,6 +162,8 @@ export const newDocumentSchema = z.object({
   mimeType: z.enum(MIME_TYPES),
   createdAt: momentSchema,
   fileName: freeText(200).nullish(),
+  /** For sending back a later invoice of a file, which a restore from a backup has lost. */
+  pageRange: pageRangeSchema.nullish(),
 });
 export type NewDocument = z.infer<typeof newDocumentSchema>;
 

@@ -10,13 +10,21 @@ import { Consumer } from "./consumer";
 export interface JobData {
   "analyse-document": { userId: string; documentId: string };
   "unpack-mail": { mailId: string; bytes: number };
+  "rename-waiting": { userId: string; abn: string };
   "rejudge-pending": { userId: string; afterId: string };
   "remove-files": { folder: string };
   "tidy-up": Record<string, never>;
 }
 type JobName = keyof JobData;
 
-const JOB_NAMES: JobName[] = ["analyse-document", "rejudge-pending", "unpack-mail", "remove-files", "tidy-up"];
+const JOB_NAMES: JobName[] = [
+  "analyse-document",
+  "rejudge-pending",
+  "rename-waiting",
+  "unpack-mail",
+  "remove-files",
+  "tidy-up",
+];
 
 /** A job that throws, or whose process dies, runs again until it succeeds. Handlers count real failures themselves. */
 const QUEUE_OPTIONS = {

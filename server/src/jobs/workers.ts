@@ -2,6 +2,7 @@ import type { Context } from "../context";
 import { removeExpiredSessions } from "../services/accounts/session.service";
 import { analyseDocument } from "../services/analysis/analysis.service";
 import { rejudgePending } from "../services/analysis/rejudging";
+import { renameWaiting } from "../services/analysis/renaming";
 import { unlessAccountDeleted, withLedger } from "../services/documents/ledger";
 import { fileMail } from "../services/inbox/filing.service";
 import { sparingMemory } from "../services/inbox/memory";
@@ -22,6 +23,9 @@ export async function startWorkers(context: Context): Promise<void> {
   );
   jobs.work("rejudge-pending", ONE_AT_A_TIME, ({ userId, afterId }) =>
     unlessAccountDeleted(withLedger(db, userId, (ledger) => rejudgePending(jobs, ledger, afterId))),
+  );
+  jobs.work("rename-waiting", ONE_AT_A_TIME, ({ userId, abn }) =>
+    unlessAccountDeleted(withLedger(db, userId, (ledger) => renameWaiting(jobs, ledger, abn))),
   );
   jobs.work("remove-files", ONE_AT_A_TIME, ({ folder }) => storage.removeFolder(folder));
   jobs.work("tidy-up", ONE_AT_A_TIME, async () => {

@@ -1,6 +1,6 @@
 import { FILE_EXTENSIONS, storedFileSchema } from "@tax-receipts/core";
 import { z } from "zod";
-import { openFile, renderPreview } from "../services/documents/file.service";
+import { loadFile, openLink, renderPreview } from "../services/documents/file.service";
 import { attachFile } from "../services/documents/intake.service";
 import { route } from "./route";
 
@@ -25,7 +25,7 @@ export const fileRoutes = [
     query: linkSchema,
     binary: "reply",
     async handle({ context, account, id, query, response }) {
-      const { bytes, mimeType } = await openFile(context, account, id, query);
+      const { bytes, mimeType } = await loadFile(context, await openLink(context, account, id, query));
       response.attachment(`receipt.${FILE_EXTENSIONS[mimeType]}`).type(mimeType).send(bytes);
     },
   }),
@@ -36,11 +36,12 @@ export const fileRoutes = [
     query: linkSchema.extend({
       page: z.coerce.number().int().min(1).default(1),
       width: z.coerce.number().int().min(16).max(2400).default(1200),
+      upright: z.stringbool().default(true),
     }),
     binary: "reply",
     async handle({ context, account, id, query, response }) {
-      const file = await openFile(context, account, id, query);
-      response.type("image/jpeg").send(await renderPreview(context, file, query));
+      const document = await openLink(context, account, id, query);
+      response.type("image/jpeg").send(await renderPreview(context, document, query));
     },
   }),
 ];

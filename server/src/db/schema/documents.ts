@@ -1,6 +1,7 @@
 import type { Document } from "@tax-receipts/core";
 import { sql } from "drizzle-orm";
 import { bigint, boolean, date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from "drizzle-orm/pg-core";
+import type { StoredLayout } from "../../services/documents/stored-layout";
 import { moment } from "../columns";
 import { owner } from "./accounts";
 
@@ -17,6 +18,7 @@ export const documents = pgTable(
     sender: text(),
     sha256: text(),
     pageCount: integer(),
+    pageRange: jsonb().$type<Document["pageRange"]>(),
     status: text().$type<Document["status"]>().notNull(),
     errorCode: text().$type<Document["errorCode"]>(),
     fy: integer().notNull(),
@@ -47,6 +49,7 @@ export const documents = pgTable(
 
     rawText: text(),
     aiPayload: text(),
+    layout: jsonb().$type<StoredLayout>(),
     /** The merchant with its spelling evened out. */
     merchantKey: text(),
     /** A keyed hash of the invoice number, which could be a TFN if it were stored as printed. */

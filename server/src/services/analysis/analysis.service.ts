@@ -10,10 +10,13 @@ import { suggestDeductions } from "../deductions/suggest";
 import { withDuplicateLink } from "../documents/duplicates";
 import { loadFile } from "../documents/file.service";
 import { type Ledger, unlessAccountDeleted, withLedger } from "../documents/ledger";
+import { withRememberedName } from "../documents/seller-names";
 import { findDocument, type StoredDocument } from "../documents/stored-document";
 import { isOutage } from "../outage";
 import { applyFields, applyReading } from "./apply-reading";
 import { isCancellation, untilDeleted } from "./cancelling";
+import { learnName } from "./renaming";
+import { queueSiblings, removeSpareCopies, siblingsOf, storeCopies } from "./splitting";
 import { purchaseOf, suggestAgain, withSuggestions } from "./suggestions";
 
 type Job = JobData["analyse-document"];
@@ -42,14 +45,22 @@ function ifStillDue<T>(
 const currentTaxpayer = async ({ tx, userId }: Ledger) => taxpayerOf(await loadAccount(tx, userId));
 
 async function readAndJudge(context: Context, job: Job, started: StoredDocument): Promise<void> {
-  const reading = await untilDeleted(context.db, started, async (turn) =>
-    context.reader.read(await loadFile(context, started), sydneyDate(), undefined, turn),
-  );
+  const { file, reading } = await untilDeleted(context.db, started, async (turn) => {
+    const file = await loadFile(context, started);
+    return { file, reading: await context.reader.read(file, sydneyDate(), undefined, turn) };
+  });
+  const siblings = siblingsOf(started, reading.laterParts);
+  await storeCopies(context, siblings, file.bytes);
   await ifStillDue(context, job, async (document, ledger) => {
-    const read = await withDuplicateLink(ledger.tx, applyReading(document, reading, context.keys));
+    const named = await withRememberedName(ledger.tx, applyReading(document, reading, context.keys));
+    const read = await withDuplicateLink(ledger.tx, named);
     const judged = await suggestAgain(ledger.tx, read, await currentTaxpayer(ledger));
     await ledger.save({ ...judged, status: context.ai ? "analysing" : "analysed" });
+    await queueSiblings(context, ledger, siblings);
+    // The user may have named the seller before its ABN was read.
+    await learnName(context.jobs, ledger, document, judged);
   });
+  await removeSpareCopies(context, siblings);
 }
 
 async function review(context: Context, ai: AiClient, job: Job): Promise<void> {

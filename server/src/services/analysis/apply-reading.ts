@@ -3,6 +3,7 @@ import {
   type FieldName,
   fieldNameSchema,
   holdsTfn,
+  type LineItem,
   linesOf,
   isClaim,
   isUsersOwn,
@@ -13,6 +14,8 @@ import {
 import { v5 as derivedId } from "uuid";
 import type { Keys } from "../../config/keys";
 import type { StoredDocument } from "../documents/stored-document";
+import type { StoredLayout } from "../documents/stored-layout";
+import type { Layout } from "../fields/locate";
 import type { Reading } from "../reading/types";
 
 const MAX_NAME_LENGTH = 200;
@@ -37,13 +40,21 @@ export function applyFields(document: StoredDocument, fields: DocumentEdit, doub
   };
 }
 
+const storableName = (name: string) => storableText(maskText(name), MAX_NAME_LENGTH);
+
+function storableLayout({ frames, regions, lines, runnersUp }: Layout, lineItems: LineItem[]): StoredLayout {
+  const located = lineItems.flatMap(({ id }, index) => (lines[index] ? [[id, lines[index]] as const] : []));
+  const merchant = runnersUp.merchant && { ...runnersUp.merchant, value: storableName(runnersUp.merchant.value) };
+  return { frames, evidence: { regions, lines: Object.fromEntries(located), runnersUp: { ...runnersUp, merchant } } };
+}
+
 /** This is where read text is masked: nothing past here holds a number that could be a TFN. */
 export function applyReading(document: StoredDocument, reading: Reading, keys: Keys): StoredDocument {
   const { merchant, lineItems, doubtfulFields, foreign, reference, isUnpaid, ...figures } = reading.fields;
   const descriptions = maskTogether(lineItems.map((item) => item.description));
   const fields = {
     ...figures,
-    merchant: merchant && storableText(maskText(merchant), MAX_NAME_LENGTH),
+    merchant: merchant && storableName(merchant),
     lineItems: lineItems.map((item, index) => ({
       ...item,
       // Reading a file again gives its lines the same ids, so a decision made offline still finds them.
@@ -57,6 +68,8 @@ export function applyReading(document: StoredDocument, reading: Reading, keys: K
     isUnpaid,
     referenceHash: reference && keys.sign("invoice number", document.userId, reference),
     pageCount: reading.pageCount,
+    pageRange: reading.laterParts.length > 0 ? { first: 1, last: reading.pageCount } : document.pageRange,
+    layout: storableLayout(reading.layout, fields.lineItems),
     holdsTfn: holdsTfn(reading.text),
     rawText: storableText(maskText(reading.text), MAX_TEXT_LENGTH),
   };

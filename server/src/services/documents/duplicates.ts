@@ -8,14 +8,15 @@ import type { StoredDocument } from "./stored-document";
 const PAYMENT_WINDOW_DAYS = 27;
 const MAX_CANDIDATES = 400;
 
-const { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund } = documents;
-const COMPARED = { id, sha256, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund };
+const { id, sha256, pageRange, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund } = documents;
+const COMPARED = { id, sha256, pageRange, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund };
 type Compared = Pick<StoredDocument, keyof typeof COMPARED>;
 
 /** For two documents with one total: the same receipt twice, or an invoice and the receipt for paying it. */
 function isSamePurchase(a: Compared, b: Compared): boolean {
   const share = (field: keyof Compared) => a[field] !== null && a[field] === b[field];
-  if (share("sha256")) return true;
+  // The invoices of one file all hold the whole of it.
+  if (share("sha256")) return (a.pageRange?.first ?? 1) === (b.pageRange?.first ?? 1);
   if (!(share("merchantKey") || share("abn")) || !share("isRefund")) return false;
   if (share("docDate")) return true;
 

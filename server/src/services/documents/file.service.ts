@@ -17,6 +17,12 @@ export interface FileLink {
   signature: string;
 }
 
+interface PreviewRequest {
+  page: number;
+  width: number;
+  upright: boolean;
+}
+
 const signatureOf = ({ keys }: Context, id: string, expires: number) => keys.sign("file link", id, String(expires));
 
 async function findVisible({ db }: Context, account: Account, id: string) {
@@ -31,28 +37,48 @@ export async function showDetail(context: Context, account: Account, id: string)
   const query = `expires=${expires}&signature=${signatureOf(context, id, expires)}`;
   const link = (route: string) =>
     document.sha256 && mayOpenFile(account, document) ? `/api/documents/${id}/${route}?${query}` : null;
-  const { rawText = null, aiPayload = null } = isLocked(account, document) ? {} : document;
-  return { ...showDocument(account, document), rawText, aiPayload, fileUrl: link("file"), previewUrl: link("preview") };
+  const { rawText = null, aiPayload = null, layout = null } = isLocked(account, document) ? {} : document;
+  const evidence = layout?.evidence ?? null;
+  return {
+    ...showDocument(account, document),
+    rawText,
+    aiPayload,
+    evidence,
+    fileUrl: link("file"),
+    previewUrl: link("preview"),
+  };
 }
 
 export async function loadFile({ storage }: Context, document: StoredDocument): Promise<ReceiptFile> {
   const bytes = document.sha256 && (await storage.get(fileKey(document)));
   if (!bytes) throw notFound("file");
-  return { bytes, mimeType: document.mimeType };
+  return { bytes, mimeType: document.mimeType, pageRange: document.pageRange };
 }
 
-export async function openFile(context: Context, account: Account, id: string, link: FileLink): Promise<ReceiptFile> {
+/** The document that a link opens. */
+export async function openLink(
+  context: Context,
+  account: Account,
+  id: string,
+  link: FileLink,
+): Promise<StoredDocument> {
   const document = await findVisible(context, account, id);
   if (link.expires < Date.now() || !isSameSecret(link.signature, signatureOf(context, id, link.expires))) {
     throw new ApiError(403, "link_expired", "This link has expired. Ask for the document again.");
   }
   if (!mayOpenFile(account, document)) throw needsSubscription();
-  return loadFile(context, document);
+  return document;
 }
 
-export async function renderPreview(context: Context, file: ReceiptFile, view: { page: number; width: number }) {
+export async function renderPreview(
+  context: Context,
+  document: StoredDocument,
+  { page, width, upright }: PreviewRequest,
+) {
+  const file = await loadFile(context, document);
+  const frame = upright ? document.layout?.frames[page - 1] : undefined;
   try {
-    return await context.reader.preview(file, view);
+    return await context.reader.preview(file, { page, width, frame });
   } catch (error) {
     throw error instanceof AnalysisError ? new ApiError(422, error.code, "This page cannot be shown.") : error;
   }

@@ -11,6 +11,7 @@ export type StoredDocument = Document & typeof documents.$inferSelect;
 export const NOTHING_READ = {
   rawText: null,
   aiPayload: null,
+  layout: null,
   merchantKey: null,
   referenceHash: null,
   isUnpaid: false,

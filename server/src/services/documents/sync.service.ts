@@ -13,7 +13,7 @@ import { showDocument } from "./visibility";
 
 const PAGE_SIZE = 200;
 
-const { rawText: _text, aiPayload: _payload, ...SYNCED_COLUMNS } = getTableColumns(documents);
+const { rawText: _text, aiPayload: _payload, layout: _layout, ...SYNCED_COLUMNS } = getTableColumns(documents);
 
 const changedRows = preparedOnce((db) =>
   db

@@ -11,6 +11,7 @@ import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
 import { documents } from "../../db/schema/documents";
 import { type Account, taxpayerOf } from "../accounts/account.service";
+import { learnName } from "../analysis/renaming";
 import { suggestAgain } from "../analysis/suggestions";
 import { invalidValue, notFound } from "../api-error";
 import { sources } from "../tax-data";
@@ -36,12 +37,13 @@ async function relinkCopies({ tx, userId, save }: Ledger, originalId: string) {
 }
 
 /** The suggestions still pending are made again, since they rest on the fields. */
-export function updateDocument({ db }: Context, account: Account, id: string, edit: DocumentEdit) {
+export function updateDocument({ db, jobs }: Context, account: Account, id: string, edit: DocumentEdit) {
   return withLedger(db, account.user.id, async (ledger) => {
     const { tx, userId, save } = ledger;
     const before = await requireLiveDocument(tx, userId, id);
     const edited = await withDuplicateLink(tx, { ...before, ...editDocument(before, edit) });
     const saved = await save(await suggestAgain(tx, edited, taxpayerOf(account)));
+    await learnName(jobs, ledger, before, saved);
     await relinkCopies(ledger, id);
     return saved;
   });
