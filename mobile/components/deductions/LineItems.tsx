@@ -1,6 +1,7 @@
 import { type Document, formatMoney, type LineItem } from "@tax-receipts/core";
 import { useState } from "react";
-import { Button, Group, PickerSheet, Row, Section, Text } from "@/components/ui";
+import { LineExcerpt } from "@/components/evidence/LineExcerpt";
+import { Button, Group, PickerSheet, Row, Section, Sheet, Text } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { type Destination, destinationsOf, mismatchedLinesCents, ownerOf, planMove } from "@/lib/receipts/lines";
@@ -8,10 +9,12 @@ import { addDeduction, editDeduction } from "@/lib/store/documents";
 
 const LINES_SHOWN = 12;
 
+const isMovable = ({ isRefund }: Document, line: LineItem) => line.amountCents > 0 && !isRefund;
+
 export function LineItems({ document }: { document: Document }) {
   const [showsAll, setShowsAll] = useState(false);
-  const [moving, setMoving] = useState<LineItem>();
-  const { lineItems, foreign, isRefund } = document;
+  const [opened, setOpened] = useState<LineItem>();
+  const { lineItems, foreign } = document;
   if (!lineItems.length) return null;
 
   const shown = showsAll ? lineItems : lineItems.slice(0, LINES_SHOWN);
@@ -20,15 +23,14 @@ export function LineItems({ document }: { document: Document }) {
     <Section label={t("documents.lines")}>
       <Group>
         {shown.map((line) => {
-          const movable = line.amountCents > 0 && !isRefund;
-          const owner = movable && ownerOf(document, line);
+          const owner = isMovable(document, line) && ownerOf(document, line);
           return (
             <Row
               key={line.id}
               title={line.quantity > 1 ? `${line.quantity} × ${line.description}` : line.description}
               subtitle={owner ? t(`common.category.${owner.category}`) : undefined}
               value={formatMoney(line.amountCents, foreign?.currency)}
-              onPress={movable ? () => setMoving(line) : undefined}
+              onPress={() => setOpened(line)}
             />
           );
         })}
@@ -45,7 +47,7 @@ export function LineItems({ document }: { document: Document }) {
           {t("documents.linesDiffer", { amount: formatMoney(mismatch, foreign?.currency) })}
         </Text>
       )}
-      {moving && <MoveLinePicker document={document} line={moving} onClose={() => setMoving(undefined)} />}
+      {opened && <LineSheet document={document} line={opened} onClose={() => setOpened(undefined)} />}
     </Section>
   );
 }
@@ -58,13 +60,22 @@ const nameOf = (to: Destination) =>
         amount: formatMoney(to.costCents),
       });
 
-function MoveLinePicker({ document, line, onClose }: { document: Document; line: LineItem; onClose: () => void }) {
+/** Where the line was read, and where it can be moved to. */
+function LineSheet({ document, line, onClose }: { document: Document; line: LineItem; onClose: () => void }) {
   const owner = ownerOf(document, line);
   const [move] = useAction(async (to: Destination) => {
     if (to === owner) return;
     const plan = planMove(document, line, to);
     await ("add" in plan ? addDeduction(plan.add) : editDeduction(document.id, plan.deductionId, plan.edit));
   });
+  const excerpt = <LineExcerpt document={document} line={line} />;
+  if (!isMovable(document, line)) {
+    return (
+      <Sheet title={line.description} onClose={onClose}>
+        {excerpt}
+      </Sheet>
+    );
+  }
   return (
     <PickerSheet<Destination>
       title={t("deductions.move.title", { line: line.description })}
@@ -72,6 +83,8 @@ function MoveLinePicker({ document, line, onClose }: { document: Document; line:
       value={owner}
       onPick={move}
       onClose={onClose}
-    />
+    >
+      {excerpt}
+    </PickerSheet>
   );
 }

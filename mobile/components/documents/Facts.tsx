@@ -1,39 +1,45 @@
-import { type Document, formatAbn, formatDate, formatMoney } from "@tax-receipts/core";
+import {
+  type Document,
+  formatAbn,
+  formatDate,
+  formatMoney,
+  type LocatedField,
+  type PageRange,
+} from "@tax-receipts/core";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Card, Icon, IconButton, Inline, Text } from "@/components/ui";
+import { FieldSheet } from "@/components/evidence/FieldSheet";
+import { Card, Icon, IconButton, Inline, Text, Touchable } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { addedOn } from "@/lib/receipts/standing";
-import { space } from "@/lib/theme";
+import { space, TOUCH } from "@/lib/theme";
 import { openEditor } from "./open-editor";
 
 const money = (cents: number | null) => (cents === null ? null : formatMoney(cents));
 
+const describePages = ({ first, last }: PageRange) =>
+  t(first === last ? "evidence.pageOfFile" : "evidence.pagesOfFile", { first, last });
+
 export function Facts({ document }: { document: Document }) {
-  const { docDate, totalCents, gstCents, abn, foreign, sender, source, status, doubtfulFields } = document;
+  const { docDate, totalCents, gstCents, abn, foreign, sender, source, status, pageRange } = document;
   const notes = [
     foreign && t("documents.field.printedAs", { amount: formatMoney(foreign.totalCents, foreign.currency) }),
     abn && `${t("documents.field.abn")} ${formatAbn(abn)}`,
     sender && t("documents.sender", { sender }),
+    pageRange && describePages(pageRange),
   ];
   return (
     <Card style={styles.card}>
       <Inline gap={0}>
         <Inline wrap style={styles.facts}>
           <Fact
+            document={document}
+            name="docDate"
             label={t("documents.field.date")}
             value={docDate && formatDate(docDate)}
-            doubtful={doubtfulFields.includes("docDate")}
           />
-          <Fact
-            label={t("documents.field.total")}
-            value={money(totalCents)}
-            doubtful={doubtfulFields.includes("totalCents")}
-          />
-          <Fact
-            label={t("documents.field.gst")}
-            value={money(gstCents)}
-            doubtful={doubtfulFields.includes("gstCents")}
-          />
+          <Fact document={document} name="totalCents" label={t("documents.field.total")} value={money(totalCents)} />
+          <Fact document={document} name="gstCents" label={t("documents.field.gst")} value={money(gstCents)} />
         </Inline>
         <IconButton icon="create-outline" label={t("documents.edit")} onPress={() => openEditor(document)} />
       </Inline>
@@ -52,25 +58,40 @@ export function Facts({ document }: { document: Document }) {
   );
 }
 
-function Fact({ label, value, doubtful }: { label: string; value: string | null; doubtful: boolean }) {
+interface FactProps {
+  document: Document;
+  name: LocatedField;
+  label: string;
+  value: string | null;
+}
+
+/** A tap shows where on the receipt it was read. */
+function Fact({ document, name, label, value }: FactProps) {
+  const [isOpen, setOpen] = useState(false);
+  const doubtful = document.doubtfulFields.includes(name);
+  const title = value ? `${label} ${value}` : label;
   return (
-    <View accessible style={styles.fact}>
-      <Inline gap={space.xs}>
-        <Text variant="small" color={doubtful ? "warning" : "muted"}>
-          {label}
+    <>
+      <Touchable accessibilityHint={t("evidence.hint")} onPress={() => setOpen(true)} style={styles.fact}>
+        <Inline gap={space.xs}>
+          <Text variant="small" color={doubtful ? "warning" : "muted"}>
+            {label}
+          </Text>
+          {doubtful && <Icon name="help-circle" size={16} color="warning" />}
+          {!doubtful && !!value && <Icon name="search-outline" size={13} color="muted" />}
+        </Inline>
+        <Text variant="strong" color={doubtful ? "warning" : "text"}>
+          {value ?? "–"}
         </Text>
-        {doubtful && <Icon name="help-circle" size={16} color="warning" />}
-      </Inline>
-      <Text variant="strong" color={doubtful ? "warning" : "text"}>
-        {value ?? "–"}
-      </Text>
-    </View>
+      </Touchable>
+      {isOpen && <FieldSheet document={document} name={name} title={title} onClose={() => setOpen(false)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 10, paddingRight: space.xs, gap: space.xs },
   facts: { flex: 1 },
-  fact: { flexGrow: 1 },
+  fact: { flexGrow: 1, minHeight: TOUCH, justifyContent: "center" },
   notes: { paddingRight: space.sm },
 });

@@ -1,5 +1,6 @@
 import { type Document, formatMoney, fyName } from "@tax-receipts/core";
 import { router } from "expo-router";
+import { MarkedFields } from "@/components/evidence/MarkedFields";
 import { Banner, Button, Inline } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
@@ -89,6 +90,7 @@ function Doubts({ document }: Props) {
       title={t("documents.doubt", { fields })}
       text={t("documents.doubtText")}
     >
+      <MarkedFields document={document} />
       <Inline wrap>
         <Button label={t("documents.correct")} variant="secondary" grow onPress={() => openEditor(document)} />
         <Button label={t("documents.looksRight")} variant="secondary" grow onPress={confirmReading} />

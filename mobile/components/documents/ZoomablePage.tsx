@@ -19,10 +19,10 @@ function NoPreview() {
 }
 
 /** A photo or one page as a picture. Pinch or double-tap to zoom. */
-export function ZoomablePage({ document, page }: { document: Document; page?: number }) {
+export function ZoomablePage({ document, page, whole }: { document: Document; page?: number; whole?: boolean }) {
   const styles = useStyles();
   const [area, setArea] = useState<LayoutRectangle>();
-  const { uri, failed } = useDocumentImage(document, { page, size: "full" });
+  const { uri, failed } = useDocumentImage(document, { page, size: "full", whole });
   if (!uri) return failed ? <NoPreview /> : <LoadingState />;
   return (
     <View style={styles.viewer} onLayout={({ nativeEvent }) => setArea(nativeEvent.layout)}>

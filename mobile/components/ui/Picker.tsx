@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet } from "react-native";
 import { space } from "@/lib/theme";
 import { Group } from "./Card";
@@ -15,15 +15,18 @@ interface PickerProps<Value> {
   value: Value | undefined;
   onPick: (value: Value) => void;
   onClose: () => void;
+  /** Shown above the options. */
+  children?: ReactNode;
 }
 
-export function PickerSheet<Value>({ title, options, value, onPick, onClose }: PickerProps<Value>) {
+export function PickerSheet<Value>({ title, options, value, onPick, onClose, children }: PickerProps<Value>) {
   const pick = (picked: Value) => {
     onClose();
     onPick(picked);
   };
   return (
     <Sheet title={title} onClose={onClose}>
+      {children}
       <Group>
         {options.map((option, index) => {
           const checked = option.value === value;

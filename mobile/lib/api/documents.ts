@@ -72,12 +72,20 @@ export function createDocumentsApi(
 
     detail: (id: string) => request(documentDetailSchema, { url: `/documents/${id}` }),
 
-    create: ({ id, source, mimeType, createdAt, fileName }: Document) =>
+    create: ({ id, source, mimeType, createdAt, fileName, pageRange }: Document) =>
       request(createdSchema, {
         method: "POST",
         url: "/documents",
         // Only the server can vouch for mail, so one that it has lost goes back as a shared file.
-        data: { id, source: source === "email" ? "share" : source, mimeType, createdAt, fileName },
+        data: {
+          id,
+          source: source === "email" ? "share" : source,
+          mimeType,
+          createdAt,
+          fileName,
+          // The first invoice of a file goes back whole, so that the server finds the others again.
+          pageRange: pageRange && pageRange.first > 1 ? pageRange : undefined,
+        },
       }),
 
     async upload(url: string, name: string, mimeType: string, onProgress: (sent: number) => void) {

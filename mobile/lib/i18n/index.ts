@@ -5,6 +5,7 @@ import chat from "./en-AU/chat.json";
 import common from "./en-AU/common.json";
 import deductions from "./en-AU/deductions.json";
 import documents from "./en-AU/documents.json";
+import evidence from "./en-AU/evidence.json";
 import home from "./en-AU/home.json";
 import inbox from "./en-AU/inbox.json";
 import paywall from "./en-AU/paywall.json";
@@ -19,6 +20,7 @@ const translation = {
   common,
   deductions,
   documents,
+  evidence,
   home,
   inbox,
   paywall,

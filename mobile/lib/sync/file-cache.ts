@@ -3,7 +3,7 @@ import type { DocumentsApi } from "../api/documents";
 import { ApiError } from "../api/errors";
 import type { Entries } from "./entries";
 import { isDeleted, waitsTo } from "./entry";
-import { documentIdOf, originalName, originalsFolder, previewName, previewsFolder } from "./layout";
+import { documentIdOf, originalName, originalsFolder, type Preview, previewName, previewsFolder } from "./layout";
 import type { Files } from "./ports";
 import { Refusal } from "./refusal";
 import { coalesce } from "./turns";
@@ -15,19 +15,13 @@ const SLACK_BYTES = CACHE_BYTES / 25;
 
 export type FileOwner = Pick<Document, "id" | "mimeType" | "sha256">;
 
-/** A JPEG of one page. Where none is named, the original is meant. */
-export interface Preview {
-  page: number;
-  width: number;
-}
-
-/** Originals and previews on the device, fetched when first needed. */
+/** Originals and previews on the device, fetched when first needed. Where no preview is named, the original is meant. */
 export function createFileCache(userId: string, entries: Entries, files: Files, api: DocumentsApi) {
   const downloads = new Map<string, Promise<void>>();
   let addedBytes = 0;
 
   const nameOf = (document: FileOwner, preview?: Preview) =>
-    preview ? previewName(userId, document.id, preview.page, preview.width) : originalName(userId, document);
+    preview ? previewName(userId, document.id, preview) : originalName(userId, document);
 
   const listIn = async (folder: string) =>
     (await files.list(folder)).map((file) => ({ ...file, path: `${folder}/${file.name}` }));

@@ -15,8 +15,16 @@ export const previewsFolder = (userId: string) => `${userFolder(userId)}/preview
 export const originalName = (userId: string, { id, mimeType }: Pick<Document, "id" | "mimeType">) =>
   `${originalsFolder(userId)}/${id}.${FILE_EXTENSIONS[mimeType]}`;
 
-export const previewName = (userId: string, id: string, page: number, width: number) =>
-  `${previewsFolder(userId)}/${id}.${page}.${width}.jpg`;
+/** A JPEG of one page. */
+export interface Preview {
+  page: number;
+  width: number;
+  /** Turned and trimmed as the reader found it, so only to be had once the document is read. */
+  upright: boolean;
+}
+
+export const previewName = (userId: string, id: string, { page, width, upright }: Preview) =>
+  `${previewsFolder(userId)}/${id}.${page}.${width}${upright ? ".upright" : ""}.jpg`;
 
 export const documentIdOf = (fileName: string) => fileName.split(".")[0] ?? "";
 
