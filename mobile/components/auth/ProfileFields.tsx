@@ -1,12 +1,19 @@
-import { fyLabel, profileInputSchema, selectableYears } from "@tax-receipts/core";
+import { abnSchema, fyLabel, profileInputSchema, selectableYears } from "@tax-receipts/core";
 import { useController, useFormContext } from "react-hook-form";
-import type { z } from "zod";
+import { z } from "zod";
 import { Chips, FormField, Labelled, Select } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/store/account";
 
 export const profileFormSchema = profileInputSchema
   .omit({ disclaimerAcceptedAt: true })
+  .extend({
+    abn: z
+      .string()
+      .nullish()
+      .transform((typed) => typed?.trim() || null)
+      .pipe(abnSchema.nullable()),
+  })
   .refine(({ occupation, occupationOther }) => occupation !== "other" || occupationOther, {
     path: ["occupationOther"],
     error: t("auth.occupationOtherMissing"),
@@ -58,6 +65,13 @@ export function ProfileFields() {
           onChange={employment.onChange}
         />
       </Labelled>
+      <FormField
+        control={control}
+        name="abn"
+        label={t("kinds.abn")}
+        hint={t("kinds.abnHint")}
+        keyboardType="number-pad"
+      />
       <Labelled label={t("auth.year")} hint={t("auth.yearHint", { start: year.value, end: year.value + 1 })}>
         <Chips
           label={t("auth.year")}

@@ -1,4 +1,4 @@
-import type { Document } from "@tax-receipts/core";
+import { type Document, isClaimable } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { useState } from "react";
 import { Deductions } from "@/components/deductions/Deductions";
@@ -13,6 +13,7 @@ import { AiPayloadSheet } from "./AiPayloadSheet";
 import { deleteAfterAsking } from "./delete-document";
 import { Facts } from "./Facts";
 import { Glimpse } from "./Glimpse";
+import { KindNotice, KindRow } from "./Kind";
 import { Notices } from "./Notices";
 import { shareOriginal } from "./share-original";
 import { StatusNotice } from "./StatusNotice";
@@ -37,11 +38,16 @@ export function DetailScreen({ document }: { document: Document }) {
     >
       <Glimpse document={document} />
       <StatusNotice document={document} />
+      <KindNotice document={document} />
       {!document.locked && <Facts document={document} />}
-      <Notices document={document} />
-      <Deductions document={document} />
-      {undecided && onward}
-      <LineItems document={document} />
+      {isClaimable(document) && (
+        <>
+          <Notices document={document} />
+          <Deductions document={document} />
+          {undecided && onward}
+          <LineItems document={document} />
+        </>
+      )}
       {!document.locked && <Original document={document} />}
       <Disclaimer />
     </Screen>
@@ -56,6 +62,7 @@ function Original({ document }: { document: Document }) {
   return (
     <Section label={t("documents.file")}>
       <Group>
+        {isSettled(document) && <KindRow document={document} />}
         <Row
           icon="share-outline"
           title={t("documents.shareOriginal")}

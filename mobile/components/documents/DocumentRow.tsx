@@ -1,4 +1,4 @@
-import { type Document, effectiveDate, type FieldName, formatDay, formatMoney } from "@tax-receipts/core";
+import { type Document, effectiveDate, type FieldName, formatDay, formatMoney, isClaimable } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { memo, useRef } from "react";
 import { View } from "react-native";
@@ -63,7 +63,11 @@ function Summary({ document }: { document: Document }) {
   const badge =
     standing === "claimed"
       ? t("documents.claimed", { amount: formatMoney(claimedCents(document)) })
-      : t(`documents.standing.${standing}`);
+      : t(
+          standing === "unclaimed" && !isClaimable(document)
+            ? `kinds.name.${document.kind}`
+            : `documents.standing.${standing}`,
+        );
   return (
     <View style={styles.summary}>
       <Inline style={styles.heading}>

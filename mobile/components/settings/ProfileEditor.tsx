@@ -14,6 +14,7 @@ export function ProfileEditor({ profile }: { profile: Profile }) {
       occupation,
       occupationOther: occupationOther ?? "",
       employmentType,
+      abn: profile.abn ?? "",
       currentFy: workingYear(currentFy),
     },
   });

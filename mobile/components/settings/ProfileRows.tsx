@@ -26,6 +26,12 @@ export function ProfileRows() {
           onPress={edit}
         />
         <Row
+          icon="business-outline"
+          title={t("kinds.abnRow")}
+          subtitle={profile.abn ?? t("kinds.noAbn")}
+          onPress={edit}
+        />
+        <Row
           icon="calendar-outline"
           title={t("auth.year")}
           subtitle={fyLabel(workingYear(profile.currentFy))}

@@ -8,6 +8,7 @@ import documents from "./en-AU/documents.json";
 import evidence from "./en-AU/evidence.json";
 import home from "./en-AU/home.json";
 import inbox from "./en-AU/inbox.json";
+import kinds from "./en-AU/kinds.json";
 import paywall from "./en-AU/paywall.json";
 import review from "./en-AU/review.json";
 import settings from "./en-AU/settings.json";
@@ -23,6 +24,7 @@ const translation = {
   evidence,
   home,
   inbox,
+  kinds,
   paywall,
   review,
   settings,

@@ -6,6 +6,7 @@ import {
   formatDate,
   fyName,
   isClaim,
+  isClaimable,
   localDate,
   sumCents,
 } from "@tax-receipts/core";
@@ -18,7 +19,7 @@ export type Standing = (typeof STANDINGS)[number];
 export const awaitsDecision = ({ userDecision, category, confidence, editedByUser }: Deduction) =>
   userDecision === "pending" && (category !== "none" || (confidence === "low" && !editedByUser));
 
-export const hasClaim = (document: Document) => document.deductions.some(isClaim);
+export const hasClaim = (document: Document) => isClaimable(document) && document.deductions.some(isClaim);
 
 /** A claim's amount rests on the total and the lines, and its year on the date. A stub has none of them to check. */
 function hasUnsureClaim(document: Document): boolean {
@@ -28,7 +29,8 @@ function hasUnsureClaim(document: Document): boolean {
   return hasClaim(document) && !locked && (!docDate || doubtfulFields.some(matters));
 }
 
-export const needsReview = (document: Document) => document.deductions.some(awaitsDecision) || hasUnsureClaim(document);
+export const needsReview = (document: Document) =>
+  isClaimable(document) && (document.deductions.some(awaitsDecision) || hasUnsureClaim(document));
 
 export const claimedCents = (document: Document) =>
   sumCents(document.deductions.filter(isClaim).map((claim) => claim.deductibleCents));

@@ -1,5 +1,5 @@
 // The analysis job: read the file, apply the rules, and let the AI provider review the result if there is one.
-import { type ErrorCode, sydneyDate } from "@tax-receipts/core";
+import { type ErrorCode, isClaimable, sydneyDate } from "@tax-receipts/core";
 import type { Context } from "../../context";
 import type { JobData } from "../../jobs/queue";
 import { loadAccount, taxpayerOf } from "../accounts/account.service";
@@ -13,6 +13,7 @@ import { type Ledger, unlessAccountDeleted, withLedger } from "../documents/ledg
 import { withRememberedName } from "../documents/seller-names";
 import { findDocument, type StoredDocument } from "../documents/stored-document";
 import { isOutage } from "../outage";
+import { applyKind } from "./apply-kind";
 import { applyFields, applyReading } from "./apply-reading";
 import { isCancellation, untilDeleted } from "./cancelling";
 import { learnName } from "./renaming";
@@ -54,8 +55,10 @@ async function readAndJudge(context: Context, job: Job, started: StoredDocument)
   await ifStillDue(context, job, async (document, ledger) => {
     const named = await withRememberedName(ledger.tx, applyReading(document, reading, context.keys));
     const read = await withDuplicateLink(ledger.tx, named);
-    const judged = await suggestAgain(ledger.tx, read, await currentTaxpayer(ledger));
-    await ledger.save({ ...judged, status: context.ai ? "analysing" : "analysed" });
+    const account = await loadAccount(ledger.tx, ledger.userId);
+    const judged = await suggestAgain(ledger.tx, applyKind(read, account), taxpayerOf(account));
+    // A payslip or a bank statement has nothing for the provider to review, so it never leaves the server.
+    await ledger.save({ ...judged, status: context.ai && isClaimable(judged) ? "analysing" : "analysed" });
     await queueSiblings(context, ledger, siblings);
     // The user may have named the seller before its ABN was read.
     await learnName(context.jobs, ledger, document, judged);

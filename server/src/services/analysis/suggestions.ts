@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import {
   completeDeduction,
   type Deduction,
+  isClaimable,
   usersOwn,
   linesOf,
   priceDocument,
@@ -68,5 +69,8 @@ export function withSuggestions(document: StoredDocument, suggestions: Suggestio
 /** Suggests again by the rules. A document of which nothing is known yet gets no suggestion. */
 export async function suggestAgain(db: Db, document: StoredDocument, taxpayer: Taxpayer): Promise<StoredDocument> {
   const isKnown = document.rawText !== null || document.totalCents !== null;
-  return withSuggestions(document, isKnown ? suggestDeductions(await purchaseOf(db, document, taxpayer)) : []);
+  return withSuggestions(
+    document,
+    isKnown && isClaimable(document) ? suggestDeductions(await purchaseOf(db, document, taxpayer)) : [],
+  );
 }

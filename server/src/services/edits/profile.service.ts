@@ -1,6 +1,7 @@
 import { fySpan, type Profile, type ProfileInput, selectableYears } from "@tax-receipts/core";
 import type { Context } from "../../context";
 import { profiles } from "../../db/schema/accounts";
+import { reexamineInvoices } from "../analysis/apply-kind";
 import { rejudgePending } from "../analysis/rejudging";
 import { invalidValue, notFound } from "../api-error";
 import { withLedger } from "../documents/ledger";
@@ -32,6 +33,9 @@ export async function saveProfile({ db, jobs }: Context, account: Account, input
     await ledger.tx.insert(profiles).values(values).onConflictDoUpdate({ target: profiles.userId, set: values });
     const fields = ["occupation", "occupationOther", "employmentType"] as const;
     if (fields.some((field) => before[field] !== values[field])) await rejudgePending(jobs, ledger);
-    return requireProfile(await loadAccount(ledger.tx, userId));
+    const saved = await loadAccount(ledger.tx, userId);
+    const oldAbn = account.profile?.abn ?? null;
+    if (oldAbn !== values.abn) await reexamineInvoices(ledger, saved, oldAbn);
+    return requireProfile(saved);
   });
 }
