@@ -5,7 +5,7 @@ import type { Settings } from "./config/settings";
 import type { Signals } from "./db/signals";
 import type { Db } from "./db/types";
 import type { Jobs } from "./jobs/queue";
-import type { IdTokenVerifier } from "./services/accounts/oidc";
+import type { OidcProvider } from "./services/accounts/oidc";
 import type { AiClient } from "./services/ai/client";
 import type { Reader } from "./services/reading/types";
 import type { Storage } from "./services/storage/types";
@@ -27,5 +27,5 @@ export interface Context {
   /** Null unless the operator has set a provider. */
   ai: AiClient | null;
   /** Null while sign-in is local. */
-  verifyIdToken: IdTokenVerifier | null;
+  oidc: OidcProvider | null;
 }

@@ -8,7 +8,7 @@ import type { Context } from "./context";
 import { connect } from "./db/connect";
 import { startJobs } from "./jobs/queue";
 import { startWorkers } from "./jobs/workers";
-import { createIdTokenVerifier } from "./services/accounts/oidc";
+import { createOidcProvider } from "./services/accounts/oidc";
 import { createAiClient } from "./services/ai/client";
 import { startMailListener } from "./services/inbox/listener";
 import { openInstallation } from "./services/installation.service";
@@ -55,7 +55,8 @@ async function openContext(settings: Settings, log: Logger, stopping: AbortSigna
     storage,
     reader,
     ai: baseUrl && model ? createAiClient({ baseUrl, model, ...aiAccess }) : null,
-    verifyIdToken: issuer && clientId ? createIdTokenVerifier(issuer, clientId) : null,
+    oidc:
+      issuer && clientId ? createOidcProvider({ issuer, clientId, clientSecret: settings.OIDC_CLIENT_SECRET }) : null,
   };
 }
 

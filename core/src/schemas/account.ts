@@ -47,8 +47,15 @@ export const signInSchema = z.discriminatedUnion("provider", [
     email: emailSchema,
   }),
   z.object({ provider: z.literal("oidc"), token: z.string().min(1).max(16_000) }),
+  /** `answer` is the query that the provider sent back to the app. */
+  z.object({ provider: z.literal("oidc-code"), ticket: z.string().max(1000), answer: z.string().max(16_000) }),
 ]);
 export type SignIn = z.infer<typeof signInSchema>;
+
+export const providerAttemptInputSchema = z.object({ returnTo: z.url().max(500) });
+
+/** The app opens `url`, and keeps `ticket` to itself until it has the answer. */
+export const providerAttemptSchema = z.object({ url: z.url({ protocol: /^https?$/ }), ticket: z.string() });
 
 /** The code is null where a provider signs people in. */
 export const personalCodeSchema = z.object({ code: z.string().nullable() });

@@ -1,26 +1,27 @@
-import { Banner, Button, LoadingState, toast } from "@/components/ui";
-import { getHealth } from "@/lib/api/auth";
-import { prepareProviderSignIn } from "@/lib/device/oidc";
+import { Banner, Button, LoadingState } from "@/components/ui";
 import { describeUnsent } from "@/components/waiting/unsent";
+import { getHealth, postProviderAttempt } from "@/lib/api/auth";
+import { askProvider, returnAddress } from "@/lib/device/oidc";
 import { useAction } from "@/lib/hooks/useAction";
 import { useRemote } from "@/lib/hooks/useRemote";
 import { t } from "@/lib/i18n";
 import { signIn, useSession } from "@/lib/store/session";
 import { CodeSignIn } from "./CodeSignIn";
 
-/** Null when the server signs people in itself. */
+/** Null when the server signs people in itself. It is asked ahead, as browsers open a popup only straight after a tap. */
 async function loadProvider() {
   const { signIn: method } = await getHealth();
   if (method.provider === "local") return null;
-  return { host: new URL(method.issuer).hostname, ask: await prepareProviderSignIn(method) };
+  return { host: new URL(method.issuer).hostname, ...(await postProviderAttempt(returnAddress())) };
 }
 
 export function SignInOptions() {
   const email = useSession((session) => session.expired?.email);
   const { data: provider, error, retry } = useRemote(loadProvider);
   const [signInWithProvider, busy] = useAction(async () => {
-    const token = await provider?.ask().catch(() => toast.error(t("auth.providerRefused")));
-    if (token) await signIn({ provider: "oidc", token });
+    if (!provider) return;
+    const answer = await askProvider(provider.url);
+    if (answer !== null) await signIn({ provider: "oidc-code", ticket: provider.ticket, answer });
   });
 
   if (error) {

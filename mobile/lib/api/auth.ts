@@ -2,6 +2,7 @@ import {
   accountStateSchema,
   healthSchema,
   personalCodeSchema,
+  providerAttemptSchema,
   sessionSchema,
   type SignIn,
   signInSchema,
@@ -13,6 +14,9 @@ export const getHealth = () => request(healthSchema, { url: "/health" });
 
 export const postSession = (input: SignIn) =>
   request(sessionSchema, { method: "POST", url: "/auth/session", data: signInSchema.parse(input) });
+
+export const postProviderAttempt = (returnTo: string) =>
+  request(providerAttemptSchema, { method: "POST", url: "/auth/attempt", data: { returnTo } });
 
 export const getPersonalCode = () => request(personalCodeSchema, { url: "/auth/code" });
 

@@ -1,25 +1,13 @@
-import { exchangeCodeAsync, fetchDiscoveryAsync, loadAsync, makeRedirectUri } from "expo-auth-session";
-import { maybeCompleteAuthSession } from "expo-web-browser";
+import { maybeCompleteAuthSession, openAuthSessionAsync } from "expo-web-browser";
 
 // In a browser the provider returns to this app in a popup, which hands the result to the window that opened it.
 maybeCompleteAuthSession();
 
-/**
- * Gives a function that runs the provider's sign-in (authorisation code with PKCE) and resolves to its ID token, or to
- * null when the user backs out. The request is prepared ahead, as browsers open a popup only straight after a tap.
- */
-export async function prepareProviderSignIn({ issuer, clientId }: { issuer: string; clientId: string }) {
-  const discovery = await fetchDiscoveryAsync(issuer.replace(/\/$/, ""));
-  const client = { clientId, redirectUri: makeRedirectUri({ path: "sign-in" }) };
-  const request = await loadAsync({ ...client, scopes: ["openid", "email"] }, discovery);
+export const returnAddress = () =>
+  process.env.EXPO_OS === "web" ? `${location.origin}/sign-in` : "taxreceipts://sign-in";
 
-  return async function askProvider(): Promise<string | null> {
-    const result = await request.promptAsync(discovery);
-    if (result.type === "error") throw new Error("The provider refused");
-    if (result.type !== "success") return null;
-    const extraParams = { code_verifier: request.codeVerifier ?? "" };
-    const { idToken } = await exchangeCodeAsync({ ...client, code: result.params.code ?? "", extraParams }, discovery);
-    if (!idToken) throw new Error("The provider gave no ID token");
-    return idToken;
-  };
+/** Shows the provider's sign-in page. Resolves to the query that it sends back, or to null when the user backs out. */
+export async function askProvider(url: string): Promise<string | null> {
+  const result = await openAuthSessionAsync(url, returnAddress());
+  return result.type === "success" ? result.url.replace(/^[^?]*\??|#.*/g, "") : null;
 }

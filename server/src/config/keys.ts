@@ -11,7 +11,10 @@ export interface Keys {
   id: string;
   files: Buffer;
   /** A keyed hash of `parts`, which nobody without the secret can make or reverse. */
-  sign(purpose: "file link" | "invoice number" | "sign-in code" | "sign-in salt", ...parts: string[]): string;
+  sign(
+    purpose: "file link" | "invoice number" | "sign-in code" | "sign-in salt" | "provider sign-in",
+    ...parts: string[]
+  ): string;
 }
 
 export function deriveKeys(secret: string): Keys {

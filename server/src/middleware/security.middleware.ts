@@ -2,8 +2,6 @@ import helmet from "helmet";
 import type { Settings } from "../config/settings";
 
 export function securityHeaders({ OIDC_ISSUER, TRUST_PROXY }: Settings) {
-  // A provider's token endpoint can be on another host than its issuer.
-  const provider = OIDC_ISSUER ? [new URL(OIDC_ISSUER).origin, "https:"] : [];
   const isBehindTls = TRUST_PROXY > 0;
   return helmet({
     contentSecurityPolicy: {
@@ -12,7 +10,7 @@ export function securityHeaders({ OIDC_ISSUER, TRUST_PROXY }: Settings) {
         imgSrc: ["'self'", "blob:", "data:"],
         mediaSrc: ["'self'", "blob:"],
         frameSrc: ["'self'", "blob:"],
-        connectSrc: ["'self'", "blob:", "data:", ...provider],
+        connectSrc: ["'self'", "blob:", "data:"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         fontSrc: ["'self'", "data:"],
         upgradeInsecureRequests: isBehindTls ? [] : null,

@@ -4,6 +4,8 @@ import {
   personalCodeSchema,
   profileInputSchema,
   profileSchema,
+  providerAttemptInputSchema,
+  providerAttemptSchema,
   referenceSchema,
   savedTfnSchema,
   sessionSchema,
@@ -15,10 +17,12 @@ import { bearerToken } from "../middleware/auth.middleware";
 import { deleteAccount, isAccountDeleted } from "../services/accounts/account.service";
 import { entitlementOf, purchase } from "../services/accounts/entitlement.service";
 import { personalCode } from "../services/accounts/local-sign-in";
+import { startAttempt } from "../services/accounts/oidc-attempt";
 import { requireProfile, saveProfile } from "../services/edits/profile.service";
 import { endSession, signIn, signOut, signOutEverywhere } from "../services/accounts/session.service";
 import { deleteTfn, saveTfn } from "../services/accounts/vault.service";
 import { referenceFor } from "../services/tax-data";
+import { originOf } from "./provider-callback";
 import { route } from "./route";
 
 export const accountRoutes = [
@@ -29,7 +33,16 @@ export const accountRoutes = [
     open: true,
     body: signInSchema,
     reply: sessionSchema,
-    handle: ({ context, body }) => signIn(context, body),
+    handle: ({ context, body, request }) => signIn(context, body, originOf(request)),
+  }),
+  route({
+    method: "post",
+    path: "/auth/attempt",
+    summary: "Start a sign-in at the provider",
+    open: true,
+    body: providerAttemptInputSchema,
+    reply: providerAttemptSchema,
+    handle: ({ context, body, request }) => startAttempt(context, originOf(request), body.returnTo),
   }),
   route({
     method: "delete",

@@ -3,6 +3,7 @@ import express, { Router } from "express";
 import type { Context } from "../context";
 import { requireSession } from "../middleware/auth.middleware";
 import { limitFailedSignIns, limitUser } from "../middleware/rate-limit.middleware";
+import { CALLBACK_PATH } from "../services/accounts/oidc-attempt";
 import { notFound } from "../services/api-error";
 import { accountRoutes } from "./account.routes";
 import { chatRoutes } from "./chat.routes";
@@ -11,6 +12,7 @@ import { fileRoutes } from "./file.routes";
 import { healthRoutes } from "./health.routes";
 import { inboxRoutes } from "./inbox.routes";
 import { describeApi } from "./openapi";
+import { providerCallback } from "./provider-callback";
 import { reviewRoutes } from "./review.routes";
 import { handlerFor } from "./route";
 import { yearRoutes } from "./year.routes";
@@ -37,6 +39,7 @@ export function createApiRouter(context: Context): Router {
     next();
   });
   router.post("/auth/session", limitFailedSignIns(context));
+  router.all(CALLBACK_PATH, express.urlencoded(), providerCallback(context));
   for (const route of ROUTES) {
     const readBody = route.binary === "body" ? readFile : readJson;
     router[route.method](route.path, ...(route.open ? [] : guards), readBody, handlerFor(context, route));

@@ -10,6 +10,7 @@ import { notSignedIn } from "../api-error";
 import { type Account, selectAccounts, toAccount } from "./account.service";
 import { verifyLocalCode } from "./local-sign-in";
 import type { Identity } from "./identity";
+import { exchangeFor } from "./oidc-attempt";
 
 const SESSION_DAYS = 90;
 const INVITATION_USED =
@@ -17,15 +18,22 @@ const INVITATION_USED =
 
 const hashOf = (token: string) => createHash("sha256").update(token).digest("hex");
 
-async function identify(context: Context, request: SignIn): Promise<{ identity: Identity; isInvitation?: boolean }> {
-  const { verifyIdToken } = context;
-  if (request.provider === "oidc" && verifyIdToken) return { identity: await verifyIdToken(request.token) };
-  if (request.provider === "local" && !verifyIdToken) return verifyLocalCode(context, request);
+async function identify(
+  context: Context,
+  request: SignIn,
+  origin: string,
+): Promise<{ identity: Identity; isInvitation?: boolean }> {
+  const { oidc } = context;
+  if (request.provider === "local" && !oidc) return verifyLocalCode(context, request);
+  if (request.provider === "oidc" && oidc) return { identity: await oidc.verifyIdToken(request.token) };
+  if (request.provider === "oidc-code" && oidc) {
+    return { identity: await oidc.exchangeCode(exchangeFor(context, origin, request.ticket), request.answer) };
+  }
   throw notSignedIn("This server does not offer that way of signing in.");
 }
 
-export async function signIn(context: Context, request: SignIn): Promise<Session> {
-  const { identity, isInvitation } = await identify(context, request);
+export async function signIn(context: Context, request: SignIn, origin: string): Promise<Session> {
+  const { identity, isInvitation } = await identify(context, request, origin);
   const token = randomBytes(32).toString("base64url");
   await context.db.transaction(async (tx) => {
     const insert = tx.insert(users).values({ ...identity, carriedThroughFy: fyOf(sydneyDate()) });
