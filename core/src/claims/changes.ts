@@ -42,6 +42,7 @@ export function blankDocument({ id, source, mimeType, createdAt, fileName, sende
     doubtfulFields: [],
     editedFields: [],
     deductions: [],
+    conflicts: [],
     duplicateOf: null,
     locked: false,
     deleted: false,

@@ -11,7 +11,7 @@ import {
   momentSchema,
   pastDateSchema,
 } from "./common";
-import { deductionSchema, MAX_LINE_ITEMS, thingSchema } from "./deduction";
+import { deductionEditSchema, deductionSchema, MAX_LINE_ITEMS, thingSchema } from "./deduction";
 import { evidenceSchema, pageRangeSchema } from "./evidence";
 import { taxRecordSchema } from "./record";
 
@@ -97,6 +97,26 @@ const editableFields = {
   isSecondPurchase: z.boolean(),
 };
 
+export const fieldValuesSchema = z.object(editableFields).partial();
+
+/** Where two devices changed one thing, the document keeps the safer version, and this holds the other. */
+export const conflictSchema = z.discriminatedUnion("kind", [
+  z.object({
+    id: idSchema,
+    kind: z.literal("field"),
+    field: fieldNameSchema.exclude(["lineItems"]),
+    value: z.union([z.string(), z.number(), z.boolean(), z.null()]),
+  }),
+  /** A null `line` was removed. */
+  z.object({ id: idSchema, kind: z.literal("line"), lineId: idSchema, line: lineItemSchema.nullable() }),
+  z.object({ id: idSchema, kind: z.literal("decision"), deductionId: idSchema, choices: deductionEditSchema }),
+  /** A claim on what the other device called a refund, or something else that cannot be claimed. */
+  z.object({ id: idSchema, kind: z.literal("not-purchase"), claim: deductionSchema }),
+  /** A claim that may be for the same money as the other device's. */
+  z.object({ id: idSchema, kind: z.literal("overlap"), claim: deductionSchema, rivalIds: z.array(idSchema) }),
+]);
+export type Conflict = z.infer<typeof conflictSchema>;
+
 export const documentSchema = z.object({
   id: idSchema,
   source: z.enum(["camera", "email", "share"]),
@@ -129,6 +149,7 @@ export const documentSchema = z.object({
   /** Null until the server has judged it. */
   things: z.array(thingSchema).nullable(),
   deductions: z.array(deductionSchema),
+  conflicts: z.array(conflictSchema).default([]),
   /** An earlier document that looks like the same purchase. */
   duplicateOf: idSchema.nullable(),
   /** A stub of a past year's document, for a free user. It holds only deductions that fall in an open year. */

@@ -39,6 +39,7 @@ export const documents = pgTable(
     foreign: jsonb().$type<Document["foreign"]>(),
     lineItems: jsonb().$type<Document["lineItems"]>().notNull(),
     deductions: jsonb().$type<Document["deductions"]>().notNull(),
+    conflicts: jsonb().$type<Document["conflicts"]>().notNull().default([]),
     doubtfulFields: jsonb().$type<Document["doubtfulFields"]>().notNull(),
     editedFields: jsonb().$type<Document["editedFields"]>().notNull(),
     holdsTfn: boolean(),

@@ -1,0 +1,67 @@
+// Merges two devices' line items, line by line and within a line.
+import { linesOf } from "../claims/changes";
+import type { Conflict, Document, LineItem } from "../schemas/document";
+import type { Seen } from "../schemas/seen";
+import { isSame, keysOf, newConflict, unseenClaims } from "./conflicts";
+
+type Line = LineItem | null;
+
+interface Versions {
+  /** The one that the editor started from. */
+  saw: Line;
+  mine: Line;
+  held: Line;
+}
+
+/** `base` with each part that `changed` has altered since `saw`. */
+function withAlterations(base: LineItem, changed: LineItem, saw: LineItem | null): LineItem {
+  const altered = keysOf({ ...saw, ...changed }).filter((key) => changed[key] !== saw?.[key]);
+  return { ...base, ...Object.fromEntries(altered.map((key) => [key, changed[key]])) };
+}
+
+/** `other` is the version that lost, where the two cannot both be had. */
+function mergeLine({ saw, mine, held }: Versions, isClaimedUnseen: boolean): { kept: Line; other?: Line } {
+  if (isSame(mine, saw) || isSame(mine, held)) return { kept: held };
+  if (isSame(held, saw) && (mine || !isClaimedUnseen)) return { kept: mine };
+  // One device removed what the other changed or claimed. Keeping it loses nobody's work.
+  if (!mine || !held) return { kept: mine ?? held, other: null };
+
+  const mineLast = withAlterations(held, mine, saw);
+  const theirsLast = withAlterations(mine, held, saw);
+  if (isSame(mineLast, theirsLast)) return { kept: mineLast };
+  const isMineSafer = mineLast.amountCents < theirsLast.amountCents;
+  return isMineSafer ? { kept: mineLast, other: theirsLast } : { kept: theirsLast, other: mineLast };
+}
+
+/** A line that only the editor has follows the one that they put it under, since a discount belongs to the line above. */
+function orderOf(held: LineItem[], mine: LineItem[]): string[] {
+  const order = held.map(({ id }) => id);
+  mine.forEach(({ id }, index) => {
+    if (!order.includes(id)) order.splice(order.indexOf(mine[index - 1]?.id ?? "") + 1, 0, id);
+  });
+  return order;
+}
+
+const find = (lines: LineItem[], lineId: string) => lines.find(({ id }) => id === lineId) ?? null;
+
+/** Gives the merged lines, and all the line conflicts that are then left. */
+export function mergeLines(document: Document, mine: LineItem[], saw: LineItem[], seen: Seen) {
+  const claimedUnseen = new Set(unseenClaims(document, seen).flatMap(linesOf));
+  // The user's word wins over what was only read.
+  const isOnlyRead = !document.editedFields.includes("lineItems") && claimedUnseen.size === 0;
+  if (isOnlyRead) return { lineItems: mine, conflicts: [] };
+
+  const conflicts: Conflict[] = document.conflicts.filter((conflict) => {
+    if (conflict.kind !== "line") return false;
+    const before = find(saw, conflict.lineId);
+    const isEditedAgain = !isSame(find(mine, conflict.lineId), before);
+    return !isEditedAgain || !(seen.conflictIds.includes(conflict.id) || isSame(conflict.line, before));
+  });
+  const lineItems = orderOf(document.lineItems, mine).flatMap((lineId) => {
+    const versions = { saw: find(saw, lineId), mine: find(mine, lineId), held: find(document.lineItems, lineId) };
+    const { kept, other } = mergeLine(versions, claimedUnseen.has(lineId));
+    if (other !== undefined) conflicts.push(newConflict(document, { kind: "line", lineId, line: other }));
+    return kept ?? [];
+  });
+  return { lineItems, conflicts };
+}
