@@ -66,6 +66,13 @@ it("sends a cropped photo whose cache was emptied while the phone was offline", 
   expect(mockEdits).toContainEqual(["crop", { originX: 750, originY: 0, width: 750, height: 4000 }]);
 });
 
+it("joins pages in the order that they were moved to, also after a kill", async () => {
+  for (const height of [11, 22, 33]) await shoot(height);
+  await drafts().movePage(draft(), 2, 0);
+  await restart();
+  expect(await pageHeights(await save())).toEqual([33, 11, 22]);
+});
+
 it("leaves nothing in the cache or the draft", async () => {
   await shoot(11);
   await save();

@@ -2,6 +2,7 @@ import { useIsFocused } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { View } from "react-native";
 import { goBack, IconButton, Inline, Screen, Text, Touchable } from "@/components/ui";
+import type { Page } from "@/lib/capture/draft";
 import { useImportFiles } from "@/lib/capture/useImportFiles";
 import { CameraPreview, type CameraHandle, type CameraStatus, type Photo } from "@/lib/device/camera";
 import { useAction } from "@/lib/hooks/useAction";
@@ -9,18 +10,20 @@ import { t } from "@/lib/i18n";
 import { makeStyles, space } from "@/lib/theme";
 import { CORNERS, CornerMark } from "./CornerMark";
 import { NoCamera } from "./NoCamera";
+import { PageEnd } from "./PageEnd";
 import { Tool } from "./Tool";
 
 interface Props {
   /** The page being taken, from 1. Null for the first photo of a receipt. */
   page: number | null;
+  pageBefore?: Page;
   savedCount: number;
   torch: boolean;
   onTorch: (on: boolean) => void;
   onPhoto: (photo: Photo) => Promise<void>;
 }
 
-export function CameraStep({ page, savedCount, torch, onTorch, onPhoto }: Props) {
+export function CameraStep({ page, pageBefore, savedCount, torch, onTorch, onPhoto }: Props) {
   const styles = useStyles();
   const camera = useRef<CameraHandle>(null);
   const focused = useIsFocused();
@@ -47,6 +50,7 @@ export function CameraStep({ page, savedCount, torch, onTorch, onPhoto }: Props)
       scroll={false}
       actions={status === "ready" && hasTorch && torchButton}
     >
+      {page && pageBefore && !blocked && <PageEnd page={pageBefore} number={page - 1} />}
       <View style={styles.finder}>
         {/* It stays mounted under the explanation, to start as soon as it is allowed to. */}
         {focused && <CameraPreview ref={camera} torch={torch} onStatus={setStatus} onNoTorch={hideTorch} />}

@@ -58,6 +58,7 @@ export function CaptureFlow({ draft }: { draft: Draft }) {
   return (
     <CameraStep
       page={count > 0 ? step.index + 1 : null}
+      pageBefore={draft.pages[step.index - 1]}
       savedCount={savedCount}
       torch={torch}
       onTorch={setTorch}

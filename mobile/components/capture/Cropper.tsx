@@ -1,13 +1,14 @@
-import { useEffect, useState } from "react";
-import { Image, View } from "react-native";
+import { useState } from "react";
+import { View } from "react-native";
 import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import { Text } from "@/components/ui";
 import type { Page } from "@/lib/capture/draft";
-import { moveCorner, type Corner, type Crop } from "@/lib/capture/framing";
-import { files } from "@/lib/device/files";
+import { moveCorner, turnedSize, type Corner, type Crop } from "@/lib/capture/framing";
+import { usePageUri } from "@/lib/capture/usePageUri";
 import { t } from "@/lib/i18n";
 import { makeStyles, space } from "@/lib/theme";
 import { CORNERS, CornerMark } from "./CornerMark";
+import { TurnedPhoto } from "./TurnedPhoto";
 
 const HANDLE = 56;
 /** Room for the handles, clear of the screen's edges, where a drag means "back". */
@@ -19,12 +20,11 @@ export function Cropper({ page, onCrop }: { page: Page; onCrop: (crop: Crop) => 
   const styles = useStyles();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const [dragged, setDragged] = useState<Crop | null>(null);
-  const [uri, setUri] = useState<string | null>();
-  useEffect(() => void files.uri(page.file).then(setUri, () => setUri(null)), [page.file]);
+  const uri = usePageUri(page);
 
-  const { turns, crop: settled } = page.framing;
+  const settled = page.framing.crop;
   const crop = dragged ?? settled;
-  const [across, down] = turns % 2 ? [page.height, page.width] : [page.width, page.height];
+  const { width: across, height: down } = turnedSize(page, page.framing);
   const scale = Math.max(0, Math.min((room.width - 2 * MARGIN) / across, (room.height - 2 * MARGIN) / down));
   const [width, height] = [across * scale, down * scale];
 
@@ -75,17 +75,7 @@ export function Cropper({ page, onCrop }: { page: Page; onCrop: (crop: Crop) => 
       {!!uri && (
         // The handles lie inside this view's bounds, since Android sends no touch to a child outside them.
         <View style={[styles.stage, { width: width + HANDLE, height: height + HANDLE }]}>
-          <Image
-            source={{ uri }}
-            accessibilityLabel={t("capture.review.photo")}
-            resizeMethod="resize"
-            style={{
-              position: "absolute",
-              width: page.width * scale,
-              height: page.height * scale,
-              transform: [{ rotate: `${turns * 90}deg` }],
-            }}
-          />
+          <TurnedPhoto page={page} uri={uri} scale={scale} />
           <View style={[styles.shade, { width, height }, shade]}>
             <View style={styles.outline} />
           </View>

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from "react-native";
 import { Button, confirm, IconButton, Inline, Screen, toast } from "@/components/ui";
 import { describeError } from "@/lib/api/errors";
-import { framePage, MAX_DRAFT_PAGES, removePage, renderAhead, type Draft } from "@/lib/capture/draft";
+import { framePage, MAX_DRAFT_PAGES, movePage, removePage, renderAhead, type Draft } from "@/lib/capture/draft";
 import { turn, type Framing } from "@/lib/capture/framing";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { useColors } from "@/lib/theme";
 import { Cropper } from "./Cropper";
+import { PhotoAdvice } from "./PhotoAdvice";
 import { Tool } from "./Tool";
 
 interface Props {
@@ -45,6 +46,15 @@ export function ReviewStep({ draft, index, saving, onShow, onShoot, onSave }: Pr
     onShow(Math.max(index - 1, 0));
   });
 
+  const [move] = useAction(async (to: number) => {
+    await movePage(draft, index, to);
+    onShow(to);
+  });
+
+  const moveTool = (icon: "arrow-up" | "arrow-down", label: string, to: number) => (
+    <Tool icon={icon} label={label} disabled={!draft.pages[to]} onPress={() => move(to)} />
+  );
+
   const pageButton = (icon: "arrow-back" | "arrow-forward", label: string, to: number) => (
     <IconButton icon={icon} label={label} color="onHeader" disabled={!draft.pages[to]} onPress={() => onShow(to)} />
   );
@@ -76,6 +86,9 @@ export function ReviewStep({ draft, index, saving, onShow, onShoot, onSave }: Pr
       }
     >
       <View style={[styles.editor, { backgroundColor: colors.viewer }, saving && styles.frozen]}>
+        {page && (
+          <PhotoAdvice page={page} isLast={index === count - 1} onRetake={() => onShoot(index)} onAddPage={addPage} />
+        )}
         <View style={styles.editor}>
           {page && <Cropper key={page.file} page={page} onCrop={(crop) => frame({ ...page.framing, crop })} />}
         </View>
@@ -83,8 +96,14 @@ export function ReviewStep({ draft, index, saving, onShow, onShoot, onSave }: Pr
           <Tool icon="camera-reverse-outline" label={t("capture.review.retake")} onPress={() => onShoot(index)} />
           <Tool icon="refresh" label={t("capture.review.rotate")} onPress={() => page && frame(turn(page.framing))} />
           <Tool icon="duplicate-outline" label={t("capture.review.addPage")} onPress={addPage} />
-          {count > 1 && <Tool icon="trash-outline" label={t("capture.review.remove")} onPress={remove} />}
         </Inline>
+        {count > 1 && (
+          <Inline gap={0} style={{ backgroundColor: colors.header }}>
+            {moveTool("arrow-up", t("capture.review.moveEarlier"), index - 1)}
+            {moveTool("arrow-down", t("capture.review.moveLater"), index + 1)}
+            <Tool icon="trash-outline" label={t("capture.review.remove")} onPress={remove} />
+          </Inline>
+        )}
       </View>
     </Screen>
   );

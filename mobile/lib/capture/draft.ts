@@ -3,7 +3,7 @@ import { Image } from "react-native";
 import type { Photo } from "@/lib/device/camera";
 import { files } from "@/lib/device/files";
 import { newId } from "@/lib/device/ids";
-import { renderJpeg, type Size } from "@/lib/device/image-editor";
+import { readPixels, renderJpeg, type Size } from "@/lib/device/image-editor";
 import { records } from "@/lib/device/records";
 import { discardTemporary } from "@/lib/device/temporary-files";
 import { draftFolder } from "@/lib/store/device-users";
@@ -13,12 +13,13 @@ import { decode, encode, userKeys } from "@/lib/sync/layout";
 import { Refusal } from "@/lib/sync/refusal";
 import { planImage, WHOLE_PICTURE, type Framing } from "./framing";
 import { joinPages } from "./join-pages";
+import { copySize, inspectPhoto, type Flaw } from "./photo";
 
 /** Keeps the PDF well under the limit on a file's size. */
 export const MAX_DRAFT_PAGES = 10;
 
 /** `file` is the photo as it was taken. The framing is applied only when the receipt is saved. */
-export type Page = { file: string; width: number; height: number; framing: Framing };
+export type Page = { file: string; width: number; height: number; framing: Framing; flaw?: Flaw | null };
 
 /** `id` is that of the document it will become, which makes saving it twice harmless. */
 export type Draft = { userId: string; id: string; pages: Page[] };
@@ -70,24 +71,44 @@ export async function discardDraft(userId: string) {
   useDraft.setState({ draft: emptyDraft(userId) });
 }
 
-/** Puts `replacements` in the place of the page at `index`, and then removes that page's photo. */
-async function splicePage(draft: Draft, index: number, ...replacements: Page[]) {
-  const pages = [...draft.pages];
-  const [replaced] = pages.splice(index, 1, ...replacements);
+async function showPages(draft: Draft, pages: Page[]) {
   await write({ ...draft, pages });
   useDraft.setState({ draft: { ...draft, pages } });
+}
+
+/** Puts `replacements` in the place of the page at `index`, and then removes that page's photo. */
+async function splicePage(draft: Draft, index: number, ...replacements: Page[]) {
+  await showPages(draft, draft.pages.toSpliced(index, 1, ...replacements));
+  const replaced = draft.pages[index];
   if (replaced) await files.remove(replaced.file);
+}
+
+async function uriOf(page: Page) {
+  const uri = await files.uri(page.file);
+  if (!uri) throw new Refusal("file_missing");
+  return uri;
+}
+
+async function inspected(page: Page): Promise<Page> {
+  const { crop, flaw } = inspectPhoto(await readPixels(await uriOf(page), copySize));
+  return { ...page, framing: { turns: 0, crop }, flaw };
 }
 
 /** Makes the photo the page at `index`: a retake, or with an index past the end, a new page. */
 export async function keepPhoto(draft: Draft, index: number, { uri, width, height }: Photo) {
-  const page = { file: `${draftFolder(draft.userId)}/${newId()}.jpg`, width, height, framing: WHOLE_PICTURE };
-  await files.save(page.file, uri).finally(() => discardTemporary(uri));
+  const taken = { file: `${draftFolder(draft.userId)}/${newId()}.jpg`, width, height, framing: WHOLE_PICTURE };
+  await files.save(taken.file, uri).finally(() => discardTemporary(uri));
+  await write({ ...draft, pages: draft.pages.toSpliced(index, 1, taken) });
+  // The photo is safe by now, and one that cannot be inspected is only left whole.
+  const page = await inspected(taken).catch(() => taken);
   await splicePage(draft, index, page);
   renderAhead(page);
 }
 
 export const removePage = (draft: Draft, index: number) => splicePage(draft, index);
+
+export const movePage = (draft: Draft, from: number, to: number) =>
+  showPages(draft, draft.pages.toSpliced(from, 1).toSpliced(to, 0, ...draft.pages.slice(from, from + 1)));
 
 /** Shows at once, so that a dragged corner does not jump back while the record is written. */
 export function framePage(draft: Draft, index: number, framing: Framing) {
@@ -99,11 +120,7 @@ export function framePage(draft: Draft, index: number, framing: Framing) {
 /** A change of framing makes a new page object, so an entry is never stale. */
 const rendered = new WeakMap<Page, Promise<Uint8Array>>();
 
-async function render(page: Page) {
-  const uri = await files.uri(page.file);
-  if (!uri) throw new Refusal("file_missing");
-  return renderJpeg(uri, (size) => planImage(size, page.framing));
-}
+const render = async (page: Page) => renderJpeg(await uriOf(page), (size) => planImage(size, page.framing));
 
 /** Starts on a page while the user is still looking at it, so that Save has only to write. */
 export function renderAhead(page: Page) {

@@ -10,7 +10,7 @@ export const WHOLE_PICTURE: Framing = { turns: 0, crop: { left: 0, top: 0, right
 
 export type Corner = { x: "left" | "right"; y: "top" | "bottom" };
 
-const SMALLEST_CROP = 0.1;
+export const SMALLEST_CROP = 0.1;
 
 /** At this size a page is about 600 KB, and a till receipt's print is some 30 pixels high. */
 const MAX_PIXELS = 4_000_000;
@@ -27,6 +27,9 @@ const turnCrop = ({ left, top, right, bottom }: Crop): Crop => ({
 
 /** A quarter turn clockwise. The crop stays on the same part of the receipt. */
 export const turn = ({ turns, crop }: Framing): Framing => ({ turns: (turns + 1) % 4, crop: turnCrop(crop) });
+
+export const turnedSize = ({ width, height }: Size, { turns }: Framing): Size =>
+  turns % 2 ? { width: height, height: width } : { width, height };
 
 const clamp = (value: number, least: number, most: number) => Math.min(Math.max(value, least), most);
 
