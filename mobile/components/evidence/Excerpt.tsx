@@ -29,7 +29,7 @@ export function Excerpt({ document, region, label, size }: Props) {
   const colors = useColors();
   const { uri, failed, isStandIn } = useDocumentImage(document, { page: region.page, size: "full" });
   const pages = document.pageCount ?? 1;
-  if (failed) return null;
+  if (failed) return <Text color="muted">{t("evidence.noPicture")}</Text>;
   return (
     <View style={styles.excerpt}>
       <View accessible role="img" aria-label={label} style={[styles.frame, { height: HEIGHTS[size] }]}>

@@ -5,8 +5,8 @@ interface Size {
   height: number;
 }
 
-/** The height, in points, at which a line of print is easy to read. */
-const LINE_HEIGHT = 22;
+/** The heights, in points, at which a line of print is easy to read and can only just be read. */
+const LINE_HEIGHT = { easy: 22, least: 12 };
 /** The most of the window that the region may fill. */
 const FILL = 0.92;
 
@@ -16,16 +16,18 @@ function offsetFor(middle: number, page: number, window: number): number {
   return Math.min(0, Math.max(window - page, window / 2 - middle * page));
 }
 
-/** How to size and place a page behind a window, so that the region shows whole and enlarged. */
+/** How to size and place a page behind a window, so that the region shows enlarged. */
 export function placePage(region: Region, aspectRatio: number, window: Size) {
-  const readable = (LINE_HEIGHT / region.height) * aspectRatio;
-  const widest = (FILL * window.width) / region.width;
-  const width = Math.max(Math.min(readable, widest), window.width);
+  const widthFor = (lineHeight: number) => (lineHeight / region.height) * aspectRatio;
+  const fitting = Math.min(widthFor(LINE_HEIGHT.easy), (FILL * window.width) / region.width);
+  const width = Math.max(fitting, widthFor(LINE_HEIGHT.least), window.width);
   const height = width / aspectRatio;
+  // Of a line that is too long to be read whole, the end is shown, where its amount is.
+  const shown = Math.min(region.width, (FILL * window.width) / width);
   return {
     width,
     height,
-    left: offsetFor(region.left + region.width / 2, width, window.width),
+    left: offsetFor(region.left + region.width - shown / 2, width, window.width),
     top: offsetFor(region.top + region.height / 2, height, window.height),
   };
 }
