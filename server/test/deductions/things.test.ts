@@ -19,6 +19,8 @@ describe("a dear line is equipment whatever else it mentions", () => {
     ["Standing desk including installation", 20],
     ["Colour laser printer duplex printing", 5],
     ["Ex-hire generator", 5],
+    ["Laptop and antivirus software subscription bundle", 2],
+    ["Laptop 3 year onsite repair cover", 2],
     ["M18 cordless crown stapler", 3],
     ["Mitre saw 305mm blade", 7],
     ["Video conference system", 4],
@@ -92,6 +94,9 @@ it.each([
   ["iPhone 15 charging cable", "Corner Store", "phone-accessories"],
   ["Soundbar audio dongle", "Corner Store", "appliance"],
   ["LEGO police training academy", "Corner Store", "toys"],
+  ["Flash memory camcorder", "Corner Store", "camera"],
+  ["Pacvac backpack", "Central Cleaning Supplies", "cleaning-equipment"],
+  ["Brava ultra pad", "Coles", "groceries"],
   ["Orange highlighter", "Coles", "stationery"],
 ])("finds the thing in %s", (item, merchant, kind) => {
   expect(thing(item, 40, merchant).kind).toBe(kind);
@@ -101,6 +106,7 @@ describe("vehicles", () => {
   it.each([
     ["Used 2019 Toyota Corolla hatch, 12 months rego, new tyres", 16000, 8],
     ["2008 Holden sedan", 3000, 8],
+    ["Volkswagen Golf 110TSI", 39000, 8],
     ["Isuzu single cab ute 3.0L diesel", 52000, 7.5],
     ["Kawasaki 650 motorcycle", 9000, 7],
   ])("%s is a purchase", (item, dollars, years) => {
@@ -114,6 +120,7 @@ describe("vehicles", () => {
     ["Comprehensive insurance - Toyota Camry", 1800],
     ["Vehicle registration renewal", 900],
     ["Car lease", 1600],
+    ["Windscreen supply and fit", 1250],
     ["Interest charged on car loan", 5400],
   ])("%s is a running cost", (item, dollars) => {
     expect(thing(item, dollars)).toMatchObject({ role: "vehicle-cost", life: null });

@@ -15,13 +15,17 @@ export interface Sale {
 const isOneWord = ({ start, end }: Match) => end - start === 1;
 const namesEquipment = (term: Match) => term.strength > Strength.weak && kindFor(term.id).lifeYears !== undefined;
 
-/** A word that only describes the next one, and makes no sense as the thing sold. */
+/** A word that makes no sense as the thing sold. */
 function isStray(term: Match, { title, sellerKind, isDear }: Sale): boolean {
-  if (!isOneWord(term) || !describesNextWord(term, title)) return false;
-  if (kindFor(term.id).form !== "service") return false;
+  const { form, category, department } = kindFor(term.id);
+  // "Ultrathin pads" from a supermarket
+  if (term.strength === Strength.weak && term.start > 0 && category !== "none") return sellerKind.department === "food";
+  if (form !== "service" || !isOneWord(term) || !describesNextWord(term, title)) return false;
   // "Video conference system"
   if (cuesIn(title, "machine").some(({ start }) => start === term.end)) return true;
-  return isDear && (sellerKind.department !== undefined || title.written.some(isMeasure));
+  // "Training manikin"
+  const sellsOtherGoods = sellerKind.department !== undefined && sellerKind.department !== department;
+  return isDear && (sellsOtherGoods || title.written.some(isMeasure));
 }
 
 /** Leaves out what comes with the thing. */
@@ -44,6 +48,12 @@ function strongest(terms: Match[], title: Title): Match | undefined {
   return isVague && terms[0]?.start === 0 ? terms[0] : term;
 }
 
+/** However long, a term that runs straight into equipment's name describes it: "Flash memory camcorder". */
+function equipmentAfter(term: Match, terms: Match[], { title }: Sale): Match | undefined {
+  if (term.strength === Strength.decisive || !describesNextWord(term, title)) return undefined;
+  return terms.find((next) => next.start === term.end && namesEquipment(next) && !describesNextWord(next, title));
+}
+
 /** Equipment's name is followed by its features: "Printer duplex printing", "Laptop 16GB backlit keyboard". */
 function equipmentBefore(term: Match, terms: Match[], { title, isDear }: Sale): Match | undefined {
   const { lifeYears, form } = kindFor(term.id);
@@ -59,26 +69,41 @@ function equipmentBefore(term: Match, terms: Match[], { title, isDear }: Sale): 
   return mayBeFeature ? equipment : undefined;
 }
 
-/** A vague word gives way when the other words and the shop agree on something else: "Rice paper rolls". */
-function outvoting(term: Match, terms: Match[], { title, sellerKind }: Sale): Match | undefined {
-  const isFollowed = terms.some(({ start }) => start >= term.end && start < (title.phraseEnds[0] ?? 0));
-  const isVague = term.strength === Strength.weak || isFollowed || (isOneWord(term) && describesNextWord(term, title));
-  if (!isVague || term.strength === Strength.decisive) return undefined;
-  // A course or a garment is not outvoted by the words for its subject or its wearer's trade.
-  if (term.strength > Strength.weak && !kindFor(term.id).department) return undefined;
+const isSameSort = (one: Kind, other: Kind) =>
+  one.id === other.id || (one.department !== undefined && one.department === other.department);
+
+/** The best term of the sort that most of the words and the shop agree on, if that is not this term's. */
+function rivalOf(term: Match, terms: Match[], sellerKind: Kind) {
   const voters = [sellerKind, ...terms.map(({ id }) => kindFor(id))];
-  const votesFor = ({ id }: Match) =>
-    voters.filter((voter) => voter.id === id || (voter.department && voter.department === kindFor(id).department))
-      .length;
-  const most = Math.max(...terms.map(votesFor));
-  const rival = bestMatch(terms.filter((other) => votesFor(other) === most));
-  // A thing that is named outright gives way only to a later word, or to a clear majority.
-  const isClose = term.strength > Strength.weak && most < 3 && (rival?.start ?? 0) < term.start;
-  return most > votesFor(term) && !isClose ? rival : undefined;
+  const votesFor = ({ id }: Match) => voters.filter((voter) => isSameSort(voter, kindFor(id))).length;
+  const votes = Math.max(...terms.map(votesFor));
+  const rival = bestMatch(terms.filter((other) => votesFor(other) === votes));
+  return rival && votes > votesFor(term) ? { rival, votes } : undefined;
+}
+
+/** A word gives way when the others and the shop agree on something else: "Rice paper rolls". */
+function outvoting(term: Match, terms: Match[], { title, sellerKind }: Sale): Match | undefined {
+  const outvoted = term.strength === Strength.decisive ? undefined : rivalOf(term, terms, sellerKind);
+  if (!outvoted || term.strength === Strength.weak) return outvoted?.rival;
+  const { rival, votes } = outvoted;
+  const [kind, rivalKind] = [kindFor(term.id), kindFor(rival.id)];
+  // A course or a garment is not outvoted by the words for its subject or its wearer's trade.
+  if (!kind.department && !kind.lifeYears) return undefined;
+
+  // A maker and its dealer know their own goods: a "Pacvac backpack" is a vacuum.
+  const isDealersBrand = rival.start === 0 && rival.strength === Strength.weak && isSameSort(sellerKind, rivalKind);
+  if (isDealersBrand && namesEquipment(term) && ![kind, rivalKind].some(({ category }) => category === "none")) {
+    return rival;
+  }
+  const isFollowed = terms.some(({ start }) => start >= term.end && start < (title.phraseEnds[0] ?? 0));
+  const isDescriptive = isFollowed || (isOneWord(term) && describesNextWord(term, title));
+  return isDescriptive && (votes > 2 || rival.start > term.start) ? rival : undefined;
 }
 
 export function headNounOf(sale: Sale): Match | undefined {
   const terms = candidatesIn(sale);
   const term = strongest(terms, sale.title);
-  return term && (equipmentBefore(term, terms, sale) ?? outvoting(term, terms, sale) ?? term);
+  if (!term) return undefined;
+  const corrections = [equipmentAfter, equipmentBefore, outvoting].map((correct) => correct(term, terms, sale));
+  return corrections.find(Boolean) ?? term;
 }

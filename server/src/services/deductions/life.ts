@@ -65,7 +65,7 @@ function isPlainlyNotKept(finding: Finding): boolean {
   // Several cheap garments are not equipment, though together they pass the limit.
   if (kind.category === "D3") return !isDearEach;
   const isSupply = kind.form === "consumable" || hasCue(title, "supply");
-  if (!isSupply || !headNoun || !isNamed(finding)) return false;
+  if (!isSupply || !headNoun || headNoun.respelled || !isNamed(finding)) return false;
   // "Concrete screed" may be a machine. "Diesel premium" is still fuel.
   const isLastTerm = title.terms.at(-1)?.start === headNoun.start;
   const describesUnknownThing = isLastTerm && describesNextWord(headNoun, title) && kind.role !== "vehicle-cost";

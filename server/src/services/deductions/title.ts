@@ -29,7 +29,16 @@ export interface Title extends Wording {
 }
 
 const PAUSE = /(?=\s(?:for|suits?|fits|to|at|by|in|[-–—|])\s|,(?!\d)|[:(])/i;
-const EXTRAS = /\s(?:with|w\/|incl?\.?|includes|including|bonus|\+)\s|[-,(]\s?(?:free|bonus|plus|with|incl\w*)\s/i;
+const EXTRAS = new RegExp(
+  [
+    /\s(?:with|w\/|incl?\.?|includes|including|bonus|\+)\s/,
+    /[-,(]\s?(?:free|bonus|plus|with|incl\w*)\s/,
+    /(?:,|\s-|\sand)\s[^,]{1,60}\s(?:included|bundle)\b/,
+  ]
+    .map(({ source }) => source)
+    .join("|"),
+  "i",
+);
 
 export function titleOf(description: string): Title {
   const wording = read(description);

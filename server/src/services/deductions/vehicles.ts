@@ -29,7 +29,8 @@ export function vehicleOrItsCost(finding: Finding, costCents: number | null): Ki
 
   if (costCents !== null && costCents > DEAREST_RUNNING_COST_CENTS) {
     const isFromDealer = sellerKind.id === RUNNING_COST && (evidence === "shop" || !isMotoring);
-    const isNamedVehicle = isMotoring ? names > 0 : names > 1 && headNoun?.strength !== Strength.decisive;
+    const isVague = isMotoring || headNoun?.strength === Strength.weak;
+    const isNamedVehicle = names > (isVague ? 0 : 1) && (isMotoring || headNoun?.strength !== Strength.decisive);
     return isNamedVehicle || isFromDealer ? kindFor(VEHICLE) : otherwise;
   }
   const isVehicle = kind.id === VEHICLE || (kind.id === FUEL && names > 1);
