@@ -70,7 +70,8 @@ export function applyReading(document: StoredDocument, reading: Reading, keys: K
     pageCount: reading.pageCount,
     pageRange: reading.laterParts.length > 0 ? { first: 1, last: reading.pageCount } : document.pageRange,
     layout: storableLayout(reading.layout, fields.lineItems),
-    holdsTfn: holdsTfn(reading.text),
+    // It is true of the file, so of every invoice in it.
+    holdsTfn: holdsTfn(reading.text) || holdsTfn(reading.laterText) || !!(document.pageRange && document.holdsTfn),
     rawText: storableText(maskText(reading.text), MAX_TEXT_LENGTH),
   };
 }

@@ -16,6 +16,8 @@ type Attempt = ReturnType<typeof interpret>;
 
 const rowsOf = (boxesByPage: TextBox[][]) => boxesByPage.flatMap((boxes, index) => buildRows(boxes, index + 1));
 
+const unusedRows = (pages: Page[]) => rowsOf(pages.map((page) => page.unusedLayer ?? [])).map(({ row }) => row);
+
 const totalOf = (fields: ReceiptFields) => fields.foreign?.totalCents ?? fields.totalCents;
 
 /** An Australian seller's name with no ABN may be the customer's, under a letterhead that holds both. */
@@ -69,12 +71,12 @@ export async function interpretFile(file: OpenedFile, today: CalendarDate, hints
   const first = interpret(boxesByPage, today, hints, placedByPage.slice(0, pages.length).flat());
   const best = await bestAttempt(pages, first, today, hints);
 
-  const unused = rowsOf(pages.map((page) => page.unusedLayer ?? [])).map(({ row }) => row);
   return {
-    text: toText([...best.rows, ...unused]),
+    text: toText([...best.rows, ...unusedRows(pages)]),
     pageCount: pages.length,
     fields: best.fields,
     layout: locate(pages, best.boxesByPage, best.placed, best),
     laterParts: parts.slice(1),
+    laterText: toText([...rowsByPage.slice(pages.length).flat(), ...unusedRows(file.pages.slice(pages.length))]),
   };
 }

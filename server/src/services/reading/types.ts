@@ -39,6 +39,8 @@ export interface Reading {
   layout: Layout;
   /** The pages of each further invoice, which are left for readings of their own. */
   laterParts: PageRange[];
+  /** The rows of those pages, not yet masked. */
+  laterText: string;
 }
 
 export interface PreviewView {
