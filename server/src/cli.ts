@@ -39,6 +39,11 @@ const COMMANDS: Record<string, Command> = {
     does: "unpack a backup into an empty DATA_DIR",
     run: async ([file = ""]) => (await import("./commands/backup")).restore(file),
   },
+  move: {
+    takes: [],
+    does: "copy the embedded database to DATABASE_URL, and its files to S3_BUCKET",
+    run: async () => (await import("./commands/move")).move(),
+  },
   "ai-stand-in": {
     takes: ["[DELAY_MS|FAILURE]"],
     does: "run a pretend AI provider that prints what it is sent",

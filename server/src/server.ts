@@ -13,6 +13,7 @@ import { createAiClient } from "./services/ai/client";
 import { startMailListener } from "./services/inbox/listener";
 import { openInstallation } from "./services/installation.service";
 import { startReader } from "./services/reading/reader";
+import { refuseToStartOnFullDisk, watchDisk } from "./services/storage/disk-space";
 import { openStorage } from "./services/storage/storage.service";
 
 const REQUEST_DRAIN_MS = 10_000;
@@ -29,6 +30,9 @@ export interface RunningServer {
 }
 
 async function openContext(settings: Settings, log: Logger, stopping: AbortSignal, onStop: OnStop): Promise<Context> {
+  refuseToStartOnFullDisk(settings);
+  onStop(watchDisk(settings, log));
+
   // The reader warms up while the database opens. Without the worker role it only draws previews.
   const warmingReader = startReader({ workers: settings.ROLES.includes("worker") ? settings.READER_THREADS : 1 });
   warmingReader.catch(() => {});

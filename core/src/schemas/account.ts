@@ -73,6 +73,8 @@ export type Session = z.infer<typeof sessionSchema>;
 /** `GET /health`. It is public, and tells the app how to sign in. */
 export const healthSchema = z.object({
   status: z.literal("ok"),
+  /** While it is full, the server takes no new data. */
+  disk: z.enum(["ok", "full"]).default("ok"),
   signIn: z.discriminatedUnion("provider", [
     z.object({ provider: z.literal("local") }),
     z.object({ provider: z.literal("oidc"), issuer: z.string(), clientId: z.string() }),

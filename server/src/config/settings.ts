@@ -31,6 +31,8 @@ const settingsSchema = z.object({
   WEB_DIR: path.default(fileURLToPath(new URL("../../../mobile/dist", import.meta.url))),
   ROLES: listOf(oneOf(ROLES)).default([...ROLES]),
   READER_THREADS: wholeNumber(1, 64).default(Math.min(availableParallelism(), 6)),
+  MIN_FREE_MB: wholeNumber(50, 1_000_000).default(100),
+  DAILY_ALLOWANCE_MB: wholeNumber(1, 1_000_000).default(3000),
   LOG_LEVEL: oneOf(["error", "warn", "info", "http"]).default("info"),
   TRUST_PROXY: wholeNumber(0, 10).default(0),
   CORS_ORIGINS: listOf(webAddress).default([]),

@@ -37,6 +37,12 @@ const QUEUE_OPTIONS = {
 
 const TICK_MS = 2000;
 
+export async function unfinishedJobs(db: Db) {
+  const { rows } = await db.execute(sql`
+    select name, data, priority from pgboss.job where state < 'completed' and name in ${JOB_NAMES} order by created_on`);
+  return rows as { name: JobName; data: JobData[JobName]; priority: number }[];
+}
+
 export type Jobs = Awaited<ReturnType<typeof startJobs>>;
 
 export async function startJobs({ queueOptions }: Connection, log: Logger) {

@@ -4,8 +4,10 @@ import { ZodError } from "zod";
 import type { Logger } from "../config/logger";
 import { ApiError, refusedFile } from "../services/api-error";
 import { isOutage, Outage } from "../services/outage";
+import { DiskFull } from "../services/storage/disk-space";
 
 const OUTAGE_RETRY_SECONDS = 5;
+const FULL_DISK_RETRY_SECONDS = 30;
 
 function fromSchemaIssue({ issues: [issue] }: ZodError): ApiError {
   const field = issue?.path.join(".");
@@ -25,9 +27,12 @@ function fromExpress(status: number, request: Request): ApiError {
 function asApiError(error: unknown, request: Request): ApiError {
   if (error instanceof ApiError) return error;
   if (error instanceof ZodError) return fromSchemaIssue(error);
+  if (error instanceof DiskFull) {
+    return new ApiError(503, "disk_full", `${error.message}. Try again later.`, FULL_DISK_RETRY_SECONDS);
+  }
   if (isOutage(error)) {
     const cause = error instanceof Outage ? error.message : "The database is unavailable";
-    return new ApiError(503, "unavailable", `${cause}. Try again shortly.`);
+    return new ApiError(503, "unavailable", `${cause}. Try again shortly.`, OUTAGE_RETRY_SECONDS);
   }
   const { status = 500 } = error as { status?: number };
   return status < 500
@@ -39,9 +44,11 @@ export const replyWithError =
   (log: Logger): ErrorRequestHandler =>
   (error, request, response, next) => {
     if (response.headersSent) return next(error);
-    const { status, code, message } = asApiError(error, request);
-    if (status >= 500) log.error("request failed", { requestId: response.locals.requestId, error });
-    if (status === 503) response.set("Retry-After", String(OUTAGE_RETRY_SECONDS));
+    const { status, code, message, retryAfterSeconds } = asApiError(error, request);
+    // A full disk is logged once, and not for each request that it turns away.
+    if (status >= 500 && code !== "disk_full")
+      log.error("request failed", { requestId: response.locals.requestId, error });
+    if (retryAfterSeconds) response.set("Retry-After", String(retryAfterSeconds));
     response.status(status).type("json");
     response.json({ error: { code, message } } satisfies ErrorReply);
   };

@@ -1,7 +1,9 @@
 import { FILE_EXTENSIONS, storedFileSchema } from "@tax-receipts/core";
 import { z } from "zod";
-import { loadFile, openLink, renderPreview } from "../services/documents/file.service";
+import { requireUploadAllowance, spendAllowance } from "../services/allowance.service";
+import { loadFile, openLink } from "../services/documents/file.service";
 import { attachFile } from "../services/documents/intake.service";
+import { previewOf } from "../services/documents/preview.service";
 import { route } from "./route";
 
 // A missing part is refused like an expired link, and only after the owner has been checked.
@@ -14,9 +16,13 @@ export const fileRoutes = [
     summary: "Upload the file. The reply comes once it and its analysis job are durable.",
     binary: "body",
     reply: storedFileSchema,
-    handle: async ({ context, account, id, request }) => ({
-      sha256: await attachFile(context, account.user.id, id, request.body ?? new Uint8Array()),
-    }),
+    async handle({ context, account: { user }, id, request }) {
+      const bytes: Uint8Array = request.body ?? new Uint8Array();
+      await requireUploadAllowance(context, user.id);
+      const sha256 = await attachFile(context, user.id, id, bytes);
+      await spendAllowance(context, "upload", user.id, bytes.length);
+      return { sha256 };
+    },
   }),
   route({
     method: "get",
@@ -41,7 +47,7 @@ export const fileRoutes = [
     binary: "reply",
     async handle({ context, account, id, query, response }) {
       const document = await openLink(context, account, id, query);
-      response.type("image/jpeg").send(await renderPreview(context, document, query));
+      response.type("image/jpeg").send(await previewOf(context, document, query));
     },
   }),
 ];

@@ -6,15 +6,20 @@ import type { Db } from "../db/types";
 
 const { hits, resetsAt } = rateCounters;
 
+interface Count {
+  hits: number;
+  resetsAt: string;
+}
+
 const upsertHit = preparedOnce((db) => {
   const lapsed = lt(resetsAt, sql.placeholder("now"));
   return db
     .insert(rateCounters)
-    .values({ key: sql.placeholder("key"), hits: 1, resetsAt: sql.placeholder("resetsAt") })
+    .values({ key: sql.placeholder("key"), hits: sql.placeholder("hits"), resetsAt: sql.placeholder("resetsAt") })
     .onConflictDoUpdate({
       target: rateCounters.key,
       set: {
-        hits: sql`case when ${lapsed} then 1 else ${hits} + 1 end`,
+        hits: sql`case when ${lapsed} then 0 else ${hits} end + excluded.hits`,
         resetsAt: sql`case when ${lapsed} then excluded.resets_at else ${resetsAt} end`,
       },
     })
@@ -22,11 +27,17 @@ const upsertHit = preparedOnce((db) => {
     .prepare("upsert_hit");
 });
 
-/** Counts one hit in a fixed window. The count is in the database, so that a limit holds across processes. */
-export async function countHit(db: Db, key: string, windowMs: number): Promise<{ hits: number; resetsAt: string }> {
-  const first = { hits: 1, resetsAt: new Date(Date.now() + windowMs).toISOString() };
+/** Counts a hit in a fixed window. The count is in the database, so that a limit holds across processes. */
+export async function countHit(db: Db, key: string, windowMs: number, weight = 1): Promise<Count> {
+  const first = { hits: weight, resetsAt: new Date(Date.now() + windowMs).toISOString() };
   const [counted = first] = await upsertHit(db).execute({ ...first, key, now: now() });
   return counted;
+}
+
+/** The count may be of a window that has passed. */
+export async function findHits(db: Db, key: string): Promise<Count | undefined> {
+  const [found] = await db.select({ hits, resetsAt }).from(rateCounters).where(eq(rateCounters.key, key));
+  return found;
 }
 
 export async function uncountHit(db: Db, key: string): Promise<void> {

@@ -62,13 +62,16 @@ describe("a server on its own folder", () => {
     expect(await user.download(id)).toEqual(bytes);
   });
 
-  test("is restored from a backup into an empty folder, with the same totals and bytes", async () => {
+  test("is backed up while it works, and restored into an empty folder with the same totals and bytes", async () => {
     const [documents, bytes] = [await user.documents(), await user.download(claimed.id)];
     const { cursor } = await user.must("GET", "/documents");
     const [archive, DATA_DIR] = [join(scratchFolder(), "backup.tgz"), temporaryFolder()];
-    expect(await cli(["backup", archive])).toEqual(refusal("stop it first"));
+    const [busy, file] = [await server.newUser(), await invoice()];
+    const acknowledged = await busy.upload(file);
+    const backup = runCli(["backup", archive], server.env);
+    while (backup.child.exitCode === null) await busy.upload(file);
+    expect(await backup.exited).toMatchObject({ code: 0 });
     expect(await server.stop()).toMatchObject({ code: 0 });
-    expect(await cli(["backup", archive])).toMatchObject({ code: 0 });
 
     expect(await cli(["restore", archive])).toEqual(refusal("is not empty"));
     fs.writeFileSync(`${archive}.cut`, fs.readFileSync(archive).subarray(0, 100_000));
@@ -80,6 +83,10 @@ describe("a server on its own folder", () => {
     const there = client(restored.url, user.token);
     expect([await there.documents(), await there.download(claimed.id)]).toEqual([documents, bytes]);
     expect((await there.must("GET", `/documents?since=${cursor}`)).restarted).toBe(true);
+    const busyThere = client(restored.url, busy.token);
+    const stored = (await busyThere.documents()).filter(({ sha256 }) => sha256).map(({ id }) => id);
+    expect(stored).toContain(acknowledged);
+    for (const id of stored) expect(await busyThere.download(id)).toEqual(file);
   }, 120_000);
 
   test("never replaces a missing or wrong file key", async () => {

@@ -3,7 +3,6 @@ import type { DocumentDetail } from "@tax-receipts/core";
 import { isSameSecret } from "../../config/keys";
 import type { Context } from "../../context";
 import type { Account } from "../accounts/account.service";
-import { AnalysisError } from "../analysis-error";
 import { ApiError, needsSubscription, notFound } from "../api-error";
 import type { ReceiptFile } from "../reading/types";
 import { fileKey } from "./file-keys";
@@ -15,12 +14,6 @@ const LINK_LIFE_MS = 5 * 60_000;
 export interface FileLink {
   expires: number;
   signature: string;
-}
-
-interface PreviewRequest {
-  page: number;
-  width: number;
-  upright: boolean;
 }
 
 const signatureOf = ({ keys }: Context, id: string, expires: number) => keys.sign("file link", id, String(expires));
@@ -68,18 +61,4 @@ export async function openLink(
   }
   if (!mayOpenFile(account, document)) throw needsSubscription();
   return document;
-}
-
-export async function renderPreview(
-  context: Context,
-  document: StoredDocument,
-  { page, width, upright }: PreviewRequest,
-) {
-  const file = await loadFile(context, document);
-  const frame = upright ? document.layout?.frames[page - 1] : undefined;
-  try {
-    return await context.reader.preview(file, { page, width, frame });
-  } catch (error) {
-    throw error instanceof AnalysisError ? new ApiError(422, error.code, "This page cannot be shown.") : error;
-  }
 }

@@ -5,7 +5,9 @@ import { listen } from "../../config/listen";
 import type { Settings } from "../../config/settings";
 import { SetupError } from "../../config/setup-error";
 import type { Context } from "../../context";
+import { secondsUntilAllowed, spendAllowance } from "../allowance.service";
 import { countHit } from "../rate-counter.service";
+import { isDiskFull } from "../storage/disk-space";
 import { findRecipient } from "./address.service";
 import { SmtpRefusal, takeMessage } from "./intake";
 import { LIMITS } from "./limits";
@@ -42,9 +44,18 @@ export async function startMailListener(context: Context) {
   async function admitRecipient(address: string, envelope: SMTPServerEnvelope) {
     const userId = await findRecipient(db, settings.INBOX_DOMAIN, address);
     if (!userId) throw new SmtpRefusal(550, "No such address here");
+    if (isDiskFull(settings)) throw new SmtpRefusal(451, "The server is out of storage space, try again later");
+    if ((await secondsUntilAllowed(context, "mail", userId)) > 0) {
+      throw new SmtpRefusal(450, "This address has had its limit of mail for today, try again later");
+    }
     const { hits } = await countHit(db, `mail:${userId}`, HOUR_MS);
     if (hits > LIMITS.mailPerHour) throw new SmtpRefusal(450, "Too much mail for this address, try again later");
     recipients.set(envelope, (recipients.get(envelope) ?? new Set<string>()).add(userId));
+  }
+
+  async function store(userIds: string[], raw: Buffer) {
+    await spoolMessage(context, userIds, raw);
+    for (const userId of userIds) await spendAllowance(context, "mail", userId, raw.length);
   }
 
   /** Any fault of ours is a 4xx, so that the sender keeps the message. */
@@ -75,8 +86,10 @@ export async function startMailListener(context: Context) {
     onClose: (session) => void sessions.delete(session),
     onRcptTo: ({ address }, { envelope }, reply) => answer(admitRecipient(address, envelope), reply),
     onData(stream, { envelope }, reply) {
-      const store = (raw: Buffer) => spoolMessage(context, [...(recipients.get(envelope) ?? [])], raw);
-      answer(takeMessage(stream, store), reply);
+      answer(
+        takeMessage(stream, (raw) => store([...(recipients.get(envelope) ?? [])], raw)),
+        reply,
+      );
     },
   });
   // Dropped connections and failed handshakes are everyday events on port 25.

@@ -1,4 +1,3 @@
-import { join } from "node:path";
 import type { Keys } from "../../config/keys";
 import type { Settings } from "../../config/settings";
 import { Outage } from "../outage";
@@ -7,16 +6,14 @@ import { diskStorage } from "./disk";
 import type { Storage } from "./types";
 
 function asOutage(cause: unknown): never {
-  throw new Outage("File storage is unavailable", { cause });
+  throw cause instanceof Outage ? cause : new Outage("File storage is unavailable", { cause });
 }
 
 /** Encrypted storage, in the bucket when one is set and otherwise on disk. */
 export async function openStorage(settings: Settings, keys: Keys): Promise<Storage> {
   const { encrypt, decrypt } = await createCipher(keys);
   // The S3 library is slow to load, so only those who use it wait for it.
-  const store = settings.S3_BUCKET
-    ? await (await import("./bucket")).bucketStorage(settings)
-    : diskStorage(join(settings.DATA_DIR, "files"));
+  const store = settings.S3_BUCKET ? await (await import("./bucket")).bucketStorage(settings) : diskStorage(settings);
 
   return {
     put: async (key, bytes) => store.put(key, await encrypt(key, bytes)).catch(asOutage),
