@@ -55,6 +55,7 @@ function isOpen(document: Document, conflict: Conflict): boolean {
       return held !== undefined && !isSame(pick(held, keysOf(conflict.choices)), conflict.choices);
     }
     case "not-purchase":
+    case "lines-gone":
     case "overlap":
       return !isPurchase(document) || deductionOf(conflict.claim.id)?.userDecision !== conflict.claim.userDecision;
   }

@@ -1,5 +1,5 @@
 // Merges a decision on a deduction with what another device has decided on the same receipt.
-import { completeDeduction, editDeduction, putDeduction } from "../claims/changes";
+import { completeDeduction, editDeduction, linesOf, putDeduction } from "../claims/changes";
 import { isUsersOwn } from "../claims/pricing";
 import type { Deduction, DeductionEdit, DeductionInput } from "../schemas/deduction";
 import type { Conflict, Document } from "../schemas/document";
@@ -26,6 +26,12 @@ function rivalsOf(mine: Deduction, before: Document, after: Document, seen: Seen
   });
 }
 
+/** Lines that a new reading has replaced are another matter: a decision outlives those. */
+const lacksLinesOf = (claim: Deduction, { editedFields, lineItems }: Document) =>
+  !claim.carried &&
+  editedFields.includes("lineItems") &&
+  linesOf(claim).some((lineId) => !lineItems.some(({ id }) => id === lineId));
+
 /** `after` is the document with the decision made. If the claim cannot safely stand, it waits in a conflict instead. */
 function unlessClashing(before: Document, after: Document, wanted: Deduction, seen: Seen): Document {
   const claim = find(after, wanted.id) ?? wanted;
@@ -34,6 +40,9 @@ function unlessClashing(before: Document, after: Document, wanted: Deduction, se
 
   if (isAccepted(claim) && seen.wasPurchase && !isPurchase(before)) {
     return holdBack(newConflict(before, { kind: "not-purchase", claim }));
+  }
+  if (isAccepted(claim) && lacksLinesOf(wanted, before)) {
+    return holdBack(newConflict(before, { kind: "lines-gone", claim }));
   }
   const rivalIds = rivalsOf(claim, before, after, seen).map(({ id }) => id);
   if (rivalIds.length) return holdBack(newConflict(before, { kind: "overlap", claim, rivalIds }));

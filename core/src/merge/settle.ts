@@ -37,6 +37,8 @@ export function settlementOf(document: Document, conflict: Conflict, side: Side)
       const edit: DocumentEdit = isClaimable(document) ? { isRefund: false } : { isRefund: false, kind: "purchase" };
       return { edit, decisions: [], addition: conflict.claim };
     }
+    case "lines-gone":
+      return { ...nothing, addition: conflict.claim };
     case "overlap": {
       const displaced = document.deductions.filter(({ id }) => side === "other" && conflict.rivalIds.includes(id));
       const decisions = displaced.map(({ id }) => ({ deductionId: id, edit: { userDecision: "rejected" as const } }));

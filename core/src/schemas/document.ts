@@ -112,6 +112,8 @@ export const conflictSchema = z.discriminatedUnion("kind", [
   z.object({ id: idSchema, kind: z.literal("decision"), deductionId: idSchema, choices: deductionEditSchema }),
   /** A claim on what the other device called a refund, or something else that cannot be claimed. */
   z.object({ id: idSchema, kind: z.literal("not-purchase"), claim: deductionSchema }),
+  /** A claim on items that the other device removed. */
+  z.object({ id: idSchema, kind: z.literal("lines-gone"), claim: deductionSchema }),
   /** A claim that may be for the same money as the other device's. */
   z.object({ id: idSchema, kind: z.literal("overlap"), claim: deductionSchema, rivalIds: z.array(idSchema) }),
 ]);
