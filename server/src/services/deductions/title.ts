@@ -45,7 +45,8 @@ export function titleOf(description: string): Title {
   const cut = description.search(EXTRAS);
   const main = cut < 0 ? description : description.slice(0, cut);
   let extrasAt = 0;
-  const phraseEnds = main.split(PAUSE).map((phrase) => (extrasAt += read(phrase).written.length));
+  const wordCount = (phrase: string) => (phrase === description ? wording : read(phrase)).written.length;
+  const phraseEnds = main.split(PAUSE).map((phrase) => (extrasAt += wordCount(phrase)));
   return { ...wording, terms: items.find(wording), phraseEnds, extrasAt };
 }
 

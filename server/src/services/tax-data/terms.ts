@@ -27,6 +27,8 @@ export const expandTerms = (rows: string[]) =>
     );
 
 export const MAX_TERM_WORDS = 6;
+/** Most words are ruled out by this many letters. */
+const OPENING_LENGTH = 3;
 
 type Vocabulary = [id: string, rows: string[]][];
 
@@ -36,7 +38,11 @@ export function indexOf(vocabulary: Vocabulary) {
   // Keys have no spaces, so that "hi vis", "hi-vis" and "hivis" are one term.
   const byKey = new Map(terms.map((term) => [term.words.join(""), term]));
 
+  const openings = new Set([...byKey.keys()].map((key) => key.slice(0, OPENING_LENGTH)));
+  const mayOpenTerm = (word = "") => word.length < OPENING_LENGTH || openings.has(word.slice(0, OPENING_LENGTH));
+
   function longestAt(start: number, { written, meant }: Wording): Match | undefined {
+    if (!mayOpenTerm(written[start]) && !mayOpenTerm(meant[start])) return undefined;
     let longest: Match | undefined;
     let writtenKey = "";
     let meantKey = "";
