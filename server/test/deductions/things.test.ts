@@ -19,6 +19,9 @@ describe("a dear line is equipment whatever else it mentions", () => {
     ["Standing desk including installation", 20],
     ["Colour laser printer duplex printing", 5],
     ["Ex-hire generator", 5],
+    ["Laptop 14in express shipping", 2],
+    ["Milwaukee repair flood light skin", 3],
+    ["Hammer drill with two batteries", 3],
     ["Laptop and antivirus software subscription bundle", 2],
     ["Laptop 3 year onsite repair cover", 2],
     ["M18 cordless crown stapler", 3],
@@ -97,6 +100,9 @@ it.each([
   ["Flash memory camcorder", "Corner Store", "camera"],
   ["Pacvac backpack", "Central Cleaning Supplies", "cleaning-equipment"],
   ["Brava ultra pad", "Coles", "groceries"],
+  ["Scotch shipping tape", "Corner Store", "stationery"],
+  ["Chocolate mouse", "Coles", "groceries"],
+  ["SFP module", "Corner Store", "computer-accessories"],
   ["Orange highlighter", "Coles", "stationery"],
 ])("finds the thing in %s", (item, merchant, kind) => {
   expect(thing(item, 40, merchant).kind).toBe(kind);

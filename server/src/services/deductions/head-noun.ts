@@ -2,6 +2,7 @@
 import { kindFor } from "../tax-data/knowledge";
 import type { Kind } from "../tax-data/schemas";
 import { bestMatch, type Match, Strength } from "../tax-data/terms";
+import { SURCHARGE } from "./clues";
 import { cuesIn, describesNextWord, isMeasure, type Title } from "./title";
 
 export interface Sale {
@@ -12,15 +13,26 @@ export interface Sale {
   isDear: boolean;
 }
 
+const PRIVATE_GOODS = ["food", "body"];
+
 const isOneWord = ({ start, end }: Match) => end - start === 1;
+const isForGoods = ({ id }: Match) => kindFor(id).department !== undefined && kindFor(id).form !== "service";
 const namesEquipment = (term: Match) => term.strength > Strength.weak && kindFor(term.id).lifeYears !== undefined;
+
+/** A vague word ("Ultrathin pads"), or a word for hardware among words for private goods ("Chocolate mouse"). */
+function isOutOfPlaceInSupermarket(term: Match, { terms }: Title): boolean {
+  if (term.strength === Strength.weak) return term.start > 0;
+  const isHardware = ["trade", "technology"].includes(kindFor(term.id).department ?? "");
+  return isHardware && isOneWord(term) && terms.some(({ id }) => PRIVATE_GOODS.includes(kindFor(id).department ?? ""));
+}
 
 /** A word that makes no sense as the thing sold. */
 function isStray(term: Match, { title, sellerKind, isDear }: Sale): boolean {
   const { form, category, department } = kindFor(term.id);
-  // "Ultrathin pads" from a supermarket
-  if (term.strength === Strength.weak && term.start > 0 && category !== "none") return sellerKind.department === "food";
+  if (sellerKind.department === "food" && category !== "none" && isOutOfPlaceInSupermarket(term, title)) return true;
   if (form !== "service" || !isOneWord(term) || !describesNextWord(term, title)) return false;
+  // "Shipping tape", "Economy binder"
+  if ((term.id === SURCHARGE || term.strength === Strength.weak) && title.terms.some(isForGoods)) return true;
   // "Video conference system"
   if (cuesIn(title, "machine").some(({ start }) => start === term.end)) return true;
   // "Training manikin"
@@ -65,7 +77,7 @@ function equipmentBefore(term: Match, terms: Match[], { title, isDear }: Sale): 
   const between = title.written.slice(equipment.end, term.start);
   // A cheap line may well be an accessory or a refill: "iPhone 15 case".
   if (lifeYears) return isDear && between.some(isMeasure) ? equipment : undefined;
-  const mayBeFeature = isOneWord(term) && (isDear || form === "service");
+  const mayBeFeature = isOneWord(term) ? isDear || form === "service" : isDear && term.id === SURCHARGE;
   return mayBeFeature ? equipment : undefined;
 }
 

@@ -15,6 +15,7 @@ export interface Finding extends Sale {
 }
 
 const ASSUMED = { years: ASSUMED_LIFE_YEARS, assumed: true };
+const POWER_TOOLS = "power-tools";
 const LINKS = ["for", "of", "on", "to"];
 
 const isWithin = (inner: Match) => (outer: Match) =>
@@ -28,7 +29,9 @@ function ownCues(title: Title, cue: "upkeep" | "service"): Match[] {
 
 /** "Laptop repair" and "Warranty for laptop" are upkeep. "Laptop, 3 year warranty" is a laptop. */
 export function isUpkeep({ title, headNoun }: Pick<Finding, "title" | "headNoun">): boolean {
-  if (ownCues(title, "upkeep").length) return true;
+  // Between a brand and a thing's name, the word only says what the thing is for: "Milwaukee repair light".
+  const isInName = ({ start, end }: Match) => end === headNoun?.start && title.terms.some((term) => term.end <= start);
+  if (ownCues(title, "upkeep").some((cue) => !isInName(cue))) return true;
   return cuesIn(title, "thrownIn").some((cue) => {
     const endsPhrase = title.phraseEnds.includes(cue.end) || LINKS.includes(title.written[cue.end] ?? "");
     if (!headNoun) return cue.start < title.extrasAt && !title.written.slice(0, cue.start).some(hasDigit);
@@ -42,9 +45,10 @@ const hasDigit = (word: string) => /\d/.test(word);
 export const readsAsService = (title: Title) => ownCues(title, "service").length > 0 && !title.written.some(isMeasure);
 
 function listedLife({ kind, title, evidence }: Finding): Thing["life"] {
-  const rule = lifeIndexes.find(
-    ({ of, find }) => of.includes(kind.id) && find(title).some(({ start }) => start < title.extrasAt),
-  );
+  const ruleBefore = (end: number) =>
+    lifeIndexes.find(({ of, find }) => of.includes(kind.id) && find(title).some(({ start }) => start < end));
+  // A drill "with two batteries" is cordless, but a camera "with lens" is no lens.
+  const rule = ruleBefore(kind.id === POWER_TOOLS ? Infinity : title.extrasAt);
   if (rule) return { years: rule.years, assumed: false };
   const isListed = typeof kind.lifeYears === "number" && (evidence !== "shop" || kind.role === "vehicle");
   return isListed ? { years: Number(kind.lifeYears), assumed: evidence !== "named" && !kind.role } : ASSUMED;
