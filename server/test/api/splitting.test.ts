@@ -93,3 +93,10 @@ test("a part that a phone sends back after a restore is read from its own pages"
   await user.upload(bundle, { pageRange: { first: 2, last: 3 } });
   expect(await settledParts(user)).toMatchObject([THREE[1]]);
 });
+
+test.each([0, 1])("a TFN in invoice %i is known to every document that holds the file", async (marked) => {
+  const user = await server.newUser();
+  const pages = PAGES.slice(0, 2).map((rows, index) => (index === marked ? [...rows, ["TFN 123 456 782"]] : rows));
+  await user.upload(await makePdf((pdf) => pages.forEach((rows) => addDocket(pdf, rows))));
+  expect(await settledParts(user)).toMatchObject([{ holdsTfn: true }, { holdsTfn: true }]);
+});

@@ -16,6 +16,7 @@ import { isOutage } from "../outage";
 import { applyKind } from "./apply-kind";
 import { applyFields, applyReading } from "./apply-reading";
 import { isCancellation, untilDeleted } from "./cancelling";
+import { hintsFor } from "./hints";
 import { learnName } from "./renaming";
 import { queueSiblings, removeSpareCopies, siblingsOf, storeCopies } from "./splitting";
 import { purchaseOf, suggestAgain, withSuggestions } from "./suggestions";
@@ -48,7 +49,7 @@ const currentTaxpayer = async ({ tx, userId }: Ledger) => taxpayerOf(await loadA
 async function readAndJudge(context: Context, job: Job, started: StoredDocument): Promise<void> {
   const { file, reading } = await untilDeleted(context.db, started, async (turn) => {
     const file = await loadFile(context, started);
-    return { file, reading: await context.reader.read(file, sydneyDate(), undefined, turn) };
+    return { file, reading: await context.reader.read(file, sydneyDate(), hintsFor(started), turn) };
   });
   const siblings = siblingsOf(started, reading.laterParts);
   await storeCopies(context, siblings, file.bytes);
@@ -59,7 +60,7 @@ async function readAndJudge(context: Context, job: Job, started: StoredDocument)
     const judged = await suggestAgain(ledger.tx, applyKind(read, account), taxpayerOf(account));
     // A payslip or a bank statement has nothing for the provider to review, so it never leaves the server.
     await ledger.save({ ...judged, status: context.ai && isClaimable(judged) ? "analysing" : "analysed" });
-    await queueSiblings(context, ledger, siblings);
+    await queueSiblings(context, ledger, judged, siblings);
     // The user may have named the seller before its ABN was read.
     await learnName(context.jobs, ledger, document, judged);
   });

@@ -23,12 +23,18 @@ export async function storeCopies({ storage }: Context, siblings: StoredDocument
 }
 
 /** Each is then read from its own pages by a job of its own. One that is there already, or was deleted, is left alone. */
-export async function queueSiblings({ jobs }: Context, ledger: Ledger, siblings: StoredDocument[]): Promise<void> {
+export async function queueSiblings(
+  { jobs }: Context,
+  ledger: Ledger,
+  first: StoredDocument,
+  siblings: StoredDocument[],
+): Promise<void> {
+  const { sha256, holdsTfn } = first;
   for (const sibling of siblings) {
     const existing = await findDocument(ledger.tx, ledger.userId, sibling.id);
     if (existing?.sha256 || existing?.deleted) continue;
     // After a restore from a backup, a phone may have sent the document back ahead of its file.
-    await queueAnalysis(jobs, ledger, { ...(existing ?? sibling), sha256: sibling.sha256 });
+    await queueAnalysis(jobs, ledger, { ...(existing ?? sibling), sha256, holdsTfn });
   }
 }
 
