@@ -64,7 +64,7 @@ test("a batch waits through a restart offline, and each receipt keeps its own ph
 
   await page.reload();
   await tap(page, /3 receipts waiting to upload/);
-  await expect.poll(() => button(page, /when you're back online/).count()).toBe(3);
+  await expect.poll(() => page.getByText(/when you're back online/).count()).toBe(3);
 
   await context.unroute("**/api/**");
   await tap(page, "Send now");
@@ -89,13 +89,16 @@ test("three overlapping pages outlast a kill, leaving asks first, and they are r
   const { page, api, pointCameraAt } = await newUser(server, { camera: await receiptPhoto(rows.slice(0, 7)) });
   await tap(page, "Capture");
   await tap(page, "Take photo");
-  for (const part of laterPages) {
+  // Out of order, to be put right below.
+  for (const part of laterPages.toReversed()) {
     await button(page, "Retake").waitFor();
     await pointCameraAt(await receiptPhoto(part));
     await tap(page, "Add page");
+    await see(page, /^End of page/);
     await tap(page, "Take photo");
   }
-  await heading(page, "Page 3 of 3");
+  await tap(page, "Move earlier");
+  await heading(page, "Page 2 of 3");
 
   await page.goto(server.url);
   await tap(page, /Finish your receipt/);
@@ -109,6 +112,24 @@ test("three overlapping pages outlast a kill, leaving asks first, and they are r
   const documents = await documentsOf(api);
   expect(documents).toMatchObject([{ mimeType: "application/pdf", pageCount: 3, totalCents: 30_800 }]);
   expect(documents[0].lineItems.map(({ description }) => description)).toEqual(items);
+});
+
+test("the crop starts on the receipt, and a blurred photo asks for a retake but can be saved", async () => {
+  const sharpPhoto = await receiptPhoto(receipt(), { fill: 0.6 });
+  const { page, pointCameraAt } = await newUser(server, { camera: sharpPhoto });
+  await tap(page, "Capture");
+  await tap(page, "Take photo");
+  const left = Number(await byRole(page, "slider", "Top left corner").getAttribute("aria-valuenow"));
+  expect(left).toBeGreaterThan(14);
+  expect(left).toBeLessThan(22);
+  expect(await page.getByText("Retake?").count()).toBe(0);
+
+  await pointCameraAt(await sharp(sharpPhoto).blur(12).toBuffer());
+  await tap(page, "Retake");
+  await tap(page, "Take photo");
+  await see(page, "Retake?");
+  await tap(page, "Save");
+  await see(page, "Receipt saved");
 });
 
 test("a discarded photo is gone", async () => {

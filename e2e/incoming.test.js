@@ -13,6 +13,7 @@ import {
   openApp,
   receipt,
   receiptPdf,
+  receiptPhoto,
   see,
   signIn,
   tap,
@@ -73,6 +74,18 @@ test("a share waits through a restart, sign-in and onboarding, and can be declin
   await tap(page, "Don't add");
   await page.getByText("Early.pdf").waitFor({ state: "detached" });
   expect(await documentsOf(await apiAs(server, email))).toEqual([]);
+});
+
+test("shares that come during a crop are added, and leave the crop on the screen", async () => {
+  const { page, api } = await newUser(server, { camera: await receiptPhoto(receipt()) });
+  await tap(page, "Capture");
+  await tap(page, "Take photo");
+  await byRole(page, "heading", "Check and crop").waitFor();
+  for (const name of ["One", "Two"]) await share(page, `${name}.pdf`, await receiptPdf(receipt({ merchant: name })));
+  await tap(page, "Add 2 receipts");
+  await see(page, "2 receipts saved");
+  await tap(page, "Save");
+  await expect.poll(async () => (await documentsOf(api)).length).toBe(3);
 });
 
 test("an import of several files names each one that it refuses", async () => {

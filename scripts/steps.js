@@ -9,7 +9,17 @@ const inProject = (path) => join(fileURLToPath(new URL("..", import.meta.url)), 
 const WEB_SOURCES = [
   "package-lock.json",
   "core/src",
-  ...["app", "app.config.ts", "assets", "components", "index.ts", "lib", "public"].map((name) => `mobile/${name}`),
+  ...[
+    "app",
+    "app.config.ts",
+    "assets",
+    "components",
+    "finish-web.mjs",
+    "index.ts",
+    "lib",
+    "metro.config.js",
+    "public",
+  ].map((name) => `mobile/${name}`),
 ];
 
 /** When a file, or anything in a folder, last changed. Zero when it is missing. */
@@ -44,6 +54,7 @@ export function install() {
 export const patchLibraries = () => run("Patching libraries", "npm exec --no -- patch-package --error-on-fail");
 
 export function buildWeb() {
-  if (!isStale("mobile/dist/index.html", WEB_SOURCES)) return;
+  if (!isStale("mobile/dist/sw.js", WEB_SOURCES)) return;
   run("Building the web app", "npm exec --workspace mobile -- expo export --platform web");
+  run("Preparing it to open offline", "node mobile/finish-web.mjs");
 }

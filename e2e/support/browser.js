@@ -38,6 +38,8 @@ export async function startPhone({ camera, ...contextOptions } = {}) {
   const context = await browser.newContext({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // Requests that a worker answers pass by `route`.
+    serviceWorkers: "block",
     locale: "en-AU",
     timezoneId: "Australia/Sydney",
     permissions: ["clipboard-read", "clipboard-write", ...(camera ? ["camera"] : [])],

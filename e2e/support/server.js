@@ -5,7 +5,7 @@ import { spawnServer } from "../../server/test/support/server-process.ts";
 
 export { SIGN_IN_CODE } from "../../server/test/support/client.ts";
 
-const WEB_DIR = resolve(process.env.WEB_DIR ?? join(import.meta.dirname, "../../mobile/dist"));
+export const WEB_DIR = resolve(process.env.WEB_DIR ?? join(import.meta.dirname, "../../mobile/dist"));
 
 /** The real server, serving the web build. */
 export function startServer(settings = {}) {

@@ -5,6 +5,7 @@ import { type ReactNode, useEffect } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ShareIntake } from "@/components/capture/ShareIntake";
+import { Shell } from "@/components/shell/Shell";
 import { ConfirmHost, ErrorState, Screen, ToastHost } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/store/account";
@@ -16,8 +17,18 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout() {
   const [fontsLoaded, fontError] = useFonts(fonts);
+  return (
+    <Frame>
+      <Shell>
+        <App fontsSettled={fontsLoaded || !!fontError} />
+      </Shell>
+    </Frame>
+  );
+}
+
+function App({ fontsSettled }: { fontsSettled: boolean }) {
   const phase = useSession((session) => session.phase);
-  const ready = (fontsLoaded || !!fontError) && phase !== "loading";
+  const ready = fontsSettled && phase !== "loading";
 
   useEffect(() => void start(), []);
   useEffect(() => {
@@ -25,12 +36,12 @@ export default function RootLayout() {
   }, [ready]);
 
   return (
-    <Frame>
+    <>
       {ready && (phase === "unreadable" ? <Trouble text={t("common.unreadable")} onRetry={start} /> : <Routes />)}
       <ShareIntake />
       <ConfirmHost />
       <ToastHost />
-    </Frame>
+    </>
   );
 }
 

@@ -30,3 +30,4 @@ await draw("icon.png", { size: 1024, scale: 1, ground: NAVY });
 await draw("adaptive-icon.png", { size: 1024, scale: 0.7 });
 await draw("splash.png", { size: 720, scale: 1 });
 await draw("favicon.png", { size: 96, scale: 1.25, ground: NAVY });
+for (const size of [192, 512]) await draw(`../public/icon-${size}.png`, { size, scale: 1, ground: NAVY });

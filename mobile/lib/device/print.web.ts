@@ -1,9 +1,10 @@
 // A browser cannot print a page to a file without a dialog, so the report is drawn instead.
+import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { DISCLAIMER, isFigure, printedRow, type Report, type Table } from "@tax-receipts/core";
 import { Asset } from "expo-asset";
 import { jsPDF } from "jspdf";
 import { autoTable } from "jspdf-autotable";
-import { fonts } from "../theme/fonts";
 
 const MARGIN = 40;
 const NAVY = "#10284b";
@@ -49,7 +50,7 @@ function drawTable(pdf: jsPDF, table: Table, top: number): number {
 
 export async function reportPdf({ title, summary, claims }: Report): Promise<Uint8Array> {
   const pdf = new jsPDF({ orientation: "landscape", unit: "pt", compress: true }).setProperties({ title });
-  await Promise.all([addFont(pdf, "normal", fonts.Inter_400Regular), addFont(pdf, "bold", fonts.Inter_600SemiBold)]);
+  await Promise.all([addFont(pdf, "normal", Inter_400Regular), addFont(pdf, "bold", Inter_600SemiBold)]);
   pdf.setTextColor(NAVY).setFont("Inter", "bold").setFontSize(18).text(title, MARGIN, 56);
   pdf.setFont("Inter", "normal").setFontSize(9).text(DISCLAIMER, MARGIN, 74);
   drawTable(pdf, claims, drawTable(pdf, summary, 104) + 30);

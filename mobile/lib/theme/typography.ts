@@ -1,8 +1,11 @@
-import type { TextStyle } from "react-native";
+import { Platform, type TextStyle } from "react-native";
 
-const regular = "Inter_400Regular";
-const semibold = "Inter_600SemiBold";
-const bold = "Inter_700Bold";
+/** A browser loads only Inter's Latin letters, and takes any others from the system's typeface. */
+const family = (name: string) => (Platform.OS === "web" ? `${name}, System` : name);
+
+const regular = family("Inter_400Regular");
+const semibold = family("Inter_600SemiBold");
+const bold = family("Inter_700Bold");
 
 export const typography = {
   hero: { fontFamily: bold, fontSize: 38, lineHeight: 46, letterSpacing: -0.5 },
