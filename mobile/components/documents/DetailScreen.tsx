@@ -17,6 +17,7 @@ import { KindNotice, KindRow } from "./Kind";
 import { Notices } from "./Notices";
 import { shareOriginal } from "./share-original";
 import { StatusNotice } from "./StatusNotice";
+import { TfnNotice } from "./TfnNotice";
 
 export function DetailScreen({ document }: { document: Document }) {
   const next = nextToReview(useDocuments(), document.id);
@@ -61,6 +62,7 @@ function Original({ document }: { document: Document }) {
   useOriginal(document);
   return (
     <Section label={t("documents.file")}>
+      <TfnNotice document={document} />
       <Group>
         {isSettled(document) && <KindRow document={document} />}
         <Row

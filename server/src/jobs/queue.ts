@@ -8,11 +8,14 @@ import { Consumer } from "./consumer";
 
 /** Payloads hold ids only. A job may run more than once, so each handler is safe to repeat. */
 export interface JobData {
-  "analyse-document": { userId: string; documentId: string };
+  /** `busySince` is when the AI provider first asked this document to wait. */
+  "analyse-document": { userId: string; documentId: string; busySince?: number };
   "unpack-mail": { mailId: string; bytes: number };
   "rename-waiting": { userId: string; abn: string };
   "rejudge-pending": { userId: string; afterId: string };
   "remove-files": { folder: string };
+  "remove-spent-mail": { userId: string; documentId: string };
+  "restore-text": Record<string, never>;
   "tidy-up": Record<string, never>;
 }
 type JobName = keyof JobData;
@@ -23,6 +26,8 @@ const JOB_NAMES: JobName[] = [
   "rename-waiting",
   "unpack-mail",
   "remove-files",
+  "remove-spent-mail",
+  "restore-text",
   "tidy-up",
 ];
 

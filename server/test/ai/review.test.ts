@@ -25,18 +25,27 @@ function review(reply, { document = {}, suggestion = {}, habits = [] } = {}) {
   standIn.behaviour = { reply: { ...NO_OPINION, ...reply } };
   const purchase = { ...purchaseOf(document), habits };
   const suggestions = [{ ...UNKNOWN_ITEM, reason: "The rules' reason.", ...suggestion }];
-  return reviewPurchase(createAiClient(standIn.settings), prepareReview(purchase, suggestions), purchase, suggestions);
+  return reviewPurchase(
+    createAiClient(standIn.settings),
+    prepareReview(purchase, suggestions, ""),
+    purchase,
+    suggestions,
+  );
 }
 
 test("the prompt has the occupation, the rules' reasons and the text, and is what the user is shown", async () => {
   await review({});
   const suggestions = [{ ...UNKNOWN_ITEM, reason: "The rules' reason." }];
-  expect(standIn.lastSent()).toBe(prepareReview(purchaseOf(), suggestions).text);
+  expect(standIn.lastSent()).toBe(prepareReview(purchaseOf(), suggestions, "").text);
   for (const part of ["Nurse", "Scrubs", "The rules' reason.", TEXT]) expect(standIn.lastSent()).toContain(part);
 });
 
 test("a long text keeps both of its ends", () => {
-  const { text } = prepareReview(purchaseOf({}, `Numbat Medical\n${"Swabs 1.50\n".repeat(5000)}Total 7,500.00`), []);
+  const { text } = prepareReview(
+    purchaseOf({}, `Numbat Medical\n${"Swabs 1.50\n".repeat(5000)}Total 7,500.00`),
+    [],
+    "",
+  );
   expect(text).toMatch(/Numbat Medical.*Total 7,500\.00$/s);
   expect(text.length).toBeLessThan(12_000);
 });

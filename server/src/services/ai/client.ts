@@ -1,6 +1,7 @@
 import { storableText } from "@tax-receipts/core";
-import OpenAI from "openai";
+import OpenAI, { type APIError } from "openai";
 import { z } from "zod";
+import { rootCause } from "../../config/logger";
 import { AnalysisError } from "../analysis-error";
 import type { GatedPayload } from "../privacy/gate";
 
@@ -23,12 +24,42 @@ const choiceSchema = z.object({
 });
 const completionSchema = z.object({ choices: z.tuple([choiceSchema], z.unknown()) });
 
+/** No connection was made, so nothing was sent. */
+export class ProviderUnreached extends AnalysisError {}
+
+/** The provider asked us to wait. */
+export class ProviderBusy extends AnalysisError {
+  constructor(readonly waitSeconds: number) {
+    super("ai_unavailable", { cause: new Error("The AI provider answered 429.") });
+  }
+}
+
+const NO_CONNECTION = /^(ECONNREFUSED|ENOTFOUND|EAI_AGAIN|UND_ERR_CONNECT_TIMEOUT)$|CERT|^UNABLE_TO_VERIFY/;
+
+function neverConnected(error: unknown): boolean {
+  const { code = "", syscall } = rootCause(error) as Partial<NodeJS.ErrnoException>;
+  return syscall === "connect" || NO_CONNECTION.test(code);
+}
+
+const USUAL_WAIT_SECONDS = 20;
+const LONGEST_WAIT_SECONDS = 3600;
+
+/** `Retry-After` is a number of seconds or a date. */
+function secondsToWait(headers?: Headers): number {
+  const asked = headers?.get("retry-after") ?? "";
+  const seconds = /^[\d.]+$/.test(asked) ? Number(asked) : (Date.parse(asked) - Date.now()) / 1000;
+  return Number.isNaN(seconds) ? USUAL_WAIT_SECONDS : Math.min(Math.max(Math.ceil(seconds), 1), LONGEST_WAIT_SECONDS);
+}
+
 /** A provider's error may quote the request or the key, so only its status is kept. */
 function failure(error: unknown, timedOut: boolean): AnalysisError {
   if (timedOut || error instanceof OpenAI.APIConnectionTimeoutError) return new AnalysisError("ai_timeout");
   if (error instanceof SyntaxError) return new AnalysisError("ai_malformed");
-  const { status, code } = error instanceof OpenAI.APIError ? error : { status: undefined, code: undefined };
+  const { status, code, headers }: Partial<APIError> = error instanceof OpenAI.APIError ? error : {};
+  // An account that is out of credit gets a 429 too, and waiting will not mend that.
+  if (status === 429 && code !== "insufficient_quota") return new ProviderBusy(secondsToWait(headers));
   const cause = new Error(status ? `The AI provider answered ${status}.` : "The AI provider could not be reached.");
+  if (neverConnected(error)) return new ProviderUnreached("ai_unavailable", { cause });
   return new AnalysisError(code === "content_filter" ? "ai_refused" : "ai_unavailable", { cause });
 }
 

@@ -1,6 +1,7 @@
 // Prompts pass through the mask, so they give amounts in dollars and number their items: no cents, no ids.
 import { CLAIM_CATEGORIES, type Document, formatMoney, RETURN_LABELS } from "@tax-receipts/core";
 import type { Purchase, Suggestion, Taxpayer } from "../deductions/types";
+import { withoutCustomer } from "../privacy/customer";
 import type { Turn } from "../privacy/gate";
 import { occupationsOf } from "../tax-data";
 
@@ -49,15 +50,17 @@ function shortened(text: string): string {
 const describeSuggestion = ({ label, category, workUsePct, confidence, reason }: Suggestion, index: number) =>
   `Suggestion ${index + 1} for "${label}": ${category}, work use ${workUsePct}%, confidence ${confidence}. ${reason}`;
 
-export function reviewTurns({ document, text, taxpayer }: Purchase, suggestions: Suggestion[]): Turn[] {
+export function reviewTurns({ document, text, taxpayer }: Purchase, suggestions: Suggestion[], email: string): Turn[] {
+  const seller = document.doubtfulFields.includes("merchant") ? null : document.merchant;
+  const anonymous = withoutCustomer(shortened(text), { seller, email });
   const unsettled = unsettledFields(document).map((field) => REVIEWED_FIELDS[field]);
   const data = [
     describeTaxpayer(taxpayer),
     `Total as we read it: ${document.totalCents === null ? "none" : formatMoney(document.totalCents)}.`,
     `Unsettled fields: ${unsettled.join(", ") || "none"}.`,
-    ...suggestions.slice(0, MAX_SUGGESTIONS).map(describeSuggestion),
+    ...suggestions.slice(0, MAX_SUGGESTIONS).map(describeSuggestion).map(anonymous.inPhrase),
     "The text of the receipt runs from here to the end:",
-    shortened(text),
+    anonymous.text,
   ];
   return [
     { role: "system", content: REVIEW_TASK },

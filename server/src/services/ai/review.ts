@@ -37,8 +37,8 @@ const reviewSchema = z.object({
 type Review = z.infer<typeof reviewSchema>;
 
 /** Store its `text` before the call: that is what the user is shown as "What the AI saw". */
-export const prepareReview = (purchase: Purchase, suggestions: Suggestion[]) =>
-  gate(reviewTurns(purchase, suggestions));
+export const prepareReview = (purchase: Purchase, suggestions: Suggestion[], email: string) =>
+  gate(reviewTurns(purchase, suggestions, email));
 
 function settledFields(review: Review, { document, text }: Purchase): DocumentEdit {
   const amounts = amountsIn(text);

@@ -3,7 +3,7 @@ import { type ErrorCode, isClaimable, sydneyDate } from "@tax-receipts/core";
 import type { Context } from "../../context";
 import type { JobData } from "../../jobs/queue";
 import { loadAccount, taxpayerOf } from "../accounts/account.service";
-import type { AiClient } from "../ai/client";
+import { type AiClient, ProviderBusy, ProviderUnreached } from "../ai/client";
 import { prepareReview, reviewPurchase } from "../ai/review";
 import { AnalysisError } from "../analysis-error";
 import { suggestDeductions } from "../deductions/suggest";
@@ -25,6 +25,7 @@ type Job = JobData["analyse-document"];
 
 const MAX_ATTEMPTS = 3;
 const RETRY_STEP_SECONDS = 1;
+const LONGEST_BUSY_MS = 24 * 3600_000;
 const PASSING_FAULTS: ErrorCode[] = ["reader_failed", "ai_timeout", "ai_unavailable"];
 
 /**
@@ -69,16 +70,25 @@ async function readAndJudge(context: Context, job: Job, started: StoredDocument)
 
 async function review(context: Context, ai: AiClient, job: Job): Promise<void> {
   const asked = await ifStillDue(context, job, async (document, ledger) => {
-    const purchase = await purchaseOf(ledger.tx, document, await currentTaxpayer(ledger));
+    // The user may have called it a payslip while it waited for a busy provider.
+    if (!isClaimable(document)) return void (await ledger.save({ ...document, status: "analysed" }));
+    const account = await loadAccount(ledger.tx, ledger.userId);
+    const purchase = await purchaseOf(ledger.tx, document, taxpayerOf(account));
     const suggestions = suggestDeductions(purchase);
-    const payload = prepareReview(purchase, suggestions);
+    const payload = prepareReview(purchase, suggestions, account.user.email);
     // Stored before the call, so that the user sees what left even when the call fails.
     const { revision } = await ledger.save({ ...document, aiPayload: payload.text });
-    return { purchase, suggestions, payload, revision };
+    return { purchase, suggestions, payload, revision, sentBefore: document.aiPayload };
   });
   if (!asked) return;
 
-  const { fields, suggestions } = await reviewPurchase(ai, asked.payload, asked.purchase, asked.suggestions);
+  const answered = reviewPurchase(ai, asked.payload, asked.purchase, asked.suggestions);
+  const { fields, suggestions } = await answered.catch(async (error: unknown) => {
+    if (error instanceof ProviderUnreached) {
+      await ifStillDue(context, job, (document, { save }) => save({ ...document, aiPayload: asked.sentBefore }));
+    }
+    throw error;
+  });
   await ifStillDue(context, job, async (document, ledger) => {
     // A total that the provider picked is still one that the receipt did not bear out.
     const settled = await withDuplicateLink(ledger.tx, applyFields(document, fields, ["totalCents"]));
@@ -108,10 +118,15 @@ export async function analyseDocument(context: Context, job: Job): Promise<void>
   const started = await ifStillDue(context, job, (document, { save }) => save({ ...document, status: "analysing" }));
   if (!started) return;
   try {
-    await readAndJudge(context, job, started);
+    // Waiting for a busy provider does not read the file again.
+    if (!job.busySince || !context.ai) await readAndJudge(context, job, started);
     if (context.ai) await review(context, context.ai, job);
   } catch (error) {
     if (isCancellation(error)) return;
+    const { busySince = Date.now() } = job;
+    if (error instanceof ProviderBusy && Date.now() - busySince < LONGEST_BUSY_MS) {
+      return context.jobs.add(context.db, "analyse-document", { ...job, busySince }, { startAfter: error.waitSeconds });
+    }
     // An outage is no fault of the document's: the queue runs the job again and no attempt is used.
     if (isOutage(error) && !(error instanceof AnalysisError)) throw error;
     const errorCode = error instanceof AnalysisError ? error.code : "reader_failed";

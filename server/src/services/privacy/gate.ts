@@ -1,4 +1,5 @@
 import { maskAtFullStrength } from "@tax-receipts/core";
+import { withoutEmails } from "./addresses";
 
 export interface Turn {
   role: "system" | "user" | "assistant";
@@ -17,7 +18,7 @@ class GatedPayload {
     // The user's turns are read on their own first, since our replies would part a TFN that they typed in pieces.
     const typed = maskAtFullStrength(turns.filter(({ role }) => role === "user").map(({ content }) => content));
     const contents = turns.map(({ role, content }) => (role === "user" ? (typed.shift() ?? "") : content));
-    this.#turns = withContents(turns, maskAtFullStrength(contents));
+    this.#turns = withContents(turns, maskAtFullStrength(contents).map(withoutEmails));
   }
 
   get turns(): Turn[] {
@@ -32,5 +33,5 @@ class GatedPayload {
 
 export type { GatedPayload };
 
-/** Masks a whole conversation, our own prompts included. */
+/** Masks a whole conversation, our own prompts included, and takes out every email address. */
 export const gate = (turns: readonly Turn[]) => new GatedPayload(turns);
