@@ -3,10 +3,13 @@ import { removeExpiredSessions } from "../services/accounts/session.service";
 import { analyseDocument } from "../services/analysis/analysis.service";
 import { rejudgePending } from "../services/analysis/rejudging";
 import { renameWaiting } from "../services/analysis/renaming";
+import { queueTextRestoring, restoreText } from "../services/analysis/restore-text";
 import { unlessAccountDeleted, withLedger } from "../services/documents/ledger";
 import { fileMail } from "../services/inbox/filing.service";
 import { sparingMemory } from "../services/inbox/memory";
+import { removeSpentMail } from "../services/inbox/spent-mail";
 import { removeOldMail } from "../services/inbox/spool.service";
+import { scrubIfDue } from "../services/privacy/scrub";
 import { removeLapsedCounters } from "../services/rate-counter.service";
 
 /** Three documents keep the reader's threads busy. The rest are for other users, whose pages then take turns. */
@@ -28,10 +31,16 @@ export async function startWorkers(context: Context): Promise<void> {
     unlessAccountDeleted(withLedger(db, userId, (ledger) => renameWaiting(jobs, ledger, abn))),
   );
   jobs.work("remove-files", ONE_AT_A_TIME, ({ folder }) => storage.removeFolder(folder));
+  jobs.work("remove-spent-mail", ONE_AT_A_TIME, ({ userId, documentId }) =>
+    removeSpentMail(context, userId, documentId),
+  );
+  jobs.work("restore-text", ONE_AT_A_TIME, () => restoreText(context));
   jobs.work("tidy-up", ONE_AT_A_TIME, async () => {
     await removeExpiredSessions(db);
     await removeLapsedCounters(db);
     await removeOldMail(context);
+    await scrubIfDue(context);
   });
   await jobs.hourly("tidy-up");
+  await queueTextRestoring(context);
 }

@@ -66,7 +66,14 @@ test("unpacking again doubles nothing and brings back nothing that was deleted",
 });
 
 test("a storage fault while unpacking only delays the document", async () => {
-  const get = vi.spyOn(server.context().storage, "get").mockRejectedValueOnce(new Error("unavailable"));
+  const { storage } = server.context();
+  const read = storage.get;
+  let faults = 1;
+  // Signing in reads storage too.
+  const get = vi.spyOn(storage, "get").mockImplementation(async (key) => {
+    if (key.endsWith("/message") && faults-- > 0) throw new Error("unavailable");
+    return read(key);
+  });
   expect((await receive(withFiles(pdf))).documents).toMatchObject([{ status: "analysed" }]);
   get.mockRestore();
 });

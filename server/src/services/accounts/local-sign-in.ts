@@ -25,7 +25,7 @@ export async function personalCode(secrets: Secrets, email: string): Promise<str
 
 /** Addresses are not verified, so whoever deleted an account must not hold the code of the next one made there. */
 export const renewPersonalCode = (secrets: Secrets, email: string) =>
-  secrets.storage.put(saltKey(secrets, email), Buffer.from(randomUUID()));
+  secrets.storage.put(saltKey(secrets, email), Buffer.from(randomUUID()), { urgent: true });
 
 /** A phone's keyboard capitalises and swaps dashes, and people leave separators out. */
 const asTyped = (code: string) => code.toLowerCase().replace(/[\s\p{Pd}\p{Cf}]/gu, "");

@@ -48,18 +48,26 @@ function storableLayout({ frames, regions, lines, runnersUp }: Layout, lineItems
   return { frames, evidence: { regions, lines: Object.fromEntries(located), runnersUp: { ...runnersUp, merchant } } };
 }
 
-/** This is where read text is masked: nothing past here holds a number that could be a TFN. */
+/** This is where read text is masked: nothing past here holds a number that could be a whole TFN. */
+export const maskedTextOf = ({ text, fields: { merchant, lineItems } }: Reading) => ({
+  merchant: merchant && storableName(merchant),
+  descriptions: maskTogether(lineItems.map((item) => item.description)).map((each) =>
+    storableText(each, MAX_NAME_LENGTH),
+  ),
+  rawText: storableText(maskText(text), MAX_TEXT_LENGTH),
+});
+
 export function applyReading(document: StoredDocument, reading: Reading, keys: Keys): StoredDocument {
-  const { merchant, lineItems, doubtfulFields, foreign, reference, isUnpaid, ...figures } = reading.fields;
-  const descriptions = maskTogether(lineItems.map((item) => item.description));
+  const { lineItems, doubtfulFields, foreign, reference, isUnpaid, ...figures } = reading.fields;
+  const { merchant, descriptions, rawText } = maskedTextOf(reading);
   const fields = {
     ...figures,
-    merchant: merchant && storableName(merchant),
+    merchant,
     lineItems: lineItems.map((item, index) => ({
       ...item,
       // Reading a file again gives its lines the same ids, so a decision made offline still finds them.
       id: derivedId(`line ${index} ${item.amountCents}`, document.id),
-      description: storableText(descriptions[index] ?? "", MAX_NAME_LENGTH),
+      description: descriptions[index] ?? "",
     })),
   };
   return {
@@ -72,6 +80,6 @@ export function applyReading(document: StoredDocument, reading: Reading, keys: K
     layout: storableLayout(reading.layout, fields.lineItems),
     // It is true of the file, so of every invoice in it.
     holdsTfn: holdsTfn(reading.text) || holdsTfn(reading.laterText) || !!(document.pageRange && document.holdsTfn),
-    rawText: storableText(maskText(reading.text), MAX_TEXT_LENGTH),
+    rawText,
   };
 }

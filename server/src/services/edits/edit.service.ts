@@ -82,6 +82,7 @@ export function deleteDocument({ db, jobs }: Context, userId: string, id: string
     const blank = blankDocument({ ...document, fileName: null, sender: null });
     await ledger.save({ ...blank, ...NOTHING_READ, userId, revision: document.revision, deleted: true });
     await jobs.add(ledger.tx, "remove-files", { folder: documentFolder(document) });
+    if (document.source === "email") await jobs.add(ledger.tx, "remove-spent-mail", { userId, documentId: id });
     await relinkCopies(ledger, id);
   });
 }

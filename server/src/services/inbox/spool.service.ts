@@ -45,15 +45,17 @@ export async function readMessage({ storage }: Context, row: MailRow): Promise<B
   return bytes && Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
 }
 
+export async function removeMail({ db, storage }: Context, row: MailRow): Promise<void> {
+  await storage.removeFolder(folderOf(row));
+  await db.delete(mail).where(eq(mail.id, row.id));
+}
+
 /** Documents have their own files and stay. So does mail that is not yet unpacked, however long it has waited. */
-export async function removeOldMail({ db, storage }: Context): Promise<void> {
+export async function removeOldMail(context: Context): Promise<void> {
   const isOld = and(lt(mail.receivedAt, daysFromNow(-MAIL_KEPT_DAYS)), ne(mail.status, "waiting"));
   for (;;) {
-    const rows = await db.select().from(mail).where(isOld).limit(500);
+    const rows = await context.db.select().from(mail).where(isOld).limit(500);
     if (rows.length === 0) return;
-    for (const row of rows) {
-      await storage.removeFolder(folderOf(row));
-      await db.delete(mail).where(eq(mail.id, row.id));
-    }
+    for (const row of rows) await removeMail(context, row);
   }
 }

@@ -37,6 +37,16 @@ export async function bucketStorage(settings: Settings): Promise<Storage> {
         throw error;
       }
     },
+    async *list() {
+      for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket })) {
+        for (const { Key, LastModified } of Contents) {
+          if (Key && LastModified) yield { key: Key, modifiedAt: LastModified.getTime() };
+        }
+      }
+    },
+    async remove(Key) {
+      await client.deleteObject({ Bucket, Key });
+    },
     async removeFolder(folder) {
       for await (const { Contents = [] } of paginateListObjectsV2({ client }, { Bucket, Prefix: `${folder}/` })) {
         for (const { Key } of Contents) await client.deleteObject({ Bucket, Key });

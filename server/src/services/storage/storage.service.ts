@@ -16,11 +16,13 @@ export async function openStorage(settings: Settings, keys: Keys): Promise<Stora
   const store = settings.S3_BUCKET ? await (await import("./bucket")).bucketStorage(settings) : diskStorage(settings);
 
   return {
-    put: async (key, bytes) => store.put(key, await encrypt(key, bytes)).catch(asOutage),
+    put: async (key, bytes, options) => store.put(key, await encrypt(key, bytes), options).catch(asOutage),
     async get(key) {
       const stored = await store.get(key).catch(asOutage);
       return stored && decrypt(key, stored);
     },
+    list: () => store.list(),
+    remove: (key) => store.remove(key).catch(asOutage),
     removeFolder: (folder) => store.removeFolder(folder).catch(asOutage),
   };
 }
