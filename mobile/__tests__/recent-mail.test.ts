@@ -11,6 +11,7 @@ function nextReply(ids: string, next: string | null) {
     subject: null,
     parts: [],
     receivedAt: "",
+    isUnseen: false,
   }));
   jest.mocked(getMailPage).mockResolvedValueOnce({ mail, next });
 }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import { showDocuments } from "@/components/documents/filter-state";
+import { UnseenMailBanner } from "@/components/inbox/UnseenMail";
 import { Banner } from "@/components/ui";
 import { UpdateNotice } from "@/components/waiting/UpdateNotice";
 import { t } from "@/lib/i18n";
@@ -18,6 +19,7 @@ export function Attention() {
     <>
       <UpdateNotice />
       <Waiting />
+      <UnseenMailBanner />
       {!documents.length && !syncing && (
         <Banner icon="receipt-outline" title={t("home.start")} text={t("home.startText")} />
       )}

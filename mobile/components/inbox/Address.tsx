@@ -5,10 +5,13 @@ import { loadInbox, useInbox } from "@/lib/store/inbox";
 import { space } from "@/lib/theme";
 import { useWhileShown } from "./useWhileShown";
 
+/** Another device may replace the address, and mail may arrive that needs the user. */
+const POLL_MS = 10_000;
+
 /** The user's address with its copy button, as a row of a `Group`. */
 export function Address() {
   const { inbox } = useInbox();
-  useWhileShown(loadInbox);
+  useWhileShown(loadInbox, POLL_MS);
   if (!inbox) return <Row icon="mail-outline" title={t("inbox.noAddress")} />;
   return (
     <View style={styles.row}>

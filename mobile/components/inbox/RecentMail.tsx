@@ -9,10 +9,8 @@ import { space } from "@/lib/theme";
 import { Address } from "./Address";
 import { MailSummary } from "./MailSummary";
 import { ForwardingRow } from "./Shortcuts";
+import { MAIL_POLL_MS } from "./useLiveRemote";
 import { useWhileShown } from "./useWhileShown";
-
-/** People open this screen to wait for a mail that they have just sent. */
-const POLL_MS = 4000;
 
 function Footer({ next }: { next: string | null }) {
   const [loadOlder, busy] = useAction(loadOlderMail);
@@ -30,7 +28,7 @@ function Footer({ next }: { next: string | null }) {
 
 export function RecentMail() {
   const { list, error } = useRecentMail();
-  useWhileShown(loadRecentMail, POLL_MS);
+  useWhileShown(loadRecentMail, MAIL_POLL_MS);
   if (!list) return error ? <ErrorState text={error} onRetry={loadRecentMail} /> : <LoadingState />;
   return (
     <FlatList

@@ -11,3 +11,10 @@ export const getMail = (id: string) => request(mailDetailSchema, { url: `/inbox/
 
 export const postMailDocument = (mailId: string, documentId: string) =>
   send({ method: "POST", url: `/inbox/mail/${mailId}/documents`, data: { documentId } });
+
+export const getUnseenMail = () => request(mailPageSchema, { url: "/inbox/mail", params: { only: "unseen" } });
+
+export const postMailSeen = (mailId: string) => send({ method: "POST", url: `/inbox/mail/${mailId}/seen` });
+
+export const postMailRetry = (mailId: string) =>
+  send({ method: "POST", url: `/inbox/mail/${encodeURIComponent(mailId)}/retry` });

@@ -1,6 +1,6 @@
 import type { Inbox, Mail, MailPage } from "@tax-receipts/core";
 import { describeError } from "../api/errors";
-import { getInbox, getMailPage, postMailDocument, postNewAddress } from "../api/inbox";
+import { getInbox, getMail, getMailPage, postMailDocument, postMailSeen, postNewAddress } from "../api/inbox";
 import { syncDocuments } from "./outbox";
 import { createUserStore } from "./user-store";
 
@@ -53,3 +53,13 @@ export async function saveMailPart(mailId: string, documentId: string) {
   await postMailDocument(mailId, documentId);
   await syncDocuments();
 }
+
+/** The documents come too, so that none of the mail's is taken for deleted. */
+export async function loadMail(id: string) {
+  const mail = await getMail(id);
+  await syncDocuments();
+  return mail;
+}
+
+/** Never rejects: the mail then still counts as unseen. */
+export const markMailSeen = (id: string) => postMailSeen(id).then(loadInbox, () => {});

@@ -10,7 +10,7 @@ import { Consumer } from "./consumer";
 export interface JobData {
   /** `busySince` is when the AI provider first asked this document to wait. */
   "analyse-document": { userId: string; documentId: string; busySince?: number };
-  "unpack-mail": { mailId: string; bytes: number };
+  "unpack-mail": { userId: string; mailId: string; bytes: number };
   "rename-waiting": { userId: string; abn: string };
   "rejudge-pending": { userId: string; afterId: string };
   "remove-files": { folder: string };

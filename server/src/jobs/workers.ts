@@ -5,7 +5,7 @@ import { rejudgePending } from "../services/analysis/rejudging";
 import { renameWaiting } from "../services/analysis/renaming";
 import { queueTextRestoring, restoreText } from "../services/analysis/restore-text";
 import { unlessAccountDeleted, withLedger } from "../services/documents/ledger";
-import { fileMail } from "../services/inbox/filing.service";
+import { examineEarlierMail, fileMail } from "../services/inbox/filing.service";
 import { sparingMemory } from "../services/inbox/memory";
 import { removeSpentMail } from "../services/inbox/spent-mail";
 import { removeOldMail } from "../services/inbox/spool.service";
@@ -22,7 +22,7 @@ export async function startWorkers(context: Context): Promise<void> {
   const { jobs, storage, db, ai } = context;
   jobs.work("analyse-document", ai ? ANALYSES_WITH_PROVIDER : ANALYSES, (job) => analyseDocument(context, job));
   jobs.work("unpack-mail", { total: 2, each: 1 }, ({ mailId, bytes }) =>
-    sparingMemory(bytes, () => fileMail(context, mailId)),
+    sparingMemory("unpacking", bytes, () => fileMail(context, mailId)),
   );
   jobs.work("rejudge-pending", ONE_AT_A_TIME, ({ userId, afterId }) =>
     unlessAccountDeleted(withLedger(db, userId, (ledger) => rejudgePending(jobs, ledger, afterId))),
@@ -38,6 +38,7 @@ export async function startWorkers(context: Context): Promise<void> {
   jobs.work("tidy-up", ONE_AT_A_TIME, async () => {
     await removeExpiredSessions(db);
     await removeLapsedCounters(db);
+    await examineEarlierMail(context);
     await removeOldMail(context);
     await scrubIfDue(context);
   });

@@ -1,7 +1,7 @@
-import { idSchema, inboxSchema, mailDetailSchema, mailPageSchema } from "@tax-receipts/core";
+import { idSchema, inboxSchema, mailDetailSchema, mailPageSchema, mailQuerySchema } from "@tax-receipts/core";
 import { z } from "zod";
 import { getInbox, regenerateInbox } from "../services/inbox/address.service";
-import { getMail, listMail, saveMailPart } from "../services/inbox/recent-mail.service";
+import { getMail, listMail, markSeen, retryMail, saveMailPart } from "../services/inbox/recent-mail.service";
 import { route } from "./route";
 
 export const inboxRoutes = [
@@ -23,9 +23,9 @@ export const inboxRoutes = [
     method: "get",
     path: "/inbox/mail",
     summary: "Recent mail and what became of it, newest first",
-    query: z.object({ before: idSchema.optional() }),
+    query: mailQuerySchema,
     reply: mailPageSchema,
-    handle: ({ context, account, query }) => listMail(context, account.user.id, query.before),
+    handle: ({ context, account, query }) => listMail(context, account.user.id, query),
   }),
   route({
     method: "get",
@@ -40,5 +40,17 @@ export const inboxRoutes = [
     summary: "Make a document of a dropped part, named by its documentId. A repeat is harmless.",
     body: z.object({ documentId: idSchema }),
     handle: ({ context, account, id, body }) => saveMailPart(context, account.user.id, id, body.documentId),
+  }),
+  route({
+    method: "post",
+    path: "/inbox/mail/:id/seen",
+    summary: "Record that the user was shown what this mail needs",
+    handle: ({ context, account, id }) => markSeen(context, account.user.id, id),
+  }),
+  route({
+    method: "post",
+    path: "/inbox/mail/:id/retry",
+    summary: "Unpack a mail again if part of it could not be opened",
+    handle: ({ context, account, id }) => retryMail(context, account.user.id, id),
   }),
 ];

@@ -9,3 +9,7 @@ export class AnalysisError extends Error {
     super(code, options);
   }
 }
+
+/** For work that can go on without the reader's answer. Any other fault still rejects. */
+export const nullIfUnreadable = <Value>(reading: Promise<Value>) =>
+  reading.catch((error: unknown) => (error instanceof AnalysisError ? null : Promise.reject(error)));

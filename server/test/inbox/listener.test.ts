@@ -30,7 +30,11 @@ describe("addresses", () => {
   test("racing first requests get one address of 12 letters and digits", async () => {
     const user = await server.newUser();
     const [first, second] = await Promise.all([user.must("GET", "/inbox"), user.must("GET", "/inbox")]);
-    expect(first).toEqual({ address: expect.stringMatching(/^[a-z0-9]{12}@inbox\.example$/), reachable: true });
+    expect(first).toEqual({
+      address: expect.stringMatching(/^[a-z0-9]{12}@inbox\.example$/),
+      reachable: true,
+      unseenMail: 0,
+    });
     expect(second).toEqual(first);
   });
 

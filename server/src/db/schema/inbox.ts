@@ -1,5 +1,5 @@
 import type { Mail } from "@tax-receipts/core";
-import { index, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
+import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 import { moment, now } from "../columns";
 import { owner, users } from "./accounts";
 
@@ -24,6 +24,12 @@ export const mail = pgTable(
     sender: text(),
     subject: text(),
     parts: jsonb().$type<Mail["parts"]>().notNull().default([]),
+    /** Times that unpacking crashed or stalled the reader. */
+    failedAttempts: integer().notNull().default(0),
+    /** It made no document, or may hold an unsaved receipt. Null until that has been examined. */
+    needsUser: boolean(),
+    /** When the user was shown that it needs them. */
+    seenAt: moment(),
     receivedAt: moment().notNull().$defaultFn(now),
   },
   (table) => [

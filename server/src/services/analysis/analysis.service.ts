@@ -12,6 +12,7 @@ import { loadFile } from "../documents/file.service";
 import { type Ledger, unlessAccountDeleted, withLedger } from "../documents/ledger";
 import { withRememberedName } from "../documents/seller-names";
 import { findDocument, type StoredDocument } from "../documents/stored-document";
+import { loadTranscript } from "../inbox/transcripts";
 import { isOutage } from "../outage";
 import { applyKind } from "./apply-kind";
 import { applyFields, applyReading } from "./apply-reading";
@@ -50,6 +51,8 @@ const currentTaxpayer = async ({ tx, userId }: Ledger) => taxpayerOf(await loadA
 async function readAndJudge(context: Context, job: Job, started: StoredDocument): Promise<void> {
   const { file, reading } = await untilDeleted(context.db, started, async (turn) => {
     const file = await loadFile(context, started);
+    const transcript = await loadTranscript(context, started);
+    if (transcript) return { file, reading: await context.reader.mail("read", [transcript, sydneyDate()], turn) };
     return { file, reading: await context.reader.read(file, sydneyDate(), hintsFor(started), turn) };
   });
   const siblings = siblingsOf(started, reading.laterParts);

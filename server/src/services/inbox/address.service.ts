@@ -5,6 +5,7 @@ import { LOCAL_INBOX_DOMAIN } from "../../config/settings";
 import type { Context } from "../../context";
 import { inboxAddresses } from "../../db/schema/inbox";
 import type { Db } from "../../db/types";
+import { countUnseenMail } from "./recent-mail.service";
 
 const LOCAL_PART_LENGTH = 12;
 
@@ -16,7 +17,8 @@ export async function getInbox(context: Context, userId: string): Promise<Inbox>
   const [current] = await db.select().from(inboxAddresses).where(eq(inboxAddresses.userId, userId));
   if (current) {
     const domain = settings.INBOX_DOMAIN;
-    return { address: `${current.localPart}@${domain}`, reachable: domain !== LOCAL_INBOX_DOMAIN };
+    const unseenMail = await countUnseenMail(context, userId);
+    return { address: `${current.localPart}@${domain}`, reachable: domain !== LOCAL_INBOX_DOMAIN, unseenMail };
   }
   // A conflict is either a local part once issued, or another request getting there first.
   await db.insert(inboxAddresses).values({ localPart: randomLocalPart(), userId }).onConflictDoNothing();
@@ -35,3 +37,7 @@ export async function findRecipient(db: Db, domain: string, address: string): Pr
   const [found] = await db.select().from(inboxAddresses).where(eq(inboxAddresses.localPart, localPart));
   return found?.userId ?? null;
 }
+
+/** RFC 5321, section 4.5.1: every server takes mail for its postmaster, with or without the domain. */
+export const isPostmaster = (domain: string, address: string) =>
+  ["postmaster", `postmaster@${domain}`].includes(address.toLowerCase());

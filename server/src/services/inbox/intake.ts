@@ -52,7 +52,7 @@ export async function takeMessage(stream: SMTPServerDataStream, store: (raw: Buf
     file = await openScratchFile();
     const readBack = await park(stream, file);
     if (stream.sizeExceeded) throw new SmtpRefusal(552, "Message too large: send at most 20 MB of attachments");
-    await sparingMemory(stream.byteLength, async () => store(await readBack()));
+    await sparingMemory("storing", stream.byteLength, async () => store(await readBack()));
   } finally {
     // SMTP has no way to refuse in mid-message, so the rest is read and thrown away.
     stream.resume();

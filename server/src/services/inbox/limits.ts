@@ -12,9 +12,17 @@ export const LIMITS = {
   parts: 200,
   /** Mail inside mail. A signature or winmail.dat wrapper counts as a level. */
   nesting: 5,
-  htmlCharacters: 1_000_000,
-  htmlElements: 10_000,
-  htmlNesting: 300,
-  bodyCharacters: 60_000,
-  bodyPages: 10,
+  htmlCharacters: 2_000_000,
+  htmlElements: 50_000,
+  /** Chromium's limit too. */
+  htmlNesting: 512,
+  /** How much deeper the HTML is still read, without its nesting. */
+  htmlFlattened: 10_000,
+  /** Tries of a CSS selector on an element. */
+  styleMatches: 500_000,
+  bodyCharacters: 500_000,
+  orders: 20,
+  /** Attachments that are read to see whether they are the body's purchase. */
+  compared: 10,
+  attempts: 3,
 };

@@ -8,7 +8,7 @@ import type { Context } from "../../context";
 import { secondsUntilAllowed, spendAllowance } from "../allowance.service";
 import { countHit } from "../rate-counter.service";
 import { isDiskFull } from "../storage/disk-space";
-import { findRecipient } from "./address.service";
+import { findRecipient, isPostmaster } from "./address.service";
 import { SmtpRefusal, takeMessage } from "./intake";
 import { LIMITS } from "./limits";
 import { spoolMessage } from "./spool.service";
@@ -42,6 +42,8 @@ export async function startMailListener(context: Context) {
   }
 
   async function admitRecipient(address: string, envelope: SMTPServerEnvelope) {
+    // Taken, and then kept for nobody.
+    if (isPostmaster(settings.INBOX_DOMAIN, address)) return void log.info("mail for the postmaster");
     const userId = await findRecipient(db, settings.INBOX_DOMAIN, address);
     if (!userId) throw new SmtpRefusal(550, "No such address here");
     if (isDiskFull(settings)) throw new SmtpRefusal(451, "The server is out of storage space, try again later");

@@ -1,11 +1,10 @@
+import pLimit from "p-limit";
+
 const LARGE_MESSAGE_BYTES = 2 * 1024 * 1024;
 
-let lastTurn: Promise<unknown> = Promise.resolve();
+// Apart, so that a message that is slow to unpack keeps no sender waiting for its reply.
+const turns = { storing: pLimit(1), unpacking: pLimit(1) };
 
-/** Storing or unpacking a message makes several copies of it, so a process works on one large message at a time. */
-export function sparingMemory<T>(messageBytes: number, work: () => Promise<T>): Promise<T> {
-  if (messageBytes < LARGE_MESSAGE_BYTES) return work();
-  const turn = lastTurn.then(work);
-  lastTurn = turn.catch(() => {});
-  return turn;
-}
+/** Storing or unpacking a message makes several copies of it, so a process does each for one large message at a time. */
+export const sparingMemory = <T>(step: keyof typeof turns, messageBytes: number, work: () => Promise<T>) =>
+  messageBytes < LARGE_MESSAGE_BYTES ? work() : turns[step](work);

@@ -1,7 +1,7 @@
 // Received messages, kept whole and encrypted.
 import { createHash } from "node:crypto";
-import { MAIL_KEPT_DAYS } from "@tax-receipts/core";
-import { and, eq, lt, ne } from "drizzle-orm";
+import { MAIL_KEPT_DAYS, SEEN_MAIL_KEPT_DAYS } from "@tax-receipts/core";
+import { and, eq, lt, ne, or } from "drizzle-orm";
 import type { Context } from "../../context";
 import { daysFromNow } from "../../db/columns";
 import { mail, type MailRow } from "../../db/schema/inbox";
@@ -35,7 +35,7 @@ export async function spoolMessage({ db, storage, jobs }: Context, userIds: stri
     await db.transaction(async (tx) => {
       const isFirst = and(eq(mail.id, row.id), eq(mail.status, "arriving"));
       const changed = await tx.update(mail).set({ status: "waiting" }).where(isFirst).returning({ id: mail.id });
-      if (changed.length > 0) await jobs.add(tx, "unpack-mail", { mailId: row.id, bytes: raw.length });
+      if (changed.length > 0) await jobs.add(tx, "unpack-mail", { userId, mailId: row.id, bytes: raw.length });
     });
   }
 }
@@ -50,9 +50,16 @@ export async function removeMail({ db, storage }: Context, row: MailRow): Promis
   await db.delete(mail).where(eq(mail.id, row.id));
 }
 
-/** Documents have their own files and stay. So does mail that is not yet unpacked, however long it has waited. */
+/** Nothing in it is left to save, or the user was shown what is and has had time to act. */
+const mayBeRemoved = () =>
+  or(
+    eq(mail.status, "arriving"),
+    and(ne(mail.status, "waiting"), or(eq(mail.needsUser, false), lt(mail.seenAt, daysFromNow(-SEEN_MAIL_KEPT_DAYS)))),
+  );
+
+/** Documents have their own files and stay. */
 export async function removeOldMail(context: Context): Promise<void> {
-  const isOld = and(lt(mail.receivedAt, daysFromNow(-MAIL_KEPT_DAYS)), ne(mail.status, "waiting"));
+  const isOld = and(lt(mail.receivedAt, daysFromNow(-MAIL_KEPT_DAYS)), mayBeRemoved());
   for (;;) {
     const rows = await context.db.select().from(mail).where(isOld).limit(500);
     if (rows.length === 0) return;

@@ -12,6 +12,7 @@ await host(async () => {
   ]);
   return (turn): Omit<Reader, "close"> => ({
     read: async (file, today, hints) => interpretFile(await readFile(poolsFor(turn), file), today, hints),
+    mail: (name, args) => poolsFor(turn).mail.run(name, ...args),
     preview: (file, view) => previewPage(poolsFor(turn), file, view),
   });
 });

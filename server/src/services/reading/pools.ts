@@ -1,3 +1,4 @@
+import type { MailTasks } from "../inbox/thread";
 import type { HeicTasks } from "./files/heic-thread";
 import type { PdfTasks } from "./files/pdf-thread";
 import { loadModels } from "./ocr/models";
@@ -18,11 +19,12 @@ async function startOcr(workers: number) {
 }
 
 export async function startPools(workers: number) {
-  const [pdf, ocr] = await Promise.all([
+  const [pdf, mail, ocr] = await Promise.all([
     new SharedPool<PdfTasks>(at("./files/pdf-thread.ts"), { ...DECODER, kept: 1, timeLimitMs: 20_000 }).ready(),
+    new SharedPool<MailTasks>(at("../inbox/thread.ts"), { ...DECODER, kept: 1, timeLimitMs: 60_000 }).ready(),
     startOcr(workers),
   ]);
   // The app sends JPEGs, so HEIC is rare enough for its thread to start on demand.
   const heic = new SharedPool<HeicTasks>(at("./files/heic-thread.ts"), { ...DECODER, kept: 0, timeLimitMs: 60_000 });
-  return (turn: Turn) => ({ ocr: ocr.for(turn), pdf: pdf.for(turn), heic: heic.for(turn) });
+  return (turn: Turn) => ({ ocr: ocr.for(turn), pdf: pdf.for(turn), heic: heic.for(turn), mail: mail.for(turn) });
 }

@@ -18,6 +18,7 @@ export async function startReader({ workers }: { workers: number }): Promise<Rea
   return {
     read: (file, today, hints, turn = OWN_TURN) => supervisor.call(turn, "read", file, today, hints),
     preview: (file, view, turn = OWN_TURN) => supervisor.call(turn, "preview", file, view),
+    mail: (name, args, turn = OWN_TURN) => supervisor.call(turn, "mail", name, args),
     close: () => supervisor.close(),
   };
 }

@@ -1,6 +1,7 @@
 import type { CalendarDate, MimeType, PageRange } from "@tax-receipts/core";
 import type { Layout } from "../fields/locate";
 import type { Hints, ReceiptFields } from "../fields/types";
+import type { MailTasks } from "../inbox/thread";
 import type { Box } from "./geometry";
 
 /** A run of text that stands apart from its neighbours. Positions are fractions of the width of the page's text. */
@@ -62,5 +63,11 @@ export interface Reader {
   read(file: ReceiptFile, today: CalendarDate, hints?: Hints, turn?: Turn): Promise<Reading>;
   /** A JPEG of one page, upright, at most `width` pixels wide. */
   preview(file: ReceiptFile, view: PreviewView, turn?: Turn): Promise<Uint8Array>;
+  /** Runs one of the steps that unpack, draw and read a mail. */
+  mail<Name extends keyof MailTasks>(
+    name: Name,
+    args: Parameters<MailTasks[Name]>,
+    turn?: Turn,
+  ): Promise<Awaited<ReturnType<MailTasks[Name]>>>;
   close(): Promise<void>;
 }

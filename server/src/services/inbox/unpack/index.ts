@@ -1,53 +1,21 @@
+// Lists what a message holds. choose.ts then decides between a body and its attachments.
 import { createHash } from "node:crypto";
-import {
-  detectMimeType,
-  type DropReason,
-  type ForwardingConfirmation,
-  inspectFile,
-  type MailPart,
-  type MimeType,
-} from "@tax-receipts/core";
-import { renderBody } from "../body/pdf";
+import { detectMimeType, type DropReason, inspectFile } from "@tax-receipts/core";
 import { readBody } from "../body/read";
-import { type Body, hasAmount, type Heading, lineToRow } from "../body/rows";
+import { type Body, hasAmount, type Heading } from "../body/rows";
 import { LIMITS } from "../limits";
+import { gistOf } from "../meaning/gist";
+import { interpretTranscript } from "../meaning/interpret";
+import { lettersOf, typeset } from "../meaning/letter";
 import { readConfirmation } from "./confirmation";
 import { type Attachment, isMessage, type Message, parseMessage } from "./message";
-import { isDecoration, type Setting } from "./pictures";
-import { isEncrypted, isSigned, signedContent } from "./smime";
+import { isDecoration, isLegibleSize, type Setting } from "./pictures";
+import { explainRefusal } from "./refused";
+import { readSmime } from "./smime";
 import { isTnef, parseTnef } from "./tnef";
-
-export interface PartFile {
-  /** The same for the same content, in every release. */
-  key: string;
-  mimeType: MimeType;
-  /** A body is rendered only when it is wanted. */
-  bytes(): Promise<Buffer>;
-}
-
-export interface Part extends Pick<MailPart, "kind" | "dropped"> {
-  name?: string;
-  /** Who sent the mail that holds this part. */
-  from?: string;
-  /** A dropped part has one when the user may still save it. */
-  file?: PartFile;
-}
-
-export interface Unpacked {
-  heading: Heading;
-  parts: Part[];
-  confirmation?: ForwardingConfirmation;
-}
+import { type Part, UNREADABLE, type Unpacked, type UnpackOptions } from "./types";
 
 const keyOf = (content: Buffer | string) => createHash("sha256").update(content).digest("hex");
-const isKept = (part: Part) => part.dropped === null;
-
-/** How to open an attachment that holds a message of its own. */
-function openerFor(bytes: Buffer): ((bytes: Buffer) => Message | Promise<Message>) | undefined {
-  if (isTnef(bytes)) return parseTnef;
-  if (isSigned(bytes)) return () => parseMessage(signedContent(bytes));
-  return isMessage(bytes) ? parseMessage : undefined;
-}
 
 /** A PDF or an attached mail, or else the largest picture. */
 function likeliestReceipt(attachments: Attachment[]): Attachment | undefined {
@@ -57,78 +25,98 @@ function likeliestReceipt(attachments: Attachment[]): Attachment | undefined {
 }
 
 class Unpacker {
+  readonly parts: Part[] = [];
   private readonly keptKeys = new Set<string>();
-  private partsLeft = LIMITS.parts;
+  private attachmentsLeft = LIMITS.parts;
 
-  /** A message's files, or its body when it has none. An attached mail is judged in the same way, on its own. */
-  async unpack(message: Message, heading: Heading, depth: number): Promise<Part[]> {
-    const body = readBody(message);
-    const bodyHasAmount = hasAmount(body.rows);
-    const likeliest = likeliestReceipt(message.attachments.slice(0, this.partsLeft));
-    const parts: Part[] = [];
+  constructor(private readonly options: UnpackOptions) {}
+
+  /** A message's files, and then its body. An attached mail is listed in the same way. */
+  async addMessage(message: Message, heading: Heading, depth: number) {
+    const first = this.parts.length;
+    const body = this.options.isCautious ? undefined : readBody(message);
+    const bodyHasAmount = hasAmount(body?.rows ?? []);
+    const likeliest = likeliestReceipt(message.attachments.slice(0, this.attachmentsLeft)) ?? message.attachments[0];
     for (const attachment of message.attachments) {
-      if (this.partsLeft-- <= 0) {
-        parts.push({ kind: "file", dropped: "too_many" });
+      if (this.attachmentsLeft-- <= 0) {
+        this.add({ kind: "file", dropped: "too_many" });
         break;
       }
+      const placement = body?.pictures.get(attachment.contentId ?? "");
       const hasOtherEvidence = bodyHasAmount || attachment !== likeliest;
-      const setting = { placement: body.pictures.get(attachment.contentId ?? ""), hasOtherEvidence };
-      parts.push(...(await this.unpackAttachment(attachment, setting, heading, depth)));
+      await this.addAttachment(attachment, { placement, hasOtherEvidence }, heading, depth);
     }
-    const hasFile = parts.some((part) => isKept(part) || part.dropped === "repeated");
-    return [...parts, ...this.unpackBody(message, body, heading, hasFile)];
+    const attached = [...this.parts.keys()].slice(first);
+    if (body) this.addBody(message, body, heading, attached);
+    else if (message.html || message.text.trim()) this.add({ kind: "text", dropped: "unreadable" });
   }
 
-  private async unpackAttachment(attachment: Attachment, setting: Setting, heading: Heading, depth: number) {
+  private add(part: Part) {
+    const key = part.dropped ? undefined : part.content?.key;
+    const isRepeated = key !== undefined && this.keptKeys.has(key);
+    if (key) this.keptKeys.add(key);
+    this.parts.push(isRepeated ? { ...part, dropped: "repeated", content: undefined } : part);
+  }
+
+  private async addAttachment(attachment: Attachment, setting: Setting, heading: Heading, depth: number) {
     const { bytes, name } = attachment;
-    const drop = (dropped: DropReason, file?: PartFile): Part[] => [
-      { kind: "file", name, from: heading.from, dropped, file },
-    ];
-    if (isEncrypted(bytes)) return drop("encrypted");
-
-    const open = openerFor(bytes);
-    if (open) {
-      if (depth >= LIMITS.nesting) return drop("too_deep");
+    const part = { kind: "file", name, from: heading.from } as const;
+    const addInner = async (open: () => Message | Promise<Message>, ifEmpty: DropReason) => {
+      if (depth >= LIMITS.nesting) return this.add({ ...part, dropped: "too_deep" });
+      const before = this.parts.length;
       try {
-        const inner = await open(bytes);
-        const parts = await this.unpack(inner, inner.heading ?? heading, depth + 1);
-        return parts.length > 0 ? parts : drop(isSigned(bytes) ? "signature" : "file_empty");
+        const inner = await open();
+        await this.addMessage(inner, inner.heading ?? heading, depth + 1);
+        if (this.parts.length === before) this.add({ ...part, dropped: ifEmpty });
       } catch {
-        return drop("unreadable");
+        this.add({ ...part, dropped: "unreadable" });
       }
-    }
+    };
 
+    const smime = readSmime(bytes);
+    if (smime?.isEncrypted) return this.add({ ...part, dropped: "encrypted" });
+    if (smime) return addInner(() => parseMessage(smime.content), "signature");
+    if (isTnef(bytes)) return addInner(() => parseTnef(bytes), "file_empty");
+    if (isMessage(bytes)) return addInner(() => parseMessage(bytes), "file_empty");
+    this.add({ ...part, ...(await this.judgeFile(attachment, setting)) });
+  }
+
+  private async judgeFile(attachment: Attachment, setting: Setting): Promise<Omit<Part, "kind">> {
+    const { bytes } = attachment;
+    const { isCautious } = this.options;
     const verdict = inspectFile(bytes, bytes.length);
-    if ("refusal" in verdict) return drop(setting.placement ? "decoration" : verdict.refusal);
-    const file = { key: keyOf(bytes), mimeType: verdict.mimeType, bytes: async () => bytes };
-    if (file.mimeType !== "application/pdf" && (await isDecoration(attachment, setting)))
-      return drop("decoration", file);
-    return [this.keep({ kind: "file", name, from: heading.from, dropped: null, file })];
+    if ("refusal" in verdict) {
+      return isCautious ? { dropped: verdict.refusal } : explainRefusal(attachment, verdict.refusal, setting);
+    }
+    const content = { key: keyOf(bytes), mimeType: verdict.mimeType, bytes };
+    if (isCautious || content.mimeType === "application/pdf" || !(await isDecoration(attachment, setting))) {
+      return { dropped: null, content };
+    }
+    // With nothing else in the mail to explain why it was sent, this may be what it was sent for.
+    return { dropped: "decoration", content, mayBeReceipt: !setting.hasOtherEvidence && (await isLegibleSize(bytes)) };
   }
 
-  private unpackBody({ html, text }: Message, body: Body, heading: Heading, hasFile: boolean): Part[] {
-    if (body.rows.length === 0 && !hasAmount([lineToRow(heading.subject ?? "")])) return [];
-    const key = keyOf(JSON.stringify([heading.subject, html, text]));
-    const file = { key, mimeType: "application/pdf", bytes: () => renderBody(heading, body) } as const;
-    const part = { kind: "text", name: heading.subject, from: heading.from, file } as const;
-    return [hasFile ? { ...part, dropped: "covering_note" } : this.keep({ ...part, dropped: null })];
-  }
-
-  private keep(part: Part & { file: PartFile }): Part {
-    if (this.keptKeys.has(part.file.key)) return { ...part, dropped: "repeated", file: undefined };
-    this.keptKeys.add(part.file.key);
-    return part;
+  private addBody({ html, text }: Message, body: Body, heading: Heading, attached: number[]) {
+    const letters = lettersOf(heading, body);
+    if (letters.length === 0 && body.isCut) this.add({ kind: "text", dropped: "unreadable" });
+    const bodyKey = keyOf(JSON.stringify([heading.subject, html, text]));
+    for (const [index, letter] of letters.entries()) {
+      const { transcript, isCut } = typeset(letter);
+      const gist = gistOf(interpretTranscript(transcript, this.options.today));
+      const key = index === 0 ? bodyKey : `${bodyKey} ${index}`;
+      const content = { key, mimeType: "application/pdf", letter, gist } as const;
+      this.add({ kind: "text", name: heading.subject, from: heading.from, dropped: null, isCut, content, attached });
+    }
   }
 }
 
-async function unpackRaw(raw: Buffer): Promise<Unpacked> {
-  const message = await parseMessage(raw);
+/** Every part is either kept or dropped with a reason. */
+export async function unpackMail(raw: Buffer, options: UnpackOptions): Promise<Unpacked> {
+  const message = await parseMessage(raw).catch(() => undefined);
+  if (!message) return UNREADABLE;
   const heading = message.heading ?? {};
   const confirmation = message.attachments.length === 0 ? readConfirmation(message) : undefined;
-  return { heading, confirmation, parts: confirmation ? [] : await new Unpacker().unpack(message, heading, 0) };
+  const unpacker = new Unpacker(options);
+  if (!confirmation) await unpacker.addMessage(message, heading, 0);
+  return { heading, confirmation, parts: unpacker.parts };
 }
-
-export const UNREADABLE: Unpacked = { heading: {}, parts: [{ kind: "text", dropped: "unreadable" }] };
-
-/** What a raw message holds: every part is either kept or dropped with a reason. Never rejects. */
-export const unpackMail = (raw: Buffer) => unpackRaw(raw).catch(() => UNREADABLE);

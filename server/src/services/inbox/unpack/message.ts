@@ -1,4 +1,4 @@
-import { detectMimeType, formatDate, sydneyDate } from "@tax-receipts/core";
+import { type CalendarDate, detectMimeType, sydneyDate } from "@tax-receipts/core";
 import { type Attachment as MimePart, type ParsedMail, simpleParser } from "mailparser";
 import type { Heading } from "../body/rows";
 import { LIMITS } from "../limits";
@@ -29,6 +29,7 @@ const PARSER_OPTIONS = {
 } as const;
 
 const DATA_PICTURE = /data:image\/[\w+.-]{1,20};base64,([\w+/=\s]+)/g;
+const AUSTRALIAN_ZONE = / \+(08|09|10|11)(\d\d)\b/;
 const BINARY_SIGNS = /%PDF-\d|\0/;
 
 const toAttachment = (part: MimePart): Attachment => ({
@@ -38,14 +39,23 @@ const toAttachment = (part: MimePart): Attachment => ({
   isInline: part.related || part.contentDisposition === "inline",
 });
 
+/** An Australian sender's own day, since 11 pm on 30 June in Perth is already July in Sydney. */
+function dayOf(dateHeader: string): CalendarDate | undefined {
+  const sentAt = new Date(dateHeader);
+  if (!(sentAt.getUTCFullYear() > 1970 && sentAt.getUTCFullYear() < 3000)) return undefined;
+  const [, hours, minutes] = AUSTRALIAN_ZONE.exec(dateHeader) ?? [];
+  if (!hours) return sydneyDate(sentAt);
+  return new Date(+sentAt + (Number(hours) * 60 + Number(minutes)) * 60_000).toISOString().slice(0, 10);
+}
+
 function readHeading({ from, subject, headerLines }: ParsedMail): Heading | undefined {
   const [sender] = from?.value ?? [];
   if (!sender && !subject) return undefined;
   // The parser's own `date` is the present moment when the header is malformed.
-  const sentAt = new Date(headerLines.find(({ key }) => key === "date")?.line.slice("date:".length) ?? NaN);
+  const dateHeader = headerLines.find(({ key }) => key === "date")?.line.slice("date:".length) ?? "";
   return {
     from: sender?.name && sender.address ? `${sender.name} <${sender.address}>` : sender?.address || sender?.name,
-    date: sentAt.getUTCFullYear() > 1970 ? formatDate(sydneyDate(sentAt)) : undefined,
+    date: dayOf(dateHeader),
     subject,
   };
 }

@@ -33,13 +33,15 @@ async function showsPrint(bytes: Buffer): Promise<boolean> {
   return strokes.length > PRINT.strokePixels;
 }
 
+const sizeOf = async (bytes: Buffer) => (await sharp(bytes, { limitInputPixels: false }).metadata()).autoOrient;
+
 function shownPixels({ width, height }: Partial<Placement>, ratio: number): number {
   if (width) return width * (height ?? width / ratio);
   return height ? height * height * ratio : Infinity;
 }
 
 async function judge({ bytes, name = "", isInline }: Attachment, { placement, hasOtherEvidence }: Setting) {
-  const { width, height } = (await sharp(bytes, { limitInputPixels: false }).metadata()).autoOrient;
+  const { width, height } = await sizeOf(bytes);
   const ratio = width / height;
   const isSquare = Math.abs(ratio - 1) < 0.1;
   if (width * height < MIN_PIXELS) return true;
@@ -58,3 +60,8 @@ async function judge({ bytes, name = "", isInline }: Attachment, { placement, ha
  * A picture that cannot be opened is no decoration: it is kept, and fails where the user can see it.
  */
 export const isDecoration = (picture: Attachment, setting: Setting) => judge(picture, setting).catch(() => false);
+
+export async function isLegibleSize(bytes: Buffer): Promise<boolean> {
+  const { width, height } = await sizeOf(bytes);
+  return width * height >= MIN_PIXELS;
+}

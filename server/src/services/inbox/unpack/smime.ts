@@ -1,28 +1,32 @@
-/** The encoded object id of a PKCS #7 content type (RFC 5652). */
-const contentType = (last: number) => Buffer.from([0x06, 0x09, 0x2a, 0x86, 0x48, 0x86, 0xf7, 0x0d, 0x01, 0x07, last]);
-const [DATA, SIGNED, ENVELOPED] = [contentType(1), contentType(2), contentType(3)];
-const [SEQUENCE, OCTETS, OCTETS_IN_CHUNKS, CONTENT] = [0x30, 0x04, 0x24, 0xa0];
-const MAX_CHUNKS = 100_000;
+import { type AsnType, Constructed, fromBER, ObjectIdentifier, OctetString } from "asn1js";
+import { LIMITS } from "../limits";
 
-const isOfType = (bytes: Buffer, type: Buffer) => bytes[0] === SEQUENCE && bytes.subarray(0, 20).includes(type);
+const SEQUENCE_TAG = 0x30;
+/** Content types of RFC 5652 and RFC 5083. */
+const SIGNED = "1.2.840.113549.1.7.2";
+const ENVELOPED = ["1.2.840.113549.1.7.3", "1.2.840.113549.1.9.16.1.23"];
+/** A streaming signer writes its content in chunks of about 1,000 bytes. */
+const PARSER_LIMITS = { maxNodes: 100_000, maxContentLength: LIMITS.messageBytes };
 
-export const isSigned = (bytes: Buffer) => isOfType(bytes, SIGNED);
-export const isEncrypted = (bytes: Buffer) => isOfType(bytes, ENVELOPED);
+/** The content of a detached signature (smime.p7s) is empty. */
+export type Smime = { isEncrypted: true } | { isEncrypted: false; content: Buffer };
 
-/**
- * The MIME entity inside an opaque S/MIME signature (smime.p7m). Empty for a detached one (smime.p7s).
- * The signature is not checked, since mail from anyone is accepted.
- */
-export function signedContent(bytes: Buffer): Buffer {
-  const chunks: Buffer[] = [];
-  let at = bytes.indexOf(DATA) + DATA.length;
-  for (let step = 0; step < MAX_CHUNKS; step++) {
-    const [tag, lengthByte = 0] = [bytes[at], bytes[at + 1]];
-    if (tag !== CONTENT && tag !== OCTETS_IN_CHUNKS && tag !== OCTETS) break;
-    const lengthSize = lengthByte > 0x80 ? lengthByte - 0x80 : 0;
-    const length = lengthSize ? bytes.readUIntBE(at + 2, lengthSize) : lengthByte;
-    at += 2 + lengthSize;
-    if (tag === OCTETS) chunks.push(bytes.subarray(at, (at += length)));
-  }
-  return Buffer.concat(chunks);
+const childAt = (node: AsnType | undefined, ...path: number[]) =>
+  path.reduce((parent, index) => (parent instanceof Constructed ? parent.valueBlock.value[index] : undefined), node);
+
+/** Undefined for any other file, or a damaged one. A signature is not checked, since mail from anyone is accepted. */
+export function readSmime(bytes: Buffer): Smime | undefined {
+  if (bytes[0] !== SEQUENCE_TAG) return undefined;
+  const { result: contentInfo, offset } = fromBER(bytes, PARSER_LIMITS);
+  const type = childAt(contentInfo, 0);
+  if (offset < 0 || !(type instanceof ObjectIdentifier)) return undefined;
+  if (ENVELOPED.includes(type.getValue())) return { isEncrypted: true };
+  if (type.getValue() !== SIGNED) return undefined;
+
+  const signedData = childAt(contentInfo, 1, 0);
+  const content = childAt(signedData, 2, 1, 0);
+  return {
+    isEncrypted: false,
+    content: content instanceof OctetString ? Buffer.from(content.getValue()) : Buffer.alloc(0),
+  };
 }

@@ -1,0 +1,62 @@
+// A marketplace or a payment service may report several orders in one mail, each with its own number and total.
+import { sumCents } from "@tax-receipts/core";
+import { statesTotal } from "../../document-kinds/purchase-signs";
+import { toLine } from "../../document-kinds/wording";
+import { hasAmount, type Row, rowMeaning } from "../body/rows";
+import { LIMITS } from "../limits";
+
+export interface Order {
+  /** The greeting and letterhead above the first order. */
+  shared: Row[];
+  own: Row[];
+}
+
+const NUMBERED =
+  /\b(order|transaction|invoice|receipt|booking)(?: (?:id|no|number|ref|reference)\b)?[.:# ]*((?=[a-z-]{0,8}\d)[a-z\d-]{3,40}(?![\d/.]| of )|\d+(?= of \d))/;
+
+const totalsIn = (rows: Row[]) =>
+  rows.map((row) => toLine(rowMeaning(row))).flatMap((line) => (statesTotal(line) && line.cents) || []);
+
+/** For each label, such as "Order", the rows where it first has each of its numbers. */
+function numberedRows(rows: Row[]): number[][] {
+  const byLabel = new Map<string, Map<string, number>>();
+  for (const [index, row] of rows.entries()) {
+    const [, label, number] = NUMBERED.exec(toLine(rowMeaning(row)).text) ?? [];
+    if (!label || !number) continue;
+    const numbers = byLabel.get(label) ?? new Map<string, number>();
+    if (!numbers.has(number)) byLabel.set(label, numbers.set(number, index));
+  }
+  return [...byLabel.values()].map((numbers) => [...numbers.values()]);
+}
+
+/** Each order after the first starts below the last amount of the one before, since its seller may head its number. */
+function cutAt(rows: Row[], starts: number[]): Row[][] {
+  const cuts = starts.map((start, index) =>
+    index === 0 ? start : rows.slice(0, start).findLastIndex((row) => hasAmount([row])) + 1,
+  );
+  return cuts.map((cut, index) => rows.slice(cut, cuts[index + 1]));
+}
+
+function splitAt(rows: Row[], starts: number[]): Order[] | undefined {
+  const sections = cutAt(rows, starts);
+  const totals = sections.map(totalsIn);
+  if (totals.some((own) => own.length === 0)) return undefined;
+
+  // A total for the whole mail may follow the last order's own. If it holds more than the orders, they are one purchase.
+  const lastTotals = totals.at(-1) ?? [];
+  const others = sumCents(totals.slice(0, -1).map((own) => own.at(-1) ?? 0));
+  const [lastOwn = 0, closing = 0] = [lastTotals[0], lastTotals.at(-1)];
+  const hasClosingTotal = lastTotals.length > (totals[0]?.length ?? 0);
+  if (hasClosingTotal && !lastTotals.includes(closing - others) && closing !== lastOwn) return undefined;
+
+  const last = sections.at(-1) ?? [];
+  const closesAt =
+    hasClosingTotal && closing !== lastOwn ? last.findIndex((row) => totalsIn([row])[0] === closing) : undefined;
+  const shared = rows.slice(0, starts[0]).filter((row) => !hasAmount([row]));
+  return sections.with(-1, last.slice(0, closesAt)).map((own) => ({ shared, own }));
+}
+
+export function splitOrders(rows: Row[]): Order[] {
+  const candidates = numberedRows(rows).filter(({ length }) => length > 1 && length <= LIMITS.orders);
+  return candidates.map((starts) => splitAt(rows, starts)).find(Boolean) ?? [{ shared: [], own: rows }];
+}
