@@ -8,6 +8,7 @@ const inProject = (path) => join(fileURLToPath(new URL("..", import.meta.url)), 
 
 const WEB_SOURCES = [
   "package-lock.json",
+  "core/data",
   "core/src",
   ...[
     "app",

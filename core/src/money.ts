@@ -39,3 +39,16 @@ export function parseAmount(typed: string): number | null {
   const cents = Number(dollars.replace(/\D/g, "")) * 100 + Number(fraction.padEnd(2, "0"));
   return sign && cents ? -cents : cents;
 }
+
+/** Splits an amount in proportion to the weights. The parts add up to it exactly. */
+export function apportion(cents: number, weights: readonly number[]): number[] {
+  if (weights.length === 1) return [cents];
+  let centsLeft = cents;
+  let weightLeft = sumCents(weights);
+  return weights.map((weight) => {
+    const part = weightLeft > 0 ? shareOf(centsLeft, weight, weightLeft) : 0;
+    centsLeft -= part;
+    weightLeft -= weight;
+    return part;
+  });
+}

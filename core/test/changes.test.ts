@@ -1,7 +1,9 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { claimRows, claimsIn, editDeduction, editDocument, putDeduction, totalsByCategory, workExpenses } from "../src";
-import { bases, LAPTOP, receipt } from "./receipts";
+import { editDeduction, editDocument, putDeduction } from "../src";
+import { bases, LAPTOP, receipt, yearOf } from "./receipts";
+
+const claimsIn = (document, fy) => yearOf([document], [], fy).claims;
 
 const basket = () =>
   receipt({
@@ -105,12 +107,11 @@ test("totals count accepted claims of the year alone", () => {
     receipt({ totalCents: 3200, deductions: [accepted], deleted: true }),
     receipt({ totalCents: 6400, deductions: [accepted], docDate: "2026-06-30" }),
   ];
-  const claims = documents.flatMap((document) => claimsIn(document, 2026));
+  const year = yearOf(documents);
   const wanted = [
     { category: "D5", cents: 600, count: 2 },
     { category: "gifts", cents: 100, count: 1 },
   ];
-  expect(totalsByCategory(claims)).toEqual(wanted);
-  expect(totalsByCategory(claimRows(documents, 2026))).toEqual(wanted);
-  expect(workExpenses(claims)).toEqual({ coveredCents: 200, onTopCents: 400 });
+  expect(year.totals).toEqual(wanted);
+  expect(year.standard).toEqual({ cents: 100_000, coveredCents: 200, onTopCents: 400 });
 });

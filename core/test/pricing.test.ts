@@ -27,12 +27,12 @@ describe("a basket", () => {
     expect(bases(receipt({ amounts: [2000, 3000, 5000], deductions: WORK_AND_PRIVATE, ...fields }))).toEqual(wanted);
   });
 
-  test("a discount belongs to the item above it, and one at the end to the whole basket", () => {
+  test("a discount belongs to the item above it, even on the last line", () => {
     expect(bases(receipt({ amounts: [6000, -1000, 4000], deductions: [{ lines: [0] }, { lines: [2] }] }))).toEqual([
       5000, 4000,
     ]);
     expect(bases(receipt({ amounts: [6000, 4000, -1000], deductions: [{ lines: [0] }, { lines: [1] }] }))).toEqual([
-      5400, 3600,
+      6000, 3000,
     ]);
   });
 
@@ -89,15 +89,15 @@ describe("equipment", () => {
     expect(laptop({}, { userDecision: "rejected" }).deductions).toHaveLength(1);
   });
 
-  test("$300 a unit or less is claimed at once", () => {
+  test("$300 or less is claimed at once, and identical units are tested together", () => {
     expect(bases(laptop({ totalCents: 30_000 }))).toEqual([30_000]);
-    expect(bases(laptop({ totalCents: 60_000 }, { equipment: { ...LAPTOP, quantity: 2 } }))).toEqual([60_000]);
+    expect(bases(laptop({ totalCents: 60_000 }, { equipment: { ...LAPTOP, quantity: 2 } }))).toEqual([29_753, 30_247]);
     expect(bases(laptop({ totalCents: 30_001 }))[0]).toBeLessThan(30_000);
   });
 
   test("an asset's years never add up to more than its cost", () =>
-    holds(cents, fc.double({ min: 1, max: 50, noNaN: true }), calendarDate, (costCents, lifeYears, purchased) => {
-      const declines = declineSchedule({ costCents, lifeYears, purchased }, 2080).map((year) => year.declineCents);
+    holds(cents, fc.double({ min: 1, max: 50, noNaN: true }), calendarDate, (costCents, lifeYears, firstUsed) => {
+      const declines = declineSchedule({ costCents, lifeYears, firstUsed }, 2080).map((year) => year.declineCents);
       expect(sumCents(declines)).toBeLessThanOrEqual(costCents);
       expect(Math.min(0, ...declines)).toBe(0);
     }));

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { blankDocument, completeDeduction, priceDocument, sumCents } from "../src";
+import { blankDocument, completeDeduction, priceDocument, priceYear, sumCents } from "../src";
 
 export const TODAY = "2027-01-06";
 
@@ -34,3 +34,5 @@ export function receipt({ amounts = [], names = [], deductions = [{}], today = T
 }
 
 export const bases = (document) => document.deductions.map((deduction) => deduction.baseCents);
+
+export const yearOf = (documents, records = [], fy = 2026) => priceYear({ documents, records }, fy);

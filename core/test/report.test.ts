@@ -1,11 +1,11 @@
 import { expect, test } from "vitest";
 import { buildReport, claimRows, DISCLAIMER, reportCsv, reportHtml } from "../src";
-import { LAPTOP, receipt } from "./receipts";
+import { LAPTOP, receipt, yearOf } from "./receipts";
 
 const accepted = (merchant, fields = {}, deduction = {}) =>
   receipt({ merchant, totalCents: 1001, deductions: [{ userDecision: "accepted", ...deduction }], ...fields });
 
-const reportOf = (...documents) => buildReport(2026, claimRows(documents, 2026));
+const reportOf = (...documents) => buildReport(2026, claimRows(yearOf(documents, [], 2026)));
 
 test("the summary puts gifts at D9, and both tables come to the same total", () => {
   const { summary, claims } = reportOf(accepted("A", {}, { category: "gifts" }), accepted("B", {}, { workUsePct: 50 }));

@@ -1,156 +1,169 @@
 // What each of a user's changes does to a document. The phone applies these at once, and the server when they arrive.
-import { effectiveDate, fyOf } from "../financial-year";
+import { v5 as derivedId } from "uuid";
 import type { Basis, Deduction, DeductionEdit, DeductionInput } from "../schemas/deduction";
-import type { Document, DocumentEdit, FieldName } from "../schemas/document";
-import { isDepreciated } from "./depreciation";
-import { isUsersOwn, priceDocument, usersOwn } from "./pricing";
+import type { Document, DocumentEdit, FieldName, LineItem } from "../schemas/document";
+import { completeDeduction } from "./blank";
+import { linesAddUp } from "./costs";
+import { isOverInstantLimit } from "./depreciation";
+import { directDeductions, firstYearOf, linesBasis, linesOf } from "./lines";
+import { isTypedAmount, linesCosting, withoutOverlaps, withoutSpentSuggestions } from "./overlaps";
+import { partsIn } from "./parts";
+import { isPurchase } from "./permissions";
+import { priceDocument, usersOwn } from "./pricing";
+import { relabel, unexplained } from "./relabel";
 
-type Origin = Pick<Document, "id" | "source" | "mimeType" | "createdAt"> &
-  Partial<Pick<Document, "fileName" | "sender" | "pageRange">>;
-
-export function blankDocument({ id, source, mimeType, createdAt, fileName, sender, pageRange }: Origin): Document {
-  return {
-    id,
-    source,
-    mimeType,
-    fileName: fileName ?? null,
-    sender: sender ?? null,
-    sha256: null,
-    pageCount: null,
-    pageRange: pageRange ?? null,
-    status: "queued",
-    errorCode: null,
-    fy: fyOf(effectiveDate({ docDate: null, createdAt })),
-    merchant: null,
-    docDate: null,
-    totalCents: null,
-    gstCents: null,
-    abn: null,
-    lineItems: [],
-    isRefund: false,
-    kind: "purchase",
-    readKind: "purchase",
-    statementFy: null,
-    note: null,
-    refundOf: null,
-    isSecondPurchase: false,
-    things: null,
-    holdsTfn: null,
-    datedAt: null,
-    currency: "AUD",
-    foreign: null,
-    doubtfulFields: [],
-    editedFields: [],
-    deductions: [],
-    conflicts: [],
-    duplicateOf: null,
-    locked: false,
-    deleted: false,
-    revision: 0,
-    createdAt,
-    updatedAt: createdAt,
-  };
-}
-
-/** A whole deduction from the parts given. `priceDocument` fills in its figures. */
-export function completeDeduction(input: DeductionInput): Deduction {
-  return {
-    fy: 0,
-    basis: { kind: "remainder" },
-    costCents: 0,
-    baseCents: 0,
-    deductibleCents: 0,
-    confidence: "medium",
-    label: "",
-    reason: "You added this deduction yourself.",
-    source: null,
-    itemKinds: [],
-    equipment: null,
-    equipmentByUser: false,
-    inSet: null,
-    sold: null,
-    chosenFy: null,
-    vehicleId: null,
-    forBusiness: false,
-    question: null,
-    staysLow: false,
-    earlierFigure: null,
-    carried: null,
-    onTopOfStandard: false,
-    userDecision: "pending",
-    reimbursed: false,
-    editedByUser: false,
-    ...input,
-  };
-}
-
-export const linesOf = ({ basis }: Pick<Deduction, "basis">) => (basis.kind === "lines" ? basis.lineItemIds : []);
-
-/** Keeps only the lines that pass. A deduction left with none goes. */
-function keepLines(deductions: Deduction[], passes: (lineItemId: string) => boolean): Deduction[] {
+/** Gives each line's new id, or none for a line that goes. A deduction left with no lines goes too. */
+function mapLines(deductions: Deduction[], newId: (lineItemId: string) => string | undefined): Deduction[] {
   return deductions.flatMap((deduction) => {
     if (deduction.basis.kind !== "lines" || deduction.carried) return deduction;
-    const lineItemIds = deduction.basis.lineItemIds.filter(passes);
+    const lineItemIds = deduction.basis.lineItemIds.flatMap((id) => newId(id) ?? []);
     return lineItemIds.length ? { ...deduction, basis: { kind: "lines" as const, lineItemIds } } : [];
   });
 }
 
+/** By old id, the lines that are still there. One that was removed and typed again counts as the same line. */
+function survivingLines(before: LineItem[], after: LineItem[]): Map<string, string> {
+  const [oldIds, newIds] = [new Set(before.map(({ id }) => id)), new Set(after.map(({ id }) => id))];
+  const added = after.filter(({ id }) => !oldIds.has(id));
+  const survivors = new Map<string, string>();
+  for (const line of before) {
+    const isAlike = (other: LineItem) => other.description.toLowerCase() === line.description.toLowerCase();
+    const index = newIds.has(line.id) ? -1 : added.findIndex(isAlike);
+    const survivor = index >= 0 ? added.splice(index, 1)[0] : newIds.has(line.id) && line;
+    if (survivor) survivors.set(line.id, survivor.id);
+  }
+  return survivors;
+}
+
+/** Gives each piece of equipment over $300 a deduction of its own, with the decision and share that it had. */
+export function separateAssets(priced: Document): Document {
+  const deductions = priced.deductions.flatMap((deduction) => {
+    const parts = deduction.carried ? [] : partsIn(priced, deduction, deduction.fy);
+    const dear = parts.filter(({ asset }) => asset && isOverInstantLimit(asset.costCents));
+    const leaving = (dear.length === parts.length ? dear.slice(1) : dear).flatMap(({ piece }) => piece.lines);
+    // An earlier release's figure was for all of its lines together.
+    if (!leaving.length || deduction.earlierFigure) return [deduction];
+
+    const left = new Set(leaving.map(({ id }) => id));
+    const apart = leaving.map((line) => ({
+      ...deduction,
+      id: derivedId(line.id, deduction.id),
+      basis: linesBasis([line]),
+      label: "",
+    }));
+    return [...mapLines([deduction], (id) => (left.has(id) ? undefined : id)), ...apart];
+  });
+  if (deductions.length === priced.deductions.length) return priced;
+  return priceDocument(relabel(priced, { ...priced, deductions }));
+}
+
+const settle = (before: Document, after: Document) => separateAssets(priceDocument(relabel(before, after)));
+
+const WORDS_ONLY: FieldName[] = ["merchant", "abn", "note"];
+
 export function editDocument(document: Document, edit: DocumentEdit): Document {
   const names = Object.keys(edit) as FieldName[];
   const edited = { ...document, ...edit };
-  const lineItemIds = new Set(edited.lineItems.map((item) => item.id));
-  return priceDocument({
+  const survivors = survivingLines(document.lineItems, edited.lineItems);
+  const things = document.things?.flatMap((thing) => {
+    const lineItemId = thing.lineItemId && survivors.get(thing.lineItemId);
+    return lineItemId === undefined ? [] : { ...thing, lineItemId };
+  });
+  // The user's decisions wait, at nothing, while it is called a refund or something other than a purchase.
+  const kept = isPurchase(document) && !isPurchase(edited) ? usersOwn(document) : document.deductions;
+  const changesFigures = names.some((name) => !WORDS_ONLY.includes(name));
+  const mendsLines = changesFigures && linesAddUp(edited) && !linesAddUp(document);
+  const checked: FieldName[] = mendsLines ? [...names, "lineItems"] : names;
+
+  return settle(document, {
     ...edited,
+    things: things ?? null,
     editedFields: [...new Set([...document.editedFields, ...names])],
-    doubtfulFields: document.doubtfulFields.filter((name) => !names.includes(name)),
-    // What was claimed as a purchase no longer holds once the user says that it is a refund.
-    deductions: edit.isRefund && !document.isRefund ? [] : keepLines(document.deductions, (id) => lineItemIds.has(id)),
+    doubtfulFields: document.doubtfulFields.filter((name) => !checked.includes(name)),
+    deductions: mapLines(kept, (id) => survivors.get(id)).map((deduction) =>
+      changesFigures ? { ...deduction, earlierFigure: null } : deduction,
+    ),
   });
 }
 
 /** Puts the user's deduction in place. A line belongs to one deduction, so others give up the lines that it names. */
 function place(document: Document, deduction: Deduction): Document {
-  const own = {
-    ...deduction,
-    editedByUser: true,
-    reimbursed: deduction.reimbursed && deduction.userDecision === "rejected",
-  };
+  const own = { ...deduction, reimbursed: deduction.reimbursed && deduction.userDecision === "rejected" };
   const taken = new Set(own.carried ? [] : linesOf(own));
   const index = document.deductions.findIndex(({ id }) => id === own.id);
   const others = document.deductions.filter(({ id }) => id !== own.id);
-  const deductions = keepLines(others, (id) => !taken.has(id));
+  const deductions = mapLines(others, (id) => (taken.has(id) ? undefined : id));
   deductions.splice(index < 0 ? deductions.length : index, 0, own);
 
-  return withoutSpentSuggestions(priceDocument({ ...document, deductions }));
+  const placed = withoutSpentSuggestions(settle(document, { ...document, deductions }));
+  const isEmptied = (other: Deduction) =>
+    other.id !== own.id && other.basis.kind === "remainder" && other.costCents === 0 && taken.size > 0;
+  const emptied = new Set(placed.totalCents ? directDeductions(placed).filter(isEmptied) : []);
+  return emptied.size ? priceDocument({ ...placed, deductions: placed.deductions.filter((one) => !emptied.has(one)) }) : placed;
 }
 
-/** Drops the suggestions for which the user's own deductions leave nothing of the total. */
-export function withoutSpentSuggestions(priced: Document): Document {
-  if (!priced.totalCents) return priced;
-  return { ...priced, deductions: priced.deductions.filter((other) => isUsersOwn(other) || other.costCents > 0) };
+function edited(deduction: Deduction, edit: DeductionEdit): Deduction {
+  const { userDecision: _decision, reimbursed: _reimbursed, ...details } = edit;
+  const changed = {
+    ...deduction,
+    // A bare decision can be undone, and the suggestion is then ours again.
+    editedByUser: deduction.editedByUser || Object.keys(details).length > 0,
+    equipmentByUser: deduction.equipmentByUser || edit.equipment !== undefined,
+    earlierFigure: null,
+    ...edit,
+  };
+  if (changed.category === deduction.category) return changed;
+
+  const wasPrivate = deduction.category === "none";
+  const startingPct = changed.category === "none" ? 0 : wasPrivate ? 100 : deduction.workUsePct;
+  return unexplained({ ...changed, workUsePct: edit.workUsePct ?? startingPct, onTopOfStandard: false }, wasPrivate);
 }
 
 /** Leaves the document as it is when it has no such deduction. */
 export function editDeduction(document: Document, deductionId: string, edit: DeductionEdit): Document {
   const deduction = document.deductions.find(({ id }) => id === deductionId);
   if (!deduction) return document;
-  const changesSide = edit.category && (edit.category === "none") !== (deduction.category === "none");
-  const workUsePct = !changesSide ? deduction.workUsePct : edit.category === "none" ? 0 : 100;
-  return place(document, { ...deduction, workUsePct, ...edit });
+  const first = firstYearOf(document, deduction);
+  if (!first || first === deduction) return place(document, edited(deduction, edit));
+
+  // A later year has its own decision and share. All else is the asset's, and so its first year's.
+  const { userDecision, reimbursed, workUsePct, earlierFigure, ...ofAsset } = edit;
+  const differs = ([name, value]: [string, unknown]) =>
+    JSON.stringify(value) !== JSON.stringify(first[name as keyof Deduction]);
+  const assetEdit = Object.fromEntries(Object.entries(ofAsset).filter(differs));
+  const ofYear = Object.entries({ userDecision, reimbursed, workUsePct, earlierFigure });
+  const yearEdit = Object.fromEntries(ofYear.filter(([, value]) => value !== undefined));
+  const withYear = place(document, edited(deduction, yearEdit));
+  return Object.keys(assetEdit).length ? editDeduction(withYear, first.id, assetEdit) : withYear;
 }
 
 function basisOf(document: Document, input: DeductionInput): Basis {
   const { basis, baseCents, costCents = baseCents } = input;
-  // Only an asset's base differs from its cost, so on anything else a different base is a new amount.
-  const cents = isDepreciated(completeDeduction(input)) ? costCents : (baseCents ?? costCents);
+  const held = document.deductions.find(({ id }) => id === input.id);
+  // A base that pricing gave may differ from its cost. Any other base is a new amount.
+  const isPriced = input.equipment || input.carried || !held || held.baseCents === baseCents;
+  const cents = isPriced ? costCents : (baseCents ?? costCents);
   const known = new Set(document.lineItems.map((item) => item.id));
   if (basis && cents === costCents && linesOf({ basis }).every((id) => known.has(id))) return basis;
   return cents === undefined || cents === document.totalCents ? { kind: "remainder" } : { kind: "amount", cents };
 }
 
+/** Gives each typed amount the lines that cost as much, where there are such lines. */
+export function bindTypedAmounts(document: Document): Document {
+  return document.deductions.filter(isTypedAmount).reduce((bound, typed) => {
+    const basis = linesCosting(bound, typed.costCents);
+    return basis ? place(bound, { ...typed, basis }) : bound;
+  }, document);
+}
+
 /** Adds a deduction, or restores one that was decided offline and that a later analysis has since replaced. */
 export function putDeduction(document: Document, input: DeductionInput): Document {
-  const deduction = completeDeduction({ ...input, basis: basisOf(document, input) });
+  const equipmentByUser = input.equipmentByUser ?? Boolean(input.equipment);
+  const deduction = completeDeduction({ ...input, equipmentByUser, editedByUser: true, basis: basisOf(document, input) });
   const coversAll = deduction.basis.kind === "remainder" && !deduction.carried;
-  return place(coversAll ? { ...document, deductions: usersOwn(document) } : document, deduction);
+  const isKnown = document.deductions.some(({ id }) => id === deduction.id);
+  const placed = bindTypedAmounts(place(coversAll ? { ...document, deductions: usersOwn(document) } : document, deduction));
+  const typed = placed.deductions.filter((one) => one.id === deduction.id && isTypedAmount(one));
+  return isKnown ? placed : withoutOverlaps(placed, typed);
 }
+

@@ -1,25 +1,35 @@
 import { shareOf, sumCents } from "../money";
 import type { Deduction } from "../schemas/deduction";
 import type { Document } from "../schemas/document";
-import { netAmounts } from "./net-lines";
+import { isPayment, netLines } from "./net-lines";
 
 export type Amounts = Pick<Document, "totalCents" | "gstCents" | "foreign" | "lineItems">;
 
 export const CASH_ROUNDING_CENTS = 5;
+
+export const listedCents = ({ lineItems }: Amounts) =>
+  sumCents(lineItems.map((line) => (isPayment(line) ? 0 : line.amountCents)));
+
+/** By how much the printed total passes its lines. Zero when the lines only leave out GST. */
+export function unlistedCents(receipt: Amounts): number {
+  const gap = (receipt.foreign?.totalCents ?? receipt.totalCents ?? 0) - listedCents(receipt);
+  return receipt.gstCents && Math.abs(gap - receipt.gstCents) <= CASH_ROUNDING_CENTS ? 0 : gap;
+}
+
+export const linesAddUp = (receipt: Amounts) => Math.abs(unlistedCents(receipt)) <= CASH_ROUNDING_CENTS;
+
+/** GST is at most an eleventh of a price, give or take rounding on each line. */
+export const isPossibleGst = (gstCents: number, totalCents: number) =>
+  gstCents <= totalCents / 11 + CASH_ROUNDING_CENTS;
 
 /**
  * Gives the cost of any set of a receipt's lines, with their share of GST, discounts and surcharges.
  * Lines that fall short of the total are not scaled up to it: the gap may be an item that was not read.
  */
 export function lineCosts(receipt: Amounts): (lineItemIds: string[]) => number {
-  const amounts = netAmounts(receipt.lineItems);
+  const { amounts } = netLines(receipt.lineItems);
   const totalCents = receipt.totalCents ?? 0;
-  const printedTotal = receipt.foreign?.totalCents ?? totalCents;
-  const listed = sumCents(receipt.lineItems.map((item) => item.amountCents));
-  const gstCents = receipt.gstCents ?? 0;
-  const excludesGst = gstCents > 0 && Math.abs(listed + gstCents - printedTotal) <= CASH_ROUNDING_CENTS;
-  const unexplained = excludesGst ? 0 : Math.max(0, printedTotal - listed);
-  const whole = sumCents([...amounts.values()]) + unexplained;
+  const whole = sumCents([...amounts.values()]) + Math.max(0, unlistedCents(receipt));
   return (lineItemIds) => {
     const part = sumCents([...new Set(lineItemIds)].map((id) => amounts.get(id) ?? 0));
     return whole > 0 ? shareOf(totalCents, part, whole) : 0;

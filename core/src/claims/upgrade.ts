@@ -1,7 +1,7 @@
 // Opens what release 0.1 stored, on the server or the phone.
 import type { Deduction } from "../schemas/deduction";
 import type { Document } from "../schemas/document";
-import { blankDocument, completeDeduction } from "./changes";
+import { blankDocument, completeDeduction } from "./blank";
 
 /** An accepted deduction keeps the figure that it was counted at, so that new rules change nothing unannounced. */
 export function upgradeDeduction(stored: Deduction): Deduction {

@@ -1,5 +1,7 @@
 // Merges a decision on a deduction with what another device has decided on the same receipt.
-import { completeDeduction, editDeduction, linesOf, putDeduction } from "../claims/changes";
+import { completeDeduction } from "../claims/blank";
+import { editDeduction, putDeduction } from "../claims/changes";
+import { linesOf } from "../claims/lines";
 import { isUsersOwn } from "../claims/pricing";
 import type { Deduction, DeductionEdit, DeductionInput } from "../schemas/deduction";
 import type { Conflict, Document } from "../schemas/document";

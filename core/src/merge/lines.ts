@@ -1,5 +1,5 @@
 // Merges two devices' line items, line by line and within a line.
-import { linesOf } from "../claims/changes";
+import { linesOf } from "../claims/lines";
 import type { Conflict, Document, LineItem } from "../schemas/document";
 import type { Seen } from "../schemas/seen";
 import { isSame, keysOf, newConflict, unseenClaims } from "./conflicts";

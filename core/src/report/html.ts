@@ -1,4 +1,4 @@
-import { DISCLAIMER } from "../claims/totals";
+import { DISCLAIMER } from "../year/labels";
 import { isFigure, printedRow, type Report, type Table } from "./tables";
 
 const STYLE = `

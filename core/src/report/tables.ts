@@ -1,6 +1,6 @@
 // The one description of an export. Each format only draws these tables.
 import { formatAbn } from "../checksums";
-import { RETURN_LABELS, totalsByCategory } from "../claims/totals";
+import { RETURN_LABELS, totalsByCategory } from "../year/labels";
 import { formatDate } from "../dates";
 import { fyLabel } from "../financial-year";
 import { formatMoney, sumCents } from "../money";

@@ -1,5 +1,5 @@
 import { z } from "zod";
-import { fySchema, sourceSchema } from "./common";
+import { sourceSchema } from "./common";
 
 export const oftenMissedSchema = z.object({
   id: z.string(),
@@ -16,8 +16,6 @@ export const referenceSchema = z.object({
   occupations: z.array(z.object({ id: z.string(), name: z.string() })),
   /** For this user's occupation. */
   oftenMissed: z.array(oftenMissedSchema),
-  /** Only the years known to have one. */
-  standardDeductions: z.array(z.object({ fy: fySchema, cents: z.int() })),
   /** Whether the operator has set an AI provider. */
   aiEnabled: z.boolean(),
 });

@@ -24,8 +24,18 @@ export const auditReportSchema = z.object({
 });
 export type AuditReport = z.infer<typeof auditReportSchema>;
 
+/** `GET /years/{fy}`: what the user lodges. It holds no standard deduction. */
+export const lodgementSchema = z.object({
+  labels: z.partialRecord(z.enum(CLAIM_CATEGORIES), z.int()),
+  businessCents: z.int(),
+  /** Gains on equipment, to declare as income. */
+  incomeCents: z.int(),
+});
+export type Lodgement = z.infer<typeof lodgementSchema>;
+
 export const claimRowSchema = z.object({
-  documentId: idSchema,
+  /** Null for a claim that rests on the user's own records. */
+  documentId: idSchema.nullable(),
   category: z.enum(CLAIM_CATEGORIES),
   /** Null when none was read or typed. The day of capture is not a purchase date. */
   date: z.iso.date().nullable(),

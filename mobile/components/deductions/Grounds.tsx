@@ -1,7 +1,14 @@
-import { type Confidence, formatMoney, sumCents } from "@tax-receipts/core";
-import { Badge, Text } from "@/components/ui";
+import {
+  type Confidence,
+  coveredLines,
+  type Deduction,
+  directDeductions,
+  formatMoney,
+  sumCents,
+} from "@tax-receipts/core";
+import { useState } from "react";
+import { Badge, Button, SourceLink, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
-import { coveredLines, directDeductions } from "@/lib/receipts/lines";
 import type { DeductionProps } from "./actions";
 
 const LINES_SHOWN = 3;
@@ -10,6 +17,21 @@ export const CONFIDENCE_TONES = { high: "success", medium: "warning", low: "dang
 
 export function ConfidenceBadge({ confidence }: { confidence: Confidence }) {
   return <Badge label={t(`deductions.confidence.${confidence}`)} tone={CONFIDENCE_TONES[confidence]} />;
+}
+
+/** One sentence, with the rest and its source a tap away. */
+export function Reason({ deduction: { reason, source } }: { deduction: Deduction }) {
+  const [isOpen, setIsOpen] = useState(false);
+  const lead = /^.+?[.?](?=\s+[A-Z])/.exec(reason)?.[0] ?? reason;
+  return (
+    <>
+      <Text>{isOpen ? reason : lead}</Text>
+      {isOpen && source && <SourceLink source={source} />}
+      {!isOpen && (source || lead !== reason) && (
+        <Button label={t("deductions.why")} variant="link" onPress={() => setIsOpen(true)} />
+      )}
+    </>
+  );
 }
 
 /** Which part of the receipt a deduction is for. */

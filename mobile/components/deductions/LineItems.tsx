@@ -1,15 +1,26 @@
-import { type Document, formatMoney, type LineItem } from "@tax-receipts/core";
+import {
+  type Category,
+  coveredLines,
+  type Document,
+  formatMoney,
+  isItem,
+  type LineItem,
+  linesAddUp,
+  listedCents,
+  ownersOf,
+  planMove,
+} from "@tax-receipts/core";
 import { useState } from "react";
 import { LineExcerpt } from "@/components/evidence/LineExcerpt";
 import { Button, Group, PickerSheet, Row, Section, Sheet, Text } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { type Destination, destinationsOf, mismatchedLinesCents, ownerOf, planMove } from "@/lib/receipts/lines";
 import { addDeduction, editDeduction } from "@/lib/store/documents";
+import { CATEGORY_OPTIONS } from "./categories";
 
 const LINES_SHOWN = 12;
 
-const isMovable = ({ isRefund }: Document, line: LineItem) => line.amountCents > 0 && !isRefund;
+const isMovable = ({ isRefund }: Document, line: LineItem) => isItem(line) && !isRefund;
 
 export function LineItems({ document }: { document: Document }) {
   const [showsAll, setShowsAll] = useState(false);
@@ -18,12 +29,13 @@ export function LineItems({ document }: { document: Document }) {
   if (!lineItems.length) return null;
 
   const shown = showsAll ? lineItems : lineItems.slice(0, LINES_SHOWN);
-  const mismatch = mismatchedLinesCents(document);
+  const hasTotal = document.totalCents !== null || foreign !== null;
+  const owners = ownersOf(document);
   return (
     <Section label={t("documents.lines")}>
       <Group>
         {shown.map((line) => {
-          const owner = isMovable(document, line) && ownerOf(document, line);
+          const owner = isMovable(document, line) && owners.get(line.id);
           return (
             <Row
               key={line.id}
@@ -42,9 +54,9 @@ export function LineItems({ document }: { document: Document }) {
           onPress={() => setShowsAll(true)}
         />
       )}
-      {mismatch !== null && (
+      {hasTotal && !linesAddUp(document) && (
         <Text variant="small" color="muted">
-          {t("documents.linesDiffer", { amount: formatMoney(mismatch, foreign?.currency) })}
+          {t("documents.linesDiffer", { amount: formatMoney(listedCents(document), foreign?.currency) })}
         </Text>
       )}
       {opened && <LineSheet document={document} line={opened} onClose={() => setOpened(undefined)} />}
@@ -52,20 +64,13 @@ export function LineItems({ document }: { document: Document }) {
   );
 }
 
-const nameOf = (to: Destination) =>
-  typeof to === "string"
-    ? t(`common.category.${to}`)
-    : t("deductions.move.existing", {
-        category: t(`common.category.${to.category}`),
-        amount: formatMoney(to.costCents),
-      });
-
 /** Where the line was read, and where it can be moved to. */
 function LineSheet({ document, line, onClose }: { document: Document; line: LineItem; onClose: () => void }) {
-  const owner = ownerOf(document, line);
-  const [move] = useAction(async (to: Destination) => {
-    if (to === owner) return;
-    const plan = planMove(document, line, to);
+  const owner = ownersOf(document).get(line.id);
+  const isAmongOthers = owner && owner.category !== "none" && coveredLines(document, owner).filter(isItem).length > 1;
+  const [move] = useAction(async (category: Category) => {
+    onClose();
+    const plan = planMove(document, line, category);
     await ("add" in plan ? addDeduction(plan.add) : editDeduction(document.id, plan.deductionId, plan.edit));
   });
   const excerpt = <LineExcerpt document={document} line={line} />;
@@ -77,14 +82,17 @@ function LineSheet({ document, line, onClose }: { document: Document; line: Line
     );
   }
   return (
-    <PickerSheet<Destination>
+    <PickerSheet
       title={t("deductions.move.title", { line: line.description })}
-      options={destinationsOf(document, line).map((value) => ({ value, label: nameOf(value) }))}
-      value={owner}
-      onPick={move}
+      options={CATEGORY_OPTIONS}
+      value={owner?.category}
+      onPick={(category) => category !== owner?.category && move(category)}
       onClose={onClose}
     >
       {excerpt}
+      {isAmongOthers && (
+        <Button label={t("deductions.move.apart")} variant="link" onPress={() => move(owner.category)} />
+      )}
     </PickerSheet>
   );
 }

@@ -1,38 +1,58 @@
-import { canAccept, formatMoney, fyName } from "@tax-receipts/core";
+import { canAccept, type Claim, formatMoney, fyName, isVehicleCost } from "@tax-receipts/core";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-import { Button, Card, Icon, Inline, SourceLink, Text, Touchable } from "@/components/ui";
+import { Button, Card, Checkbox, Icon, IconButton, Inline, Text, Touchable } from "@/components/ui";
 import { t } from "@/lib/i18n";
+import { useAccount } from "@/lib/store/account";
 import { space, TOUCH } from "@/lib/theme";
 import { type DeductionProps, useDeductionChange } from "./actions";
+import { Assets } from "./Assets";
 import { CategoryPicker } from "./CategoryPicker";
-import { Equipment } from "./Equipment";
-import { CONFIDENCE_TONES, ConfidenceBadge, Covered } from "./Grounds";
+import { ClaimNotes } from "./ClaimNotes";
+import { CONFIDENCE_TONES, ConfidenceBadge, Covered, Reason } from "./Grounds";
+import { OptionsSheet } from "./OptionsSheet";
+import { VehicleChoice } from "./VehicleChoice";
 import { WorkUse, WorkUseSheet } from "./WorkUse";
 
-/** A deduction that is pending or accepted. */
-export function SuggestionCard(props: DeductionProps) {
-  const { category, confidence, userDecision, deductibleCents, baseCents, workUsePct, reason, source } =
-    props.deduction;
-  const [picking, setPicking] = useState(false);
+type Props = DeductionProps & { claim: Claim };
+
+/** Its vehicle decides what it comes to, so it needs no share of its own. */
+const followsVehicle = ({ notes }: Claim) =>
+  notes.some(({ code }) => ["vehicle-share", "km-method", "no-logbook", "which-vehicle"].includes(code));
+
+/** A deduction that is pending or accepted, with the figure that the year gives it. */
+export function SuggestionCard({ claim, ...props }: Props) {
+  const { document, deduction } = props;
+  const { category, confidence, isAccepted, deductibleCents, baseCents, workUsePct } = claim;
+  const [sheet, setSheet] = useState<"category" | "options">();
+  const close = () => setSheet(undefined);
   const name = t(`common.category.${category}`);
-  const accepted = userDecision === "accepted";
-  const priced = canAccept(props.document);
+  const priced = canAccept(document);
+  const showsShare = priced && workUsePct < 100 && deductibleCents > 0 && !deduction.earlierFigure;
   return (
     <Card
       role="group"
       aria-label={name}
-      stripe={accepted ? "success" : CONFIDENCE_TONES[confidence]}
+      stripe={isAccepted ? "success" : CONFIDENCE_TONES[confidence]}
       style={styles.card}
     >
-      <Touchable
-        aria-label={t("deductions.changeCategory", { category: name })}
-        onPress={() => setPicking(true)}
-        style={styles.category}
-      >
-        <Text variant="strong">{name}</Text>
-        <Icon name="chevron-down" size={16} color="muted" />
-      </Touchable>
+      <Inline style={styles.heading}>
+        <Touchable
+          aria-label={t("deductions.changeCategory", { category: name })}
+          onPress={() => setSheet("category")}
+          style={styles.category}
+        >
+          <Text variant="strong" style={styles.name}>
+            {name}
+          </Text>
+          <Icon name="chevron-down" size={16} color="muted" />
+        </Touchable>
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t("deductions.options.title")}
+          onPress={() => setSheet("options")}
+        />
+      </Inline>
       <Inline wrap style={styles.amount}>
         {priced && (
           <Text variant="amount" figures>
@@ -41,27 +61,46 @@ export function SuggestionCard(props: DeductionProps) {
         )}
         <ConfidenceBadge confidence={confidence} />
       </Inline>
-      {priced && workUsePct < 100 && (
+      {showsShare && (
         <Text variant="smallStrong" color="muted">
           {t("deductions.shareOf", { percent: workUsePct, amount: formatMoney(baseCents) })}
         </Text>
       )}
       <Covered {...props} />
-      <Text>{reason}</Text>
-      {source && <SourceLink source={source} />}
-      <Equipment {...props} />
-      <WorkUse {...props} />
-      {accepted ? <Accepted {...props} /> : <Decision {...props} />}
-      {picking && <CategoryPicker {...props} onClose={() => setPicking(false)} />}
+      <Reason deduction={deduction} />
+      <ClaimNotes {...props} claim={claim} />
+      <Assets {...props} claim={claim} />
+      {isVehicleCost(document, deduction) && <VehicleChoice {...props} claim={claim} />}
+      {!followsVehicle(claim) && <WorkUse {...props} />}
+      <Business {...props} />
+      {isAccepted ? <Accepted {...props} /> : <Decision {...props} claim={claim} />}
+      {sheet === "category" && <CategoryPicker {...props} onClose={close} />}
+      {sheet === "options" && <OptionsSheet {...props} claim={claim} onClose={close} />}
     </Card>
   );
 }
 
-function Decision(props: DeductionProps) {
+/** Only someone with a business is asked. */
+function Business(props: DeductionProps) {
+  const change = useDeductionChange(props);
+  const isEmployee = useAccount(({ profile }) => profile?.employmentType === "employee");
+  const { forBusiness, category } = props.deduction;
+  if ((isEmployee && !forBusiness) || category === "gifts" || category === "D15") return null;
+  return (
+    <Checkbox
+      label={t("deductions.forBusiness")}
+      checked={forBusiness}
+      onChange={(is) => change({ forBusiness: is })}
+    />
+  );
+}
+
+function Decision({ claim, ...props }: Props) {
   const change = useDeductionChange(props);
   const [askingShare, setAskingShare] = useState(false);
   // Accepting at 0% would claim nothing, so it asks for the share first.
-  const accept = () => (props.deduction.workUsePct ? change({ userDecision: "accepted" }) : setAskingShare(true));
+  const hasShare = props.deduction.workUsePct > 0 || followsVehicle(claim);
+  const accept = () => (hasShare ? change({ userDecision: "accepted" }) : setAskingShare(true));
   return (
     <Inline wrap gap={10} style={styles.decision}>
       <Button
@@ -84,12 +123,14 @@ function Decision(props: DeductionProps) {
 
 function Accepted(props: DeductionProps) {
   const change = useDeductionChange(props);
+  const { fy } = props.deduction.earlierFigure ?? props.deduction;
   return (
-    <Inline>
+    <Inline wrap>
       <Icon name="checkmark-circle" color="success" />
       <Text variant="strong" color="success" grow>
-        {t("deductions.acceptedFor", { year: fyName(props.deduction.fy) })}
+        {t("deductions.acceptedFor", { year: fyName(fy) })}
       </Text>
+      <Button label={t("deductions.reject")} variant="link" onPress={() => change({ userDecision: "rejected" })} />
       <Button label={t("deductions.undo")} variant="link" onPress={() => change({ userDecision: "pending" })} />
     </Inline>
   );
@@ -97,7 +138,9 @@ function Accepted(props: DeductionProps) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs, gap: 6 },
-  category: { flexDirection: "row", alignItems: "center", alignSelf: "flex-start", gap: space.xs, minHeight: TOUCH },
-  amount: { justifyContent: "space-between", marginTop: -space.md },
+  heading: { justifyContent: "space-between", marginRight: -space.sm },
+  category: { flexDirection: "row", alignItems: "center", flexShrink: 1, gap: space.xs, minHeight: TOUCH },
+  name: { flexShrink: 1 },
+  amount: { justifyContent: "space-between", marginTop: -space.sm },
   decision: { marginTop: space.xs },
 });

@@ -1,9 +1,8 @@
-import { canAccept, formatMoney } from "@tax-receipts/core";
+import { awaitsDecision, canAccept, formatMoney } from "@tax-receipts/core";
 import { useState } from "react";
 import { View } from "react-native";
 import { Badge, Button, Card, Checkbox, Inline, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
-import { awaitsDecision } from "@/lib/receipts/standing";
 import { type DeductionProps, useDeductionChange } from "./actions";
 import { CategoryPicker } from "./CategoryPicker";
 import { ConfidenceBadge, Covered } from "./Grounds";

@@ -1,4 +1,4 @@
-import { type Document, isClaimable } from "@tax-receipts/core";
+import { type Document, isClaimable, needsReview } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { useState } from "react";
 import { Deductions } from "@/components/deductions/Deductions";
@@ -6,7 +6,7 @@ import { LineItems } from "@/components/deductions/LineItems";
 import { Button, Disclaimer, goBack, Group, IconButton, Row, Screen, Section } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { isSettled, needsReview, nextToReview, titleOf } from "@/lib/receipts/standing";
+import { isSettled, nextToReview, titleOf } from "@/lib/receipts/standing";
 import { useDocuments } from "@/lib/store/documents";
 import { useOriginal } from "@/lib/store/files";
 import { AiPayloadSheet } from "./AiPayloadSheet";

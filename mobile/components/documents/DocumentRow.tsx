@@ -6,10 +6,11 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 import { Badge, Icon, Inline, Text, Touchable } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { claimedCents, type Standing, standingOf, titleOf } from "@/lib/receipts/standing";
+import { type Standing, standingOf, titleOf } from "@/lib/receipts/standing";
 import { makeStyles, space, type Tone } from "@/lib/theme";
 import { deleteAfterAsking } from "./delete-document";
 import { Thumbnail } from "./Thumbnail";
+import { ClaimedBadge } from "./ClaimedBadge";
 
 const TONES: Partial<Record<Standing, Tone>> = { review: "warning", claimed: "success", failed: "danger" };
 
@@ -60,14 +61,11 @@ function Summary({ document }: { document: Document }) {
     doubtfulFields.includes(name) ? t("documents.unsure", { text }) : text;
   const day = formatDay(effectiveDate(document));
   const origin = `${docDate ? marked("docDate", day) : t("documents.added", { day })} · ${t(`documents.source.${source}`)}`;
-  const badge =
-    standing === "claimed"
-      ? t("documents.claimed", { amount: formatMoney(claimedCents(document)) })
-      : t(
-          standing === "unclaimed" && !isClaimable(document)
-            ? `kinds.name.${document.kind}`
-            : `documents.standing.${standing}`,
-        );
+  const badge = t(
+    standing === "unclaimed" && !isClaimable(document)
+      ? `kinds.name.${document.kind}`
+      : `documents.standing.${standing}`,
+  );
   return (
     <View style={styles.summary}>
       <Inline style={styles.heading}>
@@ -82,7 +80,7 @@ function Summary({ document }: { document: Document }) {
         <Text variant="small" color="muted">
           {origin}
         </Text>
-        <Badge label={badge} tone={TONES[standing]} />
+        {standing === "claimed" ? <ClaimedBadge document={document} /> : <Badge label={badge} tone={TONES[standing]} />}
       </Inline>
       {standing === "failed" && errorCode && (
         <Text variant="small" color="danger">

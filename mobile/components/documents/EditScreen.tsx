@@ -6,17 +6,18 @@ import type { z } from "zod";
 import { Checkbox, DateInput, FormField, FormScreen, Labelled } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { changedFields, editFormSchema, toEditForm } from "@/lib/receipts/edit-form";
-import { editDocument } from "@/lib/store/documents";
 import { LineItemFields } from "./LineItemFields";
+import { useCheckedEdit } from "./useCheckedEdit";
 
 export function EditScreen({ document }: { document: Document }) {
   const [opened] = useState(document);
   const form = useForm({ resolver: zodResolver(editFormSchema), defaultValues: toEditForm(opened) });
   const { control } = form;
+  const saveEdit = useCheckedEdit(document);
 
   async function save(values: z.output<typeof editFormSchema>) {
     const edit = changedFields(opened, values);
-    if (Object.keys(edit).length) await editDocument(document.id, edit);
+    return Object.keys(edit).length === 0 || saveEdit(edit);
   }
 
   const hintFor = (name: FieldName) => (opened.doubtfulFields.includes(name) ? t("documents.doubtHint") : undefined);

@@ -6,14 +6,15 @@ import {
   formatMoney,
   fyLabel,
   fyOf,
+  hasClaim,
   isClaimable,
 } from "@tax-receipts/core";
 import { useState } from "react";
 import { Banner, Button, confirm, PickerSheet, Row, toast } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { hasClaim } from "@/lib/receipts/standing";
 import { editDocument } from "@/lib/store/documents";
+import { useCheckedEdit } from "./useCheckedEdit";
 
 interface Props {
   document: Document;
@@ -60,7 +61,8 @@ export function KindNotice({ document }: Props) {
 
 function StatementYear({ document }: Props) {
   const [picking, setPicking] = useState(false);
-  const [setYear] = useAction((statementFy: number) => editDocument(document.id, { statementFy }));
+  const saveEdit = useCheckedEdit(document);
+  const [setYear] = useAction((statementFy: number) => saveEdit({ statementFy }));
   const years = Array.from({ length: YEARS_OFFERED }, (_, back) => fyOf(effectiveDate(document)) - back);
   return (
     <Banner

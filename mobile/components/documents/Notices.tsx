@@ -1,12 +1,12 @@
-import { type Document, formatMoney, fyName } from "@tax-receipts/core";
+import { type Document, formatMoney, fyName, hasClaim } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { MarkedFields } from "@/components/evidence/MarkedFields";
 import { Banner, Button, Inline } from "@/components/ui";
+import { RefundNotice } from "@/components/year/RefundNotice";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { addedOn, copiesOf, hasClaim, titleOf } from "@/lib/receipts/standing";
+import { addedOn, copiesOf, titleOf } from "@/lib/receipts/standing";
 import { editDocument, useDocuments } from "@/lib/store/documents";
-import { showDocuments } from "./filter-state";
 import { openEditor } from "./open-editor";
 
 interface Props {
@@ -22,20 +22,7 @@ export function Notices({ document }: Props) {
       <MissingDate document={document} />
       <Doubts document={document} />
       <Duplicate document={document} />
-      {document.isRefund && (
-        <Banner
-          tone="warning"
-          icon="return-down-back-outline"
-          title={t("documents.refund")}
-          text={t("documents.refundText")}
-        >
-          <Button
-            label={t("documents.findOriginal")}
-            variant="secondary"
-            onPress={() => showDocuments({}, document.merchant ?? "")}
-          />
-        </Banner>
-      )}
+      {document.isRefund && <RefundNotice refund={document} />}
     </>
   );
 }
@@ -60,7 +47,8 @@ function MissingTotal({ document }: Props) {
 }
 
 function MissingDate({ document }: Props) {
-  if (document.docDate || !(document.status === "analysed" || hasClaim(document))) return null;
+  if (document.docDate || document.statementFy !== null || !(document.status === "analysed" || hasClaim(document)))
+    return null;
   return (
     <Banner
       tone="warning"

@@ -1,4 +1,4 @@
-import { type Document, fyLabel, isRecentCapture } from "@tax-receipts/core";
+import { type Document, fyLabel, isCorrectable } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { Banner, Bar, Button, Inline } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
@@ -69,7 +69,7 @@ function Locked({ document }: { document: Document }) {
       text={t("documents.lockedText")}
     >
       <Button label={t("documents.unlock")} onPress={() => router.push("/paywall")} />
-      {isRecentCapture(document) && (
+      {isCorrectable(document) && (
         <Button label={t("documents.correctDate")} variant="secondary" onPress={() => openEditor(document)} />
       )}
     </Banner>

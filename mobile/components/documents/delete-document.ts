@@ -1,12 +1,14 @@
-import { type Document, formatMoney } from "@tax-receipts/core";
+import { type Document, formatMoney, hasClaim, isClaim, sumCents } from "@tax-receipts/core";
 import { confirm, toast } from "@/components/ui";
 import { t } from "@/lib/i18n";
-import { claimedCents, hasClaim, titleOf } from "@/lib/receipts/standing";
+import { titleOf } from "@/lib/receipts/standing";
 import { deleteDocument } from "@/lib/store/documents";
+import { claimFor, getBooks } from "@/lib/store/year";
 
 /** Resolves to whether the user went ahead. */
 export async function deleteAfterAsking(document: Document): Promise<boolean> {
-  const facts = { title: titleOf(document), amount: formatMoney(claimedCents(document)) };
+  const claimed = document.deductions.filter(isClaim).map((one) => claimFor(getBooks(), one)?.deductibleCents ?? 0);
+  const facts = { title: titleOf(document), amount: formatMoney(sumCents(claimed)) };
   // A locked document does not say whether it was claimed.
   const warning = document.locked ? "locked" : hasClaim(document) ? "claimed" : "message";
   const confirmed = await confirm({

@@ -1,10 +1,11 @@
+import { needsReview } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { showDocuments } from "@/components/documents/filter-state";
 import { UnseenMailBanner } from "@/components/inbox/UnseenMail";
 import { Banner } from "@/components/ui";
 import { UpdateNotice } from "@/components/waiting/UpdateNotice";
 import { t } from "@/lib/i18n";
-import { needsReview, standingOf } from "@/lib/receipts/standing";
+import { standingOf } from "@/lib/receipts/standing";
 import { useOnline } from "@/lib/store/connection";
 import { useDocuments, useFirstSync, useWaiting } from "@/lib/store/documents";
 

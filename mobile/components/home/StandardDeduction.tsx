@@ -1,23 +1,22 @@
-import { type Claim, formatMoney, workExpenses } from "@tax-receipts/core";
+import { formatMoney, type Year } from "@tax-receipts/core";
 import { Bar, Card, Section, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/store/account";
 
 /** How a year's work expenses stand against the standard deduction, in years that have one. It changes no total. */
-export function StandardDeduction({ claims, fy }: { claims: Claim[]; fy: number }) {
-  const standard = useAccount(({ reference }) => reference?.standardDeductions.find((year) => year.fy === fy));
+export function StandardDeduction({ year }: { year: Year }) {
+  const { cents, coveredCents, onTopCents } = year.standard;
   // It is for people on wages, and business income does not qualify.
   const contractor = useAccount(({ profile }) => profile?.employmentType === "contractor");
-  if (!standard || contractor) return null;
+  if (!cents || contractor) return null;
 
-  const { coveredCents, onTopCents } = workExpenses(claims);
-  const amounts = { covered: formatMoney(coveredCents), standard: formatMoney(standard.cents).replace(/\.00$/, "") };
-  const side = coveredCents > standard.cents ? "over" : "under";
+  const amounts = { covered: formatMoney(coveredCents), standard: formatMoney(cents).replace(/\.00$/, "") };
+  const side = coveredCents > cents ? "over" : "under";
   return (
     <Section label={t("home.standard.label")}>
       <Card>
         <Text variant="strong">{t(`home.standard.${side}.title`, amounts)}</Text>
-        <Bar share={coveredCents / standard.cents} color={side === "under" ? "gold" : "successStripe"} />
+        <Bar share={coveredCents / cents} color={side === "under" ? "gold" : "successStripe"} />
         <Text variant="small" color="muted">
           {t(`home.standard.${side}.text`, amounts)}
           {onTopCents > 0 && ` ${t("home.standard.onTop", { amount: formatMoney(onTopCents) })}`}

@@ -1,4 +1,4 @@
-import { type Claim, formatMoney, totalsByCategory } from "@tax-receipts/core";
+import { formatMoney, type Year } from "@tax-receipts/core";
 import { StyleSheet } from "react-native";
 import { showDocuments } from "@/components/documents/filter-state";
 import { Bar, Group, Inline, Section, Text, Touchable } from "@/components/ui";
@@ -7,10 +7,8 @@ import { space } from "@/lib/theme";
 
 const SHOWN = 3;
 
-export function TopCategories({ claims, fy }: { claims: Claim[]; fy: number }) {
-  const top = totalsByCategory(claims)
-    .sort((a, b) => b.cents - a.cents)
-    .slice(0, SHOWN);
+export function TopCategories({ year: { fy, totals } }: { year: Year }) {
+  const top = [...totals].sort((a, b) => b.cents - a.cents).slice(0, SHOWN);
   const largest = top[0]?.cents;
   if (!largest) return null;
   return (

@@ -1,4 +1,4 @@
-import { type Claim, formatMoney, fyLabel, sumCents } from "@tax-receipts/core";
+import { formatMoney, fyLabel, sumCents, type Year } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
@@ -10,10 +10,8 @@ import { useIsSubscriber } from "@/lib/store/account";
 import { useDocuments } from "@/lib/store/documents";
 import { makeStyles, space, TOUCH } from "@/lib/theme";
 
-export function YearTotal({ claims }: { claims: Claim[] }) {
+export function YearTotal({ year: { fy, totalCents, totals } }: { year: Year }) {
   const styles = useStyles();
-  const { fy } = useYear();
-  const total = formatMoney(sumCents(claims.map((claim) => claim.deductibleCents)));
   return (
     <View role="summary" aria-label={t("home.total")} style={styles.hero}>
       <Inline wrap gap={0} style={styles.top}>
@@ -23,9 +21,9 @@ export function YearTotal({ claims }: { claims: Claim[] }) {
         <YearSwitcher />
       </Inline>
       <Text variant="hero" color="onHeader" figures numberOfLines={1} adjustsFontSizeToFit>
-        {total}
+        {formatMoney(totalCents)}
       </Text>
-      <Text color="onHeaderMuted">{t("home.claimedIn", { count: claims.length })}</Text>
+      <Text color="onHeaderMuted">{t("home.claimedIn", { count: sumCents(totals.map(({ count }) => count)) })}</Text>
     </View>
   );
 }

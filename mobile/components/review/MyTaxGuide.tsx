@@ -1,11 +1,4 @@
-import {
-  type CategoryTotal,
-  type Claim,
-  formatMoney,
-  plainAmount,
-  RETURN_LABELS,
-  totalsByCategory,
-} from "@tax-receipts/core";
+import { type CategoryTotal, formatMoney, plainAmount, RETURN_LABELS, type Year } from "@tax-receipts/core";
 import { StyleSheet } from "react-native";
 import { showDocuments } from "@/components/documents/filter-state";
 import { Banner, Card, CopyButton, Group, Inline, Row, Section, Text, Touchable } from "@/components/ui";
@@ -20,8 +13,7 @@ const NOT_COVERED = [
 ] as const;
 
 /** Each total under the label that it has in the return. */
-export function MyTaxGuide({ claims, fy }: { claims: Claim[]; fy: number }) {
-  const totals = totalsByCategory(claims);
+export function MyTaxGuide({ year: { fy, totals } }: { year: Year }) {
   const employmentType = useAccount(({ profile }) => profile?.employmentType ?? "employee");
   return (
     <Section label={t("review.guide.label")}>

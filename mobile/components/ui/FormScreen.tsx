@@ -12,7 +12,8 @@ import { toast } from "./Toasts";
 interface Props<Values extends FieldValues, Parsed> {
   title: string;
   form: UseFormReturn<Values, unknown, Parsed>;
-  onSave: (values: Parsed) => Promise<void>;
+  /** Resolving to false keeps the form open. */
+  onSave: (values: Parsed) => Promise<boolean | void>;
   savedText: string;
   /** It saves straight to the server. */
   needsConnection?: boolean;
@@ -32,7 +33,7 @@ export function FormScreen<Values extends FieldValues, Parsed>({
   const [saved, setSaved] = useState(false);
   const [save, saving] = useAction(
     form.handleSubmit(async (values) => {
-      await onSave(values);
+      if ((await onSave(values)) === false) return;
       toast.success(savedText);
       setSaved(true);
     }),

@@ -13,6 +13,7 @@ import paywall from "./en-AU/paywall.json";
 import review from "./en-AU/review.json";
 import settings from "./en-AU/settings.json";
 import waiting from "./en-AU/waiting.json";
+import year from "./en-AU/year.json";
 
 const translation = {
   auth,
@@ -29,6 +30,7 @@ const translation = {
   review,
   settings,
   waiting,
+  year,
 };
 
 declare module "i18next" {

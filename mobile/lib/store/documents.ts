@@ -25,8 +25,8 @@ export const editDeductions = async (changes: DeductionChange[]) => outbox().edi
 export const editDeduction = (documentId: string, deductionId: string, edit: DeductionEdit) =>
   editDeductions([{ documentId, deductionId, edit }]);
 
-export const addDeduction = async (input: Omit<DeductionInput, "id">) =>
-  outbox().addDeduction({ ...input, id: newId() });
+export const addDeduction = async (input: Omit<DeductionInput, "id"> & { id?: string }) =>
+  outbox().addDeduction({ id: newId(), ...input });
 
 export const deleteDocuments = async (ids: string[]) => outbox().deleteDocuments(ids);
 export const deleteDocument = (id: string) => deleteDocuments([id]);

@@ -13,6 +13,7 @@ export interface JobData {
   "unpack-mail": { userId: string; mailId: string; bytes: number };
   "rename-waiting": { userId: string; abn: string };
   "rejudge-pending": { userId: string; afterId: string };
+  "upgrade-documents": { userId: string };
   "remove-files": { folder: string };
   "remove-spent-mail": { userId: string; documentId: string };
   "restore-text": Record<string, never>;
@@ -25,6 +26,7 @@ const JOB_NAMES: JobName[] = [
   "rejudge-pending",
   "rename-waiting",
   "unpack-mail",
+  "upgrade-documents",
   "remove-files",
   "remove-spent-mail",
   "restore-text",

@@ -6,6 +6,7 @@ import { renameWaiting } from "../services/analysis/renaming";
 import { queueTextRestoring, restoreText } from "../services/analysis/restore-text";
 import { unlessAccountDeleted, withLedger } from "../services/documents/ledger";
 import { examineEarlierMail, fileMail } from "../services/inbox/filing.service";
+import { queueUpgrades, upgradeDocuments } from "../services/edits/upgrade";
 import { sparingMemory } from "../services/inbox/memory";
 import { removeSpentMail } from "../services/inbox/spent-mail";
 import { removeOldMail } from "../services/inbox/spool.service";
@@ -30,6 +31,7 @@ export async function startWorkers(context: Context): Promise<void> {
   jobs.work("rename-waiting", ONE_AT_A_TIME, ({ userId, abn }) =>
     unlessAccountDeleted(withLedger(db, userId, (ledger) => renameWaiting(jobs, ledger, abn))),
   );
+  jobs.work("upgrade-documents", ONE_AT_A_TIME, ({ userId }) => unlessAccountDeleted(upgradeDocuments(context, userId)));
   jobs.work("remove-files", ONE_AT_A_TIME, ({ folder }) => storage.removeFolder(folder));
   jobs.work("remove-spent-mail", ONE_AT_A_TIME, ({ userId, documentId }) =>
     removeSpentMail(context, userId, documentId),
@@ -44,4 +46,5 @@ export async function startWorkers(context: Context): Promise<void> {
   });
   await jobs.hourly("tidy-up");
   await queueTextRestoring(context);
+  await queueUpgrades(context);
 }

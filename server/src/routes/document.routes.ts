@@ -85,7 +85,7 @@ export const documentRoutes = [
     body: deductionEditSchema,
     reply: changedDeductionSchema,
     handle: async ({ context, account, id, body }) =>
-      showDeduction(account, await updateDeduction(context, account.user.id, id, body), id),
+      showDeduction(account, await updateDeduction(context, account, id, body), id),
   }),
   route({
     method: "put",
@@ -94,6 +94,6 @@ export const documentRoutes = [
     body: deductionInputSchema.omit({ id: true }),
     reply: changedDeductionSchema,
     handle: async ({ context, account, id, body }) =>
-      showDeduction(account, await addDeduction(context, account.user.id, { ...body, id }), id),
+      showDeduction(account, await addDeduction(context, account, { ...body, id }), id),
   }),
 ];

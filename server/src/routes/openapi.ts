@@ -14,6 +14,7 @@ function parametersOf({ path, query }: Route) {
   const id = { name: "id", in: "path", required: true, schema: { type: "string", format: "uuid" } };
   return [
     ...(path.includes(":id") ? [id] : []),
+    ...(path.includes(":fy") ? [{ ...id, name: "fy", schema: { type: "integer" } }] : []),
     ...Object.entries(properties).map(([name, schema]) => ({
       name,
       in: "query",
@@ -42,7 +43,7 @@ function operationOf(route: Route) {
 export function describeApi(routes: Route[]) {
   const paths: Record<string, object> = {};
   for (const route of routes) {
-    const path = route.path.replace(":id", "{id}");
+    const path = route.path.replace(/:(\w+)/, "{$1}");
     paths[path] = { ...paths[path], [route.method]: operationOf(route) };
   }
   return {

@@ -5,13 +5,12 @@ import {
   benchmarkCents,
   isOccupation,
   occupations,
-  ratesFor,
   referenceFor,
   resolveOccupation,
   sources,
 } from "../../src/services/tax-data";
 import { readData } from "../../src/services/tax-data/files";
-import { ratesSchema } from "../../src/services/tax-data/schemas";
+import { ratesFor, rateSources } from "@tax-receipts/core";
 import {
   itemTerms,
   kinds,
@@ -46,7 +45,7 @@ describe("cross-references", () => {
   });
 
   it("gives each rate a source", () => {
-    expect(missingFrom(Object.keys(sources), Object.values(readData("rates.json", ratesSchema).sources))).toEqual([]);
+    expect(missingFrom(Object.keys(sources), Object.values(rateSources))).toEqual([]);
   });
 
   it("names only kinds that exist, and has words for each", () => {
@@ -112,6 +111,6 @@ describe("occupations", () => {
 
 it("never borrows another year's rates", () => {
   expect(ratesFor(2025)).toMatchObject({ carCentsPerKm: 88, homeCentsPerHour: 70 });
-  expect(ratesFor(2026)).toEqual({ carCentsPerKm: 91, standardDeductionCents: 100000 });
+  expect(ratesFor(2026)).toEqual({ carCentsPerKm: 91, carLimitCents: 6988300, standardDeductionCents: 100000 });
   expect(ratesFor(2099)).toBeUndefined();
 });

@@ -1,4 +1,3 @@
-import { claimsIn } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { UnfinishedReceipt } from "@/components/capture/UnfinishedReceipt";
 import { AddReceipt } from "@/components/home/AddReceipt";
@@ -10,13 +9,15 @@ import { YearQuestion } from "@/components/home/YearQuestion";
 import { YearTotal } from "@/components/home/YearTotal";
 import { InboxCard } from "@/components/inbox/InboxCard";
 import { Disclaimer, IconButton, Screen } from "@/components/ui";
+import { YearQuestions } from "@/components/year/YearChanges";
 import { useYear } from "@/lib/hooks/useYear";
 import { t } from "@/lib/i18n";
-import { refresh, useDocuments } from "@/lib/store/documents";
+import { refresh } from "@/lib/store/documents";
+import { usePricedYear } from "@/lib/store/year";
 
 export default function Home() {
   const { fy } = useYear();
-  const claims = useDocuments().flatMap((document) => claimsIn(document, fy));
+  const year = usePricedYear(fy);
   return (
     <Screen
       title={t("common.tabs.home")}
@@ -30,15 +31,16 @@ export default function Home() {
         />
       }
     >
-      <YearTotal claims={claims} />
+      <YearTotal year={year} />
       <AddReceipt />
       <UnfinishedReceipt />
       <YearQuestion />
       <Attention />
-      <TopCategories claims={claims} fy={fy} />
+      <YearQuestions year={year} />
+      <TopCategories year={year} />
       <InboxCard />
       <MayBeMissing fy={fy} />
-      <StandardDeduction claims={claims} fy={fy} />
+      <StandardDeduction year={year} />
       <Disclaimer />
     </Screen>
   );

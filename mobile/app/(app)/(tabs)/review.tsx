@@ -1,4 +1,3 @@
-import { claimsIn } from "@tax-receipts/core";
 import { StandardDeduction } from "@/components/home/StandardDeduction";
 import { YearTotal } from "@/components/home/YearTotal";
 import { AuditCheck } from "@/components/review/AuditCheck";
@@ -7,22 +6,26 @@ import { LodgingNotes, MyTaxGuide } from "@/components/review/MyTaxGuide";
 import { NotCounted } from "@/components/review/NotCounted";
 import { Disclaimer, Screen } from "@/components/ui";
 import { UpdateNotice } from "@/components/waiting/UpdateNotice";
+import { YearChanges, YearQuestions } from "@/components/year/YearChanges";
 import { useYear } from "@/lib/hooks/useYear";
 import { t } from "@/lib/i18n";
-import { refresh, useDocuments } from "@/lib/store/documents";
+import { refresh } from "@/lib/store/documents";
+import { usePricedYear } from "@/lib/store/year";
 
 export default function Review() {
   const { fy } = useYear();
-  const claims = useDocuments().flatMap((document) => claimsIn(document, fy));
+  const year = usePricedYear(fy);
   return (
     <Screen title={t("common.tabs.review")} onRefresh={refresh}>
       <UpdateNotice />
-      <YearTotal claims={claims} />
+      <YearTotal year={year} />
       <NotCounted fy={fy} />
-      <MyTaxGuide claims={claims} fy={fy} />
-      <AuditCheck key={fy} claims={claims} fy={fy} />
+      <YearQuestions year={year} />
+      <MyTaxGuide year={year} />
+      <YearChanges year={year} />
+      <AuditCheck key={fy} claims={year.claims} fy={fy} />
       <Exports fy={fy} />
-      <StandardDeduction claims={claims} fy={fy} />
+      <StandardDeduction year={year} />
       <LodgingNotes />
       <Disclaimer />
     </Screen>

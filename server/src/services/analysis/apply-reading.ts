@@ -13,6 +13,7 @@ import {
 } from "@tax-receipts/core";
 import { v5 as derivedId } from "uuid";
 import type { Keys } from "../../config/keys";
+import { now } from "../../db/columns";
 import type { StoredDocument } from "../documents/stored-document";
 import type { StoredLayout } from "../documents/stored-layout";
 import type { Layout } from "../fields/locate";
@@ -72,6 +73,7 @@ export function applyReading(document: StoredDocument, reading: Reading, keys: K
   };
   return {
     ...applyFields(document, fields, doubtfulFields),
+    datedAt: document.rawText === null ? now() : document.datedAt,
     foreign,
     isUnpaid,
     referenceHash: reference && keys.sign("invoice number", document.userId, reference),

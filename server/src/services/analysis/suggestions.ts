@@ -1,51 +1,41 @@
 // Keeps a document's pending suggestions in step with its fields and its owner's occupation.
 import { randomUUID } from "node:crypto";
 import {
+  bindTypedAmounts,
+  choicesFor,
   completeDeduction,
-  type Deduction,
+  habitId,
   isClaimable,
-  usersOwn,
+  isTypedAmount,
   linesOf,
   priceDocument,
+  recordsOfKind,
+  separateAssets,
+  usersOwn,
+  withoutOverlaps,
   withoutSpentSuggestions,
+  yearRecordId,
 } from "@tax-receipts/core";
-import { and, desc, eq, ne } from "drizzle-orm";
-import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
 import { suggestDeductions } from "../deductions/suggest";
 import { thingsIn } from "../deductions/things";
 import type { Purchase, Suggestion, Taxpayer } from "../deductions/types";
-import { hasDeduction, type StoredDocument } from "../documents/stored-document";
+import type { StoredDocument } from "../documents/stored-document";
+import { liveRecords, withIds } from "../records/stored-record";
 
-const REMEMBERED_RECEIPTS = 20;
+const withThings = (document: StoredDocument) => ({ ...document, things: thingsIn(document, document.rawText ?? "") });
 
-async function pastChoices(db: Db, { userId, id, merchantKey }: StoredDocument): Promise<Deduction[]> {
-  if (!merchantKey) return [];
-  const sameShop = and(eq(documents.userId, userId), eq(documents.merchantKey, merchantKey), ne(documents.id, id));
-  const earlier = await db
-    .select({ deductions: documents.deductions })
-    .from(documents)
-    .where(and(sameShop, hasDeduction({ userDecision: "accepted" })))
-    .orderBy(desc(documents.revision))
-    .limit(REMEMBERED_RECEIPTS);
-  return earlier.flatMap(({ deductions }) => deductions).filter(({ userDecision }) => userDecision === "accepted");
-}
-
-export async function purchaseOf(db: Db, document: StoredDocument, taxpayer: Taxpayer): Promise<Purchase> {
+/** A purchase is judged for the occupations of its own year, starting from the user's habits with its seller. */
+export async function purchaseOf(db: Db, stored: StoredDocument, taxpayer: Taxpayer): Promise<Purchase> {
+  const document = priceDocument({ ...withThings(stored), deductions: usersOwn(stored) });
+  const { merchant, things, fy } = document;
+  const habitIds = merchant ? [...new Set(things?.map(({ kind }) => kind))].map((kind) => habitId(merchant, kind)) : [];
+  const records = await liveRecords(db, stored.userId, withIds([yearRecordId(fy), ...habitIds]));
   return {
-    document: priceDocument({ ...document, deductions: usersOwn(document) }),
-    text: document.rawText ?? "",
-    taxpayer,
-    habits: (await pastChoices(db, document)).flatMap(({ itemKinds, ...choice }) =>
-      itemKinds.map((itemKind) => ({
-        ...choice,
-        kind: "habit",
-        seller: "",
-        itemKind,
-        deductionId: choice.id,
-        userDecision: "accepted",
-      })),
-    ),
+    document,
+    text: stored.rawText ?? "",
+    taxpayer: { ...taxpayer, ...choicesFor(records, fy).work },
+    habits: recordsOfKind(records, "habit"),
   };
 }
 
@@ -61,9 +51,9 @@ export function withSuggestions(document: StoredDocument, suggestions: Suggestio
   const suggested = suggestions.map((suggestion) =>
     completeDeduction({ ...suggestion, id: ids.get(substance(suggestion)) ?? randomUUID(), documentId: document.id }),
   );
-  const things = thingsIn(document, document.rawText ?? "");
-  const priced = priceDocument({ ...document, things, deductions: [...own, ...suggested] });
-  return { ...document, ...withoutSpentSuggestions(priced) };
+  const priced = priceDocument({ ...withThings(document), deductions: [...own, ...suggested] });
+  const bound = separateAssets(bindTypedAmounts(priced));
+  return { ...document, ...withoutSpentSuggestions(withoutOverlaps(bound, bound.deductions.filter(isTypedAmount))) };
 }
 
 /** Suggests again by the rules. A document of which nothing is known yet gets no suggestion. */

@@ -1,6 +1,6 @@
 // Fills a passage's blanks from the tax data, so that the guide repeats no yearly figure.
-import { formatMoney, fySpan } from "@tax-receipts/core";
-import { findOccupation, type Occupation, type Rates, ratesFor } from "../tax-data";
+import { formatMoney, fySpan, type Rates, ratesFor } from "@tax-receipts/core";
+import { findOccupation, type Occupation } from "../tax-data";
 import { lookupIn } from "../tax-data/files";
 import { kindFor } from "../tax-data/knowledge";
 import type { Passage } from "./guide";

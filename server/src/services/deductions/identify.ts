@@ -61,10 +61,10 @@ export function identifierFor(merchant: string | null, text: string) {
 
   function line(description: string, { costCents, quantity }: Price): Identity {
     const title = withoutNamesOfVehicles(titleOf(description), costCents);
-    const sale = { title, sellerKind, isDear: isOverInstantLimit(costCents ?? 0, 1) };
+    const sale = { title, sellerKind, isDear: isOverInstantLimit(costCents ?? 0) };
     const headNoun = headNounOf(sale);
     const { kindId, evidence } = weigh(itemClue(headNoun), heaviest(seller, sellerInItemClue(title)));
-    const isDearEach = isOverInstantLimit(costCents ?? 0, quantity);
+    const isDearEach = isOverInstantLimit((costCents ?? 0) / quantity);
     const found = { ...sale, headNoun, evidence, isDearEach, kind: kindFor(kindId) };
     const kind = modified(vehicleOrItsCost(found, costCents), title, () => [sellerName, ...readBody()]);
     const life = lifeOf({ ...found, kind });

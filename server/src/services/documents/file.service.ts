@@ -7,6 +7,7 @@ import { ApiError, needsSubscription, notFound } from "../api-error";
 import type { ReceiptFile } from "../reading/types";
 import { fileKey } from "./file-keys";
 import { findDocument, type StoredDocument } from "./stored-document";
+import { showChanges } from "./stub-links";
 import { isLocked, mayOpenFile, showDocument } from "./visibility";
 
 const LINK_LIFE_MS = 5 * 60_000;
@@ -31,9 +32,10 @@ export async function showDetail(context: Context, account: Account, id: string)
   const link = (route: string) =>
     document.sha256 && mayOpenFile(account, document) ? `/api/documents/${id}/${route}?${query}` : null;
   const { rawText = null, aiPayload = null, layout = null } = isLocked(account, document) ? {} : document;
+  const [shown = showDocument(account, document)] = await showChanges(context.db, account, [document], false);
   const evidence = layout?.evidence ?? null;
   return {
-    ...showDocument(account, document),
+    ...shown,
     rawText,
     aiPayload,
     evidence,

@@ -1,5 +1,5 @@
 import { type Document, upgradeDeduction } from "@tax-receipts/core";
-import { and, eq, type SQL, sql } from "drizzle-orm";
+import { and, eq, getTableColumns, type SQL, sql } from "drizzle-orm";
 import { preparedOnce } from "../../db/prepared";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
@@ -18,6 +18,10 @@ export const NOTHING_READ = {
   staysLocked: false,
   failedAttempts: 0,
 };
+
+/** All but the long texts. */
+const { rawText: _text, aiPayload: _payload, layout: _layout, ...shortColumns } = getTableColumns(documents);
+export const SYNCED_COLUMNS = shortColumns;
 
 export const fromRow = <Row extends Pick<Document, "deductions">>(row: Row) => ({
   ...row,

@@ -1,5 +1,5 @@
 import { fyOf, priceDocument, sydneyDate, type SyncPage } from "@tax-receipts/core";
-import { and, eq, getTableColumns, gt, lte, sql } from "drizzle-orm";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
 import type { Context } from "../../context";
 import { preparedOnce } from "../../db/prepared";
 import { users } from "../../db/schema/accounts";
@@ -8,12 +8,10 @@ import type { Db } from "../../db/types";
 import type { Account } from "../accounts/account.service";
 import { recordsChanged, showRecord } from "../records/stored-record";
 import { withLedger } from "./ledger";
-import { fromRow, hasDeduction, selectDocuments } from "./stored-document";
-import { showDocument } from "./visibility";
+import { fromRow, hasDeduction, selectDocuments, SYNCED_COLUMNS } from "./stored-document";
+import { showChanges } from "./stub-links";
 
 const PAGE_SIZE = 200;
-
-const { rawText: _text, aiPayload: _payload, layout: _layout, ...SYNCED_COLUMNS } = getTableColumns(documents);
 
 const changedRows = preparedOnce((db) =>
   db
@@ -69,7 +67,7 @@ export async function changesSince({ db, epoch }: Context, account: Account, cur
   const last = revisions.slice(0, PAGE_SIZE).at(-1) ?? since;
   const isOnPage = ({ revision }: { revision: number }) => revision <= last;
   return {
-    documents: rows.filter(isOnPage).map((row) => showDocument(account, fromRow(row))),
+    documents: await showChanges(db, account, rows.filter(isOnPage).map(fromRow), since > 0),
     records: records.filter(isOnPage).map((record) => showRecord(account, record)),
     cursor: `${view}_${last}`,
     hasMore: revisions.length > PAGE_SIZE,

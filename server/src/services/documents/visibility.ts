@@ -5,30 +5,35 @@ import {
   type Deduction,
   type Document,
   documentSchema,
-  isRecentCapture,
+  isCorrectable,
+  isLockedYear,
 } from "@tax-receipts/core";
 import type { Account } from "../accounts/account.service";
 
 const PUBLIC_FIELDS = documentSchema.keyof().options;
 
-export const isLockedYear = (account: Account, fy: number) => !account.isSubscriber && fy < account.freeFy;
+export type Showable = Document & { staysLocked?: boolean };
 
-export const isLocked = (account: Account, document: Document) =>
-  !document.deleted && isLockedYear(account, document.fy);
+export const isLocked = (account: Account, document: Showable) =>
+  !document.deleted && (isLockedYear(account, document.fy) || (!account.isSubscriber && document.staysLocked === true));
 
-/** A recent capture stays open, so that a misread year never swallows a receipt. */
-export const mayOpenFile = (account: Account, document: Document) =>
-  !isLocked(account, document) || isRecentCapture(document);
+/** For a while it stays open, so that a wrong year never swallows a receipt. */
+export const mayOpenFile = (account: Account, document: Showable) =>
+  !isLocked(account, document) || isCorrectable(document);
 
-export function showDocument(account: Account, document: Document): Document {
+export function showDocument(account: Account, document: Showable): Document {
   if (!isLocked(account, document)) {
     return Object.fromEntries(PUBLIC_FIELDS.map((field) => [field, document[field]])) as Document;
   }
   const { status, errorCode, fy, docDate, sha256, pageCount, revision, updatedAt } = document;
+  const { kind, statementFy, datedAt, duplicateOf, isSecondPurchase } = document;
+  const isOpen = ({ fy, earlierFigure }: Deduction) =>
+    !document.staysLocked && !isLockedYear(account, Math.max(fy, earlierFigure?.fy ?? 0));
   return {
     ...blankDocument({ ...document, fileName: null, sender: null }),
     ...{ status, errorCode, fy, docDate, sha256, pageCount, revision, updatedAt },
-    deductions: document.deductions.filter((deduction) => !isLockedYear(account, deduction.fy)),
+    ...{ kind, statementFy, datedAt, duplicateOf, isSecondPurchase },
+    deductions: document.deductions.filter(isOpen),
     locked: true,
   };
 }

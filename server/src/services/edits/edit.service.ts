@@ -1,5 +1,9 @@
+import { isDeepStrictEqual } from "node:util";
 import {
   blankDocument,
+  deductionRefusal,
+  type Document,
+  isUsersOwn,
   type DeductionEdit,
   type DeductionInput,
   type DocumentEdit,
@@ -26,6 +30,8 @@ import {
   selectDocuments,
   type StoredDocument,
 } from "../documents/stored-document";
+import { learnHabits } from "./habits";
+import { withYearLock } from "./year-lock";
 
 /** Documents that were marked as copies of this one may no longer be. */
 async function relinkCopies({ tx, userId, save }: Ledger, originalId: string) {
@@ -42,35 +48,45 @@ export function updateDocument({ db, jobs }: Context, account: Account, id: stri
     const { tx, userId, save } = ledger;
     const before = await requireLiveDocument(tx, userId, id);
     const edited = await withDuplicateLink(tx, { ...before, ...editDocument(before, edit) });
-    const saved = await save(await suggestAgain(tx, edited, taxpayerOf(account)));
+    const saved = await save(withYearLock(account, before, await suggestAgain(tx, edited, taxpayerOf(account))));
     await learnName(jobs, ledger, before, saved);
     await relinkCopies(ledger, id);
     return saved;
   });
 }
 
-function refuseUnconverted({ foreign, totalCents }: StoredDocument, { userDecision }: DeductionEdit) {
-  if (userDecision === "accepted" && foreign && totalCents === null) {
-    throw invalidValue("Enter the amount charged in Australian dollars first.");
-  }
+function refuseDecision(document: StoredDocument, edit: DeductionEdit) {
+  const refusal = deductionRefusal(document, edit);
+  if (refusal) throw invalidValue(refusal);
 }
 
-export function updateDeduction({ db }: Context, userId: string, id: string, edit: DeductionEdit) {
-  return withLedger(db, userId, async ({ tx, save }): Promise<StoredDocument> => {
-    const [document] = await selectDocuments(tx, userId, hasDeduction({ id }));
+/** What a decision frees, such as an undone suggestion or a line that it gave up, is suggested afresh. */
+async function saveDecision(ledger: Ledger, account: Account, before: StoredDocument, after: Document, id: string) {
+  const [was, decided] = [before, after].map(({ deductions }) => deductions.find((deduction) => deduction.id === id));
+  const isUndone = decided && !decided.carried && !isUsersOwn(decided);
+  const hasMovedLines = decided?.basis.kind === "lines" && !isDeepStrictEqual(was?.basis, decided.basis);
+  if (decided) await learnHabits(ledger, after, decided);
+  const changed = { ...before, ...after };
+  const judged = isUndone || hasMovedLines ? await suggestAgain(ledger.tx, changed, taxpayerOf(account)) : changed;
+  return ledger.save(withYearLock(account, before, judged));
+}
+
+export function updateDeduction({ db }: Context, account: Account, id: string, edit: DeductionEdit) {
+  return withLedger(db, account.user.id, async (ledger): Promise<StoredDocument> => {
+    const [document] = await selectDocuments(ledger.tx, ledger.userId, hasDeduction({ id }));
     if (!document) throw notFound("deduction");
-    refuseUnconverted(document, edit);
-    return save({ ...document, ...editDeduction(document, id, edit) });
+    refuseDecision(document, edit);
+    return saveDecision(ledger, account, document, editDeduction(document, id, edit), id);
   });
 }
 
-export function addDeduction({ db }: Context, userId: string, input: DeductionInput) {
-  return withLedger(db, userId, async ({ tx, save }): Promise<StoredDocument> => {
-    const document = await requireLiveDocument(tx, userId, input.documentId);
-    refuseUnconverted(document, input);
+export function addDeduction({ db }: Context, account: Account, input: DeductionInput) {
+  return withLedger(db, account.user.id, async (ledger): Promise<StoredDocument> => {
+    const document = await requireLiveDocument(ledger.tx, ledger.userId, input.documentId);
+    refuseDecision(document, input);
     // A source is shown as ours, so only ours are kept.
     const source = Object.values(sources).find(({ url }) => url === input.source?.url) ?? null;
-    return save({ ...document, ...putDeduction(document, { ...input, source }) });
+    return saveDecision(ledger, account, document, putDeduction(document, { ...input, source }), input.id);
   });
 }
 

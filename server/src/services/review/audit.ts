@@ -3,14 +3,12 @@ import {
   type AuditIssue,
   type AuditReport,
   type ClaimCategory,
-  claimsIn,
   type Document,
   formatDate,
   formatMoney,
   merchantKeyOf,
   RETURN_LABELS,
-  sumCents,
-  totalsByCategory,
+  type Year,
 } from "@tax-receipts/core";
 
 const POINTS = { lowConfidence: 15, overBenchmark: 10, duplicate: 5 };
@@ -20,35 +18,22 @@ type Finding = AuditIssue & { points: number };
 
 const nameOf = (document: Document) => document.merchant ?? "A receipt";
 
-function lowConfidenceClaims(documents: Document[], fy: number): Finding[] {
-  return documents.flatMap((document) =>
-    claimsIn(document, fy)
-      .filter((claim) => claim.confidence === "low")
-      .map((claim) => ({
-        points: POINTS.lowConfidence,
-        severity: "high" as const,
-        documentId: document.id,
-        relatedDocumentIds: [],
-        message:
-          `${nameOf(document)}: ${formatMoney(claim.deductibleCents)} is claimed with low confidence. ` +
-          "Check that you can show how it relates to your work, or reject it.",
-      })),
-  );
+function lowConfidenceClaims({ claims }: Year): Finding[] {
+  return claims.flatMap(({ confidence, document, deductibleCents }) => {
+    if (confidence !== "low" || !document) return [];
+    const message =
+      `${nameOf(document)}: ${formatMoney(deductibleCents)} is claimed with low confidence. ` +
+      "Check that you can show how it relates to your work, or reject it.";
+    const finding = { points: POINTS.lowConfidence, severity: "high" as const, relatedDocumentIds: [], message };
+    return { ...finding, documentId: document.id };
+  });
 }
 
-function largeCategories(documents: Document[], fy: number, benchmark: (category: ClaimCategory) => number): Finding[] {
-  const totals = totalsByCategory(documents.flatMap((document) => claimsIn(document, fy)));
+function largeCategories({ totals, claims }: Year, benchmark: (category: ClaimCategory) => number): Finding[] {
   return totals.flatMap(({ category, cents }) => {
     if (cents <= 2 * benchmark(category)) return [];
-    const [largest, ...others] = documents
-      .map((document) => {
-        const claims = claimsIn(document, fy).filter((claim) => claim.category === category);
-        return { id: document.id, claimed: sumCents(claims.map((claim) => claim.deductibleCents)) };
-      })
-      .filter(({ claimed }) => claimed > 0)
-      .sort((a, b) => b.claimed - a.claimed)
-      .slice(0, MAX_LINKED_DOCUMENTS)
-      .map(({ id }) => id);
+    const dearestFirst = claims.filter((claim) => claim.category === category).sort((a, b) => b.deductibleCents - a.deductibleCents);
+    const [largest, ...others] = [...new Set(dearestFirst.flatMap(({ document }) => document?.id ?? []))].slice(0, MAX_LINKED_DOCUMENTS);
     const { label, heading } = RETURN_LABELS[category];
     const message =
       `${label} ${heading}: ${formatMoney(cents)} is over twice our estimate of ${formatMoney(benchmark(category))} ` +
@@ -80,17 +65,12 @@ function duplicates(documents: Document[]): Finding[] {
   });
 }
 
-/** `documents` are those with an accepted deduction in the year. */
 export function scoreClaims(
-  documents: Document[],
-  fy: number,
+  year: Year,
   benchmark: (category: ClaimCategory) => number,
 ): Pick<AuditReport, "score" | "band" | "issues"> {
-  const findings = [
-    ...lowConfidenceClaims(documents, fy),
-    ...largeCategories(documents, fy, benchmark),
-    ...duplicates(documents),
-  ];
+  const accepted = new Set([...year.byId.values()].flatMap(({ isAccepted, document }) => (isAccepted && document) || []));
+  const findings = [...lowConfidenceClaims(year), ...largeCategories(year, benchmark), ...duplicates([...accepted])];
   const score = Math.min(
     100,
     findings.reduce((sum, { points }) => sum + points, 0),

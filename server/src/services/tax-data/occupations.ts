@@ -1,7 +1,6 @@
 import type { ClaimCategory, Reference } from "@tax-receipts/core";
 import type { Taxpayer } from "../deductions/types";
 import { lookupIn, readData, readFolder } from "./files";
-import { standardDeductions } from "./rates";
 import { byId, missedSchema, occupationSchema } from "./schemas";
 import { sourceFor } from "./sources";
 import { bestMatch, termIndex } from "./terms";
@@ -63,5 +62,4 @@ function oftenMissedBy(taxpayer: Taxpayer) {
 export const referenceFor = (taxpayer: Taxpayer | null): Omit<Reference, "aiEnabled"> => ({
   occupations: occupations.map(({ id, name }) => ({ id, name })),
   oftenMissed: taxpayer ? oftenMissedBy(taxpayer) : [],
-  standardDeductions,
 });

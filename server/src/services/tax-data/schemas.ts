@@ -102,16 +102,3 @@ export const occupationSchema = z.strictObject({
   estimatedBenchmarkDollars: z.record(z.enum(CLAIM_CATEGORIES).exclude(["D15"]), z.int().positive()),
 });
 
-const yearRatesSchema = z.strictObject({
-  carCentsPerKm: cents.optional(),
-  homeCentsPerHour: cents.optional(),
-  laundryWithoutReceiptsCents: cents.optional(),
-  workClaimsWithoutReceiptsCents: cents.optional(),
-  standardDeductionCents: cents.optional(),
-});
-export type Rates = z.infer<typeof yearRatesSchema>;
-
-export const ratesSchema = z.strictObject({
-  sources: z.record(yearRatesSchema.keyof(), id),
-  years: z.record(z.string().regex(/^\d{4}$/), yearRatesSchema),
-});
