@@ -9,7 +9,6 @@ import {
   resolveOccupation,
   sources,
 } from "../../src/services/tax-data";
-import { readData } from "../../src/services/tax-data/files";
 import { ratesFor, rateSources } from "@tax-receipts/core";
 import {
   itemTerms,

@@ -22,14 +22,6 @@ export const costOf = (group: Group) => sumCents(group.map((line) => line.costCe
 export const isDearEquipment = ({ life, costCents }: Pick<JudgedLine, "life" | "costCents">) =>
   life !== null && isOverInstantLimit(costCents);
 
-/** A set cannot be claimed at once if its pieces pass the limit together. Only the user can tell. */
-export function piecesOfPossibleSets(lines: JudgedLine[]): Set<JudgedLine> {
-  const pieces = lines.filter((line) => line.life && line.category !== "none" && !isDearEquipment(line));
-  const costs = new Map<string, number>();
-  for (const { kind, costCents } of pieces) costs.set(kind.id, (costs.get(kind.id) ?? 0) + costCents);
-  return new Set(pieces.filter(({ kind }) => isOverInstantLimit(costs.get(kind.id) ?? 0)));
-}
-
 function judgedLines({ document, text, taxpayer, habits }: Purchase): JudgedLine[] {
   const taken = new Set(document.deductions.flatMap(linesOf));
   const isOpen = ({ item }: IdentifiedLine) => !item || !taken.has(item.id);

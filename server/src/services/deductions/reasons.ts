@@ -13,7 +13,6 @@ const NOTES = {
   discounted: "its share of the receipt's discounts is an estimate",
   depreciated: DEPRECIATED,
   lifeAssumed: "its life is our assumption, which you can change",
-  set: "a set, or near-identical items, costing over $300 together must be claimed over several years",
   hidden: "it is easy to miss among this receipt's private items",
   remembered: "it starts from your last choice for this seller",
 };

@@ -1,17 +1,9 @@
-import { type Basis, type Document, linesOf, storableText } from "@tax-receipts/core";
+import { type Basis, type Document, labelFor, linesOf } from "@tax-receipts/core";
 import { occupationsOf } from "../tax-data";
-import { costOf, type Group, groupsOf, isDearEquipment, piecesOfPossibleSets } from "./basket";
+import { costOf, type Group, groupsOf, isDearEquipment } from "./basket";
 import { UNKNOWN } from "./clues";
 import { equipmentNotes, explain, type Notes } from "./reasons";
 import type { Purchase, Suggestion, Taxpayer } from "./types";
-
-const NAMED_IN_LABEL = 2;
-
-function labelOf(group: Group): string {
-  const named = group.slice(0, NAMED_IN_LABEL).map((line) => line.label);
-  const more = group.length - named.length;
-  return storableText(named.join(", ") + (more ? ` and ${more} more` : ""), 200);
-}
 
 const refund = (taxpayer: Taxpayer): Suggestion => ({
   category: "none",
@@ -21,7 +13,6 @@ const refund = (taxpayer: Taxpayer): Suggestion => ({
   label: "Refund",
   ...explain({ ruleId: "refund", category: "none", occupation: occupationsOf(taxpayer)[0] }, taxpayer),
   itemKinds: [],
-  equipment: null,
   question: null,
   staysLow: false,
   vehicleId: null,
@@ -34,7 +25,7 @@ const hasDoubtfulAmounts = ({ totalCents, foreign, doubtfulFields, lineItems }: 
   doubtfulFields.includes("totalCents") ||
   (doubtfulFields.includes("lineItems") && lineItems.length > 0);
 
-function suggestionFor(group: Group, groups: Group[], mayBeSet: boolean, { document, taxpayer }: Purchase): Suggestion {
+function suggestionFor(group: Group, groups: Group[], { document, taxpayer }: Purchase): Suggestion {
   // Private lines share one suggestion, which is only as sure as the least sure of them.
   const lead =
     group.find(({ confidence }) => confidence === "low") ??
@@ -48,13 +39,12 @@ function suggestionFor(group: Group, groups: Group[], mayBeSet: boolean, { docum
   const basis: Basis = coversAll || !lineItemIds.length ? { kind: "remainder" } : { kind: "lines", lineItemIds };
 
   const sharesDiscount = isClaim && !coversAll && document.lineItems.some((item) => item.amountCents < 0);
-  const isUnsure = isDoubtful || mayBeSet || sharesDiscount;
+  const isUnsure = isDoubtful || sharesDiscount;
   const notes: Notes = {
     guessed: isClaim && lead.evidence === "shop" && lead.kind.id !== UNKNOWN,
     doubtful: isDoubtful && isClaim,
     discounted: sharesDiscount,
     ...equipmentNotes(lead, isDearEquipment(lead)),
-    set: mayBeSet,
     hidden:
       lead.workUsePct > 0 && groups.some((other) => other[0].category === "none" && costOf(other) > costOf(group)),
     remembered: lead.remembered,
@@ -64,13 +54,9 @@ function suggestionFor(group: Group, groups: Group[], mayBeSet: boolean, { docum
     basis,
     workUsePct: lead.workUsePct,
     confidence: isUnsure && lead.confidence === "high" ? "medium" : lead.confidence,
-    label: labelOf(group),
+    label: labelFor(group.map((line) => line.label)),
     ...explain({ ...lead, ruleId }, taxpayer, notes),
     itemKinds: [...new Set(group.map((line) => line.kind.id))].filter((id) => id !== UNKNOWN),
-    equipment:
-      group.length === 1 && lead.life
-        ? { lifeYears: lead.life.years, lifeAssumed: lead.life.assumed, quantity: 1 }
-        : null,
     question: lead.question,
     staysLow: isClaim && lead.kind.staysLow,
     vehicleId: lead.vehicleId,
@@ -85,7 +71,5 @@ export function suggestDeductions(purchase: Purchase): Suggestion[] {
   if (document.deductions.some(({ basis, carried }) => basis.kind === "remainder" && !carried)) return [];
   if (document.isRefund) return [refund(taxpayer)];
   const groups = groupsOf(purchase);
-  const pieces = piecesOfPossibleSets(groups.flat());
-  const mayBeSet = (group: Group) => group.some((line) => pieces.has(line));
-  return groups.map((group) => suggestionFor(group, groups, mayBeSet(group), purchase));
+  return groups.map((group) => suggestionFor(group, groups, purchase));
 }

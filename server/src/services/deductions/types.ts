@@ -13,7 +13,6 @@ export type Suggestion = Pick<
   | "reason"
   | "source"
   | "itemKinds"
-  | "equipment"
   | "question"
   | "staysLow"
   | "vehicleId"
