@@ -55,6 +55,14 @@ describe("a PDF", () => {
     expect(text).toMatch(/^Leather gloves +\$24\.50$/m);
   });
 
+  // The recogniser has none of these accents and no Greek, so they can only have come from the layer.
+  it.each(["Größere Geräte müssen geprüft zurückgeschickt werden", "Ευχαριστούμε για την προτίμησή σας"])(
+    "keeps the layer of a page with no amount and no English: %s",
+    async (line) => {
+      expect((await read(await receiptPdf([[line]]))).text.replaceAll("\n", " ")).toBe(line);
+    },
+  );
+
   it("joins photos of one receipt, each turned its own way", async () => {
     const photos = [await receiptPhoto(rows.slice(0, 7)), await receiptPhoto(rows.slice(7), { tilt: 183 })];
     const reading = await read(await makePdf((pdf) => photos.forEach((photo) => addPicture(pdf, photo))));

@@ -4,6 +4,7 @@ import { isInside, scaleBox, type Box, type Picture, type Size, type TextBox } f
 import { scanLevelPicture, scanPage, type ScannedPage } from "./ocr/page";
 import { findPaper } from "./paper";
 import type { Pools } from "./pools";
+import { matchesPicture } from "./spot-check";
 import { share } from "./threads/messages";
 import type { PreviewView, ReceiptFile } from "./types";
 
@@ -54,14 +55,18 @@ async function readLetterhead(pools: Pools, bytes: Uint8Array, index: number, ar
   return placed.filter((box) => box.confidence >= LETTERHEAD_CONFIDENCE && !isInLayer(box));
 }
 
-async function readPdfPage(pools: Pools, bytes: Uint8Array, index: number): Promise<Page> {
-  const { words, size, isSound, letterhead } = await pools.pdf.run("readText", bytes, index);
-  if (!isSound) {
+/** Gives the function that reads a page of this PDF. The first unproven layer is checked, and stands for the rest. */
+function pdfPageReader(pools: Pools, bytes: Uint8Array) {
+  let areLettersRight: boolean | undefined;
+  return async (index: number): Promise<Page> => {
+    const { words, size, soundness, letterhead } = await pools.pdf.run("readText", bytes, index);
     const render = () => pools.pdf.run("renderGrey", bytes, index);
-    return { ...(await readPicture(pools, render)), unusedLayer: words };
-  }
-  if (!letterhead) return { boxes: words, size };
-  return { boxes: words, size, readLetterhead: () => readLetterhead(pools, bytes, index, letterhead, words) };
+    if (soundness === "unproven") areLettersRight ??= await matchesPicture(pools, words, size, await render());
+    const isUsable = soundness === "unproven" ? areLettersRight : soundness === "sound";
+    if (!isUsable) return { ...(await readPicture(pools, render)), unusedLayer: words };
+    if (!letterhead) return { boxes: words, size };
+    return { boxes: words, size, readLetterhead: () => readLetterhead(pools, bytes, index, letterhead, words) };
+  };
 }
 
 export async function readFile(pools: Pools, file: ReceiptFile): Promise<OpenedFile> {
@@ -72,9 +77,10 @@ export async function readFile(pools: Pools, file: ReceiptFile): Promise<OpenedF
   const bytes = share(file.bytes);
   const count = await pools.pdf.run("countPages", bytes);
   const { first, last } = file.pageRange ?? { first: 1, last: count };
+  const readPage = pdfPageReader(pools, bytes);
   const pages: Page[] = [];
   // One page at a time bounds memory, and lets other documents in between.
-  for (let page = first; page <= last; page++) pages.push(await readPdfPage(pools, bytes, page - 1));
+  for (let page = first; page <= last; page++) pages.push(await readPage(page - 1));
   return { pages, isWhole: !file.pageRange };
 }
 

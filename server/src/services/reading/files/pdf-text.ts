@@ -1,13 +1,16 @@
 import { corners, enclose, rotate, type Box, type Size, type TextBox } from "../geometry";
-import { findLetterhead, pictureShare, picturesOn } from "./pdf-pictures";
+import { countShapes, findLetterhead, pictureShare, picturesOn } from "./pdf-pictures";
 import { pageSize, pdfium, placeOnPage, readFloats } from "./pdfium";
 
 /** Positions are in points from the top left of the page as it is shown. */
 export interface TextLayer {
   size: Size;
   words: TextBox[];
-  /** False when the layer is missing, garbled, or not where the page's content is. */
-  isSound: boolean;
+  /**
+   * Unsound when the layer is missing, garbled, or not where the page's content is.
+   * Unproven when it holds the page's content, but no word that shows its letters to be the right ones.
+   */
+  soundness: "sound" | "unproven" | "unsound";
   letterhead: Box | null;
 }
 
@@ -63,6 +66,13 @@ function readWords(text: number) {
   });
 }
 
+function soundnessOf(visible: string, page: number, pictures: Box[]): TextLayer["soundness"] {
+  if (AMOUNT.test(visible)) return "sound";
+  if (!visible || pictureShare(page, pictures) >= 0.1) return "unsound";
+  if (COMMON_WORD.test(visible)) return "sound";
+  return visible.split(" ").length > countShapes(page) ? "unproven" : "unsound";
+}
+
 export function readTextLayer(page: number): TextLayer {
   const text = pdfium.FPDFText_LoadPage(page);
   const words = readWords(text);
@@ -72,14 +82,14 @@ export function readTextLayer(page: number): TextLayer {
   const visible = words.flatMap((word) => (word.isHidden ? [] : word.text)).join(" ");
   const size = pageSize(page);
   const isGarbled = (visible.match(DAMAGED)?.length ?? 0) > visible.length / 20;
-  if (isGarbled) return { size, words: [], isSound: false, letterhead: null };
+  if (isGarbled) return { size, words: [], soundness: "unsound", letterhead: null };
 
   const place = placeOnPage(page);
   const pictures = picturesOn(page);
   return {
     size,
     words: words.map((word) => ({ ...word, ...place(word), text: word.text.replace(DAMAGED, "").normalize("NFKC") })),
-    isSound: AMOUNT.test(visible) || (COMMON_WORD.test(visible) && pictureShare(page, pictures) < 0.1),
+    soundness: soundnessOf(visible, page, pictures),
     letterhead: findLetterhead(page, pictures),
   };
 }

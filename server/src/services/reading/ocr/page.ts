@@ -1,8 +1,8 @@
 import { sum, wholeOf, type Box, type Picture, type TextBox } from "../geometry";
 import type { ThreadPool } from "../threads/pool";
-import type { LineReading } from "./decode";
 import { detectLines } from "./detect";
 import { findLines } from "./find-lines";
+import { recogniseLines, type Line } from "./recognise";
 import type { Look, OcrTasks } from "./thread";
 
 export interface ScannedPage {
@@ -14,7 +14,6 @@ export interface ScannedPage {
 }
 
 type Pool = ThreadPool<OcrTasks>;
-type Line = Box & LineReading;
 
 const UPRIGHT_CONFIDENCE = 0.85;
 const LINES_TO_TRY_TURNED = 4;
@@ -33,10 +32,10 @@ const isShakyFigure = (line: Line) => line.confidence < SURE_FIGURE && /\d.?\d/.
 const mayImprove = (line: Line) => line.confidence < SURE_WORDS || /\d/.test(line.text);
 
 /** Reads boxes that come longest first. If they read badly, the page may be upside down. */
-async function readUpright(boxes: Box[], read: (box: Box) => Promise<Line>): Promise<Line[]> {
-  const lines = await Promise.all(boxes.map(read));
+async function readUpright(boxes: Box[], read: (boxes: Box[]) => Promise<Line[]>): Promise<Line[]> {
+  const lines = await read(boxes);
   if (quality(lines) >= UPRIGHT_CONFIDENCE) return lines;
-  const readTurned = (some: Box[]) => Promise.all(some.map((box) => read({ ...box, angle: box.angle + Math.PI })));
+  const readTurned = (some: Box[]) => read(some.map((box) => ({ ...box, angle: box.angle + Math.PI })));
   const trial = await readTurned(boxes.slice(0, LINES_TO_TRY_TURNED));
   const isUpsideDown = quality(trial) > quality(lines.slice(0, LINES_TO_TRY_TURNED));
   return isUpsideDown ? [...trial, ...(await readTurned(boxes.slice(LINES_TO_TRY_TURNED)))] : lines;
@@ -53,19 +52,22 @@ function toTextBox(line: Line): TextBox {
   };
 }
 
-async function readLine(pool: Pool, picture: Picture, box: Box, look: Look): Promise<Line> {
-  return { ...box, ...(await pool.run("recognise", picture, box, look)) };
+/** The closer reading of each of these lines. */
+async function readClosely(pool: Pool, picture: Picture, lines: Line[]): Promise<Map<Line, Line>> {
+  const closer = await recogniseLines(pool, picture, lines, "close");
+  return new Map(lines.map((line, index) => [line, closer[index]!]));
 }
 
 async function readLines(pool: Pool, picture: Picture, look: Look): Promise<Line[]> {
   const boxes = await findLines(pool, picture, CLOSENESS[look]);
   const longestFirst = boxes.toSorted((a, b) => b.width / b.height - a.width / a.height).slice(0, MAX_LINES);
-  const lines = await readUpright(longestFirst, (box) => readLine(pool, picture, box, look));
-  const steady = async (line: Line) => {
-    const close = look === "quick" && isShakyFigure(line) ? await readLine(pool, picture, line, "close") : line;
+  const lines = await readUpright(longestFirst, (some) => recogniseLines(pool, picture, some, look));
+  if (look === "close") return lines;
+  const closer = await readClosely(pool, picture, lines.filter(isShakyFigure));
+  return lines.map((line) => {
+    const close = closer.get(line) ?? line;
     return close.confidence > line.confidence ? close : line;
-  };
-  return Promise.all(lines.map(steady));
+  });
 }
 
 /** The picture is asked for at each use, so that a long PDF does not hold the pixels of all its pages. */
@@ -74,11 +76,9 @@ export async function scanPage(pool: Pool, getPicture: () => Promise<Picture>): 
   return {
     boxes: lines.map(toTextBox),
     async lookAgain(indexes) {
-      const picture = await getPicture();
-      const closer = lines.map((line, at) =>
-        indexes.includes(at) && mayImprove(line) ? readLine(pool, picture, line, "close") : line,
-      );
-      return (await Promise.all(closer)).map(toTextBox);
+      const doubtful = lines.filter((line, at) => indexes.includes(at) && mayImprove(line));
+      const closer = await readClosely(pool, await getPicture(), doubtful);
+      return lines.map((line) => toTextBox(closer.get(line) ?? line));
     },
     startOver: async () => (await readLines(pool, await getPicture(), "close")).map(toTextBox),
   };
@@ -87,5 +87,5 @@ export async function scanPage(pool: Pool, getPicture: () => Promise<Picture>): 
 /** Reads an upright picture whose size of print is known, in one close look. `zoom` is for the detector. */
 export async function scanLevelPicture(pool: Pool, picture: Picture, zoom: number): Promise<TextBox[]> {
   const boxes = (await detectLines(pool, picture, wholeOf(picture), zoom)).slice(0, MAX_LINES);
-  return (await Promise.all(boxes.map((box) => readLine(pool, picture, box, "close")))).map(toTextBox);
+  return (await recogniseLines(pool, picture, boxes, "close")).map(toTextBox);
 }

@@ -18,6 +18,8 @@ const LOOKS = {
 export type Look = keyof typeof LOOKS;
 
 const MAX_LINE_WIDTH = 3200;
+/** A receipt's share for one thread, and few enough that a page of small print keeps nobody else waiting long. */
+const LINES_PER_TURN = 24;
 
 const models: Models = workerData.data;
 const open = (bytes: Uint8Array) =>
@@ -30,19 +32,30 @@ async function infer(model: InferenceSession, levels: Float32Array, width: numbe
   return outputs[model.outputNames[0]!]!.data as Float32Array;
 }
 
+async function readLine(picture: Picture, box: Box, look: Look): Promise<LineReading> {
+  const { height, crop, pitch, padding } = LOOKS[look];
+  const strokes = box.width / box.height / strokePitch(picture, box);
+  const width = Math.min(Math.max(Math.round((strokes * pitch) / 8) * 8, 32), MAX_LINE_WIDTH);
+  const line = stretch(sample(picture, { ...box, height: box.height * crop }, width, height));
+  const padded = new Float32Array((width + padding) * height);
+  for (let y = 0; y < height; y++) padded.set(line.subarray(y * width, (y + 1) * width), y * (width + padding));
+  return decodeLine(await infer(recogniser, padded, width + padding), models.alphabet);
+}
+
 export const tasks = {
   /** For each pixel of the resized box, the probability that it lies in the core of a line of text. */
   detect: (picture: Picture, box: Box, width: number, height: number) =>
     infer(detector, evenOut(sample(picture, box, width, height), width), width),
 
-  async recognise(picture: Picture, box: Box, look: Look): Promise<LineReading> {
-    const { height, crop, pitch, padding } = LOOKS[look];
-    const strokes = box.width / box.height / strokePitch(picture, box);
-    const width = Math.min(Math.max(Math.round((strokes * pitch) / 8) * 8, 32), MAX_LINE_WIDTH);
-    const line = stretch(sample(picture, { ...box, height: box.height * crop }, width, height));
-    const padded = new Float32Array((width + padding) * height);
-    for (let y = 0; y < height; y++) padded.set(line.subarray(y * width, (y + 1) * width), y * (width + padding));
-    return decodeLine(await infer(recogniser, padded, width + padding), models.alphabet);
+  /** Reads the boxes that no other thread has taken, counted by `taken`, until it has had its turn. */
+  async recognise(picture: Picture, boxes: Box[], look: Look, taken: Int32Array) {
+    const readings = new Map<number, LineReading>();
+    while (readings.size < LINES_PER_TURN) {
+      const index = Atomics.add(taken, 0, 1);
+      if (index >= boxes.length) break;
+      readings.set(index, await readLine(picture, boxes[index]!, look));
+    }
+    return readings;
   },
 };
 
