@@ -114,6 +114,21 @@ test("three overlapping pages outlast a kill, leaving asks first, and they are r
   expect(documents[0].lineItems.map(({ description }) => description)).toEqual(items);
 });
 
+test("when a line falls between two pages, the document points to the join", async () => {
+  const items = ["Claw hammer", "Chisel set", "Tape measure", "Spirit level", "Hand saw"];
+  const rows = receipt({ items: items.map((item, index) => [item, 1130 + 417 * index]) });
+  const { page, pointCameraAt } = await newUser(server, { camera: await receiptPhoto(rows.slice(0, 6)) });
+  await tap(page, "Capture");
+  await tap(page, "Take photo");
+  await button(page, "Retake").waitFor();
+  await pointCameraAt(await receiptPhoto([[""], ...rows.slice(7)]));
+  await tap(page, "Add page");
+  await tap(page, "Take photo");
+  await tap(page, "Save");
+  await analysed(page);
+  await see(page, /^Page 2 starts between “Chisel set” and “Spirit level”/);
+});
+
 test("the crop starts on the receipt, and a blurred photo asks for a retake but can be saved", async () => {
   const sharpPhoto = await receiptPhoto(receipt(), { fill: 0.6 });
   const { page, pointCameraAt } = await newUser(server, { camera: sharpPhoto });

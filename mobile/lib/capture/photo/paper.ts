@@ -17,7 +17,7 @@ const GLARE = 1.1;
 const SAME_LIGHT = 0.85;
 /** Paper in shadow keeps this share of its light, and about its warmth. */
 const DEEPEST_SHADOW = 0.3;
-const SHADOW_WARMTH = 0.25;
+const SHADOW_WARMTH = 0.17;
 
 export interface Paper {
   cells: number[];
