@@ -11,6 +11,7 @@ import {
   planMove,
 } from "@tax-receipts/core";
 import { useState } from "react";
+import { PageJoins } from "@/components/capture/PageJoins";
 import { LineExcerpt } from "@/components/evidence/LineExcerpt";
 import { Button, Group, PickerSheet, Row, Section, Sheet, Text } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
@@ -55,9 +56,12 @@ export function LineItems({ document }: { document: Document }) {
         />
       )}
       {hasTotal && !linesAddUp(document) && (
-        <Text variant="small" color="muted">
-          {t("documents.linesDiffer", { amount: formatMoney(listedCents(document), foreign?.currency) })}
-        </Text>
+        <>
+          <Text variant="small" color="muted">
+            {t("documents.linesDiffer", { amount: formatMoney(listedCents(document), foreign?.currency) })}
+          </Text>
+          {(document.pageCount ?? 0) > 1 && <PageJoins document={document} />}
+        </>
       )}
       {opened && <LineSheet document={document} line={opened} onClose={() => setOpened(undefined)} />}
     </Section>
