@@ -27,6 +27,22 @@ async function recipient() {
 }
 
 describe("addresses", () => {
+  test("the postmaster's mail is taken and kept for nobody, here but at no other domain", async () => {
+    const before = (await server.dumpTables())["public.mail"];
+    expect(await deliver(server, "PostMaster@inbox.example", withFiles(pdf))).toBe(250);
+    expect(await deliver(server, "postmaster@other.example", withFiles(pdf))).toBe(550);
+    expect((await server.dumpTables())["public.mail"]).toBe(before);
+
+    const socket = connect(server.smtpPort, "127.0.0.1");
+    let reply = await once(socket, "data");
+    for (const command of ["HELO home.example", "MAIL FROM:<>", "RCPT TO:<Postmaster>"]) {
+      socket.write(`${command}\r\n`);
+      reply = await once(socket, "data");
+    }
+    socket.end("QUIT\r\n");
+    expect(String(reply)).toMatch(/^250/);
+  });
+
   test("racing first requests get one address of 12 letters and digits", async () => {
     const user = await server.newUser();
     const [first, second] = await Promise.all([user.must("GET", "/inbox"), user.must("GET", "/inbox")]);

@@ -4,7 +4,7 @@ import { documents } from "../../db/schema/documents";
 import { mail } from "../../db/schema/inbox";
 import { removeMail } from "./spool.service";
 
-/** The `remove-spent-mail` job: a message goes with the last document that was made from it. */
+/** The `remove-spent-mail` job: a message goes with the last document that was made from it, unless it needs the user. */
 export async function removeSpentMail(context: Context, userId: string, documentId: string): Promise<void> {
   const { db } = context;
   const madeIt = sql`${mail.parts} @> ${JSON.stringify([{ documentId }])}::jsonb`;
@@ -14,6 +14,7 @@ export async function removeSpentMail(context: Context, userId: string, document
     .where(and(eq(mail.userId, userId), madeIt))) {
     const ids = row.parts.flatMap((part) => part.documentId ?? []);
     const live = await db.$count(documents, and(inArray(documents.id, ids), eq(documents.deleted, false)));
-    if (live === 0) await removeMail(context, row);
+    const mayHoldReceipt = row.needsUser !== false && row.seenAt === null;
+    if (live === 0 && !mayHoldReceipt) await removeMail(context, row);
   }
 }
