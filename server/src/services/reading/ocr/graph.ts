@@ -47,10 +47,10 @@ export class Graph {
   }
 
   /** Adds a constant and returns its name. */
-  constant(values: Float32Array | Int8Array, dims = [values.length]): string {
-    const { FLOAT, INT8 } = onnx.TensorProto.DataType;
+  constant(values: Float32Array | Uint8Array, dims = [values.length]): string {
+    const { FLOAT, UINT8 } = onnx.TensorProto.DataType;
     const name = `constant_${this.constants.size}`;
-    const dataType = values instanceof Float32Array ? FLOAT : INT8;
+    const dataType = values instanceof Float32Array ? FLOAT : UINT8;
     this.constants.set(name, { dims, dataType, rawData: new Uint8Array(values.buffer) });
     return name;
   }

@@ -1,6 +1,7 @@
 import { createNode, RUNTIME_DOMAIN, type Graph, type Node } from "./graph";
 
 const MIN_WIDE_CHANNELS = 128;
+const ZERO_POINT = 128;
 
 /** Makes a convolution give `scale * output + shift`. */
 function scaleOutput(graph: Graph, conv: Node, scale: number, shift: number): void {
@@ -72,27 +73,14 @@ export function takeAnyHeight(graph: Graph): void {
   graph.replace([pool], [down, createNode("AveragePool", down.output, { kernel_shape: [1, 2], strides: [1, 2] })]);
 }
 
-/**
- * x86 multiplies signed weights half again as fast as unsigned ones, but adds each pair of products in 16 bits.
- * A scale that fits the sum of each pair into a byte rules out an overflow, and costs a fifth of a bit.
- */
-function scaleFor(row: Float32Array): number {
-  let largest = 1e-9;
-  for (let input = 0; input < row.length; input += 2) {
-    const [first, second] = [row[input]!, row[input + 1]!];
-    largest = Math.max(largest, Math.abs(first), Math.abs(second), Math.abs(first + second));
-  }
-  return largest / 127;
-}
-
-/** Weights as bytes, with a scale for each output, in the order that a matrix product takes. */
+/** Weights as bytes about `ZERO_POINT`, with a scale for each output, in the order that a matrix product takes. */
 function quantise(weights: Float32Array, outputs: number, inputs: number) {
-  const bytes = new Int8Array(weights.length);
+  const bytes = new Uint8Array(weights.length);
   const scales = new Float32Array(outputs);
   for (let output = 0; output < outputs; output++) {
     const row = weights.subarray(output * inputs, (output + 1) * inputs);
-    const scale = (scales[output] = scaleFor(row));
-    row.forEach((weight, input) => (bytes[input * outputs + output] = Math.round(weight / scale)));
+    const scale = (scales[output] = Math.max(...row.map(Math.abs), 1e-9) / 127);
+    row.forEach((weight, input) => (bytes[input * outputs + output] = Math.round(weight / scale) + ZERO_POINT));
   }
   return { bytes, scales };
 }
@@ -108,6 +96,7 @@ export function quantiseWideLayers(graph: Graph): void {
       ...channelsLast.output,
       graph.constant(bytes, [inputs, outputs]),
       graph.constant(scales),
+      graph.constant(Uint8Array.of(ZERO_POINT), []),
     ]);
     product.domain = RUNTIME_DOMAIN;
     const channelsFirst = createNode("Transpose", product.output, { perm: [0, 3, 1, 2] });
