@@ -49,4 +49,4 @@ export * from "./year/refunds";
 export * from "./year/types";
 export * from "./year/vehicles";
 export { MASK, maskAtFullStrength, maskText, maskTogether } from "./privacy/mask";
-export { isSame, openConflicts, seenIn } from "./merge/conflicts";
+export { choicesIn, isSame, openConflicts, seenIn } from "./merge/conflicts";

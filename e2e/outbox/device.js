@@ -8,7 +8,8 @@ import { openOutbox } from "../../mobile/lib/sync/outbox.ts";
 
 export const sha256 = (bytes) => createHash("sha256").update(bytes).digest("hex");
 
-const overHttp = axios.getAdapter("http");
+const httpAdapter = axios.getAdapter("http");
+export const overHttp = (config) => httpAdapter({ ...config, proxy: false });
 
 const under = (map, prefix) => [...map].filter(([key]) => key.startsWith(prefix));
 
@@ -29,15 +30,17 @@ function memoryStorage() {
       under(blobs, `${folder}/`).map(([name, { length }]) => ({
         name: name.slice(folder.length + 1),
         size: length,
-        modifiedAt: Date.now(),
+        modifiedAt: START,
       })),
   };
   return { records, files, blobs };
 }
 
+const START = Date.now();
+
 function manualClock() {
   const timers = new Set();
-  let now = Date.now();
+  let now = START;
   return {
     now: () => now,
     after(ms, call) {
@@ -58,11 +61,11 @@ const through = (port, around) =>
   );
 
 /** Storage outlives each launch. `onDisk` and `onWire` stand around every storage call and every request. */
-export function createDevice(origin, userId) {
+export function createDevice(origin, userId, transport = overHttp) {
   const { records, files, blobs } = memoryStorage();
 
   async function launch(token, { onDisk = async (_, run) => run(), onWire = (_, run) => run(), ...hooks } = {}) {
-    const { onUnauthorized = () => {}, alterApi = (api) => api } = hooks;
+    const { onUnauthorized = () => {}, alterApi = (api) => api, onShow = () => {} } = hooks;
     const clock = manualClock();
     const connection = createStore(() => ({ online: true, foreground: true }));
     const onReachable = (online) => online === connection.getState().online || connection.setState({ online });
@@ -70,13 +73,19 @@ export function createDevice(origin, userId) {
     // An axios instance takes its transport from the defaults at the moment it is made.
     axios.defaults.adapter = (config) =>
       // The test's clock decides when time passes, so the server holds no request.
-      onWire(config, () => overHttp({ ...config, params: { ...config.params, wait: undefined }, proxy: false }));
+      onWire(config, () => transport({ ...config, params: { ...config.params, wait: undefined } }));
     const client = createClient({ origin, token, onReachable, onUnauthorized });
-    const api = alterApi(createDocumentsApi(client, async (name) => ({ data: blobs.get(name) })));
+    const api = alterApi(
+      createDocumentsApi(client, async (name) => ({ data: blobs.get(name) })),
+      blobs,
+    );
 
     const view = { documents: [], byId: new Map(), records: [] };
     const storage = { records: through(records, onDisk), files: through(files, onDisk) };
-    const show = (changed) => Object.assign(view, changed);
+    const show = (changed) => {
+      Object.assign(view, changed);
+      onShow(changed);
+    };
     const outbox = await openOutbox({ userId, api, ...storage, clock, connection, show });
     return { ...outbox, view, clock, client };
   }

@@ -1,29 +1,32 @@
-import { client, signIn } from "../../server/test/support/client.ts";
 import { createDevice } from "./device.js";
 
 const reply = (config, status, type, data) => ({ config, status, data, headers: { "content-type": type } });
 const outage = (config) => reply(config, 503, "application/json", '{"error":{"code":"outage","message":"Down."}}');
 const loginPage = (config, status) => reply(config, status, "text/html", "<html>Accept the terms</html>");
+const wrongHash = (config) => reply(config, 200, "application/json", JSON.stringify({ sha256: "0".repeat(64) }));
 const dropped = () => Promise.reject(new Error("Network Error"));
 
 const FAULTS = ["down", "portal", "503", "lost", "late 503"];
+const UPLOAD_FAULTS = [...FAULTS, "wrong hash", "wrong hash"];
 
 const FAULT_ODDS = { change: 0.25, sync: 0.08, write: 0.03 };
 
 /** A device that stops before and after every storage call and request, until the schedule lets it go on. */
-export function unluckyDevice({ name, url, user, world, alterApi }) {
-  const hardware = createDevice(url, user.id);
+export function unluckyDevice({ name, account, world, alterApi, onShow }) {
+  const hardware = createDevice(account.origin, account.userId, account.transport);
   const { random } = world;
   let life = null;
   let token = null;
 
   function onWire(pause, config, run) {
     const odds = config.method === "get" ? FAULT_ODDS.sync : FAULT_ODDS.change;
-    const fault = world.isCalm ? null : (device.network ?? (random.chance(odds) && random.pick(FAULTS)));
+    const faults = config.url.endsWith("/file") ? UPLOAD_FAULTS : FAULTS;
+    const fault = world.isCalm ? null : (device.network ?? (random.chance(odds) && random.pick(faults)));
     world.note(`${name} ${config.method} ${config.url}`, fault || "answered");
     if (fault === "down") return dropped();
     if (fault === "portal") return loginPage(config, random.pick([200, 200, 401, 404]));
     if (fault === "503") return outage(config);
+    if (fault === "wrong hash") return wrongHash(config);
     return world
       .busyWith(run())
       .then((answer) =>
@@ -41,11 +44,12 @@ export function unluckyDevice({ name, url, user, world, alterApi }) {
     isRunning: () => life !== null,
 
     async launch() {
-      token ??= (await signIn(url, user.email)).token;
+      token ??= await account.signIn();
       const own = (life = {});
       const pause = () => world.pause(() => life === own);
       const hooks = {
         alterApi,
+        onShow: (changed) => onShow(name, changed),
         async onDisk(operation, run) {
           await pause();
           if (operation === "setMany" && !world.isCalm && random.chance(FAULT_ODDS.write)) throw new Error("Disk full");
@@ -73,7 +77,7 @@ export function unluckyDevice({ name, url, user, world, alterApi }) {
       life = device.app = null;
     },
 
-    expireToken: () => token && client(url, token).call("DELETE", "/auth/session"),
+    expireToken: () => token && account.signOut(token),
   };
   return device;
 }

@@ -1,16 +1,22 @@
 import { createHash } from "node:crypto";
 import { setImmediate as idle } from "node:timers/promises";
+import { NIL, v5 as derivedId } from "uuid";
 
-function seeded(seed) {
+/** The same seed gives the same draws. `salt` keeps ids apart where a server outlives the schedule. */
+export function seeded(seed, salt = "") {
   let draws = 0;
   const next = () => createHash("md5").update(`${seed} ${draws++}`).digest().readUInt32BE() / 2 ** 32;
   const below = (limit) => Math.floor(next() * limit);
-  return { below, chance: (odds) => next() < odds, pick: (items) => items[below(items.length)] };
+  return {
+    below,
+    chance: (odds) => next() < odds,
+    pick: (items) => items[below(items.length)],
+    id: () => derivedId(`${salt} ${seed} ${draws++}`, NIL),
+  };
 }
 
-/** Lets one paused call go on at a time, in an order that the seed decides. Only the server's analysis runs freely. */
-export function createWorld(seed, tally) {
-  const random = seeded(seed);
+/** Lets one paused call go on at a time, in an order that the seed decides. */
+export function createWorld(random, tally) {
   const history = [];
   let paused = [];
   let request = null;

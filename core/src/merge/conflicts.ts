@@ -1,7 +1,7 @@
 import stableJson from "fast-json-stable-stringify";
 import { v5 as derivedId } from "uuid";
-import { isClaimable } from "../claims/permissions";
-import type { Deduction, DeductionEdit } from "../schemas/deduction";
+import { isPurchase } from "../claims/permissions";
+import { type Deduction, type DeductionEdit, deductionEditSchema } from "../schemas/deduction";
 import type { Conflict, Document, DocumentEdit } from "../schemas/document";
 import type { Seen } from "../schemas/seen";
 
@@ -15,7 +15,8 @@ export const pick = <T extends object, Key extends keyof T>(value: T, keys: Key[
 
 export const isAccepted = ({ userDecision, category }: Deduction) => userDecision === "accepted" && category !== "none";
 
-export const isPurchase = (document: Document) => isClaimable(document) && !document.isRefund;
+/** The edit that would make any deduction into this one. */
+export const choicesIn = (deduction: Deduction): DeductionEdit => pick(deduction, deductionEditSchema.keyof().options);
 
 /** What the user had before them when they changed these fields, or these choices of one deduction. */
 export function seenIn(shown: Document, change: { edit?: DocumentEdit; choices?: DeductionEdit; id?: string } = {}) {
@@ -56,8 +57,10 @@ function isOpen(document: Document, conflict: Conflict): boolean {
     }
     case "not-purchase":
     case "lines-gone":
-    case "overlap":
-      return !isPurchase(document) || deductionOf(conflict.claim.id)?.userDecision !== conflict.claim.userDecision;
+    case "overlap": {
+      const held = deductionOf(conflict.claim.id);
+      return !isPurchase(document) || !held || !isSame(choicesIn(held), choicesIn(conflict.claim));
+    }
   }
 }
 

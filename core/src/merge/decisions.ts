@@ -2,11 +2,12 @@
 import { completeDeduction } from "../claims/blank";
 import { editDeduction, putDeduction } from "../claims/changes";
 import { linesOf } from "../claims/lines";
+import { isPurchase } from "../claims/permissions";
 import { isUsersOwn } from "../claims/pricing";
 import type { Deduction, DeductionEdit, DeductionInput } from "../schemas/deduction";
 import type { Conflict, Document } from "../schemas/document";
 import type { Seen } from "../schemas/seen";
-import { isAccepted, isPurchase, isSame, keysOf, newConflict, pick, unseenClaims, withConflicts } from "./conflicts";
+import { choicesIn, isAccepted, isSame, keysOf, newConflict, pick, unseenClaims, withConflicts } from "./conflicts";
 
 const find = (document: Document, deductionId: string) => document.deductions.find(({ id }) => id === deductionId);
 
@@ -34,10 +35,19 @@ const lacksLinesOf = (claim: Deduction, { editedFields, lineItems }: Document) =
   editedFields.includes("lineItems") &&
   linesOf(claim).some((lineId) => !lineItems.some(({ id }) => id === lineId));
 
+/** Whether the change started from this version of the claim, or repeats it. */
+const isVersionSeen = (version: Deduction, mine: Deduction, { choices }: Seen) =>
+  isSame(choicesIn(version), choicesIn(mine)) ||
+  (choices !== undefined && isSame(pick(version, keysOf(choices)), choices));
+
 /** `after` is the document with the decision made. If the claim cannot safely stand, it waits in a conflict instead. */
 function unlessClashing(before: Document, after: Document, wanted: Deduction, seen: Seen): Document {
   const claim = find(after, wanted.id) ?? wanted;
-  const others = (document: Document) => document.conflicts.filter((conflict) => !holdsBack(conflict, claim.id));
+  // An earlier version that is held back gives way only to someone who had it before them.
+  const isReplaced = (conflict: Conflict) =>
+    holdsBack(conflict, claim.id) &&
+    (seen.conflictIds.includes(conflict.id) || isVersionSeen(conflict.claim, claim, seen));
+  const others = (document: Document) => document.conflicts.filter((conflict) => !isReplaced(conflict));
   const holdBack = (conflict: Conflict) => withConflicts(before, [...others(before), conflict]);
 
   if (isAccepted(claim) && seen.wasPurchase && !isPurchase(before)) {
@@ -48,7 +58,12 @@ function unlessClashing(before: Document, after: Document, wanted: Deduction, se
   }
   const rivalIds = rivalsOf(claim, before, after, seen).map(({ id }) => id);
   if (rivalIds.length) return holdBack(newConflict(before, { kind: "overlap", claim, rivalIds }));
-  return withConflicts(after, others(after));
+  // The claim now stands, so all that is left to ask about another version is whose choices are right.
+  const asDecision = (conflict: Conflict) =>
+    holdsBack(conflict, claim.id)
+      ? newConflict(after, { kind: "decision", deductionId: claim.id, choices: choicesIn(conflict.claim) })
+      : conflict;
+  return withConflicts(after, others(after).map(asDecision));
 }
 
 const STAKES = { rejected: 0, pending: 1, accepted: 2 };

@@ -1,9 +1,9 @@
 // Merges an edit of a document with what another device has done to it.
 import { editDocument } from "../claims/changes";
-import { isClaimable } from "../claims/permissions";
+import { isClaimable, isPurchase } from "../claims/permissions";
 import type { Conflict, Document, DocumentEdit, DocumentKind } from "../schemas/document";
 import type { Seen } from "../schemas/seen";
-import { isPurchase, keysOf, newConflict, unseenClaims, withConflicts } from "./conflicts";
+import { keysOf, newConflict, unseenClaims, withConflicts } from "./conflicts";
 import { mergeLines } from "./lines";
 
 type FieldConflict = Extract<Conflict, { kind: "field" }>;

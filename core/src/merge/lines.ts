@@ -2,7 +2,7 @@
 import { linesOf } from "../claims/lines";
 import type { Conflict, Document, LineItem } from "../schemas/document";
 import type { Seen } from "../schemas/seen";
-import { isSame, keysOf, newConflict, unseenClaims } from "./conflicts";
+import { isSame, keysOf, newConflict, pick, unseenClaims } from "./conflicts";
 
 type Line = LineItem | null;
 
@@ -13,11 +13,14 @@ interface Versions {
   held: Line;
 }
 
+const alteredParts = (changed: LineItem, saw: Line) =>
+  keysOf({ ...saw, ...changed }).filter((key) => changed[key] !== saw?.[key]);
+
 /** `base` with each part that `changed` has altered since `saw`. */
-function withAlterations(base: LineItem, changed: LineItem, saw: LineItem | null): LineItem {
-  const altered = keysOf({ ...saw, ...changed }).filter((key) => changed[key] !== saw?.[key]);
-  return { ...base, ...Object.fromEntries(altered.map((key) => [key, changed[key]])) };
-}
+const withAlterations = (base: LineItem, changed: LineItem, saw: Line): LineItem => ({
+  ...base,
+  ...pick(changed, alteredParts(changed, saw)),
+});
 
 /** `other` is the version that lost, where the two cannot both be had. */
 function mergeLine({ saw, mine, held }: Versions, isClaimedUnseen: boolean): { kept: Line; other?: Line } {
@@ -44,6 +47,14 @@ function orderOf(held: LineItem[], mine: LineItem[]): string[] {
 
 const find = (lines: LineItem[], lineId: string) => lines.find(({ id }) => id === lineId) ?? null;
 
+/** What is left of an earlier conflict's version once the line is edited again. Undefined ends the conflict. */
+function stillDisputed(other: Line, { saw, mine }: Omit<Versions, "held">, wasSeen: boolean): Line | undefined {
+  if (isSame(mine, saw)) return other;
+  if (!mine || !other) return wasSeen || isSame(other, saw) ? undefined : other;
+  const replaced = alteredParts(mine, saw).filter((key) => wasSeen || other[key] === saw?.[key]);
+  return { ...other, ...pick(mine, replaced) };
+}
+
 /** Gives the merged lines, and all the line conflicts that are then left. */
 export function mergeLines(document: Document, mine: LineItem[], saw: LineItem[], seen: Seen) {
   const claimedUnseen = new Set(unseenClaims(document, seen).flatMap(linesOf));
@@ -51,11 +62,12 @@ export function mergeLines(document: Document, mine: LineItem[], saw: LineItem[]
   const isOnlyRead = !document.editedFields.includes("lineItems") && claimedUnseen.size === 0;
   if (isOnlyRead) return { lineItems: mine, conflicts: [] };
 
-  const conflicts: Conflict[] = document.conflicts.filter((conflict) => {
-    if (conflict.kind !== "line") return false;
-    const before = find(saw, conflict.lineId);
-    const isEditedAgain = !isSame(find(mine, conflict.lineId), before);
-    return !isEditedAgain || !(seen.conflictIds.includes(conflict.id) || isSame(conflict.line, before));
+  const conflicts = document.conflicts.flatMap((conflict): Conflict[] => {
+    if (conflict.kind !== "line") return [];
+    const { id, lineId } = conflict;
+    const versions = { saw: find(saw, lineId), mine: find(mine, lineId) };
+    const line = stillDisputed(conflict.line, versions, seen.conflictIds.includes(id));
+    return line === undefined ? [] : [newConflict(document, { kind: "line", lineId, line })];
   });
   const lineItems = orderOf(document.lineItems, mine).flatMap((lineId) => {
     const versions = { saw: find(saw, lineId), mine: find(mine, lineId), held: find(document.lineItems, lineId) };

@@ -1,6 +1,6 @@
 // A conflict is settled by ordinary edits, so that two devices that answer it differently are merged like any others.
 import { isClaimable } from "../claims/permissions";
-import { type Deduction, type DeductionEdit, deductionEditSchema } from "../schemas/deduction";
+import type { Deduction, DeductionEdit } from "../schemas/deduction";
 import type { Conflict, Document, DocumentEdit, LineItem } from "../schemas/document";
 
 /** `both` is for two claims that turn out to be for different things. */
@@ -46,9 +46,6 @@ export function settlementOf(document: Document, conflict: Conflict, side: Side)
     }
   }
 }
-
-/** The edit that makes a deduction that is already there into this one. */
-export const choicesIn = (deduction: Deduction): DeductionEdit => deductionEditSchema.parse(deduction);
 
 /** Only where one of them is a bare amount might two claims be for different things. */
 export function mayClaimBoth(document: Document, conflict: Conflict): boolean {

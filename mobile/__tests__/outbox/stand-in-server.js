@@ -6,10 +6,10 @@ import {
   mergeChoices,
   recordRefusal,
   completeDeduction,
-  editDeduction,
-  editDocument,
+  mergeAddition,
+  mergeDecision,
+  mergeEdit,
   priceDocument,
-  putDeduction,
 } from "@tax-receipts/core";
 import { createHash, randomUUID } from "node:crypto";
 
@@ -76,7 +76,7 @@ export function createServer() {
     });
   }
 
-  function onDocument(owner, document, { method, path, body }) {
+  function onDocument(owner, document, { method, path, body, seen }) {
     const action = `${method} ${path.split("/")[3] ?? ""}`.trim();
     const changed = (next) => save({ ...document, ...next }, owner);
     if (action === "DELETE") return (owner.files.delete(changed({ deleted: true }).id), noContent);
@@ -84,18 +84,18 @@ export function createServer() {
     const base = `/api/documents/${document.id}`;
     const urls = { fileUrl: `${base}/file`, previewUrl: `${base}/preview` };
     if (action === "GET") return json({ ...document, ...urls, rawText: "TAX INVOICE", aiPayload: null });
-    if (action === "PATCH") return json(changed(editDocument(document, body)));
+    if (action === "PATCH") return json(changed(mergeEdit(document, body, seen)));
     if (action === "POST analyse") return json(changed({ status: "uploaded", errorCode: null }), 202);
     if (action === "PUT file") {
       const sha256 = createHash("sha256").update(owner.files.set(document.id, body).get(document.id)).digest("hex");
-      return json(changed({ sha256, status: "uploaded" }));
+      return json(document.sha256 ? document : changed({ sha256, status: "uploaded" }));
     }
     const bytes = action === "GET file" ? owner.files.get(document.id) : JPEG_START;
     return { status: 200, data: Uint8Array.from(bytes).buffer, headers: { "content-type": "image/jpeg" } };
   }
 
   function answer(call) {
-    const { method, path, body, params, token } = call;
+    const { method, path, body, seen, params, token } = call;
     const route = `${method} ${path}`;
     if (route === "POST /auth/session") {
       const { user, profile } = account(body.email);
@@ -111,7 +111,7 @@ export function createServer() {
     if (route.startsWith("GET /accounts/")) return json({ deleted: deletedIds.has(path.split("/")[2]) });
     const owner = sessions.get(token);
     if (!owner) return refuse(401);
-    const documents = [...owner.documents.values()];
+    const documents = live(owner.documents);
     const id = path.split("/")[2];
 
     if (route === "DELETE /auth/sessions") return (sessions.clear(), noContent);
@@ -125,10 +125,11 @@ export function createServer() {
       return json({ document, uploadUrl: `/api/documents/${body.id}/file` });
     }
     if (route === `PUT /deductions/${id}`) {
-      return json({ document: save(putDeduction(owner.documents.get(body.documentId), body), owner) });
+      const parent = owner.documents.get(body.documentId);
+      return parent.deleted ? refuse(410) : json({ document: save(mergeAddition(parent, body, seen), owner) });
     }
     const parent = documents.find(({ deductions }) => deductions.some((deduction) => deduction.id === id));
-    if (parent) return json({ document: save(editDeduction(parent, id, body), owner) });
+    if (parent) return json({ document: save(mergeDecision(parent, id, body, seen), owner) });
     return owner.documents.has(id) ? onDocument(owner, owner.documents.get(id), call) : refuse(404);
   }
 
@@ -140,6 +141,8 @@ export function createServer() {
     callsTo: (pattern) => server.calls.filter(({ route }) => pattern.test(route)),
     documents: (email) => live(account(email).documents),
     records: (email) => live(account(email).records),
+    revision: () => revision,
+    endSession: (token) => sessions.delete(token),
     expireSessions: () => sessions.clear(),
     sessionCount: () => sessions.size,
 
@@ -159,6 +162,10 @@ export function createServer() {
     async receive({ url, headers, ...rest }) {
       const path = url.replace(/^.*\/api|\?.*/g, "");
       const call = { ...rest, path, route: `${rest.method} ${path}`, token: headers.Authorization?.slice(7) };
+      if (call.body?.seen) {
+        const { seen, ...body } = call.body;
+        Object.assign(call, { seen, body });
+      }
       server.calls.push(call);
       return server.gate ? server.gate(call, () => answer(call)) : answer(call);
     },
@@ -171,8 +178,7 @@ export function createServer() {
     },
 
     /** A document that arrived by mail and has been read. */
-    mail(fields = {}, bytes = JPEG_START) {
-      const id = randomUUID();
+    mail(fields = {}, bytes = JPEG_START, id = randomUUID()) {
       account().files.set(id, bytes);
       save(blankDocument({ id, source: "email", mimeType: "image/jpeg", createdAt: NOW }));
       return server.analyse(id, { sha256: "0".repeat(64), ...fields });

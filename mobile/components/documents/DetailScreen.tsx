@@ -4,6 +4,7 @@ import { useState } from "react";
 import { Deductions } from "@/components/deductions/Deductions";
 import { LineItems } from "@/components/deductions/LineItems";
 import { Button, Disclaimer, goBack, Group, IconButton, Row, Screen, Section } from "@/components/ui";
+import { Conflicts } from "@/components/waiting/Conflicts";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { isSettled, nextToReview, titleOf } from "@/lib/receipts/standing";
@@ -39,6 +40,7 @@ export function DetailScreen({ document }: { document: Document }) {
     >
       <Glimpse document={document} />
       <StatusNotice document={document} />
+      <Conflicts document={document} />
       <KindNotice document={document} />
       {!document.locked && <Facts document={document} />}
       {isClaimable(document) && (

@@ -13,7 +13,7 @@ export function EditScreen({ document }: { document: Document }) {
   const [opened] = useState(document);
   const form = useForm({ resolver: zodResolver(editFormSchema), defaultValues: toEditForm(opened) });
   const { control } = form;
-  const saveEdit = useCheckedEdit(document);
+  const saveEdit = useCheckedEdit(document, opened);
 
   async function save(values: z.output<typeof editFormSchema>) {
     const edit = changedFields(opened, values);

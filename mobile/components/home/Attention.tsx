@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { showDocuments } from "@/components/documents/filter-state";
 import { UnseenMailBanner } from "@/components/inbox/UnseenMail";
 import { Banner } from "@/components/ui";
+import { ConflictNotice } from "@/components/waiting/Conflicts";
 import { UpdateNotice } from "@/components/waiting/UpdateNotice";
 import { t } from "@/lib/i18n";
 import { standingOf } from "@/lib/receipts/standing";
@@ -19,6 +20,7 @@ export function Attention() {
   return (
     <>
       <UpdateNotice />
+      <ConflictNotice />
       <Waiting />
       <UnseenMailBanner />
       {!documents.length && !syncing && (

@@ -2,7 +2,7 @@ import type { YearIssue } from "@tax-receipts/core";
 import { Button, Inline } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import type { DeductionChange } from "@/lib/sync/actions";
+import type { DeductionChange } from "@/lib/sync/steps";
 import { editDeductions, editDocument, getDocuments } from "@/lib/store/documents";
 
 function editAll({ documentIds, deductionIds = [] }: YearIssue, edit: DeductionChange["edit"]) {

@@ -7,6 +7,7 @@ import {
   type DocumentEdit,
   documentSchema,
   type RecordInput,
+  type Seen,
   storedFileSchema,
 } from "@tax-receipts/core";
 import type { AxiosProgressEvent, AxiosRequestConfig } from "axios";
@@ -95,12 +96,14 @@ export function createDocumentsApi(
 
     download: (url: string, params?: object) => transfer(bytesSchema, { url, params, responseType: "arraybuffer" }),
 
-    edit: (id: string, data: DocumentEdit) => request(stampSchema, { method: "PATCH", url: `/documents/${id}`, data }),
+    edit: (id: string, edit: DocumentEdit, seen?: Seen) =>
+      request(stampSchema, { method: "PATCH", url: `/documents/${id}`, data: { ...edit, seen } }),
 
-    editDeduction: (id: string, data: DeductionEdit) =>
-      request(holdsStamp, { method: "PATCH", url: `/deductions/${id}`, data }),
+    editDeduction: (id: string, edit: DeductionEdit, seen?: Seen) =>
+      request(holdsStamp, { method: "PATCH", url: `/deductions/${id}`, data: { ...edit, seen } }),
 
-    putDeduction: (data: DeductionInput) => request(holdsStamp, { method: "PUT", url: `/deductions/${data.id}`, data }),
+    putDeduction: (input: DeductionInput, seen?: Seen) =>
+      request(holdsStamp, { method: "PUT", url: `/deductions/${input.id}`, data: { ...input, seen } }),
 
     analyse: (id: string) => request(stampSchema, { method: "POST", url: `/documents/${id}/analyse` }),
 

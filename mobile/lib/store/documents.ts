@@ -1,6 +1,7 @@
-import type { DeductionEdit, DeductionInput, DocumentEdit } from "@tax-receipts/core";
+import type { DeductionEdit, DeductionInput, Document, DocumentEdit, Side } from "@tax-receipts/core";
 import { newId } from "../device/ids";
-import type { Capture, DeductionChange } from "../sync/actions";
+import type { Capture } from "../sync/actions";
+import type { DeductionChange } from "../sync/steps";
 import { refreshAccount } from "./account";
 import { outbox, syncDocuments, useOutboxView } from "./outbox";
 
@@ -17,7 +18,12 @@ export const useNeedsUpdate = () => useOutboxView((view) => view.skipped > 0);
 export const addDocument = async ({ id = newId(), ...capture }: Omit<Capture, "id"> & { id?: string }) =>
   outbox().addDocument({ id, ...capture });
 
-export const editDocument = async (id: string, edit: DocumentEdit) => outbox().editDocument(id, edit);
+/** `opened` is the document as a form found it, so that what another device changed meanwhile is not lost. */
+export const editDocument = async (id: string, edit: DocumentEdit, opened?: Document) =>
+  outbox().editDocument(id, edit, opened);
+
+export const settleConflict = async (shown: Document, conflictId: string, side: Side) =>
+  outbox().settleConflict(shown, conflictId, side);
 
 /** One write for them all. If any is refused, none is saved. */
 export const editDeductions = async (changes: DeductionChange[]) => outbox().editDeductions(changes);

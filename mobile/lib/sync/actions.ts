@@ -1,21 +1,18 @@
 import {
-  type DeductionEdit,
-  deductionEditSchema,
   type DeductionInput,
-  deductionInputSchema,
   type Document,
   type DocumentEdit,
-  documentEditSchema,
-  editDeduction,
   inspectFile,
   type NewDocument,
   newDocumentSchema,
+  type Side,
 } from "@tax-receipts/core";
 import type { Entries } from "./entries";
 import { isDeleted, newEntry, withChanges } from "./entry";
 import { originalName } from "./layout";
 import type { Clock, Files } from "./ports";
 import { Refusal } from "./refusal";
+import { additionStep, decisionStep, type DeductionChange, editStep, settlingSteps, type Step } from "./steps";
 import type { Change, Entry } from "./types";
 import { unblock } from "./unblock";
 
@@ -26,12 +23,6 @@ export interface Capture {
   fileName?: string | null;
   /** Adding the same id again changes nothing. */
   id: string;
-}
-
-export interface DeductionChange {
-  documentId: string;
-  deductionId: string;
-  edit: DeductionEdit;
 }
 
 interface Needs {
@@ -45,25 +36,7 @@ interface Needs {
   onFileAdded(bytes: number): void;
 }
 
-/** A document's id, and how to make its change from the document as the user sees it. */
-type Step = [id: string, changeFor: (shown: Document) => Change];
-
-const withoutUndefined = <T extends object>(value: T) =>
-  Object.fromEntries(Object.entries(value).filter(([, field]) => field !== undefined)) as T;
-
 const queued = (entry: Entry, change: Change): Entry => ({ ...entry, changes: [...entry.changes, change] });
-
-function decisionStep({ documentId, deductionId, edit: typed }: DeductionChange): Step {
-  const edit = withoutUndefined(deductionEditSchema.parse(typed));
-  return [
-    documentId,
-    (shown) => {
-      const result = editDeduction(shown, deductionId, edit).deductions.find(({ id }) => id === deductionId);
-      if (!result) throw new Refusal("deduction_gone");
-      return { kind: "editDeduction", edit, result };
-    },
-  ];
-}
 
 /** What a user can do. Each action resolves once it is on disk, and none waits for the network. */
 export function createActions({ userId, entries, files, clock, save, isStuck, onFileAdded }: Needs) {
@@ -110,17 +83,14 @@ export function createActions({ userId, entries, files, clock, save, isStuck, on
       return origin.id;
     },
 
-    async editDocument(id: string, typed: DocumentEdit) {
-      const edit = withoutUndefined(documentEditSchema.parse(typed));
-      await queueAll([[id, () => ({ kind: "edit", edit })]]);
-    },
+    editDocument: async (id: string, edit: DocumentEdit, opened?: Document) => queueAll([editStep(id, edit, opened)]),
 
     editDeductions: async (changes: DeductionChange[]) => queueAll(changes.map(decisionStep)),
 
-    async addDeduction(typed: DeductionInput) {
-      const deduction = withoutUndefined(deductionInputSchema.parse(typed));
-      await queueAll([[deduction.documentId, () => ({ kind: "addDeduction", deduction })]]);
-    },
+    addDeduction: async (input: DeductionInput) => queueAll([additionStep(input)]),
+
+    settleConflict: async (shown: Document, conflictId: string, side: Side) =>
+      queueAll(settlingSteps(shown, conflictId, side)),
 
     deleteDocuments: (ids: string[]) =>
       save(() =>

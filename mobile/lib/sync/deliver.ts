@@ -45,13 +45,15 @@ export function createDelivery({ userId, api, files, onProgress }: Needs) {
       case "create":
         return (await api.create(document)).document;
       case "edit":
-        return api.edit(document.id, change.edit);
+        return api.edit(document.id, change.edit, change.seen);
       case "editDeduction":
         return api
-          .editDeduction(change.result.id, change.edit)
-          .catch((error) => (hasStatus(error, 404) ? api.putDeduction(change.result) : Promise.reject(error)));
+          .editDeduction(change.result.id, change.edit, change.seen)
+          .catch((error) =>
+            hasStatus(error, 404) ? api.putDeduction(change.result, change.seen) : Promise.reject(error),
+          );
       case "addDeduction":
-        return api.putDeduction(change.deduction);
+        return api.putDeduction(change.deduction, change.seen);
       case "analyse":
         return api.analyse(document.id);
       case "delete":

@@ -1,18 +1,19 @@
 // How one document's entry changes. No I/O.
-import { blankDocument, type Document, editDeduction, editDocument, putDeduction } from "@tax-receipts/core";
+import { blankDocument, type Document, mergeAddition, mergeDecision, mergeEdit } from "@tax-receipts/core";
 import type { Stamp } from "../api/documents";
 import type { Change, Entry, Run } from "./types";
 
 function apply(document: Document, change: Change): Document {
   switch (change.kind) {
     case "edit":
-      return editDocument(document, change.edit);
+      return mergeEdit(document, change.edit, change.seen);
     case "editDeduction": {
-      const replaced = !document.locked && !document.deductions.some(({ id }) => id === change.result.id);
-      return replaced ? putDeduction(document, change.result) : editDeduction(document, change.result.id, change.edit);
+      const { result, edit, seen } = change;
+      const replaced = !document.locked && !document.deductions.some(({ id }) => id === result.id);
+      return replaced ? mergeAddition(document, result, seen) : mergeDecision(document, result.id, edit, seen);
     }
     case "addDeduction":
-      return document.locked ? document : putDeduction(document, change.deduction);
+      return document.locked ? document : mergeAddition(document, change.deduction, change.seen);
     case "analyse":
       return document.status === "failed" ? { ...document, status: "uploaded", errorCode: null } : document;
     default:

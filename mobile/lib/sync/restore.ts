@@ -1,10 +1,10 @@
 // What to send again after the server's database was restored from a backup.
 import {
-  type Deduction,
-  deductionEditSchema,
+  choicesIn,
   type Document,
   type FieldName,
   fieldNameSchema,
+  isSame,
   isUsersOwn,
   recordFieldsSchema,
   type TaxRecord,
@@ -26,10 +26,6 @@ function isWoundBack(vouched: Run | null, mine: Copy, theirs: Copy | null, run: 
 export const mayBeForgotten = (entry: Entry, theirs: Document | null, run: Run) =>
   !isDeleted(entry) && !theirs?.deleted && isWoundBack(entry.run, entry.document, theirs, run);
 
-const differ = (a: unknown, b: unknown) => JSON.stringify(a) !== JSON.stringify(b);
-
-const choicesIn = (deduction: Deduction) => deductionEditSchema.parse(deduction);
-
 /** With no file left to read again, what was read from it is worth as much as what was typed. */
 const fieldsToKeep = (mine: Document, fileSurvives: boolean): FieldName[] =>
   fieldNameSchema.options.filter(
@@ -42,11 +38,11 @@ function editsLacking(mine: Document, theirs: Document | null, fileSurvives: boo
   // What someone has set since the restore stands. What the backup held gives way.
   const theirsIsNewer = theirs !== null && theirs.updatedAt > mine.updatedAt;
   const names = fieldsToKeep(mine, fileSurvives).filter(
-    (name) => !theirs?.editedFields.includes(name) || (!theirsIsNewer && differ(mine[name], theirs[name])),
+    (name) => !theirs?.editedFields.includes(name) || (!theirsIsNewer && !isSame(mine[name], theirs[name])),
   );
   const decisions = mine.deductions.filter(isUsersOwn).filter((deduction) => {
     const known = theirs?.deductions.find(({ id }) => id === deduction.id);
-    return !known || !isUsersOwn(known) || (!theirsIsNewer && differ(choicesIn(deduction), choicesIn(known)));
+    return !known || !isUsersOwn(known) || (!theirsIsNewer && !isSame(choicesIn(deduction), choicesIn(known)));
   });
 
   const changes = decisions.map((result): Change => ({ kind: "editDeduction", edit: choicesIn(result), result }));

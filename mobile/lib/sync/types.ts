@@ -5,18 +5,22 @@ import type {
   Document,
   DocumentEdit,
   RecordInput,
+  Seen,
   TaxRecord,
 } from "@tax-receipts/core";
 
-/** Something about a document that the server has yet to confirm. Each kind is safe to send twice. */
+/**
+ * Something about a document that the server has yet to confirm. Each kind is safe to send twice. `seen` lets it be
+ * merged with another device's work; what is sent again to a restored server has none.
+ */
 export type Change =
   | { kind: "upload" }
   /** Puts a document back on a restored server ahead of its file, which this phone may no longer hold. */
   | { kind: "create" }
-  | { kind: "edit"; edit: DocumentEdit }
+  | { kind: "edit"; edit: DocumentEdit; seen?: Seen }
   /** `result` is the deduction as the user left it, in case analysis replaces it meanwhile. */
-  | { kind: "editDeduction"; edit: DeductionEdit; result: Deduction }
-  | { kind: "addDeduction"; deduction: DeductionInput }
+  | { kind: "editDeduction"; edit: DeductionEdit; result: Deduction; seen?: Seen }
+  | { kind: "addDeduction"; deduction: DeductionInput; seen?: Seen }
   | { kind: "analyse" }
   | { kind: "delete" };
 

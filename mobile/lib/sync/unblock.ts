@@ -3,6 +3,7 @@ import type { DocumentEdit } from "@tax-receipts/core";
 import { isEdit } from "./entry";
 import type { Change, Entry } from "./types";
 
+type Edit = Extract<Change, { kind: "edit" }>;
 type Decision = Extract<Change, { kind: "editDeduction" | "addDeduction" }>;
 
 const fieldsSetBy = (changes: Change[]): DocumentEdit =>
@@ -13,10 +14,11 @@ const pastUpload = (upload: Change, later: Change[]): Change[] | null =>
   later.some(isEdit) ? [{ kind: "create" }, ...later, upload] : null;
 
 /** A correction takes the place of the value that was refused. */
-function pastEdit(refused: DocumentEdit, later: Change[]): Change[] | null {
+function pastEdit(head: Edit, later: Change[]): Change[] | null {
+  const refused = head.edit;
   const corrections = Object.entries(fieldsSetBy(later)).filter(([name]) => name in refused);
   const edit = { ...refused, ...Object.fromEntries(corrections) };
-  return JSON.stringify(edit) === JSON.stringify(refused) ? null : [{ kind: "edit", edit }, ...later];
+  return JSON.stringify(edit) === JSON.stringify(refused) ? null : [{ ...head, edit }, ...later];
 }
 
 const deductionOf = (change: Decision) => (change.kind === "addDeduction" ? change.deduction : change.result);
@@ -25,8 +27,9 @@ const deductionOf = (change: Decision) => (change.kind === "addDeduction" ? chan
 function pastClaim(claim: Decision, later: Change[]): Change[] | null {
   const { totalCents } = fieldsSetBy(later);
   if (typeof totalCents === "number") {
+    const seen = later.find((change): change is Edit => change.kind === "edit" && "totalCents" in change.edit)?.seen;
     // The claim is copied because a new change is tried at once.
-    return [{ kind: "edit", edit: { totalCents } }, { ...claim }, ...later.flatMap(withoutTotal)];
+    return [{ kind: "edit", edit: { totalCents }, seen }, { ...claim }, ...later.flatMap(withoutTotal)];
   }
 
   const { id, userDecision } = deductionOf(claim);
@@ -39,7 +42,7 @@ function pastClaim(claim: Decision, later: Change[]): Change[] | null {
 function withoutTotal(change: Change): Change[] {
   if (change.kind !== "edit") return [change];
   const others = Object.entries(change.edit).filter(([name]) => name !== "totalCents");
-  return others.length ? [{ kind: "edit", edit: Object.fromEntries(others) }] : [];
+  return others.length ? [{ ...change, edit: Object.fromEntries(others) }] : [];
 }
 
 function undecided(claim: Decision): Change {
@@ -54,7 +57,7 @@ function past(head: Change, later: Change[]): Change[] | null {
     case "upload":
       return pastUpload(head, later);
     case "edit":
-      return pastEdit(head.edit, later);
+      return pastEdit(head, later);
     case "editDeduction":
     case "addDeduction":
       return pastClaim(head, later);

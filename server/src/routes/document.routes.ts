@@ -7,6 +7,7 @@ import {
   documentEditSchema,
   documentSchema,
   newDocumentSchema,
+  seenSchema,
   syncPageSchema,
   type Document,
   type SyncPage,
@@ -20,6 +21,9 @@ import { changesSince } from "../services/documents/sync.service";
 import { showDeduction, showDocument } from "../services/documents/visibility";
 import { route } from "./route";
 import { waitQuerySchema, waitUntil } from "./waiting";
+
+/** With `seen`, a change is merged with what another device has done. */
+const mergeable = { seen: seenSchema.optional() };
 
 const changedDeductionSchema = deductionSchema.extend({ document: documentSchema });
 
@@ -58,10 +62,10 @@ export const documentRoutes = [
     method: "patch",
     path: "/documents/:id",
     summary: "Change the fields given",
-    body: documentEditSchema,
+    body: documentEditSchema.extend(mergeable),
     reply: documentSchema,
-    handle: async ({ context, account, id, body }) =>
-      showDocument(account, await updateDocument(context, account, id, body)),
+    handle: async ({ context, account, id, body: { seen, ...edit } }) =>
+      showDocument(account, await updateDocument(context, account, id, edit, seen)),
   }),
   route({
     method: "delete",
@@ -82,18 +86,18 @@ export const documentRoutes = [
     method: "patch",
     path: "/deductions/:id",
     summary: "Change the fields given. After a 404, analysis has replaced it: put it back whole.",
-    body: deductionEditSchema,
+    body: deductionEditSchema.extend(mergeable),
     reply: changedDeductionSchema,
-    handle: async ({ context, account, id, body }) =>
-      showDeduction(account, await updateDeduction(context, account, id, body), id),
+    handle: async ({ context, account, id, body: { seen, ...edit } }) =>
+      showDeduction(account, await updateDeduction(context, account, id, edit, seen), id),
   }),
   route({
     method: "put",
     path: "/deductions/:id",
     summary: "Add or restore a deduction. It displaces the pending suggestions that it overlaps.",
-    body: deductionInputSchema.omit({ id: true }),
+    body: deductionInputSchema.omit({ id: true }).extend(mergeable),
     reply: changedDeductionSchema,
-    handle: async ({ context, account, id, body }) =>
-      showDeduction(account, await addDeduction(context, account, { ...body, id }), id),
+    handle: async ({ context, account, id, body: { seen, ...input } }) =>
+      showDeduction(account, await addDeduction(context, account, { ...input, id }, seen), id),
   }),
 ];

@@ -7,9 +7,10 @@ import {
   type DeductionEdit,
   type DeductionInput,
   type DocumentEdit,
-  editDeduction,
-  editDocument,
-  putDeduction,
+  mergeAddition,
+  mergeDecision,
+  mergeEdit,
+  type Seen,
 } from "@tax-receipts/core";
 import { eq } from "drizzle-orm";
 import type { Context } from "../../context";
@@ -43,11 +44,11 @@ async function relinkCopies({ tx, userId, save }: Ledger, originalId: string) {
 }
 
 /** The suggestions still pending are made again, since they rest on the fields. */
-export function updateDocument({ db, jobs }: Context, account: Account, id: string, edit: DocumentEdit) {
+export function updateDocument({ db, jobs }: Context, account: Account, id: string, edit: DocumentEdit, seen?: Seen) {
   return withLedger(db, account.user.id, async (ledger) => {
     const { tx, userId, save } = ledger;
     const before = await requireLiveDocument(tx, userId, id);
-    const edited = await withDuplicateLink(tx, { ...before, ...editDocument(before, edit) });
+    const edited = await withDuplicateLink(tx, { ...before, ...mergeEdit(before, edit, seen) });
     const saved = await save(withYearLock(account, before, await suggestAgain(tx, edited, taxpayerOf(account))));
     await learnName(jobs, ledger, before, saved);
     await relinkCopies(ledger, id);
@@ -71,22 +72,22 @@ async function saveDecision(ledger: Ledger, account: Account, before: StoredDocu
   return ledger.save(withYearLock(account, before, judged));
 }
 
-export function updateDeduction({ db }: Context, account: Account, id: string, edit: DeductionEdit) {
+export function updateDeduction({ db }: Context, account: Account, id: string, edit: DeductionEdit, seen?: Seen) {
   return withLedger(db, account.user.id, async (ledger): Promise<StoredDocument> => {
     const [document] = await selectDocuments(ledger.tx, ledger.userId, hasDeduction({ id }));
     if (!document) throw notFound("deduction");
     refuseDecision(document, edit);
-    return saveDecision(ledger, account, document, editDeduction(document, id, edit), id);
+    return saveDecision(ledger, account, document, mergeDecision(document, id, edit, seen), id);
   });
 }
 
-export function addDeduction({ db }: Context, account: Account, input: DeductionInput) {
+export function addDeduction({ db }: Context, account: Account, input: DeductionInput, seen?: Seen) {
   return withLedger(db, account.user.id, async (ledger): Promise<StoredDocument> => {
     const document = await requireLiveDocument(ledger.tx, ledger.userId, input.documentId);
     refuseDecision(document, input);
     // A source is shown as ours, so only ours are kept.
     const source = Object.values(sources).find(({ url }) => url === input.source?.url) ?? null;
-    return saveDecision(ledger, account, document, putDeduction(document, { ...input, source }), input.id);
+    return saveDecision(ledger, account, document, mergeAddition(document, { ...input, source }, seen), input.id);
   });
 }
 
