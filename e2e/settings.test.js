@@ -1,3 +1,4 @@
+import { readFile } from "node:fs/promises";
 import { MASK } from "@tax-receipts/core";
 import { afterAll, afterEach, expect, test } from "vitest";
 import { startAiStandIn } from "../server/src/services/ai/stand-in.ts";
@@ -14,6 +15,7 @@ import {
   receiptPdf,
   receiptPhoto,
   see,
+  SIGN_IN_CODE,
   signIn,
   tap,
   withServer,
@@ -173,4 +175,50 @@ test("deleting the account warns of the five years, ends every session and clear
   await button(page, "Sign in").waitFor();
   await expect(api("GET", "/profile")).rejects.toThrow("401");
   expect(await storedText(page)).not.toMatch(new RegExp(`${userId}|${email}|Wombat`));
+});
+
+test("signing out of a browser erases its copy, and the personal code brings the receipts back", async () => {
+  const { page, api, email } = await newUser(server);
+  await importPdf(page, await receiptPdf(receipt()));
+  await see(page, /· Analysed$/);
+  await tap(page, "Back");
+  const { code } = await api("GET", "/auth/code");
+  await tap(page, "Settings");
+  await see(page, code);
+  await tap(page, /^Sign out/);
+  await byRole(dialog(page), "checkbox", "Sign out everywhere").click();
+  await tap(dialog(page), "Sign out");
+
+  await expect.poll(() => storedText(page)).not.toMatch(new RegExp(`${email}|Wombat|${code}`));
+  await expect(api("GET", "/profile")).rejects.toThrow("401");
+  await signIn(page, email, SIGN_IN_CODE);
+  await see(page, /already has an account/);
+  await signIn(page, email, code);
+  await expect.poll(() => storedText(page)).toContain("Wombat");
+});
+
+test("an account deleted elsewhere offers its unsent receipt, and the rest is erased", async () => {
+  const { page, context, api, email } = await newUser(server);
+  await context.setOffline(true);
+  const pdf = await receiptPdf(receipt());
+  await importPdf(page, pdf);
+  await see(page, "Queued");
+  await api("DELETE", "/account");
+  await context.setOffline(false);
+
+  await see(page, "Your account has been deleted");
+  const [download] = await Promise.all([page.waitForEvent("download"), tap(page, /^Unsent receipt 1/)]);
+  expect(await readFile(await download.path())).toEqual(pdf);
+  await tap(page, "Erase it");
+  await tap(dialog(page), "Erase");
+  await expect.poll(() => storedText(page)).not.toMatch(new RegExp(`${email}|\\.pdf|user/`));
+});
+
+test("an original that shows a TFN says so, and asks before it is shared", async () => {
+  const { page } = await newUser(server);
+  await importPdf(page, await receiptPdf([...receipt(), [`Client TFN ${TFN}`]]));
+  await see(page, "A tax file number was found in this file");
+  await tap(page, "Share original");
+  const [download] = await Promise.all([page.waitForEvent("download"), tap(dialog(page), "Share anyway")]);
+  expect(download.suggestedFilename()).toMatch(/^Wombat/);
 });

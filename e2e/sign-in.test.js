@@ -65,6 +65,31 @@ describe("with a sign-in code", () => {
     });
   });
 
+  test("onboarding shows the personal code, and forgets a cleared TFN and a hidden Other", async () => {
+    const email = newEmail();
+    const { page } = await openApp(server);
+    await signIn(page, email);
+    const api = await apiAs(server, email);
+    await see(page, (await api("GET", "/auth/code")).code);
+
+    await tap(page, /^Occupation/);
+    await choose(dialog(page), /^Other/);
+    await field(page, "What do you do?").fill("Dog groomer ".repeat(20));
+    await tap(page, /^Occupation/);
+    await choose(dialog(page), /^Nurse/);
+    await field(page, /^Tax file number/).fill("876 543 210");
+    await byRole(page, "checkbox", "I understand").click();
+    await page.route("**/api/profile", (route) => route.abort());
+    await tap(page, "Continue");
+    await see(page, /offline/);
+
+    await page.unrouteAll();
+    await field(page, /^Tax file number/).fill("");
+    await tap(page, "Continue");
+    await byRole(page, "heading", "Home").waitFor();
+    expect(await api("GET", "/profile")).toMatchObject({ occupation: "nurse", tfnLast3: null });
+  });
+
   test("a wrong code is refused beside its field", async () => {
     const { page } = await openApp(server);
     await field(page, "Email").fill("not an address");

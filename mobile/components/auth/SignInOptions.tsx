@@ -32,7 +32,7 @@ export function SignInOptions() {
     );
   }
   if (provider === undefined) return <LoadingState />;
-  if (provider === null) return <CodeSignIn email={email} />;
+  if (provider === null) return <CodeSignIn key={email} email={email} />;
   return <Button label={t("auth.provider", { host: provider.host })} busy={busy} onPress={signInWithProvider} />;
 }
 

@@ -29,7 +29,13 @@ async function asReleased(user, id, changes = {}) {
 
 test("text comes back from the file once after the upgrade, and figures, decisions and typed fields stay", async () => {
   const user = await server.newUser({ subscribed: true, occupation: "tradie" });
-  const rows = receiptRows({ merchant: "7-Eleven 2145", items: [["Drill bit set 197280", 4400]] });
+  const rows = receiptRows({
+    merchant: "7-Eleven 2145",
+    items: [
+      ["Drill bit set 197280", 4400],
+      ["Claw hammer", 1000],
+    ],
+  });
   const read = await user.analyse(await receiptPdf([...rows, ["Client TFN 876 543 210"]]));
   await decide(user, read.deductions[0], { workUsePct: 40 });
   const whole = await user.document(read.id);

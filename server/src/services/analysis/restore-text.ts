@@ -51,7 +51,14 @@ function withTextRestored(document: StoredDocument, reading: Reading): StoredDoc
     const atThatPrice = descriptions.filter((_, at) => reading.fields.lineItems[at]?.amountCents === item.amountCents);
     return isTyped("lineItems") ? item : { ...item, description: restore(item.description, atThatPrice) };
   });
-  const deductions = document.deductions.map((own) => ({ ...own, label: restored.get(own.label) ?? own.label }));
+  // A label lists descriptions, with commas and "and" between them.
+  const relabelled = (label: string) =>
+    restored.get(label) ??
+    label
+      .split(/(, | and )/)
+      .map((part) => restored.get(part) ?? part)
+      .join("");
+  const deductions = document.deductions.map((own) => ({ ...own, label: relabelled(own.label) }));
   return { ...document, merchant: name, merchantKey: merchantKeyOf(name), lineItems, deductions, rawText };
 }
 
