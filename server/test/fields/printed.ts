@@ -48,7 +48,7 @@ export function inventedReceipts() {
           truth.split("; ").map((field) => field.split(": ")),
         );
         const wanted = {
-          merchant,
+          merchant: merchant ?? null,
           date,
           total: cents(total),
           gst: cents(gst),

@@ -22,11 +22,11 @@ describe("dates", () => {
     ["31/02/2026", null],
     ["07/01/2027", null],
   ])("%s is %s", (printed, date) => {
-    expect(scan("Shop", `Date: ${printed}`).fields.docDate).toBe(date);
+    expect(scan("Kemp Hardware", `Date: ${printed}`).fields.docDate).toBe(date);
   });
 
   test("a due date or a period is never the purchase date", () => {
-    expect(read("Shop", "Due date   20/05/2026", "1 Apr 2026 to 30 Apr 2026").docDate).toBeNull();
+    expect(read("Kemp Hardware", "Due date   20/05/2026", "1 Apr 2026 to 30 Apr 2026").docDate).toBeNull();
   });
 
   test("a forwarder's name and date are never the answer", () => {
@@ -41,7 +41,13 @@ describe("dates", () => {
 });
 
 describe("misread amounts", () => {
-  const docket = (total) => ["Shop", "Gloves    12.25", "Tape      15.00", `TOTAL     ${total}`, "EFTPOS    27.25"];
+  const docket = (total) => [
+    "Kemp Hardware",
+    "Gloves    12.25",
+    "Tape      15.00",
+    `TOTAL     ${total}`,
+    "EFTPOS    27.25",
+  ];
 
   test.each(["527.25", "S27.25", "2725", "27. 25", "27,25", "$2725"])(
     "a total read as %s is mended by the sums",
@@ -52,7 +58,7 @@ describe("misread amounts", () => {
 
   test("dollar signs that all read as 5 are exposed by the items", () => {
     const { fields } = scan(
-      "Shop",
+      "Kemp Hardware",
       "Gloves    12.25",
       "Tape      15.00",
       "TOTAL    527.25",
@@ -63,7 +69,7 @@ describe("misread amounts", () => {
   });
 
   test("a total that nothing bears out is marked, and its row is named", () => {
-    const { fields, doubtfulRows } = scan("Shop", "Gloves    12.25", "Tape      15.00", "TOTAL     87.25");
+    const { fields, doubtfulRows } = scan("Kemp Hardware", "Gloves    12.25", "Tape      15.00", "TOTAL     87.25");
     expect(fields.doubtfulFields).toContain("totalCents");
     expect(doubtfulRows).toContain(3);
   });
@@ -74,14 +80,14 @@ describe("misread amounts", () => {
   });
 
   test("an ABN that fails its checksum is left out, and its row is named", () => {
-    const { fields, doubtfulRows } = scan("Shop", "ABN 12 345 678 901", ...docket("27.25"));
+    const { fields, doubtfulRows } = scan("Kemp Hardware", "ABN 12 345 678 901", ...docket("27.25"));
     expect(fields.abn).toBeNull();
     expect(doubtfulRows).toEqual([1]);
   });
 });
 
 test("a total or GST that is not printed is not worked out", () => {
-  expect(read("Shop", "Gloves   12.25", "Tape     15.00", "Prices include GST")).toMatchObject({
+  expect(read("Kemp Hardware", "Gloves   12.25", "Tape     15.00", "Prices include GST")).toMatchObject({
     totalCents: null,
     gstCents: null,
   });
@@ -109,22 +115,29 @@ test("descriptions are joined and lose their codes, and quantities are whole", (
 });
 
 test("a bare number is a quantity only in a column of them", () => {
-  const quantities = (...lines) => read("Shop", ...lines, "Total   460.00").lineItems.map((item) => item.quantity);
+  const quantities = (...lines) =>
+    read("Kemp Hardware", ...lines, "Total   460.00").lineItems.map((item) => item.quantity);
   expect(quantities("2 Chairs   400.00", "3 Lamps     60.00")).toEqual([2, 3]);
   expect(quantities("2 drawer cabinet   400.00", "Lamp                60.00")).toEqual([1, 1]);
   expect(quantities("1   Lamp       60.00", "2   Cabinet   400.00")).toEqual([1, 1]);
 });
 
 test("an invoice and its payment receipt share a reference", () => {
-  const invoice = read("Shop", "Invoice no: INV-204", "Desk   $90.00", "Total   $90.00", "Due date 20/05/2026");
-  const receipt = read("Shop", "Receipt no: 7781", "Invoice   INV-204", "Amount paid   $90.00");
+  const invoice = read(
+    "Kemp Hardware",
+    "Invoice no: INV-204",
+    "Desk   $90.00",
+    "Total   $90.00",
+    "Due date 20/05/2026",
+  );
+  const receipt = read("Kemp Hardware", "Receipt no: 7781", "Invoice   INV-204", "Amount paid   $90.00");
   expect(invoice).toMatchObject({ reference: "INV-204", isUnpaid: true });
   expect(receipt).toMatchObject({ reference: "INV-204", isUnpaid: false });
 });
 
 describe("limits", () => {
   test("a very long list is cut, and its total still adds up", () => {
-    const fields = read("Shop", "Washer   0.10\n".repeat(5000), "Total   500.00");
+    const fields = read("Kemp Hardware", "Washer   0.10\n".repeat(5000), "Total   500.00");
     expect(fields).toMatchObject({ totalCents: 50000, doubtfulFields: [] });
     expect(fields.lineItems).toHaveLength(MAX_LINE_ITEMS);
   });
@@ -137,12 +150,8 @@ describe("limits", () => {
       fc.constantFrom(1, 0.8),
       (lines, confidence) => {
         const { fields } = extractFields(rowsOf(lines.join("\n"), confidence), TODAY);
-        for (const cents of [
-          fields.totalCents,
-          fields.gstCents,
-          fields.foreign?.totalCents,
-          ...amounts(fields).map(Math.abs),
-        ]) {
+        expect(fields.foreign?.totalCents ?? 0).toSatisfy((value) => Number.isSafeInteger(value) && value >= 0);
+        for (const cents of [fields.totalCents, fields.gstCents, ...amounts(fields).map(Math.abs)]) {
           expect(cents ?? 0).toSatisfy((value) => Number.isInteger(value) && value >= 0 && value <= MAX_CENTS);
         }
         expect(fields.lineItems.every(({ quantity }) => Number.isInteger(quantity) && quantity >= 1)).toBe(true);

@@ -106,6 +106,7 @@ describe.each([
     ["GST No: 101-447-220", "NZD"],
     ["Amount (USD)\nExchange rate 1.52 AUD", "USD"],
   ])("%j means %s", (abn, currency) => {
-    expect(read({ head: "#Bluestone Traders", abn, gst: "" }).foreign).toEqual({ currency, totalCents: 11000 });
+    const bare = { items: "Work boots|110.00", total: "Total|110.00", gst: "" };
+    expect(read({ head: "#Bluestone Traders", abn, ...bare }).foreign).toEqual({ currency, totalCents: 11000 });
   });
 });

@@ -1,19 +1,19 @@
 import { sumCents } from "@tax-receipts/core";
 import { sizeOf, type Entry } from "./sums/entries";
 import { isGstOf } from "./sums/total-checks";
-import { best } from "./text/words";
 
 export interface Gst {
   cents: number | null;
-  /** The line to look at again, when the GST printed cannot be right for this total. */
-  doubtful?: Entry;
+  entry?: Entry;
+  /** The GST printed cannot be right for this total. */
+  isDoubtful?: boolean;
 }
 
 /** The GST as printed. It is less than an eleventh of the total when some of the goods are free of it. */
 export function findGst(entries: Entry[], totalCents: number | null): Gst {
   const mentions = entries.filter(({ role, concepts }) => role === "tax" || concepts.has("tax"));
   const labelled = mentions.filter(({ role, isGuess }) => role === "tax" && !isGuess);
-  if (totalCents === null) return { cents: labelled[0] ? sizeOf(labelled[0]) : null };
+  if (totalCents === null) return { cents: labelled[0] ? sizeOf(labelled[0]) : null, entry: labelled[0] };
 
   // A row of column totals holds the GST too, under its own heading.
   const splitsTotal = ({ columns }: Entry) =>
@@ -23,7 +23,11 @@ export function findGst(entries: Entry[], totalCents: number | null): Gst {
   const eleventh = [...labelled, ...mentions.filter(({ role, isInProse }) => role !== "item" || isInProse), ...sumRows]
     .flatMap(readingsOf)
     .find((cents) => isGstOf(cents, totalCents));
-  if (eleventh) return { cents: eleventh };
+  const found = (cents: number) => ({
+    cents,
+    entry: [...labelled, ...mentions, ...sumRows].find((entry) => readingsOf(entry).includes(cents)),
+  });
+  if (eleventh) return found(eleventh);
 
   // A credit that is free of GST, such as solar feed-in, lowers the total and leaves the GST as it was.
   const credits = entries.filter(({ role, cents }) => role === "item" && cents < 0).map(sizeOf);
@@ -37,8 +41,12 @@ export function findGst(entries: Entry[], totalCents: number | null): Gst {
   const fitting = [...[...labelled, ...inProse].map(readingsOf), besideNet, afterNet].flatMap(
     (readings) => readings.find((cents) => cents > 0 && fits(cents)) ?? [],
   );
-  if (fitting.length) return { cents: best(fitting, (cents) => cents) ?? null };
+  if (fitting.length) return found(fitting.reduce((largest, cents) => Math.max(largest, cents)));
   const misfit = labelled.find(({ cents }) => cents);
   if (!misfit) return { cents: labelled.length ? 0 : null };
-  return { cents: misfit.line.isExact && sizeOf(misfit) < totalCents ? sizeOf(misfit) : null, doubtful: misfit };
+  return {
+    cents: misfit.line.isExact && sizeOf(misfit) < totalCents ? sizeOf(misfit) : null,
+    entry: misfit,
+    isDoubtful: true,
+  };
 }

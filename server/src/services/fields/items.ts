@@ -1,11 +1,16 @@
-import { MAX_LINE_ITEMS } from "@tax-receipts/core";
+import { MAX_CENTS, MAX_LINE_ITEMS } from "@tax-receipts/core";
 import columns from "../../../data/reading/items.json";
 import type { ReceiptFields } from "./types";
 import { hasCountColumn, quantityOf } from "./quantity";
-import type { Entry } from "./sums/entries";
-import type { Charge } from "./sums/item-sums";
+import { withRole, type Entry } from "./sums/entries";
+import type { Sums } from "./sums/reconcile";
 import type { Line } from "./text/lines";
 import { containing, madeOf } from "./text/words";
+
+export interface DescribedItem {
+  item: ReceiptFields["lineItems"][number];
+  line: Line;
+}
 
 const MAX_DESCRIPTION_LENGTH = 200;
 const MAX_WRAPPED_LINES = 2;
@@ -52,8 +57,8 @@ function nameAbove(lines: Line[], { at, labelCells }: Entry, priced: Set<number>
 }
 
 /** Each charge with its description, which may stand above its amount or run on below it. */
-export function describeItems(lines: Line[], entries: Entry[], charges: Charge[]): ReceiptFields["lineItems"] {
-  const kept = charges.slice(0, MAX_LINE_ITEMS);
+export function describeItems(lines: Line[], { entries, charges }: Sums): DescribedItem[] {
+  const kept = charges.filter(({ cents }) => Math.abs(cents) <= MAX_CENTS).slice(0, MAX_LINE_ITEMS);
   const priced = new Set(
     [...entries.filter(({ isGuess }) => !isGuess), ...kept.map(({ entry }) => entry)].map(({ at }) => at),
   );
@@ -61,7 +66,10 @@ export function describeItems(lines: Line[], entries: Entry[], charges: Charge[]
   // Some tills print every item's code and price first, and its name on the next line.
   const areNamesBelow = !names[0]?.length && !wordingOf(kept[0]?.entry.labelCells ?? []);
   const taken = areNamesBelow ? priced : new Set([...priced, ...names.flat()]);
-  const isCounted = hasCountColumn(kept);
+  const isCounted = hasCountColumn(kept, lines.slice(0, kept[0]?.entry.at));
+  const sumAts = withRole(entries, "subtotal", "total").map(({ at }) => at);
+  const lastGoodsAt = kept.findLast(({ entry, cents }) => cents > 0 && !entry.concepts.has("fee"))?.entry.at ?? -1;
+  const basketEndAt = sumAts.find((at) => at > lastGoodsAt) ?? Infinity;
   const linesAt = (ats: number[] = []) => ats.flatMap((at) => lines[at] ?? []);
 
   return kept.map((charge, index) => {
@@ -71,7 +79,13 @@ export function describeItems(lines: Line[], entries: Entry[], charges: Charge[]
     const description = [...above.map(wordingOfLine), wordingOf(charge.entry.labelCells), ...below.map(wordingOfLine)]
       .filter(Boolean)
       .join(" ")
-      .replace(new RegExp(`^${quantity} ?[x×]? (?=\\p{L})| ?[x×] ?${quantity}$`, "iu"), "");
-    return { description: description.slice(0, MAX_DESCRIPTION_LENGTH) || "Item", amountCents: charge.cents, quantity };
+      .replace(new RegExp(`^${quantity} ?(?:[x×]|of:)? (?=\\p{L})| ?[x×] ?${quantity}$`, "iu"), "");
+    const item = {
+      description: description.slice(0, MAX_DESCRIPTION_LENGTH) || "Item",
+      amountCents: charge.cents,
+      quantity,
+    };
+    const isOffBasket = charge.cents < 0 && charge.entry.at > basketEndAt;
+    return { item: isOffBasket ? { ...item, wholeBasket: true } : item, line: charge.entry.line };
   });
 }

@@ -1,27 +1,44 @@
 import words from "../../../data/reading/status.json";
 import { sizeOf, withRole, type Entry } from "./sums/entries";
+import type { Sums } from "./sums/reconcile";
 import type { Total } from "./sums/total";
 import type { Line } from "./text/lines";
 import { containing, phrase } from "./text/words";
 
 const REFUND_TITLE = new RegExp(
-  String.raw`^\W*(?:tax invoice[ :-]+)?${phrase(words.refundTitles)}(?:[ :-]*(?:tax invoice|no|number|date)\b)?[\W\d]*(?:[a-z]{1,3}-?\d[\w-]*)?$`,
+  String.raw`^\W*(?:tax invoice[ :-]+|${phrase(words.refundTitles)}[ /-]+)?${phrase(words.refundTitles)}(?:[ :/-]*(?:tax invoice|invoice|receipt|docket|slip|voucher|advice|notice|notification|transaction|copy|no|number|date)\b)?[\W\d]*(?:[a-z]{1,3}-?\d[\w-]*)?$`,
   "i",
 );
+const ANNOUNCES_REFUND = containing(words.refundAnnouncements);
+const CONDITION = /\b(?:if|once|when|until|unless|no|not|policy)\b/i;
 const ASKS_FOR_PAYMENT = containing(words.asksForPayment);
 const PAID_STAMP = new RegExp(`^\\W*${phrase(words.paidStamps)}\\W*$`, "i");
 
 const hasCell = (lines: Line[], pattern: RegExp) =>
   lines.some(({ cells }) => cells.some(({ text }) => pattern.test(text)));
 
-/** Told by the title or the total. The small print of any receipt speaks of refunds. */
-export function isRefund(lines: Line[], entries: Entry[], total: Total | null): boolean {
+const isBill = (entries: Entry[]) =>
+  entries.some(({ role, concepts }) => role === "newCharges" || (role === "aside" && concepts.has("balance")));
+
+/** Told by the total, the title or a sentence that announces it. The small print of any receipt speaks of refunds. */
+export function isRefund(lines: Line[], { entries, total }: Sums, mailSubject = ""): boolean {
   const [named] = total?.entries ?? [];
-  if (named && named.role !== "payment" && (named.cents < 0 || named.concepts.has("refund"))) return true;
-  const priced = new Set(entries.map(({ line }) => line));
-  return hasCell(
-    lines.filter((line) => !priced.has(line) && (!named || line.row < named.line.row)),
-    REFUND_TITLE,
+  // A bill's negative balance is credit on the account, and no money came back.
+  const isTurnedTotal = named && named.cents < 0 && named.role !== "payment" && !isBill(entries);
+  const isPaidBack = total?.entries.some(({ concepts, isPlain }) => concepts.has("refund") && isPlain);
+  const wasPaid = total?.entries.some(
+    ({ role, concepts, cents }) => role === "payment" && !concepts.has("refund") && cents > 0 && concepts.has("paid"),
+  );
+  if (isTurnedTotal || named?.concepts.has("refund") || (isPaidBack && !wasPaid)) return true;
+
+  const priced = new Set(entries.filter(({ isInProse }) => !isInProse).map(({ line }) => line));
+  const head = lines.filter((line) => !priced.has(line) && (!named || line.row < named.line.row));
+  const announces = (text: string) => ANNOUNCES_REFUND.test(text) && !CONDITION.test(text);
+  return (
+    hasCell(head, REFUND_TITLE) ||
+    head.some(({ text }) => announces(text)) ||
+    announces(mailSubject) ||
+    REFUND_TITLE.test(mailSubject)
   );
 }
 

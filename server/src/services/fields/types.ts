@@ -1,4 +1,5 @@
 import type { CalendarDate, Document, FieldName, LineItem } from "@tax-receipts/core";
+import type { Verdict } from "./weighing";
 
 export interface MailHeader {
   /** The sender's name and address, as far as they are given. */
@@ -49,6 +50,8 @@ export interface Extraction {
     docDate: RunnerUp<CalendarDate> | null;
     totalCents: RunnerUp<number> | null;
   };
+  /** What was considered for each value, likeliest first. */
+  reasons: Record<"merchant" | "country" | "docDate" | "totalCents", Verdict[]>;
   /** Indexes of scanned rows that are worth a second, closer look. */
   doubtfulRows: number[];
 }

@@ -16,6 +16,7 @@ export interface Box extends Point, Size {
 export interface TextBox extends Box {
   text: string;
   confidence: number;
+  weakestDigit?: number;
 }
 
 /** Grey pixels, row by row. */

@@ -55,11 +55,11 @@ function joinIntoCells(row: Piece[]) {
   const cells: TextCell[] = [];
   const boxesByCell: number[][] = [];
   for (const box of row.toSorted((a, b) => leftOf(a) - leftOf(b))) {
-    const { text, height, confidence } = box;
+    const { text, height, confidence, weakestDigit } = box;
     const last = cells.at(-1);
     const gap = last ? (leftOf(box) - last.right) / Math.min(height, last.height) : Infinity;
     if (!last || gap > CELL_GAP) {
-      cells.push({ text, left: leftOf(box), right: rightOf(box), height, confidence });
+      cells.push({ text, left: leftOf(box), right: rightOf(box), height, confidence, weakestDigit });
       boxesByCell.push([box.index]);
       continue;
     }
@@ -68,6 +68,7 @@ function joinIntoCells(row: Piece[]) {
     last.right = Math.max(last.right, rightOf(box));
     last.height = Math.max(last.height, height);
     last.confidence = Math.min(last.confidence, confidence);
+    if (weakestDigit !== undefined) last.weakestDigit = Math.min(last.weakestDigit ?? 1, weakestDigit);
     boxesByCell.at(-1)!.push(box.index);
   }
   return { cells, boxesByCell };

@@ -13,6 +13,8 @@ export interface TextCell {
   height: number;
   /** From 0 to 1. Text from a PDF's own text layer has 1. */
   confidence: number;
+  /** The confidence of the least sure digit in scanned text. */
+  weakestDigit?: number;
 }
 
 /** Cells that share a line on the straightened page, left to right. */

@@ -1,8 +1,9 @@
 import { isValidAbn } from "@tax-receipts/core";
-import { labelsOf, neighbours, spotsOf, type Line, type Spot } from "../text/lines";
+import { labelsOf, neighbours, type Line, type Spot } from "../text/lines";
 import { best } from "../text/words";
-import { ADDRESS_BLOCK_LINES, partyOf } from "./blocks";
+import type { Layout } from "./layout";
 import { nameIn } from "./names";
+import { ADDRESS_BLOCK_LINES } from "./sides";
 
 const LABEL = /A[. ]{0,2}[B8][. ]{0,2}[NM](?![a-z]{3})|\babn\b|[Bb]usiness [Nn]umber|BUSINESS NUMBER|\bAbn\b/;
 const CUSTOMERS_LABEL =
@@ -15,7 +16,7 @@ const LOOKALIKES: Record<string, string> = { O: "0", o: "0", I: "1", l: "1", S: 
 export interface FoundAbn {
   abn: string | null;
   /** Lines labelled as an ABN whose digits fail the checksum. */
-  misread: Line[];
+  misreadAbns: Line[];
 }
 
 function labelledAbns(lines: Line[], spot: Spot): string[] {
@@ -33,10 +34,10 @@ function labelledAbns(lines: Line[], spot: Spot): string[] {
 }
 
 /** The supplier's ABN. Of several, it is the one nearest to the merchant's name and not in the customer's block. */
-export function findAbn(lines: Line[], merchant: { name: string; spot?: Spot } | null): FoundAbn {
-  const spots = spotsOf(lines).filter(({ cell }) => /\d/.test(cell.text));
-  const found = spots.flatMap((spot) =>
-    labelledAbns(lines, spot).map((abn) => ({ abn, spot, party: partyOf(lines, spot) })),
+export function findAbn({ lines, spots, sides }: Layout, merchant?: { name: string; spot?: Spot }): FoundAbn {
+  const numbered = spots.filter(({ cell }) => /\d/.test(cell.text));
+  const found = numbered.flatMap((spot) =>
+    labelledAbns(lines, spot).map((abn) => ({ abn, spot, party: sides.get(spot.cell) })),
   );
   const firstWord = merchant?.name.toLowerCase().split(" ")[0];
   const isNamed = ({ line }: Spot) => !!firstWord && line.text.toLowerCase().includes(firstWord);
@@ -53,5 +54,5 @@ export function findAbn(lines: Line[], merchant: { name: string; spot?: Spot } |
   const winner = best(suppliers, ({ party, spot }) =>
     party === "supplier" || isNamed(spot) ? 0 : -distance(spot) - (isUnderOtherName(spot) ? OTHER_BLOCK_LINES : 0),
   );
-  return { abn: winner?.abn ?? null, misread: found.length ? [] : lines.filter(({ text }) => LABEL.test(text)) };
+  return { abn: winner?.abn ?? null, misreadAbns: found.length ? [] : lines.filter(({ text }) => LABEL.test(text)) };
 }

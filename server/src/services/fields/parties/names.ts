@@ -1,8 +1,9 @@
 import words from "../../../../data/reading/parties.json";
 import { findAmounts } from "../text/amounts";
 import { datesIn } from "../text/dates";
-import { containing, containingGlued, madeOf, phrase, startingWith } from "../text/words";
-import { SUPPLIER_HEADING } from "./blocks";
+import { containing, containingGlued, madeOf, phrase, squashed, startingWith } from "../text/words";
+import { isAddress } from "./addresses";
+import { SUPPLIER_HEADING } from "./sides";
 
 // OCR rarely gets both words of "Sdn Bhd" wrong, and often runs them on to the name.
 const SDN_BHD =
@@ -12,19 +13,19 @@ export const LEGAL_FORM = containing(`${words.legalForms}, ${words.malaysianForm
 export const TRADE = containingGlued(words.trades);
 // OCR may drop the sign and leave the year.
 export const COPYRIGHT = /^(?:©|\(c\)|copyright|20\d\d (?=\p{L}))[ ©\d-]*/iu;
-export const TAGLINE = containing(words.taglines);
 export const OPERATOR = startingWith(words.operators);
 export const CONTACT = startingWith(words.contact);
 
 const UP_TO_LEGAL_FORM = new RegExp(`^.{2,}?${LEGAL_FORM.source}(?: ${LEGAL_FORM.source})?`, "i");
 const TRADING_AS = new RegExp(`${phrase(words.tradingAs)}:? ?(.{3,})`, "i");
 const INTRODUCED = new RegExp(`${phrase(words.introduces)} ([^.!,#(]{3,})`, "i");
+const PAID_TO = /\b(?:paid|sent|payment of)\b[^.]{0,8}\d[\d,.]*(?: [A-Z]{3})? to ([^.!,#(]{3,})/;
 const DECLARED = new RegExp(`^(.{3,60}?),? (?:\\(?ABN[\\d :]+\\)? )?${phrase(words.declares)}`);
 const REGISTRATION = /[ ,|·•(-]*(?:\bA\.?[BC]\.?N\b|\bco\.? ?(?:reg|no)\b|\(?[A-Z]{0,3}\d{5,}).*/i;
-const TITLE_AFTER_NAME = /[ |:-]+(?:tax )?(?:invoice|receipt|logo)$/i;
+const OUTLET_NUMBER = /(?:(?:restaurant|store) ?(?:# ?[A-Z]?\d{3,}|\d{4,})|\(\d{2,4}\))$/i;
+const TITLE_AFTER_NAME = /[ |:-]+(?:tax )?(?:invoice|receipt|logo|check)$/i;
+const DOMAIN_ENDING = /(?<=^\p{L}{3,})\.com(?:\.[a-z]{2})?(?:,? inc\.?)?$/iu;
 const TITLE = new RegExp(`^[^|:-]*${phrase(words.titles)}\\W*$|^${phrase(words.titles)} (?:of|for) `, "i");
-const STREET = containing(words.streets);
-const PLACE = containingGlued(words.places);
 const SENTENCE = startingWith(words.sentenceOpeners);
 const SENTENCE_WORD = containing(words.sentenceWords);
 const MAX_NAME_WORDS = 9;
@@ -37,8 +38,10 @@ export const isNameEnding = madeOf(`${words.trades}, ${words.legalForms}, ${word
 /** Names the kind of document, like "Rental Agreement", though a shop's name may lead it. */
 export const isTitle = (text: string) => TITLE.test(text);
 
-export const isAddress = (text: string) =>
-  PLACE.test(text) || (/\d/.test(text) && STREET.test(text)) || /\b\d{5}\b|^(?:no|lot)\W{0,2}\d/i.test(text);
+const LEGAL_ENDING = new RegExp(`(?<=..)${LEGAL_FORM.source}.*`, "i");
+
+/** The letters that tell one business from another. */
+export const stemOf = (name: string) => squashed(name.replace(/^the /i, "").replace(LEGAL_ENDING, ""));
 
 /** The business name that a cell would give, or null when it is plainly something else. */
 export function nameIn(text: string): string | null {
@@ -50,12 +53,16 @@ export function nameIn(text: string): string | null {
     .replace(OPERATOR, "")
     .replace(/^#?\d{5,} (?=\p{L})/u, (code) => (LEGAL_FORM.test(text) ? "" : code))
     .replace(COPYRIGHT, "")
+    .replace(/(?<=\b\p{Lu}{2,})\$(?!\d)/u, "S")
+    .replace(/^E1 (?=\p{Lu}\p{Ll})/u, "El ")
     .replace(/\.? all rights reserved.*/i, "")
     .replace(SDN_BHD, (form) => (/[a-z]/.test(form) ? " Sdn Bhd" : " SDN BHD"));
   const name = (UP_TO_LEGAL_FORM.exec(spelled)?.[0] ?? spelled)
+    .replace(OUTLET_NUMBER, "")
     .replace(REGISTRATION, "")
     .replace(TITLE_AFTER_NAME, "")
     .replace(/^[^\p{L}\d(]+|[^\p{L}\d).!']+$/gu, "")
+    .replace(DOMAIN_ENDING, "")
     .replace(/ +/g, " ");
   const letters = name.replace(/\P{L}/gu, "").length;
   if (letters < 2 || letters < name.length / 2.5 || name.split(" ").length > MAX_NAME_WORDS || isHeading(name))
@@ -63,8 +70,9 @@ export function nameIn(text: string): string | null {
   const isSentence = SENTENCE.test(name) || (SENTENCE_WORD.test(name) && name.split(" ").length > 3);
   if (isSentence && !LEGAL_FORM.test(name) && !(TRADE.test(name) && name.split(" ").length <= 4)) return null;
   const isOtherDetail =
+    text.endsWith(":") ||
     CONTACT.test(name) ||
-    /:|@\S+\.|eftpos|^\w*\d[a-z]+\d\w*$/i.test(name) ||
+    /:|@\S+\.|\.(?:com|net|org)\b(?! sdn| pty)|eftpos|^\w*\d[a-z]+\d\w*$/i.test(name) ||
     datesIn(name).length > 0 ||
     findAmounts(name, true).length > 0;
   return isOtherDetail || (isAddress(name) && !LEGAL_FORM.test(name)) ? null : name;
@@ -74,6 +82,6 @@ export const tradingNameIn = (text: string) => nameIn(TRADING_AS.exec(text)?.[1]
 
 /** The name in a phrase such as "Thank you for shopping at …". */
 export function introducedNameIn(text: string): string | null {
-  const name = nameIn((INTRODUCED.exec(text) ?? DECLARED.exec(text))?.[1] ?? "");
+  const name = nameIn((INTRODUCED.exec(text) ?? PAID_TO.exec(text) ?? DECLARED.exec(text))?.[1] ?? "");
   return name && /^[\p{Lu}\d]/u.test(name) && !/^(?:us|our)\b/i.test(name) ? name : null;
 }

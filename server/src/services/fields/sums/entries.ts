@@ -1,12 +1,15 @@
+import type { TextCell } from "../../reading/types";
 import { findAmounts, guessAmount, type Amount } from "../text/amounts";
 import { neighbour, type Line, type Spot } from "../text/lines";
 import { best, hasWord } from "../text/words";
+import { equationEntries } from "./equation";
 import { readLabel, type Label } from "./labels";
 
 /** An amount with what the receipt calls it. */
 export interface Entry extends Label, Pick<Amount, "cents" | "alternatives" | "isGuess"> {
   line: Line;
   at: number;
+  cell: TextCell;
   /** The line's cells before its amounts. */
   labelCells: string[];
   /** Every amount that shares the label, such as unit price, GST and line total. */
@@ -29,6 +32,10 @@ const TAX_CODE = /^\W*(?:gst(?: ?free| on \w+)?|(?:inc|ex)l?\.? ?gst|free?|n-?t|
 
 const isWording = (text: string) => hasWord(text) && !TAX_CODE.test(text);
 
+/** "$66.00/year" in the column of amounts or after "Total" was charged. In a sentence it tells of later bills. */
+const isPriceOrTotal = (text: string, { start }: Amount, column: number) =>
+  start === 0 ? column > 0 : /^(?:total|amount|price)\b[^\d]{0,12}$/i.test(text.slice(0, start));
+
 /** The line's labelled amounts, and the text after the last of them. */
 function groupsOf(line: Line, at: number): { groups: Group[]; rest: string } {
   const groups: Group[] = [];
@@ -37,7 +44,12 @@ function groupsOf(line: Line, at: number): { groups: Group[]; rest: string } {
     const found = findAmounts(cell.text, line.isExact).slice(-MAX_AMOUNTS_IN_CELL);
     const mayGuess = !line.isExact && !found.length && !groups.length && column > 0 && cell.right > 0.8;
     let from = 0;
-    for (const amount of mayGuess ? guessAmount(cell.text) : found.filter(({ isRate }) => !isRate)) {
+    const endsLine = (amount: Amount) => column === line.cells.length - 1 && amount === found.at(-1) && !groups.length;
+    const charged = found.filter(
+      (amount) =>
+        !amount.isRate || (amount.isRecurring && endsLine(amount) && isPriceOrTotal(cell.text, amount, column)),
+    );
+    for (const amount of mayGuess ? guessAmount(cell.text) : charged) {
       const labelCells = [...texts, cell.text.slice(from, amount.start).trim()].filter(Boolean);
       const placed = { ...amount, spot: { line, at, cell, column } };
       const last = groups.at(-1);
@@ -67,7 +79,8 @@ function toEntry(label: Label, { labelCells, amounts }: Group, isInProse = false
   if (!amount) return [];
   const { cents, alternatives, isGuess, spot } = amount;
   const columns = amounts.map((other) => other.cents);
-  return [{ ...label, cents, alternatives, isGuess, line: spot.line, at: spot.at, labelCells, columns, isInProse }];
+  const { line, at, cell } = spot;
+  return [{ ...label, cents, alternatives, isGuess, line, at, cell, labelCells, columns, isInProse }];
 }
 
 /** Amounts under their labels, as in the boxes at the top of a bill. */
@@ -80,14 +93,14 @@ function stackedEntries(lines: Line[], { labelCells, amounts }: Group): Entry[] 
   if (!isBare && (ITEM_HEADING.test(lineAbove.text) || labelCells.some(isDescription))) return [];
   return amounts.flatMap((amount) => {
     const { spot } = amount;
-
     const loneLabel = amounts.length === 1 && lineAbove.cells.length === 1 ? lineAbove : undefined;
     const text = (loneLabel ?? neighbour(lines, spot, -1)?.cell)?.text ?? "";
     const label = readLabel(text, spot.line.isExact);
     // Beside other values, a bare "Total" or "GST" above is the heading of a table of items.
     const fits = isBare
       ? label.role !== "item"
-      : label.concepts.size > 1 && (label.concepts.has("due") || label.concepts.has("paid"));
+      : label.concepts.size > 1 &&
+        (["due", "paid", "donation", "refund"] as const).some((concept) => label.concepts.has(concept));
     const isLabel = fits && label.isPlain && amount.start === 0;
     return isLabel ? toEntry(label, { labelCells: [text], amounts: [amount] }) : [];
   });
@@ -109,16 +122,24 @@ function sentenceEntry(group: Group, next: Group | undefined, isExact: boolean):
 }
 
 function entriesOf(lines: Line[], line: Line, at: number): Entry[] {
+  const equation = equationEntries(lines, line, at);
+  if (equation.length) return equation;
   const { groups, rest } = groupsOf(line, at);
   const [first, last] = [groups[0], groups.at(-1)];
   if (!first || !last) return [];
   const stacked = stackedEntries(lines, first);
   if (stacked.length) return stacked;
   const lastCell = last.amounts[0];
-  if (groups.length > 1 && lastCell?.start === 0 && !isWording(rest) && labelOf(last, line.isExact).role === "item") {
-    // The first amount is within the label, as in "Total (includes $3.45 GST)" or "Tutoring at $70 an hour".
+  // The first amount may be within the label, as in "Total (includes $3.45 GST)" or "Barbecue promo $70 off".
+  const labelRunsOn =
+    labelOf(last, line.isExact).role === "item" ||
+    !!groups.at(-2)?.amounts.some(({ spot, end }) => hasWord(spot.cell.text.slice(end)));
+  if (groups.length > 1 && lastCell?.start === 0 && !isWording(rest) && labelRunsOn) {
     const labelCells = line.cells.slice(0, lastCell.spot.column).map(({ text }) => text);
-    return toEntry(labelOf(first, line.isExact), { labelCells, amounts: last.amounts });
+    const label = first.labelCells.some(hasWord)
+      ? labelOf(first, line.isExact)
+      : readLabel(labelCells.join(" "), line.isExact);
+    return toEntry(label, { labelCells, amounts: last.amounts });
   }
   const entries = groups.flatMap((group, index) => sentenceEntry(group, groups[index + 1], line.isExact));
   const isSentence = line.cells.length === 1 && entries.some(({ isInProse }) => isInProse);

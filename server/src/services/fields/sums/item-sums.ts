@@ -1,4 +1,5 @@
 import { sumCents } from "@tax-receipts/core";
+import { countStatedIn } from "../text/counts";
 import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
 
@@ -19,7 +20,9 @@ const isCharge = ({ role, isGuess, isInProse, labelCells, columns }: Entry) =>
 
 /** A product whose name reads like a sum ("Cash book", "Gift card"), or whose amount is damaged. */
 const mayBeCharge = (entry: Entry) =>
-  !entry.isInProse && (!entry.isPlain || entry.role === "item" || entry.concepts.has("fee"));
+  !entry.isInProse &&
+  entry.role !== "prepaid" &&
+  (!entry.isPlain || entry.role === "item" || entry.concepts.has("fee"));
 
 /** Tables put the line's total last, or before a column of GST or a running balance. */
 const COLUMN_CHOICES: ((entry: Entry) => number | undefined)[] = [
@@ -27,6 +30,9 @@ const COLUMN_CHOICES: ((entry: Entry) => number | undefined)[] = [
   ({ columns }) => columns.at(-2),
   ({ columns }) => best(columns, Math.abs),
   ({ columns }) => columns[0],
+  // An online order may give only the price of one: "10 of: Marker pack".
+  ({ cents, labelCells }) =>
+    cents * (countStatedIn(labelCells) || Number(labelCells.find((text) => /^\d{1,3}$/.test(text)) ?? 1)),
 ];
 
 function toCharge(entry: Entry, cents = entry.cents): Charge {

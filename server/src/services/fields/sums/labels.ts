@@ -1,5 +1,6 @@
 import vocabulary from "../../../../data/reading/amount-labels.json";
 import phrases from "../../../../data/reading/label-phrases.json";
+import roleRules from "../../../../data/reading/label-roles.json";
 import { differsByOneLetter, phrase } from "../text/words";
 
 export type Concept = keyof typeof vocabulary;
@@ -49,7 +50,8 @@ function unglued(letters: string): string[] | null {
 
 function conceptsOfWord(word: string, isExact: boolean): (Concept | undefined)[] {
   if (CONCEPTS.has(word)) return [CONCEPTS.get(word)];
-  if (word.length === 1 || /^x+$/.test(word)) return ["filler"];
+  // OCR rarely gets both letters of the ringgit's "RM" wrong.
+  if (word.length === 1 || /^x+$/.test(word) || (!isExact && /^(?:r.|[fp]m)$/.test(word))) return ["filler"];
   if (isExact || word.length > MAX_GLUED_LENGTH) return [undefined];
   const words = unglued(word) ??
     /^(total)(.{3,})/.exec(word)?.slice(1) ?? [
@@ -69,58 +71,44 @@ const wordsOf = (text: string) =>
 
 type Has = (...anyOf: Concept[]) => boolean;
 
-function discountRole(has: Has): Role {
-  if (has("excluding", "sub")) return "subtotal";
-  if (has("after")) return "total";
-  return has("paid", "prepaid") ? "prepaid" : "discount";
-}
+/** Each rule needs one concept from every group in `with`, and none of those in `without`. */
+const ROLE_RULES = roleRules.map((rule) => ({
+  role: rule.role as Role,
+  needed: rule.with.split(", ").map((group) => group.split("/") as Concept[]),
+  barred: (rule.without?.split("/") ?? []) as Concept[],
+}));
 
-/** The role of a label whose words are all known. Earlier rules win. */
-function plainRole(has: Has): Role {
-  if (has("aside")) return "aside";
-  if (has("rounding")) return has("total", "after") || (has("final") && has("amount")) ? "total" : "rounding";
-  if (has("out") && (has("cash") || !has("total"))) return "cashOut";
-  if (has("change") && !has("fee")) return "change";
-  if (has("discount", "reduction")) return discountRole(has);
-  if (has("due") && has("after")) return "aside";
-  if (has("fee") && !has("total")) return "item";
-  if (has("fee") && !has("including", "paid", "due")) return "subtotal";
-  if (has("prepaid")) return "prepaid";
-  if (has("excluding")) return has("total", "sub", "amount", "price", "charges") ? "subtotal" : "aside";
-  if (has("tax") && !has("including", "final", "after")) return has("and") ? "item" : "tax";
-  if (has("sub") || (has("taxable") && has("total", "amount"))) return "subtotal";
-  if (has("current") && has("charges", "amount")) return "newCharges";
-  if (has("cash", "card")) return "payment";
-  if (has("count") && !has("tax")) return has("total") ? "subtotal" : "aside";
-  if (has("total", "refund")) return "total";
-  if (has("paid")) return "payment";
-  if (has("due", "balance")) return "due";
-  if (has("tax", "final")) return "total";
-  if (!has("amount")) return "item";
-  return has("donation") ? "total" : "subtotal";
-}
+/** The role of a label whose words are all known. The first rule that fits wins. */
+const plainRole = (has: Has): Role =>
+  ROLE_RULES.find(({ needed, barred }) => needed.every((group) => has(...group)) && !has(...barred))?.role ?? "item";
 
 /** The role of a label with other words in it, which is mostly an item's description. */
 function looseRole(has: Has, words: (Concept | undefined)[]): Role {
   const telling = words.filter((concept) => concept !== "filler");
   const [first, last] = [telling[0], telling.at(-1)];
-  const isSum = [first, last].some((concept) => concept === "total" || concept === "sub");
-  if (isSum) return has("discount") ? "aside" : plainRole(has);
+  const isSum =
+    [first, last].some((concept) => concept === "total" || concept === "sub") || (has("total") && last === "due");
+  if (isSum) return has("discount", "less") ? "aside" : plainRole(has);
   const opensWithTax =
     (first === "including" && has("tax")) || (words[0] === "tax" && ["filler", "including"].includes(words[1] ?? ""));
   const isMostlyKnown = telling.filter(Boolean).length >= Math.max(3, telling.length - 1);
   if (opensWithTax || (isMostlyKnown && (has("total") || has("amount")))) return plainRole(has);
-  if (first === "discount" || last === "discount") return "discount";
+  if (has("redeemed") && !has("discount", "reduction", "aside")) return "prepaid";
+  if (first === "discount" || first === "less" || last === "discount") return "discount";
   if (has("fee")) return "item";
   if (has("aside") && (first === "aside" || has("due", "balance", "paid", "amount"))) return "aside";
-  if (first === "paid" || first === "card" || first === "cash" || (has("card") && has("paid"))) return "payment";
+  const opensWithPayment = first === "paid" || first === "tendered" || first === "card" || first === "cash";
+  if (opensWithPayment || (has("card") && has("paid", "tendered"))) return "payment";
   if (first === "rounding" || last === "rounding") return "rounding";
   return has("due") && has("amount") ? "due" : "item";
 }
 
 /** What the words beside an amount say that it is. */
 export function readLabel(text: string, isExact: boolean): Label {
-  const words = wordsOf(text).flatMap((word) => conceptsOfWord(word, isExact));
+  const printed = wordsOf(text).flatMap((word) => conceptsOfWord(word, isExact));
+  // Points are money only when they are spent.
+  const points = printed.includes("redeemed") ? "filler" : "aside";
+  const words = printed.map((concept): Concept | undefined => (concept === "points" ? points : concept));
   const concepts = new Set(words.filter((concept) => concept !== undefined));
   const has: Has = (...anyOf) => anyOf.some((concept) => concepts.has(concept));
   const isPlain = !words.includes(undefined);

@@ -2,6 +2,7 @@ import type { Line } from "../text/lines";
 import { best } from "../text/words";
 import { findEntries, sizeOf, type Entry } from "./entries";
 import { itemSums, type Charge } from "./item-sums";
+import { withoutMeasures } from "./measures";
 import { withSettledRoles } from "./roles";
 import { findTotal, type Total } from "./total";
 
@@ -30,7 +31,7 @@ function mended(entry: Entry): Entry {
  * with one another, wrongly. Only the items or the GST can expose that.
  */
 export function findSums(lines: Line[]): Sums {
-  const entries = withSettledRoles(lines, findEntries(lines));
+  const entries = withSettledRoles(lines, withoutMeasures(lines, findEntries(lines)));
   const asRead = reconcile(entries);
   if (lines.every(({ isExact }) => isExact)) return asRead;
   const others = [entries.map((entry) => (entry.role === "item" ? entry : mended(entry))), entries.map(mended)].map(
@@ -40,11 +41,11 @@ export function findSums(lines: Line[]): Sums {
   const winner = best([asRead, ...others], witnesses) ?? asRead;
   // OCR loses some decimal points, never all of them.
   const isInWholeDollars = (winner.total?.charges?.length ?? 0) > 1 && entries.every(({ cents }) => cents % 100 === 0);
+  const isOtherReading = ({ total }: Sums) =>
+    total?.cents !== winner.total?.cents && total?.entries.some(({ cell }) => cell === winner.total?.entries[0]?.cell);
   const isTied =
     !isInWholeDollars &&
-    [asRead, ...others].some(
-      (other) => other.total?.cents !== winner.total?.cents && witnesses(other) === witnesses(winner),
-    );
+    [asRead, ...others].some((other) => isOtherReading(other) && witnesses(other) === witnesses(winner));
   const isUnproven = winner.total?.cents !== asRead.total?.cents && !winner.total?.charges;
   return winner.total && (isTied || isUnproven) ? { ...winner, total: { ...winner.total, isDoubtful: true } } : winner;
 }

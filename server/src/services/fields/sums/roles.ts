@@ -6,6 +6,9 @@ import { readLabel, type Role } from "./labels";
 import { isGstOf } from "./total-checks";
 
 const SUM_WORDS = ["total", "amount", "price", "charges"] as const;
+const OFFER_WORDS = ["discount", "reduction"] as const;
+/** A voucher for 10% or 4c a litre is worth nothing on its own. */
+const OFFER_RATE = /\d ?(?:%|c\/l|cpl)|fuel/i;
 const TAX_TABLE_LINES = 6;
 /** No common sales tax is a larger part of the total. */
 const MAX_TAX_SHARE = 0.22;
@@ -30,6 +33,19 @@ function withUnnamedTotal(entries: Entry[]): Entry[] {
   return entries.map((entry) => (entry === total ? { ...entry, role: "total", isPlain: false } : entry));
 }
 
+/** A garbled or displaced label hides a total, but not that it is the amount above plus the tax in between. */
+function withSummedTotal(entries: Entry[]): Entry[] {
+  const firm = entries.filter(({ isGuess, isInProse, cents }) => !isGuess && !isInProse && cents > 0);
+  const largestNamed = best(withRole(firm, "total", "due", "newCharges", "payment"), sizeOf);
+  const total = firm.findLast((sum, index) => {
+    const [net, tax] = [firm[index - 2], firm[index - 1]];
+    if (!net || !tax || net.cents + tax.cents !== sum.cents || tax.cents > sum.cents * MAX_TAX_SHARE) return false;
+    const isAmongSums = [net, tax].some(({ role }) => role === "subtotal" || role === "tax");
+    return isAmongSums && ["item", "tax", "subtotal"].includes(sum.role) && sum.cents > (largestNamed?.cents ?? 0);
+  });
+  return entries.map((entry) => (entry === total ? { ...entry, role: "total", isPlain: false } : entry));
+}
+
 /** Corrects the roles that a label alone gets wrong, by each amount's size and place. */
 export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
   const priced = entries.filter(({ isGuess }) => !isGuess);
@@ -38,8 +54,9 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
   const largest = sizeOf(best(sums, sizeOf) ?? { cents: 0 });
   const namedWithoutTax = new Set(sums.filter(({ concepts }) => !concepts.has("tax")).map(({ cents }) => cents));
   const firstSumAt = sums.find(({ isPlain }) => isPlain)?.at ?? Infinity;
-  const lastTotalAt =
-    withRole(entries, "total").findLast(({ isPlain, concepts }) => isPlain && !concepts.has("tax"))?.at ?? Infinity;
+  const lastTotal = withRole(entries, "total").findLast(({ isPlain, concepts }) => isPlain && !concepts.has("tax"));
+  const lastTotalAt = lastTotal?.at ?? Infinity;
+  const firstItem = entries.find(({ role, isInProse }) => role === "item" && !isInProse);
   const named = withRole(entries, "total", "due", "newCharges").filter(
     (entry) => entry.isPlain && sizeOf(entry) > largest * MAX_TAX_SHARE,
   );
@@ -50,6 +67,8 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
       isTaxTableHeading(line) ? Array.from({ length: TAX_TABLE_LINES + 1 }, (_, step) => at + step) : [],
     ),
   );
+
+  const hasPurchase = withRole(entries, "item").some(({ cents }) => cents > 0);
 
   function settle(entry: Entry): Role {
     const { role, concepts, cents, at } = entry;
@@ -66,9 +85,14 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
     if (role === "rounding" && [cents, ...entry.alternatives].every((reading) => Math.abs(reading) >= 100)) {
       return /r(?:ou)?nd/i.test(entry.line.text) ? "subtotal" : "item";
     }
-    // Among the items, a gift card or a cash book is being bought, and a voucher is a discount.
+    // A gift card or voucher that is taken off is payment, wherever it stands.
+    const isOffer = OFFER_WORDS.some((concept) => concepts.has(concept)) || OFFER_RATE.test(entry.line.text);
+    const isTakenOff = (cents < 0 && hasPurchase) || concepts.has("less");
+    if (concepts.has("prepaid") && isTakenOff && role !== "aside") return isOffer ? "discount" : "prepaid";
+    // Among the items, a gift card or a cash book is being bought.
     const isOnShelf = role === "prepaid" || (role === "payment" && !entry.isPlain && firstSumAt < Infinity);
-    if (isOnShelf && at < firstSumAt && !concepts.has("paid")) return "item";
+    const isSpent = concepts.has("paid") || concepts.has("tendered") || concepts.has("redeemed");
+    if (isOnShelf && at < firstSumAt && !isSpent) return "item";
     // A card slip lists no goods, only the purchase and its surcharge.
     if (role === "payment" && entry === priced[0] && priced[1]?.concepts.has("fee") && named.length) return "item";
     // "Total (3 items)" and "Total fees" are the total when nothing else is, or when only an instalment is due.
@@ -77,6 +101,9 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
     }
     if (role === "aside" && at < firstSumAt && /^(?:qty|quantity)\W*\d/i.test(entry.labelCells.join(" ")))
       return "item";
+    // Under the items and their total, the same amount again is its payment, whatever the card is called.
+    const repeatsTotal = role === "item" && !entry.isInProse && cents === lastTotal?.cents && at > lastTotalAt;
+    if (repeatsTotal && at <= lastTotalAt + 2 && (firstItem?.at ?? Infinity) < lastTotalAt) return "payment";
     // Below the total, a "fleet card" is no longer something on the shelf.
     if (role === "item" && at > lastTotalAt && !entry.isInProse && !concepts.has("fee")) {
       if (concepts.has("change")) return "change";
@@ -86,5 +113,5 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
     }
     return role;
   }
-  return withUnnamedTotal(entries.map((entry) => ({ ...entry, role: settle(entry) })));
+  return withUnnamedTotal(withSummedTotal(entries.map((entry) => ({ ...entry, role: settle(entry) }))));
 }

@@ -1,4 +1,8 @@
-import { sizeOf, type Entry } from "./entries";
+import { sumCents } from "@tax-receipts/core";
+import weights from "../../../../data/reading/total-weights.json";
+import { weigh } from "../weighing";
+import { sizeOf, withRole, type Entry } from "./entries";
+import type { ItemSums } from "./item-sums";
 
 export interface Candidate {
   cents: number;
@@ -8,29 +12,55 @@ export interface Candidate {
   weight: number;
 }
 
-export const WEIGHTS = { newCharges: 8, total: 6, due: 4.5, payment: 3, subtotal: 2, unnamed: 0.5 };
+export const LABEL_WEIGHTS = weights.labels;
 /** A letter may give the amount only in a sentence: "Thank you for your gift of $50". */
-const PAYMENT_WORDS = ["paid", "total", "due", "donation", "prepaid"] as const;
+const PAYMENT_WORDS = ["paid", "total", "due", "donation", "prepaid", "refund"] as const;
+const SPEAKS_OF_OTHERS = /\b(?:supporters|donors|members|customers|every|could|can|would|up to|over|orders|spend)\b/i;
 const MAX_CANDIDATES = 12;
+
+function weightInProse({ role, concepts, labelCells }: Entry): number {
+  const tellsOfPayment = PAYMENT_WORDS.some((concept) => concepts.has(concept));
+  const clause =
+    labelCells
+      .join(" ")
+      .split(/[.!?] /)
+      .at(-1) ?? "";
+  const isOther = role === "tax" || concepts.has("aside") || SPEAKS_OF_OTHERS.test(clause);
+  return tellsOfPayment && !isOther ? LABEL_WEIGHTS.payment : 0;
+}
 
 function weightOf(entry: Entry, isAfterPayment: boolean): number {
   const { role, concepts, isPlain } = entry;
-  if (entry.isInProse) {
-    const tellsOfPayment = PAYMENT_WORDS.some((concept) => concepts.has(concept));
-    return tellsOfPayment && role !== "tax" && !concepts.has("aside") ? WEIGHTS.payment : 0;
-  }
-  if (role === "item") return WEIGHTS.unnamed;
+  if (entry.isInProse) return weightInProse(entry);
+  if (role === "item") return LABEL_WEIGHTS.unnamed;
   // A bare "Balance" may be what is left on a card.
-  if (role === "due" && !concepts.has("due")) return WEIGHTS.subtotal;
-  if (role === "payment") return concepts.has("cash") ? WEIGHTS.subtotal : WEIGHTS.payment;
+  if (role === "due" && !concepts.has("due")) return LABEL_WEIGHTS.subtotal;
+  if (role === "payment") return concepts.has("cash") ? LABEL_WEIGHTS.subtotal : LABEL_WEIGHTS.payment;
   if (role !== "total" && role !== "newCharges" && role !== "due" && role !== "subtotal") return 0;
-  // After a payment come the card slip and what is left to pay, which may be a part of the cost or more than it.
-  const discount = (isAfterPayment && role !== "newCharges" ? 1.5 : 0) + (isPlain ? 0 : 1);
-  return WEIGHTS[role] + (concepts.has("final") || (role === "total" && concepts.has("due")) ? 0.5 : 0) - discount;
+
+  const signs = {
+    // After a payment come the card slip and what is left to pay, which may be a part of the cost or more than it.
+    afterPayment: isAfterPayment && role !== "newCharges",
+    otherWords: !isPlain,
+    final: concepts.has("final") || (role === "total" && concepts.has("due")),
+    lostPoint: entry.isGuess,
+  };
+  return LABEL_WEIGHTS[role] + weigh(signs, weights.labelSigns);
+}
+
+/** A till may take a gift card off before it prints any total. The goods then cost what is left plus the card. */
+function costBeforePrepayments(entries: Entry[], items: ItemSums): Candidate | undefined {
+  const prepayments = withRole(entries, "prepaid");
+  const [first] = prepayments;
+  const left = first && withRole(entries, "total", "due").find(({ at }) => at > first.at);
+  if (!left) return;
+  const cents = sizeOf(left) + sumCents(prepayments.filter(({ at }) => at < left.at).map(sizeOf));
+  const isSumOfItems = items.addingTo(cents) && !items.addingTo(sizeOf(left));
+  return isSumOfItems ? { cents, entries: [left], weight: LABEL_WEIGHTS.due } : undefined;
 }
 
 /** The amounts that could be the total, each once, best label first. */
-export function findCandidates(entries: Entry[]): Candidate[] {
+export function findCandidates(entries: Entry[], items: ItemSums): Candidate[] {
   const byAmount = new Map<number, Candidate>();
   const add = (cents: number, entry: Entry, weight: number) => {
     const candidate = byAmount.get(cents) ?? { cents, entries: [], weight: 0 };
@@ -39,14 +69,18 @@ export function findCandidates(entries: Entry[]): Candidate[] {
   };
   let isAfterPayment = false;
   for (const entry of entries) {
-    const weight = weightOf(entry, isAfterPayment);
     if (entry.isGuess && (entry.role !== "total" || !entry.isPlain)) continue;
+    const weight = weightOf(entry, isAfterPayment);
     // Zero is a paid invoice's balance, unless it is all that was charged.
-    if (weight > 0 && (entry.cents || (entry.role === "total" && !entry.concepts.has("due")))) {
-      add(sizeOf(entry), entry, !entry.cents ? 1 : entry.isGuess ? weight - 2 : weight);
-      if (weight > WEIGHTS.payment) for (const cents of entry.alternatives) add(Math.abs(cents), entry, weight - 2);
+    const mayBeZero = entry.role === "total" && !entry.concepts.has("due");
+    if (weight > 0 && entry.cents) add(sizeOf(entry), entry, weight);
+    else if (weight > 0 && mayBeZero) add(0, entry, LABEL_WEIGHTS.zero);
+    if (weight > LABEL_WEIGHTS.payment && entry.cents) {
+      for (const cents of entry.alternatives) add(Math.abs(cents), entry, weight + weights.labelSigns.lostPoint);
     }
     isAfterPayment ||= (entry.role === "payment" || entry.role === "prepaid") && entry.isPlain && !entry.isGuess;
   }
+  const cost = costBeforePrepayments(entries, items);
+  if (cost) add(cost.cents, cost.entries[0]!, cost.weight);
   return [...byAmount.values()].sort((a, b) => b.weight - a.weight || b.cents - a.cents).slice(0, MAX_CANDIDATES);
 }

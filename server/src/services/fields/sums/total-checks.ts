@@ -2,11 +2,12 @@ import { sumCents } from "@tax-receipts/core";
 import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
 import type { Charge } from "./item-sums";
-import { WEIGHTS, type Candidate } from "./total-candidates";
+import { LABEL_WEIGHTS, type Candidate } from "./total-candidates";
 
 const MAX_STEPS = 7;
 const MAX_PAYMENTS = 6;
 const MAX_ROUNDING_CENTS = 4;
+const SUGGESTED_TIP = /\d ?%.*(?:tip|grat)|(?:tip|grat).*\d ?%|suggest/i;
 const SUM_ROLES = ["subtotal", "total", "newCharges", "due", "payment"];
 
 /** What a line under a subtotal may do to it. Tax may be in it already, and OCR may have lost a minus. */
@@ -22,7 +23,10 @@ function effectsOf(entry: Entry): number[] {
 /** Pairs of sums where the later is the earlier with the tax, fees, discounts and rounding printed between them. */
 export function findSteps(entries: Entry[]): { from: number; to: number }[] {
   return entries.flatMap((start, index) => {
-    if (!SUM_ROLES.includes(start.role) || start.concepts.has("cash") || !start.cents) return [];
+    // Just above the tax stands the subtotal, whatever it is called.
+    const isAboveTax =
+      (start.role === "item" || start.concepts.has("count")) && entries[index + 1]?.concepts.has("tax");
+    if (!(SUM_ROLES.includes(start.role) || isAboveTax) || start.concepts.has("cash") || !start.cents) return [];
     const from = sizeOf(start);
     let [reachable, previous] = [[from], start];
     for (const entry of entries.slice(index + 1, index + 1 + MAX_STEPS)) {
@@ -48,10 +52,11 @@ export function paidAmounts(entries: Entry[]): Set<number> {
       .filter(Boolean)
       .slice(0, MAX_PAYMENTS);
   const payments = sizes("payment", "prepaid");
-  const [change = 0] = sizes("change");
+  // Change that lost its decimal point is still change.
+  const change = sizes("change")[0] ?? sizeOf(entries.find(({ role }) => role === "change") ?? { cents: 0 });
   const [cashOut = 0] = sizes("cashOut");
   const handedOver = [...sizes("payment"), ...payments.map((_, index) => sumCents(payments.slice(0, index + 1)))];
-  const backs = change || cashOut ? [change, cashOut, change + cashOut].filter(Boolean) : [0];
+  const backs = [change, change + cashOut];
   return new Set(handedOver.flatMap((paid) => backs.map((back) => paid - back)).filter((cents) => cents > 0));
 }
 
@@ -67,7 +72,7 @@ export function taxAgrees(taxes: Entry[], totalCents: number): boolean {
   );
 }
 
-/** The amount is another candidate plus cash out or arrears, or less a gift card. None changes what the goods cost. */
+/** The amount is another candidate plus change, cash out or arrears, or less a gift card. None changes what the goods cost. */
 export function isAfterOtherMoney(
   entries: Entry[],
   { cents, entries: printed }: Candidate,
@@ -78,19 +83,16 @@ export function isAfterOtherMoney(
   const isCost = (sums: number[], minWeight: number) =>
     candidates.some((other) => other.cents !== cents && other.weight >= minWeight && sums.includes(other.cents));
   const arrears = withRole(above, "aside").filter(({ concepts }) => concepts.has("due") || concepts.has("balance"));
+  const prepayments = withRole(above, "prepaid").map(sizeOf);
+  const lessHandedBack = withRole(entries, "cashOut", "change").map((entry) => cents - sizeOf(entry));
+  const plusPrepaid = [...prepayments, sumCents(prepayments)].map((prepaid) => cents + prepaid);
+  const lessArrears = arrears.map((entry) => cents - entry.cents);
+  // What the payments come to, after change, is the cost even if the change happens to reach another sum.
+  const wasHandedOver = !paidAmounts(entries).has(cents) || withRole(entries, "cashOut").length > 0;
   return (
-    isCost(
-      withRole(entries, "cashOut").map((entry) => cents - sizeOf(entry)),
-      WEIGHTS.subtotal,
-    ) ||
-    isCost(
-      withRole(above, "prepaid").map((entry) => cents + sizeOf(entry)),
-      WEIGHTS.subtotal,
-    ) ||
-    isCost(
-      arrears.map((entry) => cents - entry.cents),
-      WEIGHTS.due,
-    )
+    (wasHandedOver && isCost(lessHandedBack, LABEL_WEIGHTS.subtotal)) ||
+    (printed[0]?.role !== "newCharges" && isCost(plusPrepaid, LABEL_WEIGHTS.subtotal)) ||
+    isCost(lessArrears, LABEL_WEIGHTS.due)
   );
 }
 
@@ -103,7 +105,8 @@ export function hasLooseEnd(entries: Entry[], { cents, entries: printed }: Candi
     if (entry.role === "prepaid") return printed.every(({ at }) => at > entry.at);
     if (entry.at <= lastAt || counted.has(entry)) return false;
     if (entry.role === "rounding") return cents % 5 !== 0;
-    if (entry.role === "item") return entry.concepts.has("fee") && sizeOf(entry) < cents;
+    if (entry.role === "item")
+      return entry.concepts.has("fee") && sizeOf(entry) < cents && !SUGGESTED_TIP.test(entry.line.text);
     // Once the items add up, a "Safety net total" further down is something else.
     const isTotal = ["total", "due"].includes(entry.role) && (entry.isPlain || !counted.size);
     return isTotal && sizeOf(entry) > cents && sizeOf(entry) !== cents + cashOut;

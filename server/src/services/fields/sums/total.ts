@@ -1,7 +1,10 @@
+import weights from "../../../../data/reading/total-weights.json";
+import { isShaky } from "../text/lines";
 import { best } from "../text/words";
+import { ranked, weigh, type Signs, type Verdict } from "../weighing";
 import { sizeOf, withRole, type Entry } from "./entries";
 import { purchases, type Charge, type ItemSums } from "./item-sums";
-import { findCandidates, WEIGHTS, type Candidate } from "./total-candidates";
+import { findCandidates, LABEL_WEIGHTS, type Candidate } from "./total-candidates";
 import { findSteps, hasLooseEnd, isAfterOtherMoney, paidAmounts, taxAgrees } from "./total-checks";
 
 export interface Total extends Candidate {
@@ -10,99 +13,120 @@ export interface Total extends Candidate {
   /** How many of the receipt's own sums agree with it. */
   witnesses: number;
   isDoubtful: boolean;
+  runnerUp: Candidate | undefined;
+  /** What was considered, likeliest first. */
+  verdicts: Verdict[];
 }
 
-interface Judged extends Omit<Total, "isDoubtful"> {
-  checks: Record<"items" | "steps" | "payments" | "tax" | "repeated", boolean>;
-  /** How many sums could be made, and came to something else. */
-  failures: number;
-  omitsItems: boolean;
+interface WeighedTotal extends Pick<Total, keyof Candidate | "charges" | "witnesses"> {
+  signs: Signs<keyof typeof weights.signs>;
   score: number;
+  /** The sums that could be made, and came to something else. */
+  fails: Record<"payments" | "items" | "subtotal", boolean>;
+  omitsItems: boolean;
 }
 
-const WITNESS_SCORE = 2;
-const RULED_OUT_SCORE = -10;
 const CLEAR_LEAD = 1.5;
 
-function judge(entries: Entry[], items: ItemSums): Judged[] {
-  const candidates = findCandidates(entries);
+const countOf = (facts: Record<string, boolean>) => Object.values(facts).filter(Boolean).length;
+
+function weighTotals(entries: Entry[], items: ItemSums): WeighedTotal[] {
+  const candidates = findCandidates(entries, items);
   const steps = findSteps(entries);
   const paid = paidAmounts(entries);
   const taxes = withRole(entries, "tax");
-  const taxCents = sizeOf(
-    best(
-      taxes.filter((tax) => tax.cents),
-      (tax) => -sizeOf(tax),
-    ) ?? { cents: 0 },
-  );
+  const smallestTax = best(taxes.map(sizeOf).filter(Boolean), (cents) => -cents) ?? 0;
   const subtotals = withRole(entries, "subtotal").map(sizeOf);
   const hasChange = withRole(entries, "change").some(({ cents }) => cents);
-  const largest = best(
-    candidates.filter(({ weight }) => weight > WEIGHTS.due),
-    ({ cents }) => cents,
-  );
+  const namedTotals = candidates.filter(({ weight }) => weight > LABEL_WEIGHTS.due);
+  const largest = best(namedTotals, ({ cents }) => cents);
 
   return candidates.map((candidate) => {
     const { cents, weight } = candidate;
     const printed = candidate.entries.filter((entry) => entry.role !== "item" && sizeOf(entry) === cents);
     const asSum = printed.filter(({ role }) => role !== "payment");
     const isOnlyCharge = items.listed.length === 1 && items.listed[0]?.cents === cents;
-    const charges = weight > WEIGHTS.unnamed || isOnlyCharge ? items.addingTo(cents) : undefined;
+    const charges = weight > LABEL_WEIGHTS.unnamed || isOnlyCharge ? items.addingTo(cents) : undefined;
+    const hasMostItems = !!charges && charges.length * 2 >= items.listed.length;
     const checks = {
-      items:
-        !!charges && charges.length * 2 >= items.listed.length && !charges.some(({ entry }) => printed.includes(entry)),
+      items: hasMostItems && !charges.some(({ entry }) => printed.includes(entry)),
       steps: steps.some(({ to }) => to === cents),
       // A payment cannot vouch for itself.
       payments: paid.has(cents) && (printed.length !== 1 || asSum.length === 1),
       tax: taxAgrees(taxes, cents),
       repeated: asSum.length > 1,
     };
-    const witnesses = Object.values(checks).filter(Boolean).length;
-    const failures = [
-      paid.size > 0 && !paid.has(cents),
-      items.listed.length > 0 && !checks.items,
-      subtotals.length > 0 && !subtotals.includes(cents) && !checks.steps && !checks.items,
-    ].filter(Boolean).length;
-    const isOnTheWay = steps.some(
-      ({ from, to }) => from === cents && !steps.some((back) => back.from === to && back.to === from),
-    );
-    const lacksTax = taxCents > cents || (taxCents > 0 && asSum.some(({ concepts }) => concepts.has("excluding")));
-    const score =
-      weight -
-      WITNESS_SCORE * Number(lacksTax) +
-      WITNESS_SCORE * (witnesses + Number(checks.payments && hasChange)) +
-      Number(candidate === largest) +
-      (isOnTheWay || isAfterOtherMoney(entries, candidate, candidates) ? RULED_OUT_SCORE : 0);
-    const omitsItems = purchases(charges ?? []) < purchases(items.listed);
-    return { ...candidate, charges, omitsItems, checks, witnesses, failures, score };
+    const leadsBack = (to: number) => steps.some((back) => back.from === to && back.to === cents);
+    const isBeforeTax = smallestTax > 0 && asSum.some(({ concepts }) => concepts.has("excluding"));
+    const signs = {
+      label: weight,
+      ...checks,
+      leavesChange: checks.payments && hasChange,
+      largest: candidate === largest,
+      lacksTax: smallestTax > cents || isBeforeTax,
+      onTheWay: steps.some(({ from, to }) => from === cents && !leadsBack(to)),
+      afterOtherMoney: isAfterOtherMoney(entries, candidate, candidates),
+    };
+    return {
+      ...candidate,
+      charges,
+      signs,
+      score: weigh(signs, weights.signs),
+      witnesses: countOf(checks),
+      fails: {
+        payments: paid.size > 0 && !paid.has(cents),
+        items: items.listed.length > 0 && !checks.items,
+        subtotal: subtotals.length > 0 && !subtotals.includes(cents) && !checks.steps && !checks.items,
+      },
+      omitsItems: purchases(charges ?? []) < purchases(items.listed),
+    };
   });
 }
 
-/** Exact text needs only a clear label. A scan needs the receipt's arithmetic too. */
-function isSure(entries: Entry[], total: Judged): boolean {
-  const { cents, weight, checks, witnesses, failures } = total;
-  const wasPaid = weight === WEIGHTS.payment || total.entries.some(({ role }) => role === "payment");
-  const isProven = checks.items && checks.tax && !failures;
-  const isNamed = weight > WEIGHTS.payment || checks.payments || (wasPaid && witnesses > 0) || isProven;
-  if (total.entries.some(({ line }) => line.isExact)) {
-    const isOnlyAmount = entries.every((entry) => sizeOf(entry) === cents || entry.isInProse || entry.role === "tax");
-    const isSumOfAll = checks.items && !failures && !total.omitsItems;
-    return (isNamed || isOnlyAmount || isSumOfAll) && (failures < 2 || witnesses > 0);
-  }
-  // GST pins a total down only to within a few cents, and some of the items may add up by chance.
-  const isBorneOut = witnesses > Number(checks.tax) + Number(checks.items && total.omitsItems) && witnesses > failures;
-  return (
-    isNamed &&
-    isBorneOut &&
-    total.entries.some(({ isGuess }) => !isGuess) &&
-    !hasLooseEnd(entries, total, total.charges)
-  );
+/** A label or a payment says that it is the total, or the items and the GST both do. */
+function isNamed({ weight, entries, signs, witnesses, fails }: WeighedTotal): boolean {
+  const wasPaid = weight === LABEL_WEIGHTS.payment || entries.some(({ role }) => role === "payment");
+  const isProven = !!signs.items && !!signs.tax && countOf(fails) === 0;
+  return weight > LABEL_WEIGHTS.payment || !!signs.payments || (wasPaid && witnesses > 0) || isProven;
 }
 
-/** Chooses the printed amount that its label and the receipt's own arithmetic best bear out. */
+/** Exact text needs only a clear label. */
+function isSureInText(entries: Entry[], total: WeighedTotal): boolean {
+  const failures = countOf(total.fails);
+  const isOnlyAmount = entries.every(
+    (entry) => sizeOf(entry) === total.cents || entry.isInProse || entry.role === "tax",
+  );
+  const isSumOfAll = total.signs.items && !failures && !total.omitsItems;
+  return !!(isNamed(total) || isOnlyAmount || isSumOfAll) && (failures < 2 || total.witnesses > 0);
+}
+
+/** A scan's digits need the receipt's arithmetic too, unless it has none and they were read cleanly. */
+function isSureInScan(entries: Entry[], total: WeighedTotal): boolean {
+  const { signs, fails } = total;
+  // GST pins a total down only to within a few cents, and some of the items may add up by chance.
+  const proofs = total.witnesses - Number(signs.tax) - Number(!!signs.items && total.omitsItems);
+  // One misread item spoils their sum, which says little against a total that other sums reach to the cent.
+  const objections = Number(fails.payments) + Number(fails.subtotal && !signs.payments);
+  const isClean = total.entries.some(
+    (entry) =>
+      sizeOf(entry) === total.cents && !isShaky(entry.cell) && (signs.items || entry.alternatives.length === 0),
+  );
+  const isBorneOut = proofs > objections || (isClean && countOf(fails) === 0);
+  const isPrinted = !!signs.leavesChange || total.entries.some(({ isGuess }) => !isGuess);
+  return isNamed(total) && isBorneOut && isPrinted && !hasLooseEnd(entries, total, total.charges);
+}
+
+/** Chooses the amount that its label and the receipt's own arithmetic best bear out. */
 export function findTotal(entries: Entry[], items: ItemSums): Total | null {
-  const [winner, rival] = judge(entries, items).sort((a, b) => b.score - a.score);
-  if (!winner || (winner.weight <= WEIGHTS.unnamed && rival && !winner.witnesses)) return null;
+  const all = ranked(weighTotals(entries, items));
+  const [winner, rival] = all;
+  if (!winner || (winner.weight <= LABEL_WEIGHTS.unnamed && rival && !winner.witnesses)) return null;
   const isContested = !!rival && winner.score - rival.score < CLEAR_LEAD;
-  return { ...winner, isDoubtful: isContested || !isSure(entries, winner) };
+  const isSure = winner.entries.some(({ line }) => line.isExact) ? isSureInText : isSureInScan;
+  return {
+    ...winner,
+    isDoubtful: isContested || !isSure(entries, winner),
+    runnerUp: all.slice(1).find(({ weight }) => weight > LABEL_WEIGHTS.unnamed),
+    verdicts: all.map(({ cents, signs, score }) => ({ value: cents, signs, score })),
+  };
 }

@@ -30,6 +30,10 @@ const PRICE_WITH_TAX_MARK = /^(\$\d+\.\d\d|\d+\.(?!00)\d\d) ?%$/;
 const SPACED_CAPITALS = /(?<!\S)(?:[A-Z] ){3,}[A-Z](?![A-Za-z])/g;
 const WORD_WITH_ZEROS = /(?<![\w.$])(?=0?[a-z]0*[a-z])[a-z0]+(?![\w.%])/gi;
 
+const SPACED_POINT = /(?<=\d)(?: ?\. | \.|, )(?=\d\d(?![\d:/.]| [a-z]{3}))/gi;
+const MONTH_AND_DAY =
+  /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:t|\w*(?:ary|ch|il|e|y|ust|ber))?\.? ?\d\d?$/i;
+
 const tidied = (text: string) =>
   text
     .slice(0, MAX_CELL_LENGTH)
@@ -50,10 +54,16 @@ const withLettersMended = (text: string) =>
 
 const withDigitsMended = (text: string) =>
   text
+    .replace(/(?<=\d[/-]2)[QCDU](?=[12]\d(?!\d))/g, "0")
     .replace(/(?<=RM|\$)O(?=\.\d)/g, "0")
     .replace(/(?<![a-wyzA-Z$])S(?=[\d,]+\.\d\d)/g, "$")
     .replace(NUMBER_WITH_SLIPS, (run) => (/\d/.test(run) ? run.replace(/o/gi, "0").replace(/[Il]/g, "1") : run))
-    .replace(/(?<=\d)(?: ?\. | \.|, )(?=\d\d(?![\d:/.]| [a-z]{3}))/gi, ".");
+    .replace(SPACED_POINT, (point, at: number, all: string) => (MONTH_AND_DAY.test(all.slice(0, at)) ? point : "."));
+
+/** Below this, OCR's digit is wrong often enough to be worth a check. */
+const SURE_DIGIT = 0.8;
+
+export const isShaky = ({ weakestDigit = 1 }: TextCell) => weakestDigit < SURE_DIGIT;
 
 export function toLines(rows: TextRow[]): Line[] {
   return rows.flatMap(({ cells: printed, ...place }, row) => {

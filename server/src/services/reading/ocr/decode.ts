@@ -2,6 +2,8 @@ export interface LineReading {
   text: string;
   /** The mean of the characters' probabilities. */
   confidence: number;
+  /** The confidence of its least sure digit, which the mean hides. */
+  weakestDigit: number;
 }
 
 // The model was trained mostly on Chinese. It is shy of these marks, so they count from a lower probability.
@@ -28,6 +30,7 @@ export function decodeLine(probabilities: Float32Array, alphabet: string[]): Lin
   const space = alphabet.length - 1;
   const [dollar, point, ampersand] = [alphabet.indexOf("$"), alphabet.indexOf("."), alphabet.indexOf("&")];
   const scores: number[] = [];
+  const letters: string[] = [];
   let text = "";
   let previous = 0;
   let spaceDue = false;
@@ -46,9 +49,14 @@ export function decodeLine(probabilities: Float32Array, alphabet: string[]): Lin
     } else {
       text += (spaceDue && text ? " " : "") + alphabet[best];
       scores.push(step[best]!);
+      letters.push(alphabet[best]!);
       spaceDue = false;
     }
     previous = best;
   }
-  return { text: tidy(text), confidence: scores.reduce((a, b) => a + b, 0) / (scores.length || 1) };
+  return {
+    text: tidy(text),
+    confidence: scores.reduce((a, b) => a + b, 0) / (scores.length || 1),
+    weakestDigit: Math.min(1, ...scores.filter((_, index) => /\d/.test(letters[index]!))),
+  };
 }

@@ -1,0 +1,100 @@
+import words from "../../../../data/reading/parties.json";
+import { findAmounts } from "../text/amounts";
+import { neighbour, type Line, type Spot } from "../text/lines";
+import { phrase, squashed } from "../text/words";
+import type { MailHeader } from "../types";
+import { domainsIn, type Domain } from "./domains";
+import { SELLER_BY_DOMAIN } from "./large-sellers";
+import { introducedNameIn, isNameEnding, LEGAL_FORM, nameIn, TRADE, tradingNameIn } from "./names";
+import { payeeIn } from "./sides";
+
+export interface NameCandidate {
+  name: string;
+  /** How the document gives it. A `printed` name stands on its own, and a `wrapped` one on two lines. */
+  origin: "printed" | "wrapped" | "tradingAs" | "introduced" | "payee" | "domain" | "mailSender" | "mailSubject";
+  spot?: Spot;
+}
+
+const MAIL_ROBOT = new RegExp(`${phrase(words.mailRobots)}| via .*|<.*|\\S*@.*|"`, "gi");
+const SURVEY_SITE = /survey|feedback|listens|^tell(?:us|the)|^talkto/;
+const BREAKS_OFF = /\b(?:and|of|the)$/i;
+const MAX_WORDS_IN_DOMAIN = 5;
+
+/** Two cells, one above the other, as one name: when the first breaks off, or both are one large heading. */
+function joined(upper: Spot | undefined, lower: Spot | undefined, bodyHeight: number): string | null {
+  if (!upper || !lower || findAmounts(lower.line.text, true).length > 0) return null;
+  const [start, end] = [nameIn(upper.cell.text), nameIn(lower.cell.text)];
+  if (!start || !end || LEGAL_FORM.test(start)) return null;
+  if (upper.cell.text.endsWith("&") || lower.cell.text.startsWith("&")) return `${start} & ${end}`;
+
+  const mismatch = Math.abs(upper.cell.height / lower.cell.height - 1);
+  const isLarge = mismatch < 0.13 && lower.cell.height > 1.45 * bodyHeight;
+  const isOneHeading = isLarge && lower.cell.confidence > 0.9 && !/[,\d]/.test(end) && !LEGAL_FORM.test(end);
+  const runsOn = isNameEnding(end) || BREAKS_OFF.test(start) || end.startsWith("(");
+  const isAlike = mismatch < 0.5 && lower.line.cells.length === upper.line.cells.length;
+  const isLogoAndTrade =
+    !start.includes(" ") && !TRADE.test(start) && isNameEnding(end) && lower.line.cells.length === 1;
+  return isOneHeading || isLogoAndTrade || (runsOn && (isAlike || LEGAL_FORM.test(end))) ? `${start} ${end}` : null;
+}
+
+function printedName(lines: Line[], spot: Spot, bodyHeight: number): NameCandidate | null {
+  const { text } = spot.cell;
+  const tradingName = tradingNameIn(text);
+  if (tradingName) return { name: tradingName, origin: "tradingAs", spot };
+  // The sentence may break before the name: "Thanks for dining with us at".
+  const nextText = / (?:at|from|to|with)$/i.test(text) ? neighbour(lines, spot, 1)?.cell.text : undefined;
+  const introducedName = introducedNameIn(nextText ? `${text} ${nextText}` : text);
+  if (introducedName) return { name: introducedName, origin: "introduced", spot };
+  const payee = nameIn(payeeIn(lines, spot) ?? "");
+  if (payee) return { name: payee, origin: "payee", spot };
+  const name = nameIn(text);
+  if (!name) return null;
+  const wrapped =
+    joined(neighbour(lines, spot, -1), spot, bodyHeight) ?? joined(spot, neighbour(lines, spot, 1), bodyHeight);
+  return wrapped ? { name: wrapped, origin: "wrapped", spot } : { name, origin: "printed", spot };
+}
+
+/** The name behind a domain: a large seller's, else the words of the document that spell it, else the label itself. */
+function nameOfDomain({ name, label }: Domain, texts: string[]): string {
+  const listed = SELLER_BY_DOMAIN.get(name);
+  if (listed) return listed;
+  const wanted = squashed(label);
+  for (const text of texts.filter((text) => squashed(text).includes(wanted))) {
+    const parts = text.split(" ");
+    const runs = parts.flatMap((_, from) =>
+      Array.from({ length: MAX_WORDS_IN_DOMAIN }, (_, more) => parts.slice(from, from + more + 1).join(" ")),
+    );
+    const spelled = runs.find((run) => /^[\p{Lu}\d]/u.test(run) && squashed(run) === wanted);
+    if (spelled) return spelled.replace(/\W+$/, "");
+  }
+  return label.replaceAll("-", " ").replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+}
+
+function mailNames({ sender, subject }: MailHeader): NameCandidate[] {
+  // A payment service sends "Your receipt from …" on behalf of the shop.
+  const [inSubject, inSender] = [introducedNameIn(subject), nameIn(sender.replace(MAIL_ROBOT, ""))];
+  return [
+    ...(inSubject ? [{ name: inSubject, origin: "mailSubject" as const }] : []),
+    ...(inSender ? [{ name: inSender, origin: "mailSender" as const }] : []),
+  ];
+}
+
+/** Everything that could be the seller's name. */
+export function findNameCandidates(
+  page: { lines: Line[]; spots: Spot[]; bodyHeight: number; domains: (Domain & { spot?: Spot })[] },
+  mail: MailHeader | null,
+): NameCandidate[] {
+  const texts = page.spots.map(({ cell }) => cell.text).filter((text) => domainsIn(text).length === 0);
+  const firstMentions = page.domains.filter(
+    ({ name }, index) => page.domains.findIndex((other) => other.name === name) === index && !SURVEY_SITE.test(name),
+  );
+  return [
+    ...page.spots.flatMap((spot) => printedName(page.lines, spot, page.bodyHeight) ?? []),
+    ...(mail ? mailNames(mail) : []),
+    ...firstMentions.map((domain) => ({
+      name: nameOfDomain(domain, texts),
+      origin: "domain" as const,
+      spot: domain.spot,
+    })),
+  ];
+}
