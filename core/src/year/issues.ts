@@ -29,8 +29,11 @@ function refundIssues(books: LinkedBooks, fy: number): YearIssue[] {
   });
 }
 
-function duplicateIssues(books: LinkedBooks, inYear: Set<string>): YearIssue[] {
-  const groups = [...new Set(books.copies.values())].filter((group) => group.some(({ id }) => inYear.has(id)));
+function duplicateIssues(books: LinkedBooks, fy: number, accepted: Claim[]): YearIssue[] {
+  const laterYears = new Set(accepted.filter(({ assets }) => assets.length).map(({ document }) => document?.id));
+  const groups = [...new Set(books.copies.values())].filter((group) =>
+    group.some((one) => one.fy === fy || laterYears.has(one.id)),
+  );
   return groups.map((group) => ({
     code: "duplicate",
     message: "These look like one purchase, so it is counted once. If you bought it again, say so on the later one.",
@@ -59,7 +62,8 @@ function documentIssues(document: Document): YearIssue[] {
   const issues: YearIssue[] = [];
   const documentIds = [document.id];
   if (hasUnsureFigures(document)) {
-    const message = "A claim rests on a total, date or lines that we could not be sure of. Check them against the receipt.";
+    const message =
+      "A claim rests on a total, date or lines that we could not be sure of. Check them against the receipt.";
     issues.push({ code: "unsure-figures", message, documentIds });
   }
   if (document.readKind === "bank-statement") {
@@ -76,7 +80,9 @@ function documentIssues(document: Document): YearIssue[] {
 
 function claimIssues({ id, document, recordIds, notes, gainCents, label }: Claim): YearIssue[] {
   if (!notes.length && !gainCents) return [];
-  const about = document ? { documentIds: [document.id], deductionIds: [id] } : { documentIds: [], recordId: recordIds[0] };
+  const about = document
+    ? { documentIds: [document.id], deductionIds: [id] }
+    : { documentIds: [], recordId: recordIds[0] };
   const issues = notes.flatMap(({ code, text }): YearIssue[] =>
     code === "rule-change" || code === "which-vehicle" ? [{ code, message: text, ...about }] : [],
   );
@@ -98,9 +104,17 @@ function vehicleIssues({ fy, vehicles, accepted }: Priced, trips: Trip[]): YearI
     const costs = documentsOf(accepted.filter((claim) => claim.vehicle === vehicle));
     const lacks = logbookStanding(vehicle, trips)?.lacks;
     if (lacks && method !== "km") {
-      issues.push({ code: "unfinished-logbook", message: `The logbook for ${vehicle.name} is not finished. ${lacks}`, ...about });
+      issues.push({
+        code: "unfinished-logbook",
+        message: `The logbook for ${vehicle.name} is not finished. ${lacks}`,
+        ...about,
+      });
     } else if (method !== "km" && sharePct === null && costs.length) {
-      issues.push({ code: "no-logbook", message: `Give ${vehicle.name} a work share, so that its costs count.`, ...about });
+      issues.push({
+        code: "no-logbook",
+        message: `Give ${vehicle.name} a work share, so that its costs count.`,
+        ...about,
+      });
     }
     if (vehicle.isCar && km > 0 && kmCents === null) {
       const message = `This version has no cents per kilometre rate for ${fySpan(fy)}, so trips add nothing yet.`;
@@ -126,14 +140,16 @@ function diaryIssues({ fy, home, accepted }: Priced, hasHomeBill: boolean): Year
 
 export function issuesOf(books: LinkedBooks, year: Priced, trips: Trip[]): YearIssue[] {
   const { fy, accepted } = year;
-  const counted = new Set(accepted.flatMap(({ document, deductibleCents }) => (document && deductibleCents ? document : [])));
-  const ofYear = books.documents.filter((document) => document.fy === fy);
-  const touched = new Set([...ofYear, ...counted].map(({ id }) => id));
-  const hasHomeBill = ofYear.some(({ things }) => things?.some(({ role }) => role === "home-cost"));
+  const counted = new Set(
+    accepted.flatMap(({ document, deductibleCents }) => (document && deductibleCents ? document : [])),
+  );
+  const hasHomeBill = books.documents.some(
+    (one) => one.fy === fy && one.things?.some(({ role }) => role === "home-cost"),
+  );
   return [
     ...accepted.flatMap(claimIssues),
     ...refundIssues(books, fy),
-    ...duplicateIssues(books, touched),
+    ...duplicateIssues(books, fy, accepted),
     ...setIssues(books, fy),
     ...[...counted].flatMap(documentIssues),
     ...vehicleIssues(year, trips),

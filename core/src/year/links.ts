@@ -1,6 +1,7 @@
 // What a user's documents mean for each other, in whatever year.
 import type { Links } from "../claims/parts";
 import { priceDocument } from "../claims/pricing";
+import { compareText } from "../compare-text";
 import { fyStart } from "../financial-year";
 import type { Document } from "../schemas/document";
 import { recordsOfKind } from "../schemas/record";
@@ -27,7 +28,7 @@ function copiesAmong(documents: Document[]): Map<string, Document[]> {
   const later = documents.filter((one) => one.duplicateOf && !one.isSecondPurchase);
   if (!later.length) return copies;
   const byId = new Map(documents.map((document) => [document.id, document]));
-  for (const copy of later.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1))) {
+  for (const copy of later.sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id))) {
     const first = byId.get(copy.duplicateOf ?? "");
     if (!first || first.isRefund !== copy.isRefund) continue;
     const group = copies.get(first.id) ?? [first];
@@ -43,10 +44,10 @@ function link({ documents: all, records }: Books): LinkedBooks {
   const documents = all.filter(({ deleted }) => !deleted);
   const links = new Map<string, Links>();
   const copies = copiesAmong(documents);
-  // What holds for one copy of a purchase holds for the others.
   const addLinks = (id: string, added: Links) => links.set(id, { ...links.get(id), ...added });
+  // Copies are one purchase, for which the claimed one stands.
   const standIn = (group: Document[]) => group.find(mayBeClaimed) ?? group[0];
-  const originals = documents.filter((one) => standIn(copies.get(one.id) ?? [one]) === one);
+  const originals = documents.filter((one) => !copies.has(one.id) || standIn(copies.get(one.id) ?? []) === one);
 
   const { matches, refunds } = matchRefunds(originals);
   for (const [id, ofPurchase] of refunds) addLinks(id, { refunds: ofPurchase });
@@ -85,8 +86,16 @@ export function linkBooks(books: Books): LinkedBooks {
   return linked;
 }
 
+const repriced = new WeakMap<Document, Map<string, Document>>();
+
 /** The document with the figures that its links give it, and with its assets' years up to `throughFy`. */
 export function linkedDocument({ links }: LinkedBooks, document: Document, throughFy: number): Document {
   const own = links.get(document.id);
-  return own ? priceDocument(document, fyStart(throughFy), own) : document;
+  if (!own) return document;
+  // A change to one document leaves nearly all links as they were.
+  const key = JSON.stringify([throughFy, own.refunds, [...(own.identicalLineIds ?? [])], [...(own.vehicles ?? [])]]);
+  const versions = repriced.get(document) ?? new Map<string, Document>();
+  const linked = versions.get(key) ?? priceDocument(document, fyStart(throughFy), own);
+  repriced.set(document, versions.set(key, linked));
+  return linked;
 }

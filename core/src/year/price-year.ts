@@ -1,6 +1,7 @@
 // The one place where a year is priced. Every total that a user sees or lodges is this function's result.
 import { awaitsDecision, hasUnsureFigures, isClaim } from "../claims/standing";
 import { isPurchase } from "../claims/permissions";
+import { compareText } from "../compare-text";
 import { sumCents } from "../money";
 import { ratesFor } from "../rates";
 import { choicesFor } from "../records/ids";
@@ -26,13 +27,11 @@ function equipmentClaims({ records }: Books, garage: Garage): Claim[] {
   });
 }
 
-function inReturnOrder(claims: Claim[]): Claim[] {
-  const keyed = claims.map((claim) => ({
-    claim,
-    key: `${CLAIM_CATEGORIES.indexOf(claim.category)} ${claim.date ?? "~"} ${claim.id}`,
-  }));
-  return keyed.sort((a, b) => (a.key < b.key ? -1 : 1)).map(({ claim }) => claim);
-}
+/** Undated claims come last under their label. */
+const inReturnOrder = (a: Claim, b: Claim) =>
+  (a.category === b.category ? 0 : CLAIM_CATEGORIES.indexOf(a.category) - CLAIM_CATEGORIES.indexOf(b.category)) ||
+  compareText(a.date ?? "~", b.date ?? "~") ||
+  compareText(a.id, b.id);
 
 function standardFor(lodged: Claim[], fy: number): Year["standard"] {
   const work = lodged.filter(({ category }) => category !== "gifts" && category !== "D10");
@@ -45,7 +44,8 @@ function standardFor(lodged: Claim[], fy: number): Year["standard"] {
 }
 
 function waitsIn(document: Document, fy: number): boolean {
-  const waits = (one: Deduction) => one.fy === fy && (awaitsDecision(one) || (isClaim(one) && hasUnsureFigures(document)));
+  const waits = (one: Deduction) =>
+    one.fy === fy && (awaitsDecision(one) || (isClaim(one) && hasUnsureFigures(document)));
   return document.deductions.some(waits) && isPurchase(document);
 }
 
@@ -58,12 +58,16 @@ export function priceYear(books: Books, fy: number): Year {
   const shares = new Map(owned.map((vehicle) => [vehicle.id, vehicleSharePct(vehicle, trips, choices, fy)]));
   const garage = { fy, vehicles: owned, shares };
 
-  const costs = [...receiptClaims(linked, garage, fy), ...equipmentClaims(books, garage), ...laundryClaims(records, fy)];
+  const costs = [
+    ...receiptClaims(linked, garage, fy),
+    ...equipmentClaims(books, garage),
+    ...laundryClaims(records, fy),
+  ];
   const { claims: afterCars, vehicles } = applyCarMethods(costs, records, choices, garage);
   const { claims: all, home } = applyHomeMethod(afterCars, records, choices, fy);
 
   const accepted = all.filter((claim) => claim.isAccepted);
-  const claims = inReturnOrder(accepted.filter((claim) => claim.deductibleCents > 0));
+  const claims = accepted.filter((claim) => claim.deductibleCents > 0).sort(inReturnOrder);
   const lodged = claims.filter((claim) => !claim.forBusiness);
   return {
     fy,

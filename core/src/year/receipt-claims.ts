@@ -10,6 +10,7 @@ import { formatMoney, percentOf, sumCents } from "../money";
 import { vehicleLifeYears } from "../rates";
 import type { ClaimCategory, Deduction } from "../schemas/deduction";
 import type { Document } from "../schemas/document";
+import { hasEquipment } from "./identical";
 import { RETURN_LABELS } from "./labels";
 import { type LinkedBooks, linkedDocument } from "./links";
 import { type Garage, setAside, withVehicle } from "./methods";
@@ -42,7 +43,10 @@ function notesOn(books: LinkedBooks, document: Document, deduction: Deduction, p
       notes.push({ code: "identical", text, documentIds: books.identical.get(piece.lines[0]?.id ?? "") });
     }
     if (asset && asset.costCents < piece.costCents - refundedCents) {
-      notes.push({ code: "car-limit", text: `Its cost is capped at the car limit of ${formatMoney(asset.costCents)}.` });
+      notes.push({
+        code: "car-limit",
+        text: `Its cost is capped at the car limit of ${formatMoney(asset.costCents)}.`,
+      });
     }
   }
   if (deduction.carried && deduction.baseCents === 0 && !notes.length) {
@@ -59,7 +63,10 @@ function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, g
   const { id, fy, baseCents, workUsePct, deductibleCents } = deduction;
   const first = document.locked ? undefined : firstYearOf(document, deduction);
   const counts = isPurchase(document) && !isRepaid(document, deduction);
-  const parts = first && counts ? partsIn(document, first, fy, books.links.get(document.id)) : [];
+  const links = books.links.get(document.id);
+  // Most receipts hold nothing that the year treats apart.
+  const isPlain = !links && !hasEquipment(document) && !document.things?.some(({ role }) => role);
+  const parts = first && counts && !isPlain ? partsIn(document, first, fy, links) : [];
   const assets = document.locked ? stubAssets(document, deduction) : parts.flatMap(({ asset }) => asset ?? []);
   const homeCosts = parts.filter(({ piece, asset }) => piece.thing?.role === "home-cost" && !asset);
   const gainCents = sumCents(assets.map((asset) => declineIn(asset, fy)?.gainCents ?? 0));
@@ -93,11 +100,12 @@ function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, g
 
 /** Of several documents for one purchase, the first with a claim in the year counts. */
 function unlessCopy(books: LinkedBooks, claim: Claim, document: Document, fy: number): Claim {
+  const copies = books.copies.get(document.id);
+  if (!copies) return claim;
   const isClaimed = (copy: Document) =>
     isPurchase(copy) && linkedDocument(books, copy, fy).deductions.some((one) => isClaim(one) && one.fy === fy);
-  const copies = books.copies.get(document.id);
   // A copy that was claimed at once in the year of purchase leaves no later year to another.
-  const counted = copies?.find(isClaimed) ?? copies?.find((copy) => copy.deductions.some(isClaim));
+  const counted = copies.find(isClaimed) ?? copies.find((copy) => copy.deductions.some(isClaim));
   if (!counted || counted.id === document.id) return claim;
   const text = "It looks like a purchase that you have already claimed, so it is counted once.";
   return setAside(claim, { code: "duplicate", text, documentIds: [counted.id] });
@@ -111,7 +119,8 @@ function withEarlierFigure(claim: Claim, deduction: Deduction): { claim: Claim; 
   const { earlierFigure: earlier, fy } = deduction;
   if (!earlier || earlier.category === "none" || claim.vehicle) return { claim, fy };
   const { category, deductibleCents } = earlier;
-  if (category === claim.category && deductibleCents === claim.deductibleCents && earlier.fy === fy) return { claim, fy };
+  if (category === claim.category && deductibleCents === claim.deductibleCents && earlier.fy === fy)
+    return { claim, fy };
 
   const now = claim.deductibleCents ? figureText(claim.deductibleCents, claim.category, fy) : "nothing";
   const why = claim.notes[0]?.text ?? (claim.assets.length ? "It is claimed over its effective life." : "");
@@ -124,7 +133,7 @@ function withEarlierFigure(claim: Claim, deduction: Deduction): { claim: Claim; 
 export function receiptClaims(books: LinkedBooks, garage: Garage, fy: number): Claim[] {
   const claims: Claim[] = [];
   for (const stored of books.documents) {
-    const document = stored.fy <= fy ? linkedDocument(books, stored, fy) : stored;
+    const document = linkedDocument(books, stored, fy);
     for (const deduction of document.deductions) {
       if (deduction.fy !== fy && deduction.earlierFigure?.fy !== fy) continue;
       if (deduction.category === "none" || deduction.userDecision === "rejected") continue;

@@ -3,6 +3,7 @@ import { lineCosts } from "../claims/costs";
 import { isItem } from "../claims/net-lines";
 import type { Refund } from "../claims/parts";
 import { isClaimable, isPurchase } from "../claims/permissions";
+import { compareText } from "../compare-text";
 import { effectiveDate } from "../financial-year";
 import { merchantKeyOf } from "../merchant-key";
 import { apportion, sumCents } from "../money";
@@ -38,26 +39,31 @@ interface Fit {
   strength: number;
 }
 
-function fitOf(refund: Document, purchase: Document, earlier: Refund[]): Fit {
+function fitOf(
+  refund: Document,
+  returned: ReturnType<typeof returnedLines>,
+  purchase: Document,
+  earlier: Refund[],
+): Fit {
   const cents = refund.totalCents ?? 0;
-  const costOfLines = lineCosts(purchase);
   const refundedOf = (refunds: Fit["parts"]) => sumCents(refunds.map((part) => part.cents));
   const leftCents = (purchase.totalCents ?? 0) - refundedOf(earlier);
   const parts: Fit["parts"] = [];
   const leftOn = ({ id }: LineItem) =>
-    costOfLines([id]) - refundedOf([...earlier, ...parts].filter(({ lineItemId }) => lineItemId === id));
+    lineCosts(purchase)([id]) - refundedOf([...earlier, ...parts].filter(({ lineItemId }) => lineItemId === id));
   const whole = [{ lineItemId: null, cents }];
 
   const items = purchase.lineItems.filter(isItem);
-  const returned = returnedLines(refund);
   for (const { description, cents } of returned) {
-    const scored = items.map((line) => ({ line, score: leftOn(line) > 0 ? likeness(description, line.description) : 0 }));
-    const [best] = scored.sort((a, b) => b.score - a.score);
-    if (best && best.score >= SAME_PRODUCT) parts.push({ lineItemId: best.line.id, cents });
+    const scored = items.map((line) => ({ line, score: likeness(description, line.description) }));
+    const alike = scored.filter(({ line, score }) => score >= SAME_PRODUCT && leftOn(line) > 0);
+    const [best] = alike.sort((a, b) => b.score - a.score);
+    if (best) parts.push({ lineItemId: best.line.id, cents });
   }
   const isWhole = cents >= leftCents - ROUNDING_CENTS;
   if (cents > leftCents + ROUNDING_CENTS) return { purchase, parts: whole, strength: 0 };
-  if (parts.length > 0 && parts.length === returned.length) return { purchase, parts: isWhole ? whole : parts, strength: 3 };
+  if (parts.length > 0 && parts.length === returned.length)
+    return { purchase, parts: isWhole ? whole : parts, strength: 3 };
   if (isWhole) return { purchase, parts: whole, strength: 2 };
 
   const [line, another] = items.filter((item) => item.amountCents === cents && leftOn(item) > 0);
@@ -72,15 +78,24 @@ function clearFit(fits: Fit[], refund: Document): Fit | undefined {
   const sameYear = best.filter(({ purchase }) => purchase.fy === refund.fy);
   const [latest, ...others] = sameYear.length ? sameYear : best;
   const priceOf = ({ purchase, parts }: Fit) =>
-    parts.map(({ lineItemId }) => purchase.lineItems.find(({ id }) => id === lineItemId)?.amountCents ?? purchase.totalCents);
+    parts.map(
+      ({ lineItemId }) => purchase.lineItems.find(({ id }) => id === lineItemId)?.amountCents ?? purchase.totalCents,
+    );
   const isSameBuy = (other: Fit) => strongest === 3 && latest && priceOf(other).join() === priceOf(latest).join();
   return others.every(isSameBuy) ? latest : undefined;
 }
 
-const sellerKeys = ({ abn, merchant }: Document) => [abn, merchantKeyOf(merchant)].filter((key) => key !== null);
+const knownKeys = new WeakMap<Document, string[]>();
+
+function sellerKeys(document: Document): string[] {
+  const keys =
+    knownKeys.get(document) ?? [document.abn, merchantKeyOf(document.merchant)].filter((key) => key !== null);
+  knownKeys.set(document, keys);
+  return keys;
+}
 
 const byDate = (a: Document, b: Document) =>
-  effectiveDate(a) + a.createdAt + a.id < effectiveDate(b) + b.createdAt + b.id ? -1 : 1;
+  compareText(effectiveDate(a), effectiveDate(b)) || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
 
 /** Takes documents with no copies among them. `refunds` is by the purchase's id. */
 export function matchRefunds(documents: readonly Document[]) {
@@ -103,7 +118,8 @@ export function matchRefunds(documents: readonly Document[]) {
     const fromSeller = new Set(sellerKeys(refund).flatMap((key) => bySeller.get(key) ?? []));
     const candidates = [...fromSeller].filter((one) => effectiveDate(one) <= effectiveDate(refund));
     candidates.sort(byDate).reverse();
-    const fitTo = (purchase: Document) => fitOf(refund, purchase, refunds.get(purchase.id) ?? []);
+    const returned = returnedLines(refund);
+    const fitTo = (purchase: Document) => fitOf(refund, returned, purchase, refunds.get(purchase.id) ?? []);
     const chosen = refund.refundOf ? purchases.find(({ id }) => id === refund.refundOf) : undefined;
     const fit = chosen ? fitTo(chosen) : refund.totalCents ? clearFit(candidates.map(fitTo), refund) : undefined;
     matches.push({ refund, purchase: fit?.purchase ?? null, candidates });
