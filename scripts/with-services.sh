@@ -1,6 +1,6 @@
 #!/usr/bin/env bash
 # Runs a command beside a throwaway PostgreSQL and S3 server on loopback: scripts/with-services.sh npx vitest run server
-# Needs PostgreSQL's server programs and seaweedfs (`weed`) on PATH.
+# Needs PostgreSQL's server programs and seaweedfs (`weed`) on PATH, and as root also `postfix`.
 set -euo pipefail
 
 work=$(mktemp -d)
@@ -41,5 +41,8 @@ for tries_left in $(seq 120 -1 0); do
   [ "$tries_left" != 0 ] || { tail "$work/s3.log" && exit 1; }
   sleep 0.5
 done
+
+# The mail tests start their own Postfix, which only root can do.
+if [ "$(id -u)" = 0 ]; then export TEST_POSTFIX=1; fi
 
 "$@"
