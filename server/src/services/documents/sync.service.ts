@@ -63,6 +63,8 @@ export async function changesSince({ db, epoch }: Context, account: Account, cur
   const range = { userId: account.user.id, since, until: await latestRevision(db, account.user.id) };
   const rows = await changedRows(db).execute(range);
   const records = await recordsChanged(db, range, PAGE_SIZE + 1);
+  // What changed meanwhile has moved past that revision, and a listing is not whole without it.
+  const changedMeanwhile = (await latestRevision(db, account.user.id)) > range.until;
   const revisions = [...rows, ...records].map(({ revision }) => revision).sort((a, b) => a - b);
   const last = revisions.slice(0, PAGE_SIZE).at(-1) ?? since;
   const isOnPage = ({ revision }: { revision: number }) => revision <= last;
@@ -70,7 +72,7 @@ export async function changesSince({ db, epoch }: Context, account: Account, cur
     documents: await showChanges(db, account, rows.filter(isOnPage).map(fromRow), since > 0),
     records: records.filter(isOnPage).map((record) => showRecord(account, record)),
     cursor: `${view}_${last}`,
-    hasMore: revisions.length > PAGE_SIZE,
+    hasMore: revisions.length > PAGE_SIZE || changedMeanwhile,
     restarted: Boolean(cursor) && !holds,
     epoch,
   };
