@@ -27,6 +27,11 @@ test("small print is enlarged to a readable height", () => {
 test("a line across A4 stays legible, and shows its end", () => {
   const region = { left: 0.05, top: 0.5, width: 0.9, height: 0.012 };
   const page = placePage(region, 0.707, WINDOW);
-  expect(page.height * region.height).toBeCloseTo(12);
+  expect(page.height * region.height).toBeCloseTo(10);
   expect(page.left + 0.95 * page.width).toBeCloseTo(0.96 * WINDOW.width);
+});
+
+test("an amount on a docket is shown with the rest of its line", () => {
+  const region = { left: 0.75, top: 0.5, width: 0.2, height: 0.015 };
+  expect(placePage(region, 0.33, WINDOW)).toMatchObject({ left: 0, width: WINDOW.width });
 });

@@ -6,7 +6,7 @@ interface Size {
 }
 
 /** The heights, in points, at which a line of print is easy to read and can only just be read. */
-const LINE_HEIGHT = { easy: 22, least: 12 };
+const LINE_HEIGHT = { easy: 22, least: 10 };
 /** The most of the window that the region may fill. */
 const FILL = 0.92;
 
@@ -20,7 +20,9 @@ function offsetFor(middle: number, page: number, window: number): number {
 export function placePage(region: Region, aspectRatio: number, window: Size) {
   const widthFor = (lineHeight: number) => (lineHeight / region.height) * aspectRatio;
   const fitting = Math.min(widthFor(LINE_HEIGHT.easy), (FILL * window.width) / region.width);
-  const width = Math.max(fitting, widthFor(LINE_HEIGHT.least), window.width);
+  const legible = widthFor(LINE_HEIGHT.least);
+  // A docket is shown from side to side, so that an amount is seen with its label.
+  const width = legible <= window.width ? window.width : Math.max(fitting, legible);
   const height = width / aspectRatio;
   // Of a line that is too long to be read whole, the end is shown, where its amount is.
   const shown = Math.min(region.width, (FILL * window.width) / width);
