@@ -4,6 +4,7 @@ import type { ReceiptFields } from "./types";
 import { hasCountColumn, quantityOf } from "./quantity";
 import { withRole, type Entry } from "./sums/entries";
 import type { Sums } from "./sums/reconcile";
+import { countStatedIn } from "./text/counts";
 import type { Line } from "./text/lines";
 import { containing, madeOf } from "./text/words";
 
@@ -20,7 +21,8 @@ const isOnlyHeadings = madeOf(columns.headings);
 const HEADING = containing(columns.headings);
 /** OCR may spoil some of a table's headings, but not all. */
 const isColumnHeading = ({ text, cells }: Line) =>
-  isOnlyHeadings(text) || cells.filter((cell) => HEADING.test(cell.text) && !/\d/.test(cell.text)).length > 1;
+  (isOnlyHeadings(text) && !countStatedIn([text], true)) ||
+  cells.filter((cell) => HEADING.test(cell.text) && !/\d/.test(cell.text)).length > 1;
 const isMeasure = madeOf(columns.measures);
 const STOCK_CODE = /^(?:[A-Z]{0,4}-?\d{4,}[A-Z]?|[A-Z]{2,4}-[A-Z\d-]*\d[A-Z\d-]*)(?: |$)/;
 const DETAIL = /^\W*(?:s\/n|serial|sku|imei|item (?:no|code)|barcode|plu|date|cashier|renews|report a problem)\b/i;

@@ -42,7 +42,7 @@ export function quantityOf(charge: Charge, linesBelow: Line[], isCounted: boolea
   ];
   // A row may print the count with decimals, among its prices.
   const counts = [...entry.labelCells.map(Number), ...entry.columns.slice(0, -1).map((price) => price / 100)];
-  const prices = entry.columns.slice(0, -1);
+  const prices = cents === entry.cents ? entry.columns.slice(0, -1) : entry.columns;
   const proven = counts
     .filter(isWhole)
     .find((count) => prices.some((price) => Math.abs(price * count - cents) <= count / 2));

@@ -2,7 +2,7 @@ import words from "../../../data/reading/status.json";
 import { findAmounts } from "./text/amounts";
 import { datesIn } from "./text/dates";
 import { labelsOf, spotsOf, type Line } from "./text/lines";
-import { phrase } from "./text/words";
+import { matchesOf, phrase } from "./text/words";
 
 /** Best first: a payment receipt has a number of its own, and also quotes the invoice's. */
 const LABELS = words.references.map(
@@ -14,8 +14,9 @@ const CODE = /(?<![\w/-])(?=[A-Za-z/-]{0,12}\d)[A-Za-z\d][\w/-]{2,29}(?![\w/:-]|
 export function findReference(lines: Line[]): string | null {
   const codes = spotsOf(lines).flatMap((spot) => {
     const { text } = spot.cell;
-    const taken = [...datesIn(text), ...findAmounts(text, true)];
-    return [...text.matchAll(CODE)]
+    const matches = matchesOf(CODE, text);
+    const taken = matches.length > 0 ? [...datesIn(text), ...findAmounts(text, true)] : [];
+    return matches
       .filter(({ index }) => !taken.some(({ start, end }) => index >= start && index < end))
       .map(({ 0: code, index }) => {
         const before = text.slice(0, index);

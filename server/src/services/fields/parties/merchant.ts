@@ -63,10 +63,11 @@ function brandOf({ name, signs }: WeighedName, names: WeighedName[]): string | u
 }
 
 /** A farewell or a web address shortens a name that the head of the page gives in full. */
-function fullNameOf({ name, signs }: WeighedName, names: WeighedName[]): string | undefined {
+function fullNameOf({ name, origin, signs }: WeighedName, names: WeighedName[]): string | undefined {
   if (signs.legalForm) return;
   return names.find((other) => {
-    const rest = other.signs.inHead && !other.signs.legalForm ? restOf(other.name, name) : undefined;
+    const isFuller = other.signs.inHead && (!other.signs.legalForm || origin === "domain");
+    const rest = isFuller ? restOf(other.name.replace(",", ""), name) : undefined;
     return rest && /\p{L}/u.test(rest) && isNameEnding(rest);
   })?.name;
 }

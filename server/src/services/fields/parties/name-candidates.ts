@@ -1,10 +1,11 @@
 import words from "../../../../data/reading/parties.json";
-import { findAmounts } from "../text/amounts";
-import { neighbour, type Line, type Spot } from "../text/lines";
+import type { TextCell } from "../../reading/types";
+import { neighbour, type Spot } from "../text/lines";
 import { phrase, squashed } from "../text/words";
 import type { MailHeader } from "../types";
-import { domainsIn, type Domain } from "./domains";
+import { withoutDomains, type Domain } from "./domains";
 import { SELLER_BY_DOMAIN } from "./large-sellers";
+import type { Layout } from "./layout";
 import { introducedNameIn, isNameEnding, LEGAL_FORM, nameIn, TRADE, tradingNameIn } from "./names";
 import { payeeIn } from "./sides";
 
@@ -15,15 +16,17 @@ export interface NameCandidate {
   spot?: Spot;
 }
 
+type NamedLayout = Layout & { names: Map<TextCell, string | null> };
+
 const MAIL_ROBOT = new RegExp(`${phrase(words.mailRobots)}| via .*|<.*|\\S*@.*|"`, "gi");
 const SURVEY_SITE = /survey|feedback|listens|^tell(?:us|the)|^talkto/;
 const BREAKS_OFF = /\b(?:and|of|the)$/i;
 const MAX_WORDS_IN_DOMAIN = 5;
 
 /** Two cells, one above the other, as one name: when the first breaks off, or both are one large heading. */
-function joined(upper: Spot | undefined, lower: Spot | undefined, bodyHeight: number): string | null {
-  if (!upper || !lower || findAmounts(lower.line.text, true).length > 0) return null;
-  const [start, end] = [nameIn(upper.cell.text), nameIn(lower.cell.text)];
+function joined({ names, bodyHeight, pricedLines }: NamedLayout, upper?: Spot, lower?: Spot): string | null {
+  if (!upper || !lower || pricedLines.has(lower.line)) return null;
+  const [start, end] = [names.get(upper.cell), names.get(lower.cell)];
   if (!start || !end || LEGAL_FORM.test(start)) return null;
   if (upper.cell.text.endsWith("&") || lower.cell.text.startsWith("&")) return `${start} & ${end}`;
 
@@ -37,7 +40,8 @@ function joined(upper: Spot | undefined, lower: Spot | undefined, bodyHeight: nu
   return isOneHeading || isLogoAndTrade || (runsOn && (isAlike || LEGAL_FORM.test(end))) ? `${start} ${end}` : null;
 }
 
-function printedName(lines: Line[], spot: Spot, bodyHeight: number): NameCandidate | null {
+function printedName(layout: NamedLayout, spot: Spot): NameCandidate | null {
+  const { lines, names } = layout;
   const { text } = spot.cell;
   const tradingName = tradingNameIn(text);
   if (tradingName) return { name: tradingName, origin: "tradingAs", spot };
@@ -47,10 +51,9 @@ function printedName(lines: Line[], spot: Spot, bodyHeight: number): NameCandida
   if (introducedName) return { name: introducedName, origin: "introduced", spot };
   const payee = nameIn(payeeIn(lines, spot) ?? "");
   if (payee) return { name: payee, origin: "payee", spot };
-  const name = nameIn(text);
+  const name = names.get(spot.cell);
   if (!name) return null;
-  const wrapped =
-    joined(neighbour(lines, spot, -1), spot, bodyHeight) ?? joined(spot, neighbour(lines, spot, 1), bodyHeight);
+  const wrapped = joined(layout, neighbour(lines, spot, -1), spot) ?? joined(layout, spot, neighbour(lines, spot, 1));
   return wrapped ? { name: wrapped, origin: "wrapped", spot } : { name, origin: "printed", spot };
 }
 
@@ -80,16 +83,16 @@ function mailNames({ sender, subject }: MailHeader): NameCandidate[] {
 }
 
 /** Everything that could be the seller's name. */
-export function findNameCandidates(
-  page: { lines: Line[]; spots: Spot[]; bodyHeight: number; domains: (Domain & { spot?: Spot })[] },
-  mail: MailHeader | null,
-): NameCandidate[] {
-  const texts = page.spots.map(({ cell }) => cell.text).filter((text) => domainsIn(text).length === 0);
-  const firstMentions = page.domains.filter(
-    ({ name }, index) => page.domains.findIndex((other) => other.name === name) === index && !SURVEY_SITE.test(name),
+export function findNameCandidates(layout: Layout, mail: MailHeader | null): NameCandidate[] {
+  const { spots, domains } = layout;
+  const worded = spots.filter(({ cell }) => /\p{L}.?\p{L}/u.test(cell.text));
+  const named = { ...layout, names: new Map(worded.map(({ cell }) => [cell, nameIn(cell.text)])) };
+  const texts = domains.length > 0 ? worded.map(({ cell }) => withoutDomains(cell.text)) : [];
+  const firstMentions = domains.filter(
+    ({ name }, index) => domains.findIndex((other) => other.name === name) === index && !SURVEY_SITE.test(name),
   );
   return [
-    ...page.spots.flatMap((spot) => printedName(page.lines, spot, page.bodyHeight) ?? []),
+    ...worded.flatMap((spot) => printedName(named, spot) ?? []),
     ...(mail ? mailNames(mail) : []),
     ...firstMentions.map((domain) => ({
       name: nameOfDomain(domain, texts),

@@ -39,6 +39,13 @@ const LETTER_TYPE = 0.028;
 /** Enough of a name to know it again, when a branch or a misread letter follows. */
 const ECHO_LETTERS = 7;
 
+const isPerson = (name: string) => PERSON.test(name) && !TRADE.test(name) && !LEGAL_FORM.test(name);
+
+const isDomainOf = (label: string, stem: string) =>
+  label === stem ||
+  (label.length > 2 && stem.startsWith(label)) ||
+  (stem.length > 3 && label.includes(stem.slice(0, ECHO_LETTERS)));
+
 function wordingSigns(name: string): NameSigns {
   const isSlogan = TAGLINE.test(name) || (SLOGAN.test(name) && !isNameEnding(name.replace(/^\S+/, "")));
   const isAcronym = /^[A-Z][A-Z&]{1,2}$/.test(name);
@@ -77,7 +84,6 @@ function placeSigns(layout: Layout, head: Spot[], spot: Spot, name: string): Nam
   const heading = head.find(({ cell }) => cell === above[0])?.cell;
   const nextLine = layout.lines[spot.at + 1];
   const isAbovePrice = !!nextLine && layout.pricedLines.has(nextLine) && !/\p{L}{4}/u.test(nextLine.text);
-  const isPerson = PERSON.test(name) && !TRADE.test(name) && !LEGAL_FORM.test(name);
   return {
     inHead: isInHead,
     earliness: isInHead && Math.max(0, 1 - linesBefore / 3),
@@ -104,7 +110,7 @@ function placeSigns(layout: Layout, head: Spot[], spot: Spot, name: string): Nam
     ),
     sharesLine: !spot.line.isExact && spot.line.cells.length > 1,
     item: layout.itemLines.has(spot.line) || layout.pricedLines.has(spot.line) || isAbovePrice,
-    addressee: isPerson && height < LETTER_TYPE && size < 1.15 && !hasContact,
+    addressee: isPerson(name) && height < LETTER_TYPE && size < 1.15 && !hasContact,
     faint: Math.min(1, Math.max(0, (0.95 - confidence) / 0.15)),
   };
 }
@@ -115,14 +121,18 @@ export function nameSignsIn(layout: Layout, candidates: NameCandidate[], mail: M
   const head = candidates
     .filter((candidate) => standsAlone(candidate) && !isTitle(candidate.name) && /^[\p{Lu}\d]/u.test(candidate.name))
     .flatMap(({ spot }) => (spot && spot.at < layout.headEndAt ? spot : []));
+  const hasDomain = (name: string) => layout.domains.some(({ label }) => isDomainOf(squashed(label), stemOf(name)));
   const otherTexts = layout.lines.map((line) => ({
     line,
     letters: layout.itemLines.has(line) ? "" : squashed(withoutDomains(line.text)),
     isSignature: LEGAL_FORM.test(line.text) || ABN_LABEL.test(line.text),
   }));
+  const isCustomers = ({ spot }: NameCandidate) => !!spot && layout.sides.get(spot.cell) === "customer";
+  // A parcel may be sent to the shop for collection, so only a person's name is the customer's wherever it stands.
   const customerNames = new Set(
-    candidates.filter(({ spot }) => spot && layout.sides.get(spot.cell) === "customer").map(({ name }) => name),
+    candidates.filter((one) => isCustomers(one) && isPerson(one.name) && !hasDomain(one.name)).map(({ name }) => name),
   );
+  const isDomainInHead = candidates.some(({ name, spot }) => spot && head.includes(spot) && hasDomain(name));
 
   const stems = candidates.map(({ name, origin, spot }) => ({ origin, spot, stem: stemOf(name) }));
 
@@ -132,12 +142,11 @@ export function nameSignsIn(layout: Layout, candidates: NameCandidate[], mail: M
     const start = stem.slice(0, ECHO_LETTERS);
     const isLongEnough = start.length > 3;
     const echoes = otherTexts.filter(({ line, letters }) => line !== spot?.line && letters.includes(start));
-    const isItsDomain = (label: string) =>
-      (isLongEnough && label.includes(start)) || label === stem || (label.length > 2 && stem.startsWith(label));
     return {
       repeated: isLongEnough && echoes.length > 0,
       inSignature: isLongEnough && echoes.some(({ isSignature }) => isSignature),
-      inDomain: origin !== "domain" && layout.domains.some(({ label }) => isItsDomain(squashed(label))),
+      inDomain: origin !== "domain" && hasDomain(name),
+      domainIsAnothers: isDomainInHead && !hasDomain(name) && !MALAYSIAN_FORM.test(name),
       givenAnotherWay: stems.some((other) => other.origin !== origin && other.spot !== spot && other.stem === stem),
       inSender: isLongEnough && !!spot && squashed(mail?.sender ?? "").includes(start),
       largeSellerDomain:
@@ -147,10 +156,9 @@ export function nameSignsIn(layout: Layout, candidates: NameCandidate[], mail: M
 
   return (candidate: NameCandidate): NameSigns => {
     const { name, origin, spot } = candidate;
-    const isCustomer = spot ? layout.sides.get(spot.cell) === "customer" : customerNames.has(name);
     return {
       [origin]: true,
-      customer: isCustomer,
+      customer: isCustomers(candidate) || customerNames.has(name),
       ...wordingSigns(name),
       ...(spot && standsAlone(candidate) ? placeSigns(layout, head, spot, name) : {}),
       ...echoSigns(candidate),

@@ -45,6 +45,7 @@ export const stemOf = (name: string) => squashed(name.replace(/^the /i, "").repl
 
 /** The business name that a cell would give, or null when it is plainly something else. */
 export function nameIn(text: string): string | null {
+  if (text.length < 2 || text.endsWith(":")) return null;
   const spelled = text
     .split(" - ")
     .filter((part, _, parts) => parts.length === 1 || !isHeading(part))
@@ -70,7 +71,6 @@ export function nameIn(text: string): string | null {
   const isSentence = SENTENCE.test(name) || (SENTENCE_WORD.test(name) && name.split(" ").length > 3);
   if (isSentence && !LEGAL_FORM.test(name) && !(TRADE.test(name) && name.split(" ").length <= 4)) return null;
   const isOtherDetail =
-    text.endsWith(":") ||
     CONTACT.test(name) ||
     /:|@\S+\.|\.(?:com|net|org)\b(?! sdn| pty)|eftpos|^\w*\d[a-z]+\d\w*$/i.test(name) ||
     datesIn(name).length > 0 ||

@@ -49,7 +49,7 @@ const PATTERNS = [
   shape("MY", "localForm", String.raw`(?<![\d-])(?:0\d\d?- ?\d{3,4} ?\d{4}(?![\d-])|\d{6,9}-[A-Z]\b)`),
   shape(
     "AU",
-    "localForm",
+    "localPhone",
     String.raw`(?<![\d-])(?:\(0[2378]\) ?\d{4} ?\d{4}|0[2378] \d{4} \d{4}|(?:04\d\d|1[38]00) \d{3} \d{3})(?!\d)`,
   ),
   ...worded("word", places.words, containingGlued),

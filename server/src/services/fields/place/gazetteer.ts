@@ -49,7 +49,7 @@ export const placesIn = (text: string): Place[] =>
 
 const INTERNATIONAL = /\+ ?\d[\d ().-]{7,18}\d/g;
 const NORTH_AMERICAN =
-  /(?<![\d-])(?:1-)?(?:\( ?\d{3} ?[)}][ -]?\d{3}[ .-]{0,3}|\d{3}[.-]\d{3}[.-])\d{4}(?![\d-])|(?<=^|(?:tel|ph|phone)\W{1,2})\d{3}[ -]\d{3} ?\d{4}$/gi;
+  /(?<![\d-]|(?:order|invoice|ref|receipt|acct|account|id)\D{0,9})(?:1-)?(?:\( ?\d{3} ?[)}][ -]?\d{3}[ .-]{0,3}|\d{3}[.-]\d{3}[.-])\d{4}(?![\d-])|(?<=^|(?:tel|ph|phone)\W{1,2})\d{3}[ -]\d{3} ?\d{4}$/gi;
 
 export function phoneCountriesIn(text: string): string[] {
   const numbers = [...(text.match(INTERNATIONAL) ?? []), ...(text.match(NORTH_AMERICAN) ?? [])];

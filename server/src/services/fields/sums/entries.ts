@@ -116,7 +116,7 @@ function sentenceEntry(group: Group, next: Group | undefined, isExact: boolean):
   if (!hasWord(after) && !endsClause) return toEntry(label, group);
   const isNamed = label.isPlain && label.role !== "item";
   if (isNamed && !label.concepts.has("including")) return toEntry(label, group);
-  const whole = readLabel(`${group.labelCells.at(-1) ?? ""} ${after.split(/[),;]/)[0]}`, isExact);
+  const whole = readLabel(`${group.labelCells.at(-1) ?? ""} ${after.replace(/^,/, "").split(/[),;]/)[0]}`, isExact);
   if (whole.isPlain && whole.role !== "item") return toEntry(whole, group);
   return isNamed || TAX_CODE.test(after) ? toEntry(label, group) : toEntry(whole, group, true);
 }

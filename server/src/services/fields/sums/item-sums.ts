@@ -1,5 +1,6 @@
 import { sumCents } from "@tax-receipts/core";
 import { countStatedIn } from "../text/counts";
+import type { Line } from "../text/lines";
 import { best } from "../text/words";
 import { sizeOf, withRole, type Entry } from "./entries";
 
@@ -30,9 +31,6 @@ const COLUMN_CHOICES: ((entry: Entry) => number | undefined)[] = [
   ({ columns }) => columns.at(-2),
   ({ columns }) => best(columns, Math.abs),
   ({ columns }) => columns[0],
-  // An online order may give only the price of one: "10 of: Marker pack".
-  ({ cents, labelCells }) =>
-    cents * (countStatedIn(labelCells) || Number(labelCells.find((text) => /^\d{1,3}$/.test(text)) ?? 1)),
 ];
 
 function toCharge(entry: Entry, cents = entry.cents): Charge {
@@ -85,6 +83,14 @@ function withoutRecap(charges: Entry[]): Entry[] {
   return charges.filter((_, index) => index <= lastItem || index > (recapEnds[lastItem] ?? -1));
 }
 
+/** How many an item's line, or one of the two under it, says were bought. */
+function countOf({ labelCells, at }: Entry, lines: Line[], pricedAts: Set<number>): number {
+  const belowAts = pricedAts.has(at + 1) ? [] : [at + 1, at + 2].filter((below) => !pricedAts.has(below));
+  const below = belowAts.map((below) => countStatedIn([lines[below]?.text ?? ""], true));
+  const inOwnCell = Number(labelCells.find((text) => /^\d{1,3}$/.test(text)));
+  return [countStatedIn(labelCells), inOwnCell, ...below].find(Boolean) ?? 1;
+}
+
 export interface ItemSums {
   /** The charges printed above the total, whether or not they add up. */
   listed: Charge[];
@@ -92,7 +98,7 @@ export interface ItemSums {
   addingTo(totalCents: number): Charge[] | undefined;
 }
 
-export function itemSums(entries: Entry[]): ItemSums {
+export function itemSums(lines: Line[], entries: Entry[]): ItemSums {
   const priced = entries.filter(({ columns }) => columns.some(Boolean));
   const charges = priced.filter(isCharge);
   const firstAt = charges[0]?.at ?? Infinity;
@@ -115,8 +121,12 @@ export function itemSums(entries: Entry[]): ItemSums {
     charges.filter(({ line, concepts }) => line.cells.length > 1 && !concepts.has("aside")),
     withoutRecap(charges),
   ];
+  // An online order may give only the price of one: "10 of: Marker pack".
+  const pricedAts = new Set(priced.map(({ at }) => at));
+  const counts = new Map(priced.map((entry) => [entry, countOf(entry, lines, pricedAts)]));
+  const timesCount = (entry: Entry) => entry.cents * counts.get(entry)!;
   const readings = selections.flatMap((selection) =>
-    COLUMN_CHOICES.map((choose) =>
+    [...COLUMN_CHOICES, timesCount].map((choose) =>
       selection.map((entry) => toCharge(entry, choose(entry))).filter(({ cents }) => cents),
     ),
   );

@@ -13,8 +13,8 @@ export interface Sums {
   charges: Charge[];
 }
 
-function reconcile(entries: Entry[]): Sums {
-  const items = itemSums(entries);
+function reconcile(lines: Line[], entries: Entry[]): Sums {
+  const items = itemSums(lines, entries);
   const total = findTotal(entries, items);
   return { entries, total, charges: total?.charges ?? items.listed };
 }
@@ -32,11 +32,11 @@ function mended(entry: Entry): Entry {
  */
 export function findSums(lines: Line[]): Sums {
   const entries = withSettledRoles(lines, withoutMeasures(lines, findEntries(lines)));
-  const asRead = reconcile(entries);
+  const asRead = reconcile(lines, entries);
   if (lines.every(({ isExact }) => isExact)) return asRead;
-  const others = [entries.map((entry) => (entry.role === "item" ? entry : mended(entry))), entries.map(mended)].map(
-    reconcile,
-  );
+  const others = [entries.map((entry) => (entry.role === "item" ? entry : mended(entry))), entries.map(mended)]
+    .filter((reading) => reading.some((entry, index) => entry !== entries[index]))
+    .map((reading) => reconcile(lines, reading));
   const witnesses = ({ total }: Sums) => total?.witnesses ?? 0;
   const winner = best([asRead, ...others], witnesses) ?? asRead;
   // OCR loses some decimal points, never all of them.

@@ -1,5 +1,6 @@
 import { COMMON_MARKS, PLAIN_CODE, SIGN } from "./currency-marks";
 import type { Line } from "./lines";
+import { matchesOf } from "./words";
 
 export interface Amount {
   /** Negative for a credit. */
@@ -45,7 +46,8 @@ const isMarkOfWhole = (mark: string, digits: string) =>
 
 /** The sums of money in one cell. A whole number counts only beside a currency sign. */
 export function findAmounts(text: string, isExact: boolean): Amount[] {
-  return [...text.matchAll(AMOUNT)].flatMap(({ 0: printed, index: start, groups = {} }) => {
+  if (!/\d/.test(text)) return [];
+  return matchesOf(AMOUNT, text).flatMap(({ 0: printed, index: start, groups = {} }) => {
     const { open, currency, minus, decimal, whole = "", close, trailing } = groups;
     const size = decimal ? digitsOf(decimal) : digitsOf(whole) * 100;
     const mark = (currency ?? trailing)?.trim();

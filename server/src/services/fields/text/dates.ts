@@ -1,6 +1,6 @@
 import type { CalendarDate } from "@tax-receipts/core";
 import words from "../../../../data/reading/dates.json";
-import { anyOf } from "./words";
+import { anyOf, matchesOf } from "./words";
 
 export interface PrintedDate {
   /** Null when it cannot be a real day, perhaps through a misread digit. */
@@ -58,6 +58,9 @@ const FORMATS = Object.values({
   "Date 20260403": String.raw`(?<=date\W{0,3})(?<year>20\d\d)(?<month>\d\d)(?<day>\d\d)${END}`,
 }).map(toPattern);
 
+/** A quick test that spares most cells the formats. */
+const MAY_HOLD_DATE = /20\d\d|\d\W{1,3}\d\d?\W{1,3}\d\d|\p{L}{3}\W{0,2}\d\d?\D{0,4}\d\d|\d\D{0,13}\p{L}{3}\D{0,4}\d\d/u;
+
 const FORMATS_WITHOUT_YEAR = [
   String.raw`(?<![\d$:.])${DAY}(?: of)? ${NAME}(?![a-z]|\W{0,3}\d\d(?![:.]\d))`,
   String.raw`(?<![a-z]|\d )${NAME}\.? ${DAY}(?![\d:a-z]|\.\d|\W{0,3}\d\d(?![:.]\d))`,
@@ -90,8 +93,8 @@ function toDate(
 
 /** The dates in a text, in order. */
 export function datesIn(text: string, isMonthFirst = false): PrintedDate[] {
-  if (!/\d\d/.test(text)) return [];
-  const matches = FORMATS.flatMap((format) => [...text.matchAll(format)]).sort((a, b) => a.index - b.index);
+  if (!MAY_HOLD_DATE.test(text)) return [];
+  const matches = FORMATS.flatMap((format) => matchesOf(format, text)).sort((a, b) => a.index - b.index);
   const found = matches.map((match) => toDate(match, Number(match.groups?.year), isMonthFirst));
   return found.filter(({ start }, index) => start >= (found[index - 1]?.end ?? 0));
 }
@@ -99,7 +102,7 @@ export function datesIn(text: string, isMonthFirst = false): PrintedDate[] {
 /** Dates such as "30 June", each as its last occurrence up to `latest`. */
 export function datesWithoutYearIn(text: string, latest: CalendarDate): PrintedDate[] {
   const year = Number(latest.slice(0, 4));
-  return FORMATS_WITHOUT_YEAR.flatMap((format) => [...text.matchAll(format)]).map((match) => {
+  return FORMATS_WITHOUT_YEAR.flatMap((format) => matchesOf(format, text)).map((match) => {
     const thisYear = toDate(match, year, false);
     return thisYear.date && thisYear.date <= latest ? thisYear : toDate(match, year - 1, false);
   });

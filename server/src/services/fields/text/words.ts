@@ -58,3 +58,10 @@ export function differsByOneLetter(a: string, b: string): boolean {
   while (same < a.length && a[same] === b[same]) same++;
   return a.slice(same + Number(a.length >= b.length)) === b.slice(same + Number(b.length >= a.length));
 }
+
+/** The matches of a global pattern that never matches nothing. `matchAll` would copy a long pattern at every call. */
+export function matchesOf(pattern: RegExp, text: string): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) matches.push(match);
+  return matches;
+}

@@ -1,0 +1,102 @@
+import { describe, expect, test } from "vitest";
+import { extractFields } from "../../src/services/fields";
+import { rowsOf, TODAY } from "./printed";
+
+const SELLER = ["Kemp Hardware", "ABN 51 824 753 556"];
+const SALE = ["Gloves    12.00", "Tape      10.00", "Total     22.00"];
+const read = (lines, hints = {}) => extractFields(rowsOf(lines.join("\n")), TODAY, hints);
+const scanned = (lines) => rowsOf(lines.join("\n"), 0.97);
+const scan = (lines, hints = {}) => extractFields(scanned(lines), TODAY, hints);
+
+describe("a date is marked", () => {
+  const withShakyRow = (lines, index) => {
+    const rows = scanned(lines);
+    rows[index].cells[0].weakestDigit = 0.5;
+    return extractFields(rows, TODAY);
+  };
+
+  test("when it rests on a shaky digit, unless it is printed again", () => {
+    const { fields, doubtfulRows } = withShakyRow([...SELLER, "18/09/2026", ...SALE], 2);
+    expect(fields).toMatchObject({ docDate: "2026-09-18", doubtfulFields: ["docDate"] });
+    expect(doubtfulRows).toEqual([2]);
+    expect(withShakyRow([...SELLER, "18/09/2026", ...SALE, "18 Sep 26"], 2).fields.doubtfulFields).toEqual([]);
+  });
+
+  test("when a scan shows no country to give its order, and the other order is offered", () => {
+    const { fields, runnersUp } = scan(["Kemp Hardware", "03/04/2026", ...SALE]);
+    expect(fields).toMatchObject({ docDate: "2026-04-03", doubtfulFields: ["docDate"] });
+    expect(runnersUp.docDate.value).toBe("2026-03-04");
+    expect(scan([...SELLER, "03/04/2026", ...SALE]).fields.doubtfulFields).toEqual([]);
+  });
+
+  test("when another date shows that the till writes the month first", () => {
+    const { fields } = read([...SELLER, "Date 03/04/2026", ...SALE, "Return by 03/18/2026"]);
+    expect(fields).toMatchObject({ docDate: "2026-03-04", doubtfulFields: ["docDate"] });
+  });
+
+  test("when it puts a camera photo in an earlier financial year", () => {
+    const marks = (date) =>
+      scan([...SELLER, date, ...SALE], { photo: { takenOn: "2026-08-02" } }).fields.doubtfulFields;
+    expect(marks("28/07/2025")).toEqual(["docDate"]);
+    expect(marks("28/07/2026")).toEqual([]);
+  });
+});
+
+describe("a mail's own date", () => {
+  const mail = { sender: "Zoomly <trips@zoomly.example>", subject: "Your trip", date: "2026-07-01" };
+
+  test.each([
+    [["Jun 30, 2026", "9:48 PM", "Total    $22.00", "Visa     $22.00", "1/7/26 9:19 AM"], "2026-06-30"],
+    [["Tuesday 30 June", "Total    $22.00"], "2026-06-30"],
+    [["Date: 2 July 2026", "Total    $22.00"], "2026-07-02"],
+    [["Arriving 4 July", "Total    $22.00"], "2026-07-01"],
+  ])("with the body %j gives %s", (lines, date) => {
+    expect(read(lines, { mail }).fields).toMatchObject({ merchant: "Zoomly", docDate: date });
+  });
+});
+
+test("a total is marked when the signs of its country conflict", () => {
+  const { fields } = read([
+    "Plotline Software",
+    "Denver, CO 80202",
+    "ABN 51 824 753 556",
+    "Plan   $22.00",
+    "Total  $22.00",
+  ]);
+  expect(fields.doubtfulFields).toContain("totalCents");
+});
+
+test("a name with an equal rival is marked, and the rival is offered", () => {
+  const { fields, runnersUp } = read([
+    "Kemp Hardware          Alder Plumbing",
+    "4 Mill Rd              9 Bay St",
+    ...SALE,
+  ]);
+  expect(fields).toMatchObject({ merchant: "Kemp Hardware", doubtfulFields: ["merchant"] });
+  expect(runnersUp.merchant).toEqual({ value: "Alder Plumbing", source: { row: 0, cell: 1 } });
+});
+
+test("a misread logo takes the spelling of the plain type below", () => {
+  const rows = scanned(["#Harlleys Hardwane", "4 Mill Rd", ...SALE, "Hartleys Hardware thanks you"]);
+  rows[0].cells[0].confidence = 0.9;
+  expect(extractFields(rows, TODAY).fields.merchant).toBe("Hartleys Hardware");
+});
+
+test("a brand in the web address beats the company behind a shared ABN", () => {
+  const named = (...head) => read([...head, "ABN 88 000 014 675", ...SALE]).fields.merchant;
+  expect(named("#Fresh every day")).toBe("Woolworths");
+  expect(named("#BIG W", "www.bigw.com.au")).toBe("BIG W");
+});
+
+test("each value says where it was read, and why it won", () => {
+  const { sources, reasons } = read([...SELLER, "Date    18/09/2026", ...SALE, "GST        2.00"]);
+  expect(sources).toEqual({
+    merchant: { row: 0, cell: 0 },
+    docDate: { row: 2, cell: 1 },
+    totalCents: { row: 5, cell: 1 },
+    gstCents: { row: 6, cell: 1 },
+    lineItems: [{ row: 3 }, { row: 4 }],
+  });
+  expect(reasons.totalCents[0]).toMatchObject({ value: 2200, signs: { items: true, tax: true } });
+  expect(reasons.country[0]).toMatchObject({ value: "AU", signs: { taxNumber: true } });
+});
