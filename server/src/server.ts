@@ -17,6 +17,7 @@ import { refuseToStartOnFullDisk, watchDisk } from "./services/storage/disk-spac
 import { openStorage } from "./services/storage/storage.service";
 
 const REQUEST_DRAIN_MS = 10_000;
+const READER_REST_MS = 10 * 60_000;
 
 type OnStop = (stop: () => Promise<unknown>) => void;
 
@@ -34,7 +35,11 @@ async function openContext(settings: Settings, log: Logger, stopping: AbortSigna
   onStop(watchDisk(settings, log));
 
   // The reader warms up while the database opens. Without the worker role it only draws previews.
-  const warmingReader = startReader({ workers: settings.ROLES.includes("worker") ? settings.READER_THREADS : 1 });
+  const warmingReader = startReader({
+    workers: settings.ROLES.includes("worker") ? settings.READER_THREADS : 1,
+    // A worker on its own gets no warning of a file, so it stays ready.
+    restAfterMs: settings.ROLES.includes("api") ? READER_REST_MS : undefined,
+  });
   warmingReader.catch(() => {});
   onStop(async () => (await warmingReader).close());
 

@@ -10,12 +10,14 @@ export function ormOn(pool: pg.Pool, log: Logger): NodePgDatabase {
   pool.on("connect", (client) => client.on("error", () => {}));
 
   const db = drizzle(pool, OPTIONS);
+  // Each keeps the column names and statements that it has worked out.
+  const byConnection = new WeakMap<pg.PoolClient, NodePgDatabase>();
   // Drizzle never returns a connection whose BEGIN failed, so a few outages would empty the pool.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    return drizzle(client, OPTIONS)
-      .transaction(work, config)
-      .finally(() => client.release());
+    const own = byConnection.get(client) ?? drizzle(client, OPTIONS);
+    byConnection.set(client, own);
+    return own.transaction(work, config).finally(() => client.release());
   };
   return db;
 }

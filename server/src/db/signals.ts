@@ -1,14 +1,16 @@
 // Wakes whoever waits for a change, in any process. A signal carries only its topic: the waiter then looks for itself.
 import { EventEmitter } from "node:events";
-import { sql } from "drizzle-orm";
+import { type Placeholder, sql } from "drizzle-orm";
 import type { Db as Driver } from "pg-boss";
 
 export const SIGNAL_CHANNEL = "tax_receipts";
 
 export type Topic = `user ${string}` | `job ${string}`;
 
+export const userTopic = (userId: string): Topic => `user ${userId}`;
+
 /** An expression that sends the signal when its transaction commits. */
-export const signal = (topic: Topic) => sql`pg_notify(${SIGNAL_CHANNEL}, ${topic})`;
+export const signal = (topic: Topic | Placeholder) => sql`pg_notify(${SIGNAL_CHANNEL}, ${topic})`;
 
 export type Signals = Awaited<ReturnType<typeof listenForSignals>>;
 

@@ -10,8 +10,9 @@ export function bearerToken(request: Request): string {
 }
 
 export const requireSession =
-  ({ db }: Context): RequestHandler =>
+  ({ db, reader }: Context): RequestHandler =>
   async (request, response, next) => {
     response.locals.account = await authenticate(db, bearerToken(request));
+    reader.wake();
     next();
   };

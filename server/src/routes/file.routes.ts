@@ -1,6 +1,6 @@
 import { FILE_EXTENSIONS, storedFileSchema } from "@tax-receipts/core";
 import { z } from "zod";
-import { requireUploadAllowance, spendAllowance } from "../services/allowance.service";
+import { requireAllowance, spendAllowance } from "../services/allowance.service";
 import { loadFile, openLink } from "../services/documents/file.service";
 import { attachFile } from "../services/documents/intake.service";
 import { previewOf } from "../services/documents/preview.service";
@@ -18,7 +18,7 @@ export const fileRoutes = [
     reply: storedFileSchema,
     async handle({ context, account: { user }, id, request }) {
       const bytes: Uint8Array = request.body ?? new Uint8Array();
-      await requireUploadAllowance(context, user.id);
+      await requireAllowance(context, "upload", user.id);
       const sha256 = await attachFile(context, user.id, id, bytes);
       await spendAllowance(context, "upload", user.id, bytes.length);
       return { sha256 };

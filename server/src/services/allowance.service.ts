@@ -7,7 +7,7 @@ const DAY_MS = 86_400_000;
 const KB = 1024;
 
 /** Each has its own allowance, so that a flood of mail never stops its victim's uploads. */
-type Way = "upload" | "mail" | "preview";
+type Way = "upload" | "mail" | "preview" | "split";
 
 const keyOf = (way: Way, userId: string) => `${way} kilobytes ${userId}`;
 
@@ -22,9 +22,18 @@ export async function secondsUntilAllowed({ db, settings }: Context, way: Way, u
   return Math.max(Math.ceil((Date.parse(spent.resetsAt) - Date.now()) / 1000), 0);
 }
 
-export async function requireUploadAllowance(context: Context, userId: string): Promise<void> {
-  const seconds = await secondsUntilAllowed(context, "upload", userId);
-  if (seconds === 0) return;
-  const message = `You have sent today's limit of ${context.settings.DAILY_ALLOWANCE_MB} MB. More can be sent within a day.`;
-  throw new ApiError(429, "allowance_used", message, seconds);
+export class AllowanceUsed extends ApiError {
+  constructor(megabytes: number, seconds: number) {
+    super(
+      429,
+      "allowance_used",
+      `You have sent today's limit of ${megabytes} MB. More can be sent within a day.`,
+      seconds,
+    );
+  }
+}
+
+export async function requireAllowance(context: Context, way: Way, userId: string): Promise<void> {
+  const seconds = await secondsUntilAllowed(context, way, userId);
+  if (seconds > 0) throw new AllowanceUsed(context.settings.DAILY_ALLOWANCE_MB, seconds);
 }

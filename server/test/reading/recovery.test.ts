@@ -2,6 +2,7 @@ import { describe, expect, it, onTestFinished, vi } from "vitest";
 import { HostProcess } from "../../src/services/reading/threads/host-process";
 import { SharedPool } from "../../src/services/reading/threads/pool";
 import { Supervisor } from "../../src/services/reading/threads/supervisor";
+import { until } from "../support/client";
 
 const UNRULY = new URL("./unruly-tasks.ts", import.meta.url);
 const TURN = { userId: "robin" };
@@ -47,8 +48,8 @@ describe("a pool of threads", () => {
 });
 
 describe("the supervisor", () => {
-  async function start() {
-    const supervisor = new Supervisor(() => new HostProcess(UNRULY, [], process.env));
+  async function start(restAfterMs = undefined) {
+    const supervisor = new Supervisor(() => new HostProcess(UNRULY, [], process.env), restAfterMs);
     onTestFinished(() => supervisor.close());
     await supervisor.ready;
     return supervisor;
@@ -82,6 +83,17 @@ describe("the supervisor", () => {
     const reply = child.call({ name: "hang", args: [] }, TURN);
     vi.advanceTimersByTime(60_000);
     expect(await reply).toBeNull();
+  });
+
+  it("ends a process that has no work, never one that has, and starts another when woken", async () => {
+    const supervisor = await start(300);
+    const [first, echoed] = await Promise.all([
+      supervisor.call(TURN, "identify"),
+      supervisor.call(TURN, "echo", 1, 900),
+    ]);
+    expect(echoed).toBe(1);
+    await until(() => supervisor.wake(), { everyMs: 1000 });
+    expect(await supervisor.call(TURN, "identify")).not.toBe(first);
   });
 
   it("leaves no process behind when it is closed", async () => {

@@ -2,9 +2,10 @@
 import { type ErrorCode, isClaimable, sydneyDate } from "@tax-receipts/core";
 import type { Context } from "../../context";
 import type { JobData } from "../../jobs/queue";
-import { loadAccount, taxpayerOf } from "../accounts/account.service";
-import { type AiClient, ProviderBusy, ProviderUnreached } from "../ai/client";
+import { type Account, loadAccount, taxpayerOf } from "../accounts/account.service";
+import { ProviderBusy, ProviderUnreached } from "../ai/client";
 import { prepareReview, reviewPurchase } from "../ai/review";
+import { AllowanceUsed } from "../allowance.service";
 import { AnalysisError } from "../analysis-error";
 import { suggestDeductions } from "../deductions/suggest";
 import { withDuplicateLink } from "../documents/duplicates";
@@ -16,7 +17,7 @@ import { loadTranscript } from "../inbox/transcripts";
 import { isOutage } from "../outage";
 import { applyKind } from "./apply-kind";
 import { applyFields, applyReading } from "./apply-reading";
-import { isCancellation, untilDeleted } from "./cancelling";
+import { isCancellation, whileWanted } from "./cancelling";
 import { hintsFor } from "./hints";
 import { learnName } from "./renaming";
 import { queueSiblings, removeSpareCopies, siblingsOf, storeCopies } from "./splitting";
@@ -29,6 +30,9 @@ const RETRY_STEP_SECONDS = 1;
 const LONGEST_BUSY_MS = 24 * 3600_000;
 const PASSING_FAULTS: ErrorCode[] = ["reader_failed", "ai_timeout", "ai_unavailable"];
 
+const isDue = (document?: StoredDocument): document is StoredDocument =>
+  document?.status === "uploaded" || document?.status === "analysing";
+
 /**
  * Runs `step` on the document as it is now, since the user may have changed it meanwhile.
  * Does nothing once the document or its account is deleted, or another run of this job has finished it.
@@ -40,52 +44,74 @@ function ifStillDue<T>(
 ) {
   const ran = withLedger(db, userId, async (ledger) => {
     const document = await findDocument(ledger.tx, userId, documentId);
-    const isDue = document?.status === "uploaded" || document?.status === "analysing";
-    return isDue ? step(document, ledger) : undefined;
+    return isDue(document) ? step(document, ledger) : undefined;
   });
   return unlessAccountDeleted(ran);
 }
 
 const currentTaxpayer = async ({ tx, userId }: Ledger) => taxpayerOf(await loadAccount(tx, userId));
 
-async function readAndJudge(context: Context, job: Job, started: StoredDocument): Promise<void> {
-  const { file, reading } = await untilDeleted(context.db, started, async (turn) => {
-    const file = await loadFile(context, started);
-    const transcript = await loadTranscript(context, started);
+/** Most files are read before anyone could look, so only a slow one is marked as being analysed. */
+function readFile(context: Context, job: Job, started: StoredDocument) {
+  const isWanted = async () =>
+    Boolean(
+      await ifStillDue(context, job, async (document, { save }) =>
+        document.status === "uploaded" ? save({ ...document, status: "analysing" }) : document,
+      ),
+    );
+  return whileWanted(job.userId, isWanted, async (turn) => {
+    const [file, transcript] = await Promise.all([loadFile(context, started), loadTranscript(context, started)]);
     if (transcript) return { file, reading: await context.reader.mail("read", [transcript, sydneyDate()], turn) };
     return { file, reading: await context.reader.read(file, sydneyDate(), hintsFor(started), turn) };
   });
-  const siblings = siblingsOf(started, reading.laterParts);
-  await storeCopies(context, siblings, file.bytes);
-  await ifStillDue(context, job, async (document, ledger) => {
-    const named = await withRememberedName(ledger.tx, applyReading(document, reading, context.keys));
-    const read = await withDuplicateLink(ledger.tx, named);
-    const account = await loadAccount(ledger.tx, ledger.userId);
-    const judged = await suggestAgain(ledger.tx, applyKind(read, account), taxpayerOf(account));
-    // A payslip or a bank statement has nothing for the provider to review, so it never leaves the server.
-    await ledger.save({ ...judged, status: context.ai && isClaimable(judged) ? "analysing" : "analysed" });
-    await queueSiblings(context, ledger, judged, siblings);
-    // The user may have named the seller before its ABN was read.
-    await learnName(context.jobs, ledger, document, judged);
-  });
-  await removeSpareCopies(context, siblings);
 }
 
-async function review(context: Context, ai: AiClient, job: Job): Promise<void> {
-  const asked = await ifStillDue(context, job, async (document, ledger) => {
-    // The user may have called it a payslip while it waited for a busy provider.
-    if (!isClaimable(document)) return void (await ledger.save({ ...document, status: "analysed" }));
-    const account = await loadAccount(ledger.tx, ledger.userId);
-    const purchase = await purchaseOf(ledger.tx, document, taxpayerOf(account));
-    const suggestions = suggestDeductions(purchase);
-    const payload = prepareReview(purchase, suggestions, account.user.email);
-    // Stored before the call, so that the user sees what left even when the call fails.
-    const { revision } = await ledger.save({ ...document, aiPayload: payload.text });
-    return { purchase, suggestions, payload, revision, sentBefore: document.aiPayload };
+/** Saves the document with what the rules suggest. Where the provider is to review that, gives what to ask it. */
+async function judge({ ai }: Context, { tx, save }: Ledger, document: StoredDocument, account: Account) {
+  // A payslip or a bank statement has nothing for the provider to review, so it never leaves the server.
+  if (!ai || !isClaimable(document)) {
+    await save({ ...(await suggestAgain(tx, document, taxpayerOf(account))), status: "analysed" });
+    return undefined;
+  }
+  const purchase = await purchaseOf(tx, document, taxpayerOf(account));
+  const suggestions = suggestDeductions(purchase);
+  const payload = prepareReview(purchase, suggestions, account.user.email);
+  // Stored before the call, so that the user sees what left even when the call fails.
+  const { revision } = await save({
+    ...withSuggestions(document, suggestions),
+    status: "analysing",
+    aiPayload: payload.text,
   });
-  if (!asked) return;
+  return { ai, purchase, suggestions, payload, revision, sentBefore: document.aiPayload };
+}
 
-  const answered = reviewPurchase(ai, asked.payload, asked.purchase, asked.suggestions);
+type Question = NonNullable<Awaited<ReturnType<typeof judge>>>;
+
+async function readAndJudge(context: Context, job: Job, started: StoredDocument): Promise<Question | void> {
+  const { file, reading } = await readFile(context, job, started);
+  const siblings = siblingsOf(started, reading.laterParts);
+  await storeCopies(context, siblings, file.bytes);
+  const question = await ifStillDue(context, job, async (document, ledger) => {
+    const named = await withRememberedName(ledger.tx, applyReading(document, reading, context.keys));
+    const account = await loadAccount(ledger.tx, ledger.userId);
+    const read = applyKind(await withDuplicateLink(ledger.tx, named), account);
+    const question = await judge(context, ledger, read, account);
+    await queueSiblings(context, ledger, read, siblings);
+    // The user may have named the seller before its ABN was read.
+    await learnName(context.jobs, ledger, document, read);
+    return question;
+  });
+  await removeSpareCopies(context, siblings);
+  return question;
+}
+
+const judgeAgain = (context: Context, job: Job) =>
+  ifStillDue(context, job, async (document, ledger) =>
+    judge(context, ledger, document, await loadAccount(ledger.tx, ledger.userId)),
+  );
+
+async function review(context: Context, job: Job, asked: Question): Promise<void> {
+  const answered = reviewPurchase(asked.ai, asked.payload, asked.purchase, asked.suggestions);
   const { fields, suggestions } = await answered.catch(async (error: unknown) => {
     if (error instanceof ProviderUnreached) {
       await ifStillDue(context, job, (document, { save }) => save({ ...document, aiPayload: asked.sentBefore }));
@@ -118,14 +144,17 @@ function recordFailure(context: Context, job: Job, errorCode: ErrorCode) {
 }
 
 export async function analyseDocument(context: Context, job: Job): Promise<void> {
-  const started = await ifStillDue(context, job, (document, { save }) => save({ ...document, status: "analysing" }));
-  if (!started) return;
+  const started = await findDocument(context.db, job.userId, job.documentId);
+  if (!isDue(started)) return;
   try {
     // Waiting for a busy provider does not read the file again.
-    if (!job.busySince || !context.ai) await readAndJudge(context, job, started);
-    if (context.ai) await review(context, context.ai, job);
+    const question = await (job.busySince ? judgeAgain(context, job) : readAndJudge(context, job, started));
+    if (question) await review(context, job, question);
   } catch (error) {
     if (isCancellation(error)) return;
+    if (error instanceof AllowanceUsed) {
+      return context.jobs.add(context.db, "analyse-document", job, { startAfter: error.retryAfterSeconds });
+    }
     const { busySince = Date.now() } = job;
     if (error instanceof ProviderBusy && Date.now() - busySince < LONGEST_BUSY_MS) {
       return context.jobs.add(context.db, "analyse-document", { ...job, busySince }, { startAfter: error.waitSeconds });

@@ -1,20 +1,21 @@
-import type { Db } from "../../db/types";
-import { findDocument, type StoredDocument } from "../documents/stored-document";
 import type { Turn } from "../reading/types";
 
 const CHECK_INTERVAL_MS = 1000;
 
 class Cancellation extends Error {}
 
-/** Gives `read` a turn that is cancelled once the document or its account is deleted, by whichever process. */
-export async function untilDeleted<T>(db: Db, { userId, id }: StoredDocument, read: (turn: Turn) => Promise<T>) {
+/** Gives `read` a turn that is cancelled once `isWanted` says no, as it does after a deletion by any process. */
+export async function whileWanted<T>(
+  userId: string,
+  isWanted: () => Promise<boolean>,
+  read: (turn: Turn) => Promise<T>,
+) {
   const cancelling = new AbortController();
-  async function cancelIfDeleted() {
-    const document = await findDocument(db, userId, id);
-    if (!document || document.deleted) cancelling.abort(new Cancellation());
+  async function check() {
+    if (!(await isWanted())) cancelling.abort(new Cancellation());
   }
   // While the database is down, reading goes on.
-  const checks = setInterval(() => cancelIfDeleted().catch(() => {}), CHECK_INTERVAL_MS);
+  const checks = setInterval(() => check().catch(() => {}), CHECK_INTERVAL_MS);
   try {
     return await read({ userId, signal: cancelling.signal });
   } finally {

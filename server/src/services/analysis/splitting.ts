@@ -3,6 +3,7 @@
 import { blankDocument, type PageRange } from "@tax-receipts/core";
 import { v5 as derivedId } from "uuid";
 import type { Context } from "../../context";
+import { requireAllowance, spendAllowance } from "../allowance.service";
 import { documentFolder, fileKey } from "../documents/file-keys";
 import type { Ledger } from "../documents/ledger";
 import { findDocument, NOTHING_READ, type StoredDocument } from "../documents/stored-document";
@@ -18,8 +19,13 @@ export function siblingsOf(document: StoredDocument, parts: PageRange[]): Stored
 }
 
 /** Comes before `queueSiblings`, so that no document is ever without its file. */
-export async function storeCopies({ storage }: Context, siblings: StoredDocument[], bytes: Uint8Array): Promise<void> {
-  for (const sibling of siblings) await storage.put(fileKey(sibling), bytes);
+export async function storeCopies(context: Context, siblings: StoredDocument[], bytes: Uint8Array): Promise<void> {
+  const userId = siblings[0]?.userId;
+  if (!userId) return;
+  // One large file can become a hundred.
+  await requireAllowance(context, "split", userId);
+  for (const sibling of siblings) await context.storage.put(fileKey(sibling), bytes);
+  await spendAllowance(context, "split", userId, siblings.length * bytes.length);
 }
 
 /** Each is then read from its own pages by a job of its own. One that is there already, or was deleted, is left alone. */

@@ -1,8 +1,9 @@
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { now } from "../../db/columns";
+import { preparedOnce } from "../../db/prepared";
 import { users } from "../../db/schema/accounts";
 import { documents } from "../../db/schema/documents";
-import { signal } from "../../db/signals";
+import { signal, userTopic } from "../../db/signals";
 import type { Db } from "../../db/types";
 import { ApiError, notFound, notSignedIn } from "../api-error";
 import type { StoredDocument } from "./stored-document";
@@ -17,6 +18,21 @@ export interface Ledger {
   nextRevision(): number;
 }
 
+const isOwner = eq(users.id, sql.placeholder("userId"));
+
+const lockOwner = preparedOnce((db) =>
+  db.select({ revision: users.revision }).from(users).where(isOwner).for("no key update").prepare("lock_owner"),
+);
+
+const announceRevision = preparedOnce((db) =>
+  db
+    .update(users)
+    .set({ revision: sql`${sql.placeholder("revision")}` })
+    .where(isOwner)
+    .returning({ sent: signal(sql.placeholder("topic")) })
+    .prepare("announce_revision"),
+);
+
 async function insert(tx: Db, document: StoredDocument) {
   const inserted = await tx.insert(documents).values(document).onConflictDoNothing().returning({ id: documents.id });
   // The id is someone else's.
@@ -29,8 +45,7 @@ async function insert(tx: Db, document: StoredDocument) {
  */
 export function withLedger<T>(db: Db, userId: string, work: (ledger: Ledger) => Promise<T>): Promise<T> {
   return db.transaction(async (tx) => {
-    const isOwner = eq(users.id, userId);
-    const [user] = await tx.select({ revision: users.revision }).from(users).where(isOwner).for("no key update");
+    const [user] = await lockOwner(tx).execute({ userId });
     if (!user) throw notSignedIn("This account was deleted.");
     let { revision } = user;
 
@@ -42,8 +57,7 @@ export function withLedger<T>(db: Db, userId: string, work: (ledger: Ledger) => 
     }
 
     const result = await work({ tx, userId, save, nextRevision: () => ++revision });
-    const announced = { sent: signal(`user ${userId}`) };
-    if (revision !== user.revision) await tx.update(users).set({ revision }).where(isOwner).returning(announced);
+    if (revision !== user.revision) await announceRevision(tx).execute({ userId, revision, topic: userTopic(userId) });
     return result;
   });
 }

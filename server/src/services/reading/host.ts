@@ -10,7 +10,7 @@ await host(async () => {
     import("../fields/interpret"),
     import("./pages"),
   ]);
-  return (turn): Omit<Reader, "close"> => ({
+  return (turn): Omit<Reader, "wake" | "close"> => ({
     read: async (file, today, hints) => interpretFile(await readFile(poolsFor(turn), file), today, hints),
     mail: (name, args) => poolsFor(turn).mail.run(name, ...args),
     preview: (file, view) => previewPage(poolsFor(turn), file, view),

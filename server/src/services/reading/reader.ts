@@ -1,6 +1,7 @@
 import { HostProcess } from "./threads/host-process";
 import { Supervisor } from "./threads/supervisor";
 import type { Reader } from "./types";
+import { warmUp } from "./warm-up";
 
 const HOST = new URL("./host.ts", import.meta.url);
 const HOST_ENV = {
@@ -11,14 +12,27 @@ const HOST_ENV = {
 };
 const OWN_TURN = { userId: "" };
 
-/** Resolves once the models are loaded. `workers` threads read pictures, and share each page between them. */
-export async function startReader({ workers }: { workers: number }): Promise<Reader> {
-  const supervisor = new Supervisor(() => new HostProcess(HOST, [String(workers)], { ...process.env, ...HOST_ENV }));
+interface ReaderOptions {
+  /** Threads that read pictures. They share each page between them. */
+  workers: number;
+  /** With no call and no `wake` for this long, the process ends and gives its memory back. */
+  restAfterMs?: number;
+}
+
+/** Resolves once the models are loaded. */
+export async function startReader({ workers, restAfterMs }: ReaderOptions): Promise<Reader> {
+  const start = () => new HostProcess(HOST, [String(workers)], { ...process.env, ...HOST_ENV });
+  const supervisor = new Supervisor(start, restAfterMs);
   await supervisor.ready;
-  return {
+  const reader: Reader = {
     read: (file, today, hints, turn = OWN_TURN) => supervisor.call(turn, "read", file, today, hints),
     preview: (file, view, turn = OWN_TURN) => supervisor.call(turn, "preview", file, view),
     mail: (name, args, turn = OWN_TURN) => supervisor.call(turn, "mail", name, args),
+    wake() {
+      // A reader that cannot start fails the first real file, which logs it.
+      if (supervisor.wake()) warmUp(reader).catch(() => {});
+    },
     close: () => supervisor.close(),
   };
+  return reader;
 }

@@ -71,5 +71,7 @@ export interface Reader {
     args: Parameters<MailTasks[Name]>,
     turn?: Turn,
   ): Promise<Awaited<ReturnType<MailTasks[Name]>>>;
+  /** Says that a user is about, so that a resting reader is ready by the time a file comes. */
+  wake(): void;
   close(): Promise<void>;
 }

@@ -5,6 +5,8 @@ import type { Turn } from "../types";
 import { answer, type Call, type Reply, type Tasks } from "./messages";
 
 const ENTRY = new URL("./process-entry.js", import.meta.url);
+/** Every thread has a heap of its own, and by default each keeps up to 48 MB for short-lived objects. */
+const HEAP_FLAGS = ["--max-semi-space-size=4"];
 const HEARTBEAT_MS = 1000;
 /** Counted rather than timed, so that a machine waking from sleep does not look like a hang. */
 const MAX_MISSED_BEATS = 30;
@@ -45,11 +47,12 @@ export class HostProcess {
   private readonly ended: Promise<unknown>;
   private readonly pending = new Map<number, (reply: Reply | null) => void>();
   private lastId = 0;
+  private isReady = false;
 
   constructor(module: URL, args: string[], env: NodeJS.ProcessEnv) {
     // The decoders print their complaints about bad files, which have no place in the server's log.
     const stdio: StdioOptions = ["ignore", "ignore", "inherit", "ipc"];
-    this.child = fork(ENTRY, [module.href, ...args], { env, stdio, execArgv: [], serialization: "advanced" });
+    this.child = fork(ENTRY, [module.href, ...args], { env, stdio, execArgv: HEAP_FLAGS, serialization: "advanced" });
     let missedBeats = 0;
     const watchdog = setInterval(() => ++missedBeats > MAX_MISSED_BEATS && this.child.kill("SIGKILL"), HEARTBEAT_MS);
     this.ended = once(this.child, "exit")
@@ -63,10 +66,17 @@ export class HostProcess {
       void this.ended.then(() => reject(new Error("The reader's process ended as it started.")));
       this.child.on("message", (message: Message) => {
         missedBeats = 0;
+        this.isReady ||= message === "ready";
         if (message === "ready") resolve();
         else if (message !== "alive") this.pending.get(message.id)?.(message.reply);
       });
     });
+    // A process that is started ahead of need may end with nobody waiting for it.
+    this.ready.catch(() => {});
+  }
+
+  get isIdle(): boolean {
+    return this.isReady && this.pending.size === 0;
   }
 
   /** Null if the process ends before it answers. */

@@ -7,14 +7,28 @@ import { unwrap, type Call, type Reply } from "./messages";
 export class Supervisor {
   private process: HostProcess;
   private readonly alone = pLimit(1);
+  private readonly rest?: NodeJS.Timeout;
   private isClosed = false;
 
-  constructor(private readonly start: () => HostProcess) {
+  constructor(
+    private readonly start: () => HostProcess,
+    restAfterMs?: number,
+  ) {
     this.process = start();
+    if (restAfterMs) this.rest = setInterval(() => this.process.isIdle && this.process.kill(), restAfterMs);
   }
 
   get ready(): Promise<void> {
     return this.process.ready;
+  }
+
+  /** Puts off the process's rest. True if it had ended, and has now been started again. */
+  wake(): boolean {
+    if (this.isClosed) return false;
+    this.rest?.refresh();
+    if (this.process.isAlive) return false;
+    this.process = this.start();
+    return true;
   }
 
   async call<Value>(turn: Turn, name: string, ...args: unknown[]): Promise<Value> {
@@ -28,11 +42,12 @@ export class Supervisor {
 
   close(): Promise<void> {
     this.isClosed = true;
+    clearInterval(this.rest);
     return this.process.kill();
   }
 
   private send(call: Call, turn: Turn): Promise<Reply | null> {
-    if (!this.process.isAlive && !this.isClosed) this.process = this.start();
+    this.wake();
     return this.process.call(call, turn);
   }
 }
