@@ -54,11 +54,11 @@ export function createModel() {
       const isMoot = !versions.length && String(write.value).startsWith("rejected") && sweeps.length > 0;
       if (versions.includes(write.value) || isMoot) continue;
       const others = writes.filter(({ part }) => part.name === write.part.name);
+      const twins = others.filter(({ value }) => value === write.value);
       // Whoever takes away a claim that they saw accepted need not have seen its latest share.
-      const alike = others.filter((other) => other === write || (isAcceptance(other) && isAcceptance(write)));
-      const isReplaced =
-        others.some((act) => mayCount(act) && knewOf(act, write)) ||
-        sweeps.some((act) => mayCount(act) && alike.some((other) => knewOf(act, other)));
+      const alike = isAcceptance(write) ? others.filter(isAcceptance) : twins;
+      const isDoneKnowing = (known) => (act) => mayCount(act) && known.some((other) => knewOf(act, other));
+      const isReplaced = others.some(isDoneKnowing(twins)) || sweeps.some(isDoneKnowing(alike));
       assert(
         isReplaced,
         `${where}: the ${write.part.name} of ${document.id} was lost: it is ${versions.join(" or ")}, not ${write.value}`,

@@ -5,7 +5,14 @@ import { NIL, v5 as derivedId } from "uuid";
 /** The same seed gives the same draws. `salt` keeps ids apart where a server outlives the schedule. */
 export function seeded(seed, salt = "") {
   let draws = 0;
-  const next = () => createHash("md5").update(`${seed} ${draws++}`).digest().readUInt32BE() / 2 ** 32;
+  let stock = [];
+  function next() {
+    if (!stock.length) {
+      const bytes = createHash("shake128", { outputLength: 4096 }).update(`${seed} ${draws++}`).digest();
+      stock = Array.from({ length: 1024 }, (_, index) => bytes.readUInt32BE(index * 4));
+    }
+    return stock.pop() / 2 ** 32;
+  }
   const below = (limit) => Math.floor(next() * limit);
   return {
     below,

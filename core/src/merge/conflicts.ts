@@ -1,6 +1,7 @@
 import stableJson from "fast-json-stable-stringify";
 import { v5 as derivedId } from "uuid";
 import { isPurchase } from "../claims/permissions";
+import { isClaim } from "../claims/standing";
 import { type Deduction, type DeductionEdit, deductionEditSchema } from "../schemas/deduction";
 import type { Conflict, Document, DocumentEdit } from "../schemas/document";
 import type { Seen } from "../schemas/seen";
@@ -13,8 +14,6 @@ export const keysOf = <T extends object>(value: T) => Object.keys(value) as (key
 export const pick = <T extends object, Key extends keyof T>(value: T, keys: Key[]) =>
   Object.fromEntries(keys.map((key) => [key, value[key]])) as Pick<T, Key>;
 
-export const isAccepted = ({ userDecision, category }: Deduction) => userDecision === "accepted" && category !== "none";
-
 /** The edit that would make any deduction into this one. */
 export const choicesIn = (deduction: Deduction): DeductionEdit => pick(deduction, deductionEditSchema.keyof().options);
 
@@ -23,7 +22,7 @@ export function seenIn(shown: Document, change: { edit?: DocumentEdit; choices?:
   const deduction = shown.deductions.find(({ id }) => id === change.id);
   const seen: Seen = {
     wasPurchase: isPurchase(shown),
-    acceptedIds: shown.deductions.filter(isAccepted).map(({ id }) => id),
+    acceptedIds: shown.deductions.filter(isClaim).map(({ id }) => id),
     conflictIds: shown.conflicts.map(({ id }) => id),
   };
   if (change.edit) seen.fields = pick(shown, keysOf(change.edit));
@@ -33,7 +32,7 @@ export function seenIn(shown: Document, change: { edit?: DocumentEdit; choices?:
 
 /** The claims on the purchase itself that another device has accepted. */
 export const unseenClaims = (document: Document, seen: Seen) =>
-  document.deductions.filter((claim) => isAccepted(claim) && !claim.carried && !seen.acceptedIds.includes(claim.id));
+  document.deductions.filter((claim) => isClaim(claim) && !claim.carried && !seen.acceptedIds.includes(claim.id));
 
 type WithoutId<T> = T extends unknown ? Omit<T, "id"> : never;
 

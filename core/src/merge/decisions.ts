@@ -4,10 +4,11 @@ import { editDeduction, putDeduction } from "../claims/changes";
 import { linesOf } from "../claims/lines";
 import { isPurchase } from "../claims/permissions";
 import { isUsersOwn } from "../claims/pricing";
+import { isClaim } from "../claims/standing";
 import type { Deduction, DeductionEdit, DeductionInput } from "../schemas/deduction";
 import type { Conflict, Document } from "../schemas/document";
 import type { Seen } from "../schemas/seen";
-import { choicesIn, isAccepted, isSame, keysOf, newConflict, pick, unseenClaims, withConflicts } from "./conflicts";
+import { choicesIn, isSame, keysOf, newConflict, pick, unseenClaims, withConflicts } from "./conflicts";
 
 const find = (document: Document, deductionId: string) => document.deductions.find(({ id }) => id === deductionId);
 
@@ -18,7 +19,7 @@ const holdsBack = (conflict: Conflict, deductionId: string): conflict is Extract
 function rivalsOf(mine: Deduction, before: Document, after: Document, seen: Seen): Deduction[] {
   if (mine.carried) return [];
   const earlier = find(before, mine.id);
-  const isNewClaim = isAccepted(mine) && !(earlier && isAccepted(earlier));
+  const isNewClaim = isClaim(mine) && !(earlier && isClaim(earlier));
   return unseenClaims(before, seen).filter((rival) => {
     if (rival.id === mine.id) return false;
     const now = find(after, rival.id);
@@ -50,10 +51,10 @@ function unlessClashing(before: Document, after: Document, wanted: Deduction, se
   const others = (document: Document) => document.conflicts.filter((conflict) => !isReplaced(conflict));
   const holdBack = (conflict: Conflict) => withConflicts(before, [...others(before), conflict]);
 
-  if (isAccepted(claim) && seen.wasPurchase && !isPurchase(before)) {
+  if (isClaim(claim) && seen.wasPurchase && !isPurchase(before)) {
     return holdBack(newConflict(before, { kind: "not-purchase", claim }));
   }
-  if (isAccepted(claim) && lacksLinesOf(wanted, before)) {
+  if (isClaim(claim) && lacksLinesOf(wanted, before)) {
     return holdBack(newConflict(before, { kind: "lines-gone", claim }));
   }
   const rivalIds = rivalsOf(claim, before, after, seen).map(({ id }) => id);
@@ -88,7 +89,7 @@ export function mergeDecision(document: Document, deductionId: string, edit: Ded
 
   // The user believes that their claim stands, so this is one more change to the claim that is held back.
   const heldBack = document.conflicts.find((conflict) => holdsBack(conflict, deductionId));
-  if (heldBack && !isAccepted(held) && seen.acceptedIds.includes(deductionId) && !edit.userDecision) {
+  if (heldBack && !isClaim(held) && seen.acceptedIds.includes(deductionId) && !edit.userDecision) {
     const amended = { ...heldBack.claim, ...edit };
     return unlessClashing(document, putDeduction(document, amended), amended, seen);
   }

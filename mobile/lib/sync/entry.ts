@@ -21,8 +21,15 @@ function apply(document: Document, change: Change): Document {
   }
 }
 
-/** The document as the user should see it. */
-export const withChanges = ({ document, changes }: Entry) => changes.reduce(apply, document);
+const shown = new WeakMap<Entry, Document>();
+
+/** The document as the user should see it. Each change prices it afresh, so that is done once for an entry. */
+export function withChanges(entry: Entry): Document {
+  if (!entry.changes.length) return entry.document;
+  const document = shown.get(entry) ?? entry.changes.reduce(apply, entry.document);
+  shown.set(entry, document);
+  return document;
+}
 
 export const waitsTo = (entry: Entry, kind: Change["kind"]) => entry.changes.some((change) => change.kind === kind);
 

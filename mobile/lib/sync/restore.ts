@@ -1,5 +1,6 @@
 // What to send again after the server's database was restored from a backup.
 import {
+  blankDocument,
   choicesIn,
   type Document,
   type FieldName,
@@ -7,9 +8,10 @@ import {
   isSame,
   isUsersOwn,
   recordFieldsSchema,
+  seenIn,
   type TaxRecord,
 } from "@tax-receipts/core";
-import { isDeleted, waitsTo, withChanges } from "./entry";
+import { isDeleted, waitsTo } from "./entry";
 import { withChange } from "./record-entry";
 import type { Change, Entry, RecordChange, RecordEntry, Run } from "./types";
 
@@ -18,6 +20,8 @@ type Copy = { revision: number };
 /** Whether the server may have forgotten what it vouched for in an earlier run. `theirs` is its copy, if it has one. */
 function isWoundBack(vouched: Run | null, mine: Copy, theirs: Copy | null, run: Run): boolean {
   if (!vouched) return false;
+  // It was confirmed before the first sync, whose page may well be older than it.
+  if (!vouched.epoch) return !theirs;
   if (vouched.epoch !== run.epoch) return true;
   // A new tier or year also starts a run. So does a database that was wound back without a new epoch.
   return vouched.number !== run.number && (!theirs || theirs.revision < mine.revision);
@@ -48,13 +52,14 @@ function editsLacking(mine: Document, theirs: Document | null, fileSurvives: boo
   const changes = decisions.map((result): Change => ({ kind: "editDeduction", edit: choicesIn(result), result }));
   // A stub's empty fields are not the user's.
   if (mine.locked || !names.length) return changes;
-  return [{ kind: "edit", edit: Object.fromEntries(names.map((name) => [name, mine[name]])) }, ...changes];
+  const edit = Object.fromEntries(names.map((name) => [name, mine[name]]));
+  return [{ kind: "edit", edit, seen: seenIn(theirs ?? blankDocument(mine), { edit }) }, ...changes];
 }
 
 /** Joins an entry to the restored database. `theirs` is null when the backup does not have the document. */
 export function rejoin(entry: Entry, theirs: Document | null, run: Run, holdsFile: boolean): Entry {
   const serverHasFile = Boolean(theirs?.sha256);
-  const changes = [...editsLacking(withChanges(entry), theirs, serverHasFile || holdsFile), ...entry.changes];
+  const changes = [...editsLacking(entry.document, theirs, serverHasFile || holdsFile), ...entry.changes];
   if (!theirs) changes.unshift({ kind: "create" });
   const wasUploaded = entry.document.sha256 !== null;
   if (!serverHasFile && wasUploaded && !waitsTo(entry, "upload")) changes.push({ kind: "upload" });

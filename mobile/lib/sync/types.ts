@@ -11,7 +11,7 @@ import type {
 
 /**
  * Something about a document that the server has yet to confirm. Each kind is safe to send twice. `seen` lets it be
- * merged with another device's work; what is sent again to a restored server has none.
+ * merged with another device's work. Changes that release 0.1 queued have none.
  */
 export type Change =
   | { kind: "upload" }
