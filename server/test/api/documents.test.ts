@@ -1,7 +1,7 @@
 import { createHash, randomUUID } from "node:crypto";
 import { MAX_FILE_BYTES, sydneyDate } from "@tax-receipts/core";
 import { describe, expect, test } from "vitest";
-import { thisFy, until } from "../support/client";
+import { SIGN_IN_CODE, signIn, thisFy, until } from "../support/client";
 import { inDays, setClock } from "../support/clock";
 import { claim, decide, invoice } from "../support/invoices";
 import { useServer } from "../support/server";
@@ -150,6 +150,6 @@ describe("deleting", () => {
     expect(
       holding.map(([table]) => table).filter((table) => !/^pgboss\.job|rate_counters$|deleted_accounts$/.test(table)),
     ).toEqual([]);
-    expect(await (await server.newUser({ email: user.email })).documents()).toEqual([]);
+    expect(await (await signIn(server.url, user.email, SIGN_IN_CODE)).documents()).toEqual([]);
   });
 });

@@ -4,7 +4,7 @@ import { withoutCustomer } from "../../src/services/privacy/customer";
 
 const SELLER = "Wombat Creek Supplies";
 const BODY = ["Date: 14 May 2026", "Description  Qty  Amount", "Safety glasses  1  $18.95", "Total  $18.95"];
-const IDENTIFYING = /imogen|quarrier|tolland|wattle|yarraby|3999|@/i;
+const IDENTIFYING = /imogen|quarrier|tolland|wattle|yarraby|3999|1988|@/i;
 
 const sent = (lines, email = "owl77@example.test") =>
   withoutCustomer([SELLER, "TAX INVOICE", ...lines, ...BODY].join("\n"), { seller: SELLER, email }).text;
@@ -22,6 +22,8 @@ describe("the customer goes, and the purchase stays", () => {
     ["Imogen Quarrier", "12 Wattle Crescent", "YARRABY VIC 3999"],
     ["Imogen Quarrier, 12 Wattle St, Yarraby VIC 3999"],
     ["Ship to Imogen Quarrier"],
+    ["INVOICE TO:  DELIVER TO:", "TOLLAND BUILDING PTY LTD  12 WATTLE RD"],
+    ["Patient: Imogen Quarrier  DOB: 04/07/1988"],
     ["Hi Imogen,", "Imogen's order is on its way"],
     ["Thanks for riding, Imogen", "10:42  12 Wattle St, Yarraby VIC 3999, Australia"],
     ["Subject: Imogen, your receipt"],

@@ -34,7 +34,7 @@ describe("the embedded database", () => {
     await scrubIfDue(server.context());
     await claim(gone, { merchant: "Quokka Gulch Medical" });
     await gone.must("POST", "/chat", { text: "Can I claim a theremin?" });
-    const deleted = await claim(staying, { merchant: "Bilby Hollow Medical" });
+    const deleted = await staying.analyse(await invoice({ merchant: "Bilby Hollow Medical" }));
     const kept = await claim(staying, { merchant: "Numbat Ridge Medical" });
     // As in a database that has run for a while: rows are sampled, and log files wait to be reused.
     for (const statement of ["analyze", "select pg_switch_wal()", "checkpoint"]) await db.execute(statement);

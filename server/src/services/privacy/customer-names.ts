@@ -56,7 +56,8 @@ function namesUnderHeading(rows: Row[], at: number, row: Row, column: number, ce
   if (value) return /^for\b/i.test(cell) && !isPersonsName(value) ? [] : [value];
   const beside = row.cells[column + 1];
   const isLabel = cell.endsWith(":") || row.cells.length < 3 || /\s/.test(beside ?? "");
-  if (beside && isLabel && !isWording(nameAtStart(beside)) && !/\d/.test(beside)) return [beside];
+  if (beside && isLabel && !beside.endsWith(":") && !isWording(nameAtStart(beside)) && !/\d/.test(beside))
+    return [beside];
   const below = rows[at + 1];
   // A company's name is often followed by a person's.
   const second = cellsInLineWith(row, column, rows[at + 2]).filter(isPersonsName);

@@ -10,6 +10,7 @@ const CELL_GAP = "  ";
 const MAX_NAMES = 100;
 /** These are people's names too, but a date needs them. */
 const MONTH = /^(?:jan|april|may|june|august)$/i;
+const BIRTH_DATE = /\b(d\.?o\.?b\.?|date of birth)[: ]{1,4}\d{1,2}[ ./-]\w{1,9}[ ./-]\d{2,4}/gi;
 const SUBURB_ALONE = /^\p{Lu}[\p{L} ,'’-]{2,40}(?:\d{4})?$/u;
 
 interface Parties {
@@ -73,7 +74,7 @@ export function withoutCustomer(text: string, { seller, email }: Parties) {
   const names = customerNames(rows, email.toLowerCase()).filter((name) => !isSeller(name));
   const withoutNames = nameRemover(names.slice(0, MAX_NAMES), seller ?? "");
   // Emails go first, or a name taken from one would leave the rest of it.
-  const clean = (words: string) => withoutNames(withoutEmails(words));
+  const clean = (words: string) => withoutNames(withoutEmails(words)).replace(BIRTH_DATE, "$1 [date removed]");
   return {
     text: clean(rows.map(({ cells }) => cells.join(CELL_GAP)).join("\n")),
     inPhrase: (words: string) => clean(withoutAddress(words, true)),
