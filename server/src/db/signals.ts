@@ -7,8 +7,6 @@ export const SIGNAL_CHANNEL = "tax_receipts";
 
 export type Topic = `user ${string}` | `job ${string}`;
 
-export const userTopic = (userId: string): Topic => `user ${userId}`;
-
 /** An expression that sends the signal when its transaction commits. */
 export const signal = (topic: Topic | Placeholder) => sql`pg_notify(${SIGNAL_CHANNEL}, ${topic})`;
 

@@ -1,6 +1,5 @@
 // `wait` holds a reply until there is something to say, so that clients need not poll.
 import { z } from "zod";
-import { userTopic } from "../db/signals";
 import { bearerToken } from "../middleware/auth.middleware";
 import type { Account } from "../services/accounts/account.service";
 import { authenticate } from "../services/accounts/session.service";
@@ -22,7 +21,7 @@ export async function waitUntil<Reply>(
   isReady: (reply: Reply) => boolean,
 ): Promise<Reply> {
   const { db, signals, stopping } = context;
-  const topic = userTopic(account.user.id);
+  const topic = `user ${account.user.id}` as const;
   if (query.wait === 0 || stopping.aborted || signals.subscribers(topic) >= MAX_WAITING_PER_USER) return look(account);
 
   let wake: (hasChanged: boolean) => void;

@@ -3,7 +3,7 @@ import { now } from "../../db/columns";
 import { preparedOnce } from "../../db/prepared";
 import { users } from "../../db/schema/accounts";
 import { documents } from "../../db/schema/documents";
-import { signal, userTopic } from "../../db/signals";
+import { signal } from "../../db/signals";
 import type { Db } from "../../db/types";
 import { ApiError, notFound, notSignedIn } from "../api-error";
 import type { StoredDocument } from "./stored-document";
@@ -57,7 +57,7 @@ export function withLedger<T>(db: Db, userId: string, work: (ledger: Ledger) => 
     }
 
     const result = await work({ tx, userId, save, nextRevision: () => ++revision });
-    if (revision !== user.revision) await announceRevision(tx).execute({ userId, revision, topic: userTopic(userId) });
+    if (revision !== user.revision) await announceRevision(tx).execute({ userId, revision, topic: `user ${userId}` });
     return result;
   });
 }
