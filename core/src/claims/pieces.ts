@@ -15,8 +15,13 @@ export interface Piece {
   thing: Thing | undefined;
 }
 
-const equipmentOf = (thing: Thing | undefined, quantity: number): Equipment | null =>
-  thing?.life ? { lifeYears: thing.life.years, lifeAssumed: thing.life.assumed, quantity } : null;
+/** Under any other label, a dear thing that we do not know is a fee, a fare or clothing. */
+const MAY_HIDE_EQUIPMENT: Deduction["category"][] = ["D1", "D5", "none"];
+
+function equipmentOf(thing: Thing | undefined, { category }: Deduction, quantity: number): Equipment | null {
+  if (!thing?.life || (thing.kind === "unknown" && !MAY_HIDE_EQUIPMENT.includes(category))) return null;
+  return { lifeYears: thing.life.years, lifeAssumed: thing.life.assumed, quantity };
+}
 
 /** Until the server has judged a document, only its deductions say what is equipment. */
 export const hasOwnEquipment = (document: Document, deduction: Deduction) =>
@@ -29,7 +34,7 @@ function judgedPieces(document: Document, deduction: Deduction, covered: LineIte
   const lines = net ? covered.filter(({ id }) => net.get(id)) : covered;
   if (!lines.length) {
     const thing = things.length === 1 ? things[0] : undefined;
-    return [{ lines, name: deduction.label, costCents, equipment: equipmentOf(thing, 1), thing }];
+    return [{ lines, name: deduction.label, costCents, equipment: equipmentOf(thing, deduction, 1), thing }];
   }
 
   const costs = apportion(
@@ -40,7 +45,7 @@ function judgedPieces(document: Document, deduction: Deduction, covered: LineIte
     const thing = things.find(({ lineItemId }) => lineItemId === line.id);
     // A line typed offline has not been judged yet, so its price decides.
     const unjudged = deduction.category === "D5" ? { ...ASSUMED_EQUIPMENT, quantity: line.quantity } : null;
-    const equipment = thing ? equipmentOf(thing, line.quantity) : unjudged;
+    const equipment = thing ? equipmentOf(thing, deduction, line.quantity) : unjudged;
     return { lines: [line], name: line.description, costCents: costs[index] ?? 0, equipment, thing };
   });
 }

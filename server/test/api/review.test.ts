@@ -35,7 +35,10 @@ test("a category adds 10 only when it is over twice its benchmark", async () => 
   const largest = await claimByHand(user, { totalCents: 2 * benchmarkCents({ occupation: "nurse" }, "D3") });
   expect((await audit(user)).score).toBe(0);
   await claimByHand(user, { totalCents: 1 });
-  expect(await audit(user)).toMatchObject({ score: 10, issues: [{ documentId: largest, message: /estimate/ }] });
+  expect(await audit(user)).toMatchObject({
+    score: 10,
+    issues: [{ documentId: largest, message: expect.stringMatching(/twice our estimate/) }],
+  });
 });
 
 test("each low-confidence claim adds 15, through the bands, up to 100", async () => {
