@@ -1,5 +1,6 @@
+import sharp from "sharp";
 import { expect, test } from "vitest";
-import { compose, gmailConfirmation, RECEIPT_HTML, withFiles } from "../server/test/inbox/mails.ts";
+import { compose, gmailConfirmation, invoice, printed, RECEIPT_HTML, withFiles } from "../server/test/inbox/mails.ts";
 import { deliver } from "../server/test/inbox/smtp.ts";
 import {
   button,
@@ -37,26 +38,59 @@ test("5. Email inbox", async () => {
   await see(page, /Quokka Stationery <orders@quokka\.example>/);
 });
 
-test("recent mail says what was left out, and saves a mail's text as a receipt", async () => {
+test("Home points to a mail with parts left out, which says why and saves one as a receipt", async () => {
   const { page } = await newUser(server);
-  const address = await shownAddress(page);
-  await tap(page, /^Recent mail/);
-  await see(page, "No mail in the last 30 days");
-
   const attachments = [
-    { filename: "Terms.pdf", content: await receiptPdf([["Terms and conditions"]]) },
-    { filename: "Returns.docx", content: "PK" },
+    { filename: "Terms.pdf", content: await receiptPdf([["Terms and conditions"], ["Restocking fee", "$15.00"]]) },
+    {
+      filename: "Photo.webp",
+      content: await sharp(await printed(900, 1200))
+        .webp()
+        .toBuffer(),
+    },
   ];
-  await deliver(server, address, compose({ html: RECEIPT_HTML, attachments }));
-  await see(page, "1 left out");
+  await deliver(server, await shownAddress(page), compose({ html: RECEIPT_HTML, attachments }));
+  await tap(page, /^1 mail needs you/);
+  await see(page, "2 left out");
+  await see(page, "1 receipt");
   await tap(page, /Your order/);
-  await see(page, "Returns.docx");
-  await see(page, "Not a JPEG, PNG, HEIC or PDF.");
-
-  await tap(page, "Save this mail's text as a receipt");
-  await see(page, "2 receipts");
-  await tap(page, /The mail's text/);
+  await see(page, /^WebP files can't be read/);
   await see(page, "$120.00");
+
+  await tap(page, "Save this file as a receipt");
+  await see(page, /^Terms\.pdf · Not a purchase|^Not a purchase$/);
+  await page.goBack();
+  await see(page, "Nothing to check");
+});
+
+test("a mail opened offline shows once the connection is back", async () => {
+  const { page } = await newUser(server);
+  await deliver(server, await shownAddress(page), withFiles(await invoice("45.00", { userPassword: "secret" })));
+  await tap(page, /^Recent mail/);
+  await see(page, "Locked PDF");
+  await page.context().setOffline(true);
+  await tap(page, /Your order/);
+  await button(page, "Try again").waitFor();
+  await page.context().setOffline(false);
+  await see(page, "Documents made");
+});
+
+test("an address that another device replaces is replaced here too", async () => {
+  const { page, api } = await newUser(server);
+  await shownAddress(page);
+  await see(page, (await api("POST", "/inbox/regenerate")).address);
+});
+
+test("a quote says what it is, stays out of review, and becomes a purchase with one tap", async () => {
+  const { page } = await newUser(server);
+  const text = "QUOTE\nStethoscope   $120.00\nTotal   $120.00\nValid for 30 days";
+  await deliver(server, await shownAddress(page), compose({ subject: "Your quote", text }));
+  await openTab(page, "Documents");
+  await see(page, "Quote");
+  await tap(page, /Quokka Stationery/);
+  await see(page, "This is a quote");
+  await tap(page, "It's a purchase");
+  await button(page, /^Accept/).waitFor();
 });
 
 test("Gmail's confirmation opens with its code and link", async () => {

@@ -104,6 +104,8 @@ describe("payment services", () => {
   test.each([
     "<p>You sent a payment of $45.00 AUD to Wardwear Co (sales@wardwear.example).</p>",
     "<p>You paid Wardwear Co $45.00</p>",
+    "<p>You've made a $45.00 payment to Wardwear Co.</p>",
+    "<p>Wardwear Co has received your payment.</p>",
     "<p>Thanks for your purchase at Wardwear Co on 20 August.</p>",
     "<table><tr><td>Merchant<br>Wardwear Co</td><td>Instructions to merchant<br>None</td></tr></table>",
     "<table><tr><td>Seller</td><td>Wardwear Co</td></tr></table>",
@@ -111,12 +113,16 @@ describe("payment services", () => {
     expect(await readLetters(mail(words), { from })).toMatchObject([{ merchant: "Wardwear Co", abn: null }]);
   });
 
-  test.each(["We sent $45.00 to your card", "Payment of $45.00 to Visa ending 4410", "You paid $45.00 to Finchpay"])(
-    "nobody else was paid in %s",
-    async (words) => {
-      expect(await readLetters(mail(`<p>${words}</p>`), { from })).toMatchObject([{ abn: "51824753556" }]);
-    },
-  );
+  test.each([
+    "We sent $45.00 to your card",
+    "You paid $45.00 at checkout",
+    "Paid $45.00 at 10:32 am",
+    "We received your payment",
+    "Payment of $45.00 to Visa ending 4410",
+    "You paid $45.00 to Finchpay",
+  ])("nobody else was paid in %s", async (words) => {
+    expect(await readLetters(mail(`<p>${words}</p>`), { from })).toMatchObject([{ abn: "51824753556" }]);
+  });
 });
 
 describe("several orders", () => {
@@ -127,6 +133,11 @@ describe("several orders", () => {
   test("each is a letter of its own, whether or not their sum follows", async () => {
     expect(await totals(both)).toEqual([2600, 1500]);
     expect(await totals(`${both}\nGrand total   $41.00\nPaid by Visa   $41.00`)).toEqual([2600, 1500]);
+  });
+
+  test("they may be told apart by their sellers alone", async () => {
+    const text = "Sold by Tickwell\nWatch   $26.00\nTotal   $26.00\nSold by Beamco\nTorch   $15.00\nTotal   $15.00";
+    expect(await totals(text)).toEqual([2600, 1500]);
   });
 
   test("they stay together when the mail charges for more than both", async () => {

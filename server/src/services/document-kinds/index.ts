@@ -22,6 +22,7 @@ const AFTER_STATEMENTS: Rule[] = [
   ["cart", rules.isCart],
   ["shipping", rules.isShippingNotice],
   ["credit", rules.isInCredit],
+  ["other", rules.isDenied],
 ];
 
 /** What a document is, from its text (a row a line, two spaces between cells). When in doubt, it is a purchase. */

@@ -3,7 +3,7 @@
 import type { Document } from "@tax-receipts/core";
 import words from "../../../data/document-kinds.json";
 import { isTender, type PurchaseSigns, saysPaid } from "./purchase-signs";
-import { anyOf, claim, headOf, type Line, mention, signs, stamp, title } from "./wording";
+import { anyOf, claim, heading, headOf, label, type Line, mention, signs, stamp, title } from "./wording";
 
 export interface Paper extends Pick<Document, "totalCents" | "abn" | "foreign" | "isRefund"> {
   lines: Line[];
@@ -15,12 +15,18 @@ export interface Paper extends Pick<Document, "totalCents" | "abn" | "foreign" |
 const isSettled = ({ isPaid, isTendered }: PurchaseSigns) => isPaid || isTendered;
 const isSale = (purchase: PurchaseSigns) => purchase.isTitled || isSettled(purchase);
 
+/** The head, as far as the first line with an amount. */
+function aboveThePrices(lines: Line[]): Line[] {
+  const firstPrice = lines.findIndex(({ cents }) => cents !== null);
+  return headOf(firstPrice < 0 ? lines : lines.slice(0, firstPrice + 1));
+}
+
 const isPayslipTitle = title(words.payslip.titles);
 const payslipSigns = signs(words.payslip.signs);
 
 export function isPayslip({ lines, purchase }: Paper): boolean {
-  if (purchase.isTitled) return false;
-  return payslipSigns(lines) >= (headOf(lines).some(isPayslipTitle) ? 2 : 5);
+  if (headOf(lines).some(isPayslipTitle)) return !purchase.isHeaded && payslipSigns(lines) >= 1;
+  return !purchase.isTitled && payslipSigns(lines) >= 5;
 }
 
 const namesBuyer = mention(words.buyers);
@@ -38,12 +44,14 @@ export function isOwnInvoice({ lines, abn, ownAbn, foreign }: Paper): boolean {
 }
 
 const isQuoteTitle = title(words.quote.titles);
+const isQuoteHeading = heading(words.quote.titles);
 const isProFormaTitle = title(words.quote.proFormaTitles);
 const quoteSigns = signs(words.quote.signs);
 
 export function isQuote({ lines, purchase }: Paper): boolean {
-  if (isSale(purchase)) return false;
+  if (purchase.isHeaded || isSettled(purchase)) return false;
   if (headOf(lines).some(isProFormaTitle)) return true;
+  if (purchase.isTitled && !headOf(lines).some(isQuoteHeading)) return false;
   const weight = quoteSigns(lines) + (headOf(lines).some(isQuoteTitle) ? 2 : 0);
   return weight >= (purchase.isOrdered ? 3 : 2);
 }
@@ -55,16 +63,18 @@ const cartSigns = signs(words.cart.signs);
 export function isCart({ lines, purchase }: Paper): boolean {
   if (purchase.isTitled || purchase.isPaid || purchase.isOrdered) return false;
   const head = headOf(lines);
-  const weight = cartSigns(lines) + (head.some(isCartTitle) ? 1 : 0) + (head.some(remindsOfCart) ? 2 : 0);
+  const weight = cartSigns(lines) + (head.some(isCartTitle) || head.some(remindsOfCart) ? 2 : 0);
   return weight >= (purchase.isTendered ? 3 : 2);
 }
 
 const isDeclinedStamp = stamp(words.declined.stamps);
+const isDeclinedTender = label(words.declined.tenders);
+const isVoidTitle = heading(words.declined.titles);
 const saysDeclined = claim(words.declined.claims);
 const isApprovedStamp = stamp(words.purchase.paidStamps);
 
 export function isDeclined({ lines, purchase, isRefund }: Paper): boolean {
-  const stampedAt = lines.findLastIndex(isDeclinedStamp);
+  const stampedAt = lines.findLastIndex((line) => isDeclinedStamp(line) || isDeclinedTender(line));
   if (stampedAt >= 0) {
     // A till prints the refused card and then the one that worked. Under a heading, a card is the one refused.
     const followsPrices = lines.slice(0, stampedAt).some(({ cents }) => cents !== null);
@@ -72,23 +82,30 @@ export function isDeclined({ lines, purchase, isRefund }: Paper): boolean {
     return !paysAfter && !lines.some(isApprovedStamp);
   }
   if (purchase.isPaid || isRefund) return false;
+  // Among the items, "void" takes back only one of them.
+  if (aboveThePrices(lines).some((line) => line.cells.length === 1 && isVoidTitle(line))) return true;
   return headOf(lines).some((line) => saysDeclined(line) && (line.isSubject || !purchase.isTitled));
 }
 
 const isShippingTitle = title(words.shipping.titles);
+const namesTracking = mention(words.shipping.signs);
+const showsMoney = ({ text }: Line) => /[$€£¥]|\b(?:aud|usd|nzd|eur|gbp|gst|price)\b/.test(text);
 const saysShipped = claim(words.shipping.claims);
 
 export function isShippingNotice({ lines, purchase }: Paper): boolean {
   if (isSale(purchase)) return false;
+  // With no sign of money in a mail about a parcel, its figures are counts and weights.
+  if (!lines.some(showsMoney) && headOf(lines).some(({ isSubject }) => isSubject) && lines.some(namesTracking))
+    return true;
   // Further down, "Delivered" is a step in an order's progress bar.
-  const firstPrice = lines.findIndex(({ cents }) => cents !== null);
-  const head = headOf(firstPrice < 0 ? lines : lines.slice(0, firstPrice + 1));
-  return head.some((line) => (line.cells.length === 1 && isShippingTitle(line)) || saysShipped(line));
+  return aboveThePrices(lines).some((line) => (line.cells.length === 1 && isShippingTitle(line)) || saysShipped(line));
 }
 
 const saysInCredit = claim(words.credit.claims);
 const BALANCE = anyOf(words.credit.balances);
-const CREDIT_AMOUNT = /\d ?cr\b|\d (?:in )?credit\b|(?:-\$|\$-|\bcr \$?)\d|\b(?:in credit|credit balance)\b/;
+const CREDIT_AMOUNT =
+  /\d ?cr\b|\d (?:in )?credit\b|(?:-\$|\$-|\bcr \$?)\d|\b(?:in credit|credit balance|total credit)\b/;
+const isRefundTitle = title(words.credit.refundTitles);
 const namesCharges = mention(words.credit.charges);
 const isAboutAccount = mention(words.credit.bills);
 
@@ -96,6 +113,7 @@ const isBalance = ({ text, cents }: Line) => cents !== null && BALANCE.test(text
 
 /** New charges that an earlier credit paid for are still a cost, as long as they are what was read as the total. */
 export function isInCredit({ lines, totalCents }: Paper): boolean {
+  if (headOf(lines).some(isRefundTitle)) return false;
   const balance = lines.findLast(isBalance);
   const endsInCredit = !!balance?.cents && CREDIT_AMOUNT.test(balance.text) && lines.some(isAboutAccount);
   if (!endsInCredit && !lines.some(saysInCredit)) return false;
@@ -104,6 +122,7 @@ export function isInCredit({ lines, totalCents }: Paper): boolean {
 }
 
 const namesBank = mention(words.bankStatement.issuers);
+const isHistoryTitle = heading(words.bankStatement.titles);
 const bankSigns = signs(words.bankStatement.signs);
 const namesSupply = mention(words.bankStatement.supplies);
 const LETTERHEAD_LINES = 5;
@@ -111,7 +130,8 @@ const LETTERHEAD_LINES = 5;
 export function isBankStatement({ lines, purchase }: Paper): boolean {
   if (purchase.isTitled) return false;
   if (lines.slice(0, LETTERHEAD_LINES).some(namesBank)) return bankSigns(lines) >= 2;
-  return bankSigns(lines) >= 4 && !lines.some(namesSupply);
+  const isHistory = !purchase.hasTotal && headOf(lines).some(isHistoryTitle);
+  return bankSigns(lines) >= (isHistory ? 2 : 4) && !lines.some(namesSupply);
 }
 
 const isOtherTitle = title(words.other.titles);
@@ -129,3 +149,9 @@ export function isOther({ lines, purchase }: Paper): boolean {
   if (purchase.isOrdered) return false;
   return top.some(warnsOfCharge) || (!hasTotal && advertSigns(lines) >= 2);
 }
+
+const deniesPurchase = claim(words.other.denials);
+
+/** It says in so many words that nothing was bought. An order that is charged on dispatch says so too. */
+export const isDenied = ({ lines, purchase }: Paper) =>
+  !isSale(purchase) && !purchase.isOrdered && lines.some(deniesPurchase);

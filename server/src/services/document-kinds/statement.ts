@@ -6,6 +6,9 @@ import { headOf, type Line, mention, title } from "./wording";
 
 const { statement } = words;
 const isStatementTitle = title(statement.titles);
+const isPlainTitle = title(statement.plainTitles);
+const isReceiptTitle = title(statement.receiptTitles);
+const namesWholeYear = mention(statement.wholeYears);
 const looksBack = mention(statement.claims);
 const saysLastYear = mention(statement.lastYear);
 /** An accountant's work on a year, and cover for a year, count when they are paid. */
@@ -25,8 +28,15 @@ export function findStatementYear(lines: Line[], purchase: PurchaseSigns, issued
   const passages = [...aboutPayments, ...withWrapping(aboutPayments)];
   if (headOf(aboutPayments).some(isStatementTitle)) return passages.map(yearOf).find(hasBegun) ?? null;
 
-  // With no such title, only a sentence about payments in a year that is over tells it from a receipt.
+  // With no such title, it must tell of payments in a year that is over.
   const isOver = (fy: number | null) => fy !== null && fy < (issuedFy ?? Infinity);
+  const head = headOf(aboutPayments);
   const isTillReceipt = purchase.isTitled && purchase.isTendered;
-  return isTillReceipt ? null : (passages.filter(looksBack).map(yearOf).find(isOver) ?? null);
+  const isPlainStatement = !purchase.isTitled && head.some(isPlainTitle);
+  const telling = [
+    ...head.filter(isReceiptTitle),
+    ...(isTillReceipt ? [] : passages.filter(looksBack)),
+    ...(isPlainStatement ? passages.filter((line) => isPlainTitle(line) || namesWholeYear(line)) : []),
+  ];
+  return telling.map(yearOf).find(isOver) ?? null;
 }

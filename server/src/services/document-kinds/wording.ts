@@ -21,7 +21,7 @@ const AMOUNT = /(?<![\d.,/])\d[\d,]{0,10}\.\d\d(?![\d.%]| ?[ap]m)|(?<=\$ ?)\d[\d
 const SUBJECT = /^subject: ?(?:(?:re|fwd?) ?: ?)*/;
 const MAIL_HEADER = /^(?:from|to|cc|sent):.*@/;
 /** What may follow a title: a number or a date. */
-const TITLE_TAIL = String.raw`(?:[\s:#-]+[a-z]{0,4}-?\d[\d/.-]*)?\W*`;
+const TITLE_TAIL = String.raw`(?:[\s:#-]+[a-z]{0,4}-?\d[\d/.-]*)?`;
 
 export function toLine(printed: string): Line {
   const plain = printed.slice(0, MAX_LINE_LENGTH).normalize("NFKC").toLowerCase();
@@ -51,11 +51,15 @@ export function mention(patterns: string[]): (line: Line) => boolean {
   return ({ text }) => pattern.test(text);
 }
 
-/** A cell that holds nothing else. Beside a price it would be an item, such as "Repair estimate $55.00". */
-export function title(patterns: string[]): (line: Line) => boolean {
-  const pattern = new RegExp(`^\\W*(?:${patterns.join("|")})${TITLE_TAIL}$`);
-  return ({ cells, cents }) => cents === null && cells.some((cell) => pattern.test(cell));
+/** A cell, or a part of one between dashes, that holds nothing else. Beside a price it would be an item. */
+export function title(patterns: string[], tail = TITLE_TAIL): (line: Line) => boolean {
+  const pattern = new RegExp(`^\\W*(?:${patterns.join("|")})${tail}\\W*$`);
+  const fills = (cell: string) => [cell, ...cell.split(/ [-|] /)].some((part) => pattern.test(part));
+  return ({ cells, cents }) => cents === null && cells.some(fills);
 }
+
+/** A title with no number after it, so it cannot be a reference to another document. */
+export const heading = (patterns: string[]) => title(patterns, "");
 
 /** A whole line, as a card terminal or a rubber stamp prints it. */
 export function stamp(patterns: string[]): (line: Line) => boolean {

@@ -11,17 +11,22 @@ export interface Order {
   own: Row[];
 }
 
-const NUMBERED =
-  /\b(order|transaction|invoice|receipt|booking)(?: (?:id|no|number|ref|reference)\b)?[.:# ]*((?=[a-z-]{0,8}\d)[a-z\d-]{3,40}(?![\d/.]| of )|\d+(?= of \d))/;
+/** Each gives a label, and the value that sets one order apart from the next. */
+const OPENINGS = [
+  /\b(order|transaction|invoice|receipt|booking|ref|reference)(?: (?:id|no|number|ref|reference)\b)?[.:# ]*((?=[a-z-]{0,8}\d)[a-z\d-]{3,40})(?![\d/.])/,
+  /^(order|purchase|payment) #?(\d\d?)(?:$|:| of \d| from | - )/,
+  /^(sold by|seller|merchant|paid to|order from):? (.{2,60})/,
+];
 
 const totalsIn = (rows: Row[]) =>
   rows.map((row) => toLine(rowMeaning(row))).flatMap((line) => (statesTotal(line) && line.cents) || []);
 
-/** For each label, such as "Order", the rows where it first has each of its numbers. */
+/** For each label, such as "Order", the rows where it first has each of its values. */
 function numberedRows(rows: Row[]): number[][] {
   const byLabel = new Map<string, Map<string, number>>();
   for (const [index, row] of rows.entries()) {
-    const [, label, number] = NUMBERED.exec(toLine(rowMeaning(row)).text) ?? [];
+    const { text } = toLine(rowMeaning(row));
+    const [, label, number] = OPENINGS.map((opening) => opening.exec(text)).find(Boolean) ?? [];
     if (!label || !number) continue;
     const numbers = byLabel.get(label) ?? new Map<string, number>();
     if (!numbers.has(number)) byLabel.set(label, numbers.set(number, index));
