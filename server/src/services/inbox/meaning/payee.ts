@@ -3,7 +3,7 @@ import { meaningOf } from "../body/marks";
 import { type Row, rowMeaning } from "../body/rows";
 
 const SERVICE = /pay(?!ment|able|roll)|wallet|\b(?:zip|klarna|humm|stripe|square|wise|beem|revolut)\b/i;
-const MONEY = String.raw`(?:[A-Z]{0,3} ?[$€£] ?)?\d[\d,.]{0,12}(?: ?[A-Z]{3})?`;
+const MONEY = String.raw`(?:(?:AUD|USD|NZD) ?|AU|US|NZ|A)?(?:[$€£] ?)?\d[\d,.]{0,12}(?: ?[A-Z]{3})?`;
 const NAME = String.raw`([\p{L}\d][^\n]{1,80})`;
 /** These name a payee in anyone's mail. */
 const PAID_TO = [
