@@ -55,7 +55,7 @@ describe.runIf(TEST_DATABASE_URL)("on PostgreSQL and S3", { timeout: 180_000 }, 
     const [elsewhere, bytes] = [client(second.url, user.token), await invoice()];
 
     const id = await user.upload(bytes);
-    expect((await elsewhere.settled(id)).totalCents).toBe(12_000);
+    expect((await elsewhere.must("GET", `/documents/${id}?wait=50`)).totalCents).toBe(12_000);
     expect((await elsewhere.call("GET", (await user.document(id)).fileUrl)).bytes).toEqual(bytes);
     await mail(mailer, (await user.must("GET", "/inbox")).address);
     await until(async () => (await user.documents()).filter(isSettled).length === 2);
