@@ -13,10 +13,10 @@ export const overHttp = (config) => httpAdapter({ ...config, proxy: false });
 
 const under = (map, prefix) => [...map].filter(([key]) => key.startsWith(prefix));
 
-function memoryStorage() {
+function memoryDisk() {
   const texts = new Map();
   const blobs = new Map();
-  const records = {
+  const storage = {
     get: (key) => texts.get(key) ?? null,
     setMany: (pairs) => pairs.forEach(([key, value]) => texts.set(key, value)),
     entries: (prefix) => under(texts, prefix),
@@ -33,7 +33,7 @@ function memoryStorage() {
         modifiedAt: START,
       })),
   };
-  return { records, files, blobs };
+  return { storage, files, blobs };
 }
 
 const START = Date.now();
@@ -62,7 +62,7 @@ const through = (port, around) =>
 
 /** Storage outlives each launch. `onDisk` and `onWire` stand around every storage call and every request. */
 export function createDevice(origin, userId, transport = overHttp) {
-  const { records, files, blobs } = memoryStorage();
+  const { storage, files, blobs } = memoryDisk();
 
   async function launch(token, { onDisk = async (_, run) => run(), onWire = (_, run) => run(), ...hooks } = {}) {
     const { onUnauthorized = () => {}, alterApi = (api) => api, onShow = () => {} } = hooks;
@@ -81,12 +81,12 @@ export function createDevice(origin, userId, transport = overHttp) {
     );
 
     const view = { documents: [], byId: new Map(), records: [] };
-    const storage = { records: through(records, onDisk), files: through(files, onDisk) };
+    const disk = { storage: through(storage, onDisk), files: through(files, onDisk) };
     const show = (changed) => {
       Object.assign(view, changed);
       onShow(changed);
     };
-    const outbox = await openOutbox({ userId, api, ...storage, clock, connection, show });
+    const outbox = await openOutbox({ userId, api, ...disk, clock, connection, show });
     return { ...outbox, view, clock, client };
   }
 

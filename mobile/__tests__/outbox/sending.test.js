@@ -102,6 +102,17 @@ it.each([429, 503])("keeps files that get a %d, shows why, and sends their edits
   expect(phone.server.account().files.size).toBe(6);
 });
 
+it("sends a deletion while a full server puts off everything else", async () => {
+  const [edited, deleted] = [phone.server.mail(), phone.server.mail()];
+  await phone.app.refresh();
+  phone.server.intercept(/^PATCH/, () => ({ ...refuse(503), headers: { "retry-after": "600" } }));
+  await phone.app.editDocument(edited.id, { merchant: "Scrubs & Co" });
+  await pass();
+  await phone.app.deleteDocument(deleted.id);
+  await pass();
+  expect(phone.server.documents()).toMatchObject([{ id: edited.id }]);
+});
+
 it.each([
   ["is refused", () => refuse(415), "refused"],
   ["always breaks the connection", noReply, "server"],

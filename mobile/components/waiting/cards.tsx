@@ -1,4 +1,4 @@
-import type { Document } from "@tax-receipts/core";
+import { type Document, localDate } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { View } from "react-native";
 import { deleteAfterAsking } from "@/components/documents/delete-document";
@@ -22,10 +22,13 @@ const dayAndTime = new Intl.DateTimeFormat("en-AU", {
 
 const open = ({ id }: Document) => router.push(`/document/${id}`);
 
+/** An allowance can put a file off until tomorrow. */
+const timeOfTry = (at: number) => (localDate(new Date(at)) === localDate() ? clockTime : dayAndTime).format(at);
+
 function explain({ why, message, nextTryAt }: Waiting) {
   const reason = t(`waiting.why.${why}`);
   if (why !== "server" && why !== "refused") return reason;
-  const next = nextTryAt ? t("waiting.nextTry", { time: clockTime.format(nextTryAt) }) : t("waiting.nextOpen");
+  const next = nextTryAt ? t("waiting.nextTry", { time: timeOfTry(nextTryAt) }) : t("waiting.nextOpen");
   return [reason, message, next].filter(Boolean).join(" ");
 }
 

@@ -4,7 +4,7 @@ import type { Photo } from "@/lib/device/camera";
 import { files } from "@/lib/device/files";
 import { newId } from "@/lib/device/ids";
 import { readPixels, renderJpeg, type Size } from "@/lib/device/image-editor";
-import { records } from "@/lib/device/records";
+import { storage } from "@/lib/device/storage";
 import { discardTemporary } from "@/lib/device/temporary-files";
 import { draftFolder } from "@/lib/store/device-users";
 import { addDocument, getDocuments } from "@/lib/store/documents";
@@ -31,7 +31,7 @@ const keyOf = (userId: string) => `${userKeys(userId)}draft`;
 
 const emptyDraft = (userId: string): Draft => ({ userId, id: newId(), pages: [] });
 
-const write = (draft: Draft) => records.set(keyOf(draft.userId), encode(draft));
+const write = (draft: Draft) => storage.set(keyOf(draft.userId), encode(draft));
 
 /** A photo that cannot be measured still becomes a page, which the user can retake or remove. */
 const measure = (uri: string) =>
@@ -57,7 +57,7 @@ async function rebuildDraft(userId: string) {
 }
 
 export async function loadDraft(userId: string) {
-  const stored = await records.get(keyOf(userId));
+  const stored = await storage.get(keyOf(userId));
   const draft = stored === null ? emptyDraft(userId) : (decode<Draft>(stored) ?? (await rebuildDraft(userId)));
   if (useDraft.getState().draft?.userId === userId) return;
   // The app was killed between saving the document and clearing its draft.
@@ -66,7 +66,7 @@ export async function loadDraft(userId: string) {
 }
 
 export async function discardDraft(userId: string) {
-  await records.remove([keyOf(userId)]);
+  await storage.remove([keyOf(userId)]);
   await files.remove(draftFolder(userId));
   useDraft.setState({ draft: emptyDraft(userId) });
 }

@@ -4,7 +4,7 @@ import { create } from "zustand";
 import { describeError } from "@/lib/api/errors";
 import { files } from "@/lib/device/files";
 import { newId } from "@/lib/device/ids";
-import { records } from "@/lib/device/records";
+import { storage } from "@/lib/device/storage";
 import { discardTemporary, type IncomingFile } from "@/lib/device/temporary-files";
 import { lastUser, sharesFolder } from "@/lib/store/device-users";
 import { addDocument } from "@/lib/store/documents";
@@ -79,7 +79,7 @@ async function keepShare(uri: string, name: string | null): Promise<Share> {
     const verdict = inspectFile(copy.head, copy.size);
     if ("refusal" in verdict) throw new Refusal(verdict.refusal);
     const share = { ...place, name, size: copy.size };
-    await records.set(keyOf(share), encode(share));
+    await storage.set(keyOf(share), encode(share));
     return share;
   } catch (error) {
     await files.remove(pathOf(place));
@@ -96,12 +96,12 @@ export async function receiveShares(shared: IncomingFile[]) {
 /** Offers again what was shared, and neither confirmed nor declined, before the app closed or its user left. */
 export async function restoreShares() {
   const user = await lastUser();
-  const kept = [...(await records.entries(keysOf())), ...(user ? await records.entries(keysOf(user.id)) : [])];
+  const kept = [...(await storage.entries(keysOf())), ...(user ? await storage.entries(keysOf(user.id)) : [])];
   offer(kept.flatMap(([, stored]) => decode<Share>(stored) ?? []));
 }
 
 async function forget(share: Share) {
-  await records.remove([keyOf(share)]);
+  await storage.remove([keyOf(share)]);
   useIncoming.setState(({ shares }) => ({ shares: shares.filter(({ id }) => id !== share.id) }));
   await files.remove(pathOf(share));
 }

@@ -1,10 +1,10 @@
 // A browser has no keychain. The token is as private as the site's other storage.
-import { records } from "./records";
+import { storage } from "./storage";
 
 const KEY = "session-token";
 
 export const tokenStore = {
-  get: () => records.get(KEY),
-  set: (value: string) => records.set(KEY, value),
-  remove: () => records.remove([KEY]),
+  get: () => storage.get(KEY),
+  set: (value: string) => storage.set(KEY, value),
+  remove: () => storage.remove([KEY]),
 };

@@ -3,7 +3,7 @@ import { detectMimeType, FILE_EXTENSIONS, MIME_TYPES } from "@tax-receipts/core"
 import { create } from "zustand";
 import { getAccountState } from "../api/auth";
 import { files } from "../device/files";
-import { records } from "../device/records";
+import { storage } from "../device/storage";
 import { decode, encode } from "../sync/layout";
 import { unsentOf } from "./device-users";
 
@@ -15,11 +15,11 @@ export const useDeletion = create(() => ({ justDeleted: false, rescued: [] as st
 const keyOf = (userId: string) => `deletion/${userId}`;
 
 /** The note stays until the data is gone, so that an erasure cut short is finished even offline. */
-export const noteDeletion = (userId: string) => records.set(keyOf(userId), encode("confirmed"));
+export const noteDeletion = (userId: string) => storage.set(keyOf(userId), encode("confirmed"));
 
-export const isDeletionNoted = async (userId: string) => decode(await records.get(keyOf(userId))) === "confirmed";
+export const isDeletionNoted = async (userId: string) => decode(await storage.get(keyOf(userId))) === "confirmed";
 
-export const forgetDeletion = (userId: string) => records.remove([keyOf(userId)]);
+export const forgetDeletion = (userId: string) => storage.remove([keyOf(userId)]);
 
 /** Only the server's own word counts: a 401 or an unknown user may be an ended session or a restored backup. */
 export const isDeletedOnServer = (userId: string) =>

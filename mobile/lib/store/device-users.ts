@@ -1,7 +1,7 @@
 // Whose data this device holds, what of it exists nowhere else, and how it is erased.
 import type { User } from "@tax-receipts/core";
 import { files } from "../device/files";
-import { records } from "../device/records";
+import { storage } from "../device/storage";
 import { sweepTemporary } from "../device/temporary-files";
 import { loadEntries } from "../sync/entries";
 import { decode, encode, originalName, userFolder, userKeys } from "../sync/layout";
@@ -15,18 +15,18 @@ const USER_IDS = "device-user/";
 export const draftFolder = (userId: string) => `${userFolder(userId)}/draft`;
 export const sharesFolder = (userId: string) => `${userFolder(userId)}/shares`;
 
-export const lastUser = async () => decode<User>(await records.get(LAST_USER));
+export const lastUser = async () => decode<User>(await storage.get(LAST_USER));
 
-export const setLastUser = (user: User) => records.set(LAST_USER, encode(user));
+export const setLastUser = (user: User) => storage.set(LAST_USER, encode(user));
 
-export const forgetLastUser = () => records.remove([LAST_USER]);
+export const forgetLastUser = () => storage.remove([LAST_USER]);
 
-export const noteUserOnDevice = (userId: string) => records.set(USER_IDS + userId, encode(userId));
+export const noteUserOnDevice = (userId: string) => storage.set(USER_IDS + userId, encode(userId));
 
-export const forgetUserOnDevice = (userId: string) => records.remove([USER_IDS + userId]);
+export const forgetUserOnDevice = (userId: string) => storage.remove([USER_IDS + userId]);
 
 export async function userIdsOnDevice() {
-  const noted = (await records.entries(USER_IDS)).map(([key]) => key.slice(USER_IDS.length));
+  const noted = (await storage.entries(USER_IDS)).map(([key]) => key.slice(USER_IDS.length));
   const last = await lastUser();
   return last && !noted.includes(last.id) ? [...noted, last.id] : noted;
 }
@@ -35,7 +35,7 @@ const pathsIn = async (folder: string) => (await files.list(folder)).map(({ name
 
 /** `counts` are of what waits in the outbox, and `paths` names each file that the server lacks. */
 export async function unsentOf(userId: string) {
-  const entries = await loadEntries(records, userId);
+  const entries = await loadEntries(storage, userId);
   const waiting = [...entries.all(), ...entries.allRecords()].flatMap((entry) => whatWaits(entry) ?? []);
   const uploads = entries.all().filter((entry) => whatWaits(entry) === "upload");
   const paths = [
@@ -54,5 +54,5 @@ export async function hasUnsent(userId: string) {
 export async function eraseUserData(userId: string) {
   await files.remove(userFolder(userId));
   sweepTemporary();
-  await records.remove((await records.entries(userKeys(userId))).map(([key]) => key));
+  await storage.remove((await storage.entries(userKeys(userId))).map(([key]) => key));
 }

@@ -2,7 +2,7 @@
 import { createDocumentsApi } from "../api/documents";
 import type { Client } from "../api/http";
 import { files } from "../device/files";
-import { records } from "../device/records";
+import { storage } from "../device/storage";
 import { fileBody } from "../device/upload";
 import { openOutbox, type Outbox } from "../sync/outbox";
 import type { Clock } from "../sync/ports";
@@ -41,7 +41,7 @@ export async function startOutbox(userId: string, client: Client) {
   current = await openOutbox({
     userId,
     api,
-    records,
+    storage,
     files,
     clock,
     connection: useConnection,

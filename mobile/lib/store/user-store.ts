@@ -1,5 +1,5 @@
 import { create } from "zustand";
-import { records } from "../device/records";
+import { storage } from "../device/storage";
 import { decode, encode, userKeys } from "../sync/layout";
 
 const loaders = new Set<(userId: string) => Promise<void>>();
@@ -16,7 +16,7 @@ export function createUserStore<T extends object>(initial: T, persistAs?: string
 
   async function load(userId: string) {
     const ownKey = userKeys(userId) + persistAs;
-    const saved = decode<T>(await records.get(ownKey));
+    const saved = decode<T>(await storage.get(ownKey));
     if (userId !== currentUserId) return;
     const setMeanwhile = Object.entries(store.getState()).filter(([name, value]) => value !== initial[name as keyof T]);
     key = ownKey;
@@ -29,7 +29,7 @@ export function createUserStore<T extends object>(initial: T, persistAs?: string
   });
   if (persistAs) {
     // These are copies of what the server holds, so one that cannot be saved is only fetched again.
-    store.subscribe((state) => key && records.set(key, encode(state)).catch(() => {}));
+    store.subscribe((state) => key && storage.set(key, encode(state)).catch(() => {}));
     loaders.add(load);
     // A screen's module may first be imported after sign-in.
     if (currentUserId) load(currentUserId).catch(() => {});

@@ -1,6 +1,6 @@
 import { upgradeDeduction, upgradeDocument } from "@tax-receipts/core";
 import { decode, documentKeys, encode, positionKey, recordKeys } from "./layout";
-import type { Records } from "./ports";
+import type { TextStorage } from "./ports";
 import { Refusal } from "./refusal";
 import { createQueue } from "./turns";
 import type { AnyEntry, Change, Entry, RecordEntry, Run } from "./types";
@@ -36,7 +36,7 @@ const upgrade = ({ document, run, changes }: Entry): Entry => ({
 });
 
 /** A user's entries, in memory and on disk. Memory changes only after the disk has. Rejects when it cannot be read. */
-export async function loadEntries(storage: Records, userId: string) {
+export async function loadEntries(storage: TextStorage, userId: string) {
   const [storedDocuments, storedRecords, storedPosition] = await Promise.all([
     storage.entries(documentKeys(userId)),
     storage.entries(recordKeys(userId)),
@@ -64,7 +64,7 @@ export async function loadEntries(storage: Records, userId: string) {
     else records.set(idOf(entry), entry);
   }
 
-  const write: Records["setMany"] = (pairs) =>
+  const write: TextStorage["setMany"] = (pairs) =>
     storage.setMany(pairs).catch((error) => Promise.reject(new Refusal("disk_full", error)));
 
   /** `work` sees the outcome of every earlier update, and returns the entries to store. */

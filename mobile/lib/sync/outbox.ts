@@ -10,7 +10,7 @@ import { originalsFolder } from "./layout";
 import { adoptOrphans } from "./orphans";
 import { storePage } from "./pages";
 import { createParcels } from "./parcels";
-import type { Clock, Connection, Files, Records } from "./ports";
+import type { Clock, Connection, Files, TextStorage } from "./ports";
 import { createPuller } from "./puller";
 import { createRecordActions } from "./record-actions";
 import { createSender } from "./sender";
@@ -24,7 +24,7 @@ interface Needs {
   userId: string;
   /** Bound to this user's token, so that a queue can never run under another's. */
   api: DocumentsApi;
-  records: Records;
+  storage: TextStorage;
   files: Files;
   clock: Clock;
   connection: Connection & { subscribe(listener: () => void): () => void };
@@ -34,8 +34,8 @@ interface Needs {
 export type Outbox = Awaited<ReturnType<typeof openOutbox>>;
 
 /** Loads a user's documents and records and keeps them in step with the server. If it rejects, it wrote nothing. */
-export async function openOutbox({ userId, api, records, files, clock, connection, show }: Needs) {
-  const [entries, originals] = await Promise.all([loadEntries(records, userId), files.list(originalsFolder(userId))]);
+export async function openOutbox({ userId, api, storage, files, clock, connection, show }: Needs) {
+  const [entries, originals] = await Promise.all([loadEntries(storage, userId), files.list(originalsFolder(userId))]);
   // A full disk must not keep the app from opening, so each sync tries this again.
   const adopt = () => entries.update(() => adoptOrphans(entries, originals)).catch(() => {});
   await adopt();

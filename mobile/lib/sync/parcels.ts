@@ -8,7 +8,7 @@ import type { AnyEntry, Entry, RecordEntry, Subject, Waiting } from "./types";
 import { discardChange, isDiscardable, unblock } from "./unblock";
 import { whatWaits } from "./unsent";
 
-export type Lane = "files" | "changes" | "records";
+export type Lane = "files" | "changes" | "deletions" | "records";
 
 export interface Parcel {
   id: string;
@@ -47,7 +47,7 @@ export function createParcels(entries: Entries, delivery: Delivery) {
       head,
       subject: { document: withChanges(entry) },
       what,
-      lane: head.kind === "upload" ? "files" : "changes",
+      lane: head.kind === "upload" ? "files" : head.kind === "delete" ? "deletions" : "changes",
       hasEdits: entry.changes.some(isEdit),
       async send() {
         const stamp = await delivery.ofDocument(entry.document, head);

@@ -1,6 +1,6 @@
 // What the outbox needs from a device. It imports nothing native, so tests can run it anywhere.
 
-export interface Records {
+export interface TextStorage {
   get(key: string): Promise<string | null>;
   set(key: string, value: string): Promise<void>;
   /** On iOS a failure can leave some of them written. */

@@ -4,8 +4,11 @@ import type { Clock, Connection } from "./ports";
 import { afterFailure, isPersistent, NO_TROUBLE, type Trouble } from "./retry";
 import type { Waiting } from "./types";
 
-/** An edit never waits behind a backlog of photos. Records go singly, since each is checked against those before it. */
-const WIDTHS: Record<Lane, number> = { files: 2, changes: 2, records: 1 };
+/**
+ * An edit never waits behind a backlog of photos, nor a deletion behind what a full server has put off. Records go
+ * singly, since each is checked against those before it.
+ */
+const WIDTHS: Record<Lane, number> = { files: 2, changes: 2, deletions: 2, records: 1 };
 
 interface Needs {
   clock: Clock;

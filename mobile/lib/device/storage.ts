@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import type { Records } from "../sync/ports";
+import type { TextStorage } from "../sync/ports";
 
-export const records: Records = {
+export const storage: TextStorage = {
   get: (key) => AsyncStorage.getItem(key),
   set: (key, value) => AsyncStorage.setItem(key, value),
   setMany: (pairs) => AsyncStorage.multiSet(pairs),
