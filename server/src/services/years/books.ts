@@ -1,8 +1,11 @@
 // Loads what `priceYear` needs.
-import type { Books } from "@tax-receipts/core";
+import { type Books, priceYear, type Year } from "@tax-receipts/core";
 import { and, eq, type SQL } from "drizzle-orm";
+import { LRUCache } from "lru-cache";
 import { documents } from "../../db/schema/documents";
+import { users } from "../../db/schema/accounts";
 import type { Db } from "../../db/types";
+import type { Account } from "../accounts/account.service";
 import { fromRow, SYNCED_COLUMNS } from "../documents/stored-document";
 import { liveRecords } from "../records/stored-record";
 
@@ -12,4 +15,47 @@ export async function loadBooks(db: Db, userId: string, filter?: SQL): Promise<B
     .from(documents)
     .where(and(eq(documents.userId, userId), eq(documents.deleted, false), filter));
   return { documents: rows.map(fromRow), records: await liveRecords(db, userId) };
+}
+
+/** One user's books as they stood at `version`, and the years priced from them. Callers must not change either. */
+interface Shelved {
+  version: string;
+  books: Books;
+  years: Map<number, Year>;
+}
+
+const MAX_SHELVED_ROWS = 20_000;
+/** A deleted account's books leave memory within this time. */
+const SHELF_LIFE_MS = 10 * 60_000;
+
+const shelf = new LRUCache<string, Shelved>({
+  max: 200,
+  maxSize: MAX_SHELVED_ROWS,
+  sizeCalculation: ({ books }) => 1 + books.documents.length + books.records.length,
+  ttl: SHELF_LIFE_MS,
+  ttlAutopurge: true,
+});
+
+async function shelvedFor(db: Db, { user, isSubscriber, freeFy }: Account): Promise<Shelved> {
+  // The account's own revision dates from before whatever this request has saved.
+  const [latest] = await db.select({ revision: users.revision }).from(users).where(eq(users.id, user.id));
+  const version = [latest?.revision, isSubscriber, freeFy].join();
+  const kept = shelf.get(user.id);
+  if (kept?.version === version) return kept;
+
+  const books = await loadBooks(db, user.id, isSubscriber ? undefined : eq(documents.staysLocked, false));
+  const shelved = { version, books, years: new Map<number, Year>() };
+  shelf.set(user.id, shelved);
+  return shelved;
+}
+
+/** All that this account may see. */
+export const booksOf = async (db: Db, account: Account) => (await shelvedFor(db, account)).books;
+
+/** The caller checks that the year is not locked. */
+export async function pricedBooks(db: Db, account: Account, fy: number): Promise<{ books: Books; year: Year }> {
+  const { books, years } = await shelvedFor(db, account);
+  const year = years.get(fy) ?? priceYear(books, fy);
+  years.set(fy, year);
+  return { books, year };
 }

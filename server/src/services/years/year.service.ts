@@ -1,18 +1,15 @@
-import { isLockedYear, type Lodgement, priceYear, type Year, type YearChoices } from "@tax-receipts/core";
-import { eq } from "drizzle-orm";
-import { documents } from "../../db/schema/documents";
+import { isLockedYear, type Lodgement, type Year, type YearChoices } from "@tax-receipts/core";
 import type { Db } from "../../db/types";
 import type { Account } from "../accounts/account.service";
 import { needsSubscription } from "../api-error";
 import { saveChoices } from "../records/record.service";
-import { loadBooks } from "./books";
+import { pricedBooks } from "./books";
 
-export const booksOf = (db: Db, account: Account) =>
-  loadBooks(db, account.user.id, account.isSubscriber ? undefined : eq(documents.staysLocked, false));
+export { booksOf } from "./books";
 
 export async function loadYear(db: Db, account: Account, fy: number): Promise<Year> {
   if (isLockedYear(account, fy)) throw needsSubscription();
-  return priceYear(await booksOf(db, account), fy);
+  return (await pricedBooks(db, account, fy)).year;
 }
 
 export async function showLodgement(db: Db, account: Account, fy: number): Promise<Lodgement> {
