@@ -83,7 +83,7 @@ test("an address that another device replaces is replaced here too", async () =>
 
 test("a quote says what it is, stays out of review, and becomes a purchase with one tap", async () => {
   const { page } = await newUser(server);
-  const text = "QUOTE\nStethoscope   $120.00\nTotal   $120.00\nValid for 30 days";
+  const text = "QUOTE\nClaw hammer   $120.00\nTotal   $120.00\nValid for 30 days";
   await deliver(server, await shownAddress(page), compose({ subject: "Your quote", text }));
   await openTab(page, "Documents");
   await see(page, "Quote");
