@@ -1,5 +1,3 @@
-import { rootCause } from "../config/logger";
-
 /** A part that we depend on is down. The same work will succeed later. */
 export class Outage extends Error {}
 
@@ -10,6 +8,7 @@ const OUTAGE_MESSAGE = /^(Connection terminated|timeout exceeded when|Query read
 
 export function isOutage(error: unknown): boolean {
   if (error instanceof Outage) return true;
-  const { code, message } = rootCause(error) as Partial<NodeJS.ErrnoException>;
+  if (error instanceof Error && error.cause) return isOutage(error.cause);
+  const { code, message } = error as Partial<NodeJS.ErrnoException>;
   return OUTAGE_CODE.test(String(code)) || OUTAGE_MESSAGE.test(String(message));
 }

@@ -2,7 +2,10 @@ import fs from "node:fs";
 import { syncBuiltinESMExports } from "node:module";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from "vitest";
+import { createLogger } from "../../src/config/logger";
+import { connectEmbedded } from "../../src/db/embedded/connect";
 import { createDurablePglite, openDurablePglite } from "../../src/db/embedded/durable-pglite";
+import { isOutage } from "../../src/services/outage";
 import { client } from "../support/client";
 import { EMBEDDED, freePort, temporaryFolder } from "../support/environment";
 import { claim, invoice } from "../support/invoices";
@@ -30,6 +33,19 @@ test("a commit flushes the write-ahead log to disk", async () => {
   expect(flushedSizes).toContain(16 * 1024 * 1024);
   await pglite.close();
 });
+
+test("a database that panics fails its query, and comes back with all that was committed", async () => {
+  const folder = scratchFolder();
+  const { db, close } = await connectEmbedded(folder, createLogger("error"));
+  await db.execute("create table notes (id int); insert into notes values (1)");
+  const log = join(folder, "database", "pg_wal");
+  fs.renameSync(log, `${log}.away`);
+  const overflowing = db.execute("select pg_switch_wal(); insert into notes values (2)");
+  await expect(overflowing).rejects.toSatisfy(isOutage);
+  fs.renameSync(`${log}.away`, log);
+  expect((await db.execute("select id from notes")).rows).toEqual([{ id: 1 }]);
+  await close();
+}, 120_000);
 
 describe("a server on its own folder", () => {
   let server, user, claimed;
