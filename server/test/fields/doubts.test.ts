@@ -100,3 +100,8 @@ test("each value says where it was read, and why it won", () => {
   expect(reasons.totalCents[0]).toMatchObject({ value: 2200, signs: { items: true, tax: true } });
   expect(reasons.country[0]).toMatchObject({ value: "AU", signs: { taxNumber: true } });
 });
+
+test("the customer's company is not given for want of another name", () => {
+  const { fields } = read(["Invoice to:", "Alder Plumbing Pty Ltd", "ABN 53 004 085 616", "3 Quarry Rd", ...SALE]);
+  expect(fields).toMatchObject({ merchant: null, abn: null });
+});

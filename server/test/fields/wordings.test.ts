@@ -71,6 +71,7 @@ describe.each([
     ["gst", "TAX1|$10.00"],
     ["total", "Total|$110.00\nInsurer|-$30.00\nGap payable|$80.00\nEFTPOS|$80.00"],
     ["foot", "Extra cash|$50.00\nTotal|$160.00"],
+    ["foot", "Order 12, To Go"],
     ["foot", "Arrears|$200.00\nTotal payable|$310.00"],
     ["foot", "Your year to date total is $940.00."],
   ])("the %s may be %j", (part, text) => {

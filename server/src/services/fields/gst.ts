@@ -1,25 +1,25 @@
 import { sumCents } from "@tax-receipts/core";
-import { sizeOf, type Entry } from "./sums/entries";
+import { sizeOf, type MoneyEntry } from "./sums/entries";
 import { isGstOf } from "./sums/total-checks";
 
 export interface Gst {
   cents: number | null;
-  entry?: Entry;
+  entry?: MoneyEntry;
   /** The GST printed cannot be right for this total. */
   isDoubtful?: boolean;
 }
 
 /** The GST as printed. It is less than an eleventh of the total when some of the goods are free of it. */
-export function findGst(entries: Entry[], totalCents: number | null): Gst {
+export function findGst(entries: MoneyEntry[], totalCents: number | null): Gst {
   const mentions = entries.filter(({ role, concepts }) => role === "tax" || concepts.has("tax"));
   const labelled = mentions.filter(({ role, isGuess }) => role === "tax" && !isGuess);
   if (totalCents === null) return { cents: labelled[0] ? sizeOf(labelled[0]) : null, entry: labelled[0] };
 
   // A row of column totals holds the GST too, under its own heading.
-  const splitsTotal = ({ columns }: Entry) =>
+  const splitsTotal = ({ columns }: MoneyEntry) =>
     columns.length > 1 && columns.some((net) => isGstOf(totalCents - net, totalCents));
   const sumRows = entries.filter((entry) => entry.role === "total" || entry.role === "subtotal" || splitsTotal(entry));
-  const readingsOf = ({ columns, alternatives }: Entry) => [...columns, ...alternatives].map(Math.abs);
+  const readingsOf = ({ columns, alternatives }: MoneyEntry) => [...columns, ...alternatives].map(Math.abs);
   const eleventh = [...labelled, ...mentions.filter(({ role, isInProse }) => role !== "item" || isInProse), ...sumRows]
     .flatMap(readingsOf)
     .find((cents) => isGstOf(cents, totalCents));

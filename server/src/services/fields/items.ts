@@ -2,7 +2,7 @@ import { MAX_CENTS, MAX_LINE_ITEMS } from "@tax-receipts/core";
 import columns from "../../../data/reading/items.json";
 import type { ReceiptFields } from "./types";
 import { hasCountColumn, quantityOf } from "./quantity";
-import { withRole, type Entry } from "./sums/entries";
+import { withRole, type MoneyEntry } from "./sums/entries";
 import type { Sums } from "./sums/reconcile";
 import { countStatedIn } from "./text/counts";
 import type { Line } from "./text/lines";
@@ -51,7 +51,7 @@ function runOn(lines: Line[], from: number, step: 1 | -1, taken: Set<number>): n
 }
 
 /** The lines above a bare quantity and price that name the item: the nearest with words, and the start of an indented one. */
-function nameAbove(lines: Line[], { at, labelCells }: Entry, priced: Set<number>): number[] {
+function nameAbove(lines: Line[], { at, labelCells }: MoneyEntry, priced: Set<number>): number[] {
   if (wordingOf(labelCells)) return [];
   const worded = runOn(lines, at, -1, priced).filter((above) => lines[above] && wordingOfLine(lines[above]));
   const [near = 0, far = 1] = worded.map((above) => lines[above]?.cells[0]?.left);

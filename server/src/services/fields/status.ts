@@ -1,5 +1,5 @@
 import words from "../../../data/reading/status.json";
-import { sizeOf, withRole, type Entry } from "./sums/entries";
+import { sizeOf, withRole, type MoneyEntry } from "./sums/entries";
 import type { Sums } from "./sums/reconcile";
 import type { Total } from "./sums/total";
 import type { Line } from "./text/lines";
@@ -17,7 +17,7 @@ const PAID_STAMP = new RegExp(`^\\W*${phrase(words.paidStamps)}\\W*$`, "i");
 const hasCell = (lines: Line[], pattern: RegExp) =>
   lines.some(({ cells }) => cells.some(({ text }) => pattern.test(text)));
 
-const isBill = (entries: Entry[]) =>
+const isBill = (entries: MoneyEntry[]) =>
   entries.some(({ role, concepts }) => role === "newCharges" || (role === "aside" && concepts.has("balance")));
 
 /** Told by the total, the title or a sentence that announces it. The small print of any receipt speaks of refunds. */
@@ -42,7 +42,7 @@ export function isRefund(lines: Line[], { entries, total }: Sums, mailSubject = 
   );
 }
 
-export function isUnpaid(lines: Line[], entries: Entry[], total: Total | null): boolean {
+export function isUnpaid(lines: Line[], entries: MoneyEntry[], total: Total | null): boolean {
   if (!total) return false;
   const balances = entries.filter(({ role, concepts }) => role === "due" || (role === "total" && concepts.has("due")));
   // A bill's summary shows the payment of the bill before it, above this one's total.

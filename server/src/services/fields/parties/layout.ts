@@ -1,4 +1,4 @@
-import type { Entry } from "../sums/entries";
+import type { MoneyEntry } from "../sums/entries";
 import { datesIn } from "../text/dates";
 import { spotsOf, type Line, type Spot } from "../text/lines";
 import type { MailHeader } from "../types";
@@ -32,7 +32,7 @@ export interface Layout {
 const isAddressLine = ({ at, cell: { text } }: Spot) =>
   at > 0 && /\p{L}{4}/u.test(text) && isAddress(text) && !LEGAL_FORM.test(text);
 
-export function layoutOf(allLines: Line[], entries: Entry[], mail: MailHeader | null): Layout {
+export function layoutOf(allLines: Line[], entries: MoneyEntry[], mail: MailHeader | null): Layout {
   const lines = allLines.filter((_, at) => at < SEARCHED_LINES || at >= allLines.length - SEARCHED_LINES);
   const spots = spotsOf(lines);
   const sides = findSides(lines, spots);

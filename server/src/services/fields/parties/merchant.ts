@@ -21,6 +21,7 @@ export interface Merchant extends Pick<NameCandidate, "name" | "spot"> {
 /** A name is given when it scores above zero, and is sure with this score and this lead over any other. */
 const SURE_SCORE = 3;
 const CLEAR_LEAD = 1;
+const CORPORATE_WORD = /\b(?:australia|group|holdings|retail|operations|sales)\b/i;
 
 /** Everything that could be the seller's name, likeliest first. */
 export function weighNames(layout: Layout, mail: MailHeader | null): WeighedName[] {
@@ -40,6 +41,9 @@ function isSameBusiness(a: string, b: string): boolean {
   return stem.includes(other) || other.includes(stem) || looksAlike(stem, other);
 }
 
+/** The best name, if it is better than none. */
+export const likeliestOf = (names: WeighedName[]) => names.find(({ score }) => score > 0);
+
 /** The likeliest name of another business. */
 export const rivalOf = (name: string, names: WeighedName[]) =>
   names.find((other) => !other.signs.customer && !isSameBusiness(name, other.name));
@@ -55,7 +59,7 @@ const restOf = (longer: string, shorter: string) =>
 /** A branch's name and the "Retail Pty Ltd" of the small print are left off, when the web address shows the brand. */
 function brandOf({ name, signs }: WeighedName, names: WeighedName[]): string | undefined {
   if (signs.malaysianForm) return;
-  const isExtra = (rest: string) => (signs.legalForm ? !signs.inHead : namesBranch(rest));
+  const isExtra = (rest: string) => (signs.legalForm ? !signs.inHead || CORPORATE_WORD.test(rest) : namesBranch(rest));
   return names.find((other) => {
     const rest = other.origin === "domain" ? restOf(name, other.name) : undefined;
     return rest && isExtra(rest);
@@ -66,7 +70,9 @@ function brandOf({ name, signs }: WeighedName, names: WeighedName[]): string | u
 function fullNameOf({ name, origin, signs }: WeighedName, names: WeighedName[]): string | undefined {
   if (signs.legalForm) return;
   return names.find((other) => {
-    const isFuller = other.signs.inHead && (!other.signs.legalForm || origin === "domain");
+    const isFuller = other.signs.legalForm
+      ? other.signs.inHead && origin === "domain"
+      : other.signs.inHead || origin === "domain";
     const rest = isFuller ? restOf(other.name.replace(",", ""), name) : undefined;
     return rest && /\p{L}/u.test(rest) && isNameEnding(rest);
   })?.name;
@@ -74,7 +80,7 @@ function fullNameOf({ name, origin, signs }: WeighedName, names: WeighedName[]):
 
 /** The business that sold the goods, by the name that it trades under. Null is better than a guess. */
 export function chooseMerchant(names: WeighedName[], abn: string | null, layout: Layout): Merchant | null {
-  const winner = names[0] && names[0].score > 0 ? names[0] : undefined;
+  const winner = likeliestOf(names);
   const listed = SELLER_BY_ABN.get(abn ?? "");
   if (listed && !(winner && isVouchedFor(winner) && !isSameBusiness(winner.name, listed))) {
     const printed = names.find(({ name, spot }) => spot && isSameBusiness(name, listed));

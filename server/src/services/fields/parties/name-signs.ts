@@ -21,7 +21,7 @@ import {
   stemOf,
   TRADE,
 } from "./names";
-import { SUPPLIER_HEADING } from "./sides";
+import { CUSTOMER_HEADING, SUPPLIER_HEADING } from "./sides";
 
 export type NameSigns = Signs<keyof typeof weights>;
 
@@ -46,11 +46,13 @@ const isDomainOf = (label: string, stem: string) =>
   (label.length > 2 && stem.startsWith(label)) ||
   (stem.length > 3 && label.includes(stem.slice(0, ECHO_LETTERS)));
 
+const isSupplierHeading = (text?: string) => text?.replace(SUPPLIER_HEADING, "") === "";
+
 function wordingSigns(name: string): NameSigns {
   const isSlogan = TAGLINE.test(name) || (SLOGAN.test(name) && !isNameEnding(name.replace(/^\S+/, "")));
   const isAcronym = /^[A-Z][A-Z&]{1,2}$/.test(name);
   return {
-    trade: TRADE.test(name) && !LEGAL_FORM.test(name) && !isSlogan,
+    trade: TRADE.test(name) && !LEGAL_FORM.test(name) && !isSlogan && !isTitle(name),
     onlyTrade: isNameEnding(name),
     // An Australian "Pty Ltd" is often a family's trust behind the shop. A Malaysian docket goes by its company.
     legalForm: LEGAL_FORM.test(name),
@@ -82,6 +84,9 @@ function placeSigns(layout: Layout, head: Spot[], spot: Spot, name: string): Nam
   const hasContact = [text, ...below].some(isContact);
   const details = below.find((other) => !isNameEnding(other) && !LEGAL_FORM.test(other)) ?? "";
   const heading = head.find(({ cell }) => cell === above[0])?.cell;
+  const [left, ...rest] = spot.line.cells;
+  const isBesideHeading =
+    spot.column === 1 && rest.length === 1 && isSupplierHeading(left?.text) && !/^from$/i.test(left?.text ?? "");
   const nextLine = layout.lines[spot.at + 1];
   const isAbovePrice = !!nextLine && layout.pricedLines.has(nextLine) && !/\p{L}{4}/u.test(nextLine.text);
   return {
@@ -89,7 +94,8 @@ function placeSigns(layout: Layout, head: Spot[], spot: Spot, name: string): Nam
     earliness: isInHead && Math.max(0, 1 - linesBefore / 3),
     size: Math.min(1, Math.max(0, size - 1.1)),
     largest: isInHead && size > 1.2 && head.every(({ cell }) => cell.height <= height),
-    supplierHeading: SUPPLIER_HEADING.test(text) || above[0]?.text.replace(SUPPLIER_HEADING, "") === "",
+    supplierHeading: SUPPLIER_HEADING.test(text) || isSupplierHeading(above[0]?.text) || isBesideHeading,
+    customerHeading: layout.sides.get(spot.cell) === "customer" && above[0]?.text.replace(CUSTOMER_HEADING, "") === "",
     copyright: COPYRIGHT.test(text),
     operator: OPERATOR.test(text),
     // An event has a year in its name.

@@ -20,6 +20,8 @@ const UP_TO_LEGAL_FORM = new RegExp(`^.{2,}?${LEGAL_FORM.source}(?: ${LEGAL_FORM
 const TRADING_AS = new RegExp(`${phrase(words.tradingAs)}:? ?(.{3,})`, "i");
 const INTRODUCED = new RegExp(`${phrase(words.introduces)} ([^.!,#(]{3,})`, "i");
 const PAID_TO = /\b(?:paid|sent|payment of)\b[^.]{0,8}\d[\d,.]*(?: [A-Z]{3})? to ([^.!,#(]{3,})/;
+// Without an ABN after it, "Sold by" may name the person at the till.
+const ISSUED_BY = /^(?:issued|sold|supplied) by (.{3,60}?)[ ,(]+ABN/i;
 const DECLARED = new RegExp(`^(.{3,60}?),? (?:\\(?ABN[\\d :]+\\)? )?${phrase(words.declares)}`);
 const REGISTRATION = /[ ,|·•(-]*(?:\bA\.?[BC]\.?N\b|\bco\.? ?(?:reg|no)\b|\(?[A-Z]{0,3}\d{5,}).*/i;
 const OUTLET_NUMBER = /(?:(?:restaurant|store) ?(?:# ?[A-Z]?\d{3,}|\d{4,})|\(\d{2,4}\))$/i;
@@ -68,7 +70,8 @@ export function nameIn(text: string): string | null {
   const letters = name.replace(/\P{L}/gu, "").length;
   if (letters < 2 || letters < name.length / 2.5 || name.split(" ").length > MAX_NAME_WORDS || isHeading(name))
     return null;
-  const isSentence = SENTENCE.test(name) || (SENTENCE_WORD.test(name) && name.split(" ").length > 3);
+  const isSentence =
+    (SENTENCE.test(name) && !/^\p{L}+-\p{L}/u.test(name)) || (SENTENCE_WORD.test(name) && name.split(" ").length > 3);
   if (isSentence && !LEGAL_FORM.test(name) && !(TRADE.test(name) && name.split(" ").length <= 4)) return null;
   const isOtherDetail =
     CONTACT.test(name) ||
@@ -82,6 +85,8 @@ export const tradingNameIn = (text: string) => nameIn(TRADING_AS.exec(text)?.[1]
 
 /** The name in a phrase such as "Thank you for shopping at …". */
 export function introducedNameIn(text: string): string | null {
-  const name = nameIn((INTRODUCED.exec(text) ?? PAID_TO.exec(text) ?? DECLARED.exec(text))?.[1] ?? "");
+  const name = nameIn(
+    (INTRODUCED.exec(text) ?? PAID_TO.exec(text) ?? ISSUED_BY.exec(text) ?? DECLARED.exec(text))?.[1] ?? "",
+  );
   return name && /^[\p{Lu}\d]/u.test(name) && !/^(?:us|our)\b/i.test(name) ? name : null;
 }

@@ -5,7 +5,7 @@ import type { Line } from "../text/lines";
 import type { MailHeader } from "../types";
 import { findAbn, type FoundAbn } from "./abn";
 import { layoutOf } from "./layout";
-import { chooseMerchant, weighNames, type Merchant, type WeighedName } from "./merchant";
+import { chooseMerchant, likeliestOf, weighNames, type Merchant, type WeighedName } from "./merchant";
 
 export interface Seller extends FoundAbn {
   merchant: Merchant | null;
@@ -23,8 +23,7 @@ export interface Seller extends FoundAbn {
 export function findSeller(lines: Line[], sums: Sums, mail: MailHeader | null): Seller {
   const layout = layoutOf(lines, sums.entries, mail);
   const names = weighNames(layout, mail);
-  const likeliest = names.find(({ score }) => score > 0);
-  const found = findAbn(layout, likeliest);
+  const found = findAbn(layout, likeliestOf(names));
   const merchant = chooseMerchant(names, found.abn, layout);
   const countries = weighCountries(layout, sums, { abn: found.abn, merchant });
   const currency = findCurrency(lines, sums, countries);

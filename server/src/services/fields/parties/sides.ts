@@ -6,7 +6,7 @@ import { phrase, squashed } from "../text/words";
 import { isAddress } from "./addresses";
 
 const heading = (list: string) => new RegExp(`^${phrase(list)} ?(?::|$)`, "i");
-const CUSTOMER_HEADING = heading(words.customer);
+export const CUSTOMER_HEADING = heading(words.customer);
 export const SUPPLIER_HEADING = heading(words.supplier);
 
 export const ADDRESS_BLOCK_LINES = 5;

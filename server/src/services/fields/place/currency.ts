@@ -1,5 +1,5 @@
 import words from "../../../../data/reading/currencies.json";
-import type { Entry } from "../sums/entries";
+import type { MoneyEntry } from "../sums/entries";
 import type { Sums } from "../sums/reconcile";
 import { COMMON_MARKS, PLAIN_CODE, SIGN, SIGNS, WORD_CODE } from "../text/currency-marks";
 import type { Line } from "../text/lines";
@@ -36,13 +36,18 @@ function marksIn({ text, isExact }: Line, local: string): string[] {
   return [...codes, ...NAMES.filter(({ pattern }) => pattern.test(text)).map(({ code }) => code)];
 }
 
-function markOnTotal({ line }: Entry, local: string): string | undefined {
+function markOnTotal({ line }: MoneyEntry, local: string): string | undefined {
   const wordCode = line.text.match(MARK_ON_TOTAL)?.find((code) => line.isExact || code === local);
   return marksIn(line, local)[0] ?? wordCode;
 }
 
 /** The currency that the other amounts, a column's heading or a note such as "All prices are in USD" give. */
-function markElsewhere(lines: Line[], entries: Entry[], local: string, isCountryKnown: boolean): string | undefined {
+function markElsewhere(
+  lines: Line[],
+  entries: MoneyEntry[],
+  local: string,
+  isCountryKnown: boolean,
+): string | undefined {
   const priced = new Set(entries.map(({ line }) => line));
   const marksOn = (isChosen: (line: Line) => boolean) =>
     lines.filter((line) => isChosen(line) && !CONVERSION.test(line.text)).flatMap((line) => marksIn(line, local));
@@ -57,7 +62,7 @@ function markElsewhere(lines: Line[], entries: Entry[], local: string, isCountry
 }
 
 /** OCR cannot read the euro sign, but a whole receipt written "12,50" gives it away. */
-const hasDecimalCommas = (entries: Entry[]) =>
+const hasDecimalCommas = (entries: MoneyEntry[]) =>
   entries.length > 2 &&
   entries.every(({ line }) => !/\$|\d\.\d\d(?![.\d])/.test(line.text)) &&
   entries.some(({ line }) => /\d,\d\d(?!\d)/.test(line.text));
@@ -67,8 +72,10 @@ export function findCurrency(lines: Line[], { entries, total }: Sums, countries:
   const { country, rival, score } = chooseCountry(countries);
   const local = currencyOfCountry(country) ?? HOME_CURRENCY;
   const marked =
-    total?.entries.map((entry) => markOnTotal(entry, local)).find(Boolean) ??
-    markElsewhere(lines, entries, local, score > 0);
+    total?.entries
+      .filter(({ role }, index) => index === 0 || role !== "item")
+      .map((entry) => markOnTotal(entry, local))
+      .find(Boolean) ?? markElsewhere(lines, entries, local, score > 0);
   if (marked) return { code: marked, isDoubtful: false };
 
   if (score === 0 && hasDecimalCommas(entries)) return { code: "EUR", isDoubtful: true };

@@ -16,7 +16,11 @@ const MIN_NAME_LENGTH = 4;
 const TOWN_PEOPLE = 100_000;
 const LARGE_CITY_PEOPLE = 1_000_000;
 const WITH_WELL_KNOWN_STATES = ["AU", "US", "CA", "MY"];
+const ALSO_WORDS = new Set(places.notPlaces.split(" "));
 const SOLD_WORLDWIDE = new Set(places.worldwideSuffixes.split(" "));
+
+/** Spaces are kept, or "To Go" would be a country. */
+const keyOf = (name: string) => name.split(/[ -]/).map(squashed).filter(Boolean).join(" ");
 
 /** Later entries take a name from earlier ones. */
 function listPlaces(): [string, Place][] {
@@ -30,7 +34,7 @@ function listPlaces(): [string, Place][] {
     [name, native, ...alias].map((name) => ({ name, country })),
   );
   const as = (kind: Place["kind"], named: { name: string; country: string }[]) =>
-    named.map(({ name, country }): [string, Place] => [squashed(name), { country, kind }]);
+    named.map(({ name, country }): [string, Place] => [keyOf(name), { country, kind }]);
   const inAustralia = [...cities, ...states].filter(({ country }) => country === "AU");
   return [
     ...as("town", [...regions, ...cities]),
@@ -38,14 +42,14 @@ function listPlaces(): [string, Place][] {
     ...as("countryName", nations),
     // Perth and Newcastle are ours, but say little against a sign of another country.
     ...as("town", inAustralia),
-  ].filter(([name]) => name.length >= MIN_NAME_LENGTH && !places.notPlaces.split(" ").includes(name));
+  ].filter(([name]) => name.length >= MIN_NAME_LENGTH && !ALSO_WORDS.has(name));
 }
 
 const PLACES = new Map(listPlaces());
 
 /** The places that are a whole part of an address: "Bali" in "Kuta, Bali 80361", but not in "Bali Hut". */
 export const placesIn = (text: string): Place[] =>
-  text.split(/[,|·•]|\d+| - /).flatMap((part) => PLACES.get(squashed(part)) ?? []);
+  text.split(/[,|·•]|\d+| - /).flatMap((part) => PLACES.get(keyOf(part)) ?? []);
 
 const INTERNATIONAL = /\+ ?\d[\d ().-]{7,18}\d/g;
 const NORTH_AMERICAN =

@@ -6,7 +6,7 @@ import { equationEntries } from "./equation";
 import { readLabel, type Label } from "./labels";
 
 /** An amount with what the receipt calls it. */
-export interface Entry extends Label, Pick<Amount, "cents" | "alternatives" | "isGuess"> {
+export interface MoneyEntry extends Label, Pick<Amount, "cents" | "alternatives" | "isGuess"> {
   line: Line;
   at: number;
   cell: TextCell;
@@ -73,7 +73,7 @@ function labelOf({ labelCells, amounts }: Group, isExact: boolean): Label {
   return near.isPlain && near.role !== "item" && !continues ? near : whole;
 }
 
-function toEntry(label: Label, { labelCells, amounts }: Group, isInProse = false): Entry[] {
+function toEntry(label: Label, { labelCells, amounts }: Group, isInProse = false): MoneyEntry[] {
   const isSum = label.role === "total" || label.role === "subtotal";
   const amount = isSum ? best(amounts, ({ cents }) => Math.abs(cents)) : amounts.at(-1);
   if (!amount) return [];
@@ -84,7 +84,7 @@ function toEntry(label: Label, { labelCells, amounts }: Group, isInProse = false
 }
 
 /** Amounts under their labels, as in the boxes at the top of a bill. */
-function stackedEntries(lines: Line[], { labelCells, amounts }: Group): Entry[] {
+function stackedEntries(lines: Line[], { labelCells, amounts }: Group): MoneyEntry[] {
   const isBare = !labelCells.some((text) => /[\p{L}\d]/u.test(text));
   const lineAbove = lines[(amounts[0]?.spot.at ?? 0) - 1];
   if (!lineAbove || findAmounts(lineAbove.text, true).length) return [];
@@ -107,7 +107,7 @@ function stackedEntries(lines: Line[], { labelCells, amounts }: Group): Entry[] 
 }
 
 /** Words after an amount in its own cell belong to its label: "Includes $3.45 GST", "$20.00 paid on 3 May". */
-function sentenceEntry(group: Group, next: Group | undefined, isExact: boolean): Entry[] {
+function sentenceEntry(group: Group, next: Group | undefined, isExact: boolean): MoneyEntry[] {
   const label = labelOf(group, isExact);
   const ending = group.amounts.at(-1);
   const isFollowed = next?.amounts[0]?.spot.cell === ending?.spot.cell;
@@ -121,7 +121,7 @@ function sentenceEntry(group: Group, next: Group | undefined, isExact: boolean):
   return isNamed || TAX_CODE.test(after) ? toEntry(label, group) : toEntry(whole, group, true);
 }
 
-function entriesOf(lines: Line[], line: Line, at: number): Entry[] {
+function entriesOf(lines: Line[], line: Line, at: number): MoneyEntry[] {
   const equation = equationEntries(lines, line, at);
   if (equation.length) return equation;
   const { groups, rest } = groupsOf(line, at);
@@ -147,9 +147,9 @@ function entriesOf(lines: Line[], line: Line, at: number): Entry[] {
 }
 
 /** Every amount on the receipt, in reading order, with the role that its label alone gives it. */
-export const findEntries = (lines: Line[]): Entry[] => lines.flatMap((line, at) => entriesOf(lines, line, at));
+export const findEntries = (lines: Line[]): MoneyEntry[] => lines.flatMap((line, at) => entriesOf(lines, line, at));
 
-export const withRole = (entries: Entry[], ...roles: Entry["role"][]) =>
+export const withRole = (entries: MoneyEntry[], ...roles: MoneyEntry["role"][]) =>
   entries.filter((entry) => roles.includes(entry.role) && !entry.isGuess);
 
-export const sizeOf = (entry: Pick<Entry, "cents">) => Math.abs(entry.cents);
+export const sizeOf = (entry: Pick<MoneyEntry, "cents">) => Math.abs(entry.cents);

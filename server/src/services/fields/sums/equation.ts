@@ -1,6 +1,6 @@
 import { findAmounts } from "../text/amounts";
 import type { Line } from "../text/lines";
-import type { Entry } from "./entries";
+import type { MoneyEntry } from "./entries";
 import { readLabel } from "./labels";
 
 /** Each heading of a bill's summary ends in one of these. */
@@ -16,7 +16,7 @@ function headingsOf(count: number, above: Line | undefined): string[] {
 }
 
 /** A bill may print its summary as one equation, with the headings on the line above. */
-export function equationEntries(lines: Line[], line: Line, at: number): Entry[] {
+export function equationEntries(lines: Line[], line: Line, at: number): MoneyEntry[] {
   if (!/\+.*=/.test(line.text) || /\p{L}{3}|%/u.test(line.text)) return [];
   const amounts = line.cells.flatMap((cell) =>
     findAmounts(cell.text, line.isExact).map((amount) => ({ ...amount, cell })),

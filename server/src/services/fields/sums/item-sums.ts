@@ -2,38 +2,38 @@ import { sumCents } from "@tax-receipts/core";
 import { countStatedIn } from "../text/counts";
 import type { Line } from "../text/lines";
 import { best } from "../text/words";
-import { sizeOf, withRole, type Entry } from "./entries";
+import { sizeOf, withRole, type MoneyEntry } from "./entries";
 
 /** A line that was charged for, with the reading of its amount that was chosen. */
 export interface Charge {
-  entry: Entry;
+  entry: MoneyEntry;
   cents: number;
 }
 
 const MAX_TAX_LINES = 4;
 const BARE_RATE = /^(?:qty:? ?)?[\d.]+ ?[x×*]$/i;
 
-const isCharge = ({ role, isGuess, isInProse, labelCells, columns }: Entry) =>
+const isCharge = ({ role, isGuess, isInProse, labelCells, columns }: MoneyEntry) =>
   (role === "item" || role === "discount") &&
   !isGuess &&
   !isInProse &&
   !(columns.length === 1 && BARE_RATE.test(labelCells.join(" ")));
 
 /** A product whose name reads like a sum ("Cash book", "Gift card"), or whose amount is damaged. */
-const mayBeCharge = (entry: Entry) =>
+const mayBeCharge = (entry: MoneyEntry) =>
   !entry.isInProse &&
   entry.role !== "prepaid" &&
   (!entry.isPlain || entry.role === "item" || entry.concepts.has("fee"));
 
 /** Tables put the line's total last, or before a column of GST or a running balance. */
-const COLUMN_CHOICES: ((entry: Entry) => number | undefined)[] = [
+const COLUMN_CHOICES: ((entry: MoneyEntry) => number | undefined)[] = [
   ({ cents }) => cents,
   ({ columns }) => columns.at(-2),
   ({ columns }) => best(columns, Math.abs),
   ({ columns }) => columns[0],
 ];
 
-function toCharge(entry: Entry, cents = entry.cents): Charge {
+function toCharge(entry: MoneyEntry, cents = entry.cents): Charge {
   return { entry, cents: entry.role === "discount" ? -Math.abs(cents) : cents };
 }
 
@@ -74,7 +74,7 @@ function mendedToAdd(charges: Charge[], sums: number[]): Charge[] | undefined {
 }
 
 /** Without the lines that add the items up again by kind, such as "Food" and "Beverage". */
-function withoutRecap(charges: Entry[]): Entry[] {
+function withoutRecap(charges: MoneyEntry[]): MoneyEntry[] {
   let running = 0;
   const sums = charges.map(({ cents }) => (running += cents));
   const indexOf = new Map(sums.map((sum, index) => [sum, index]));
@@ -84,7 +84,7 @@ function withoutRecap(charges: Entry[]): Entry[] {
 }
 
 /** How many an item's line, or one of the two under it, says were bought. */
-function countOf({ labelCells, at }: Entry, lines: Line[], pricedAts: Set<number>): number {
+function countOf({ labelCells, at }: MoneyEntry, lines: Line[], pricedAts: Set<number>): number {
   const belowAts = pricedAts.has(at + 1) ? [] : [at + 1, at + 2].filter((below) => !pricedAts.has(below));
   const below = belowAts.map((below) => countStatedIn([lines[below]?.text ?? ""], true));
   const inOwnCell = Number(labelCells.find((text) => /^\d{1,3}$/.test(text)));
@@ -98,7 +98,7 @@ export interface ItemSums {
   addingTo(totalCents: number): Charge[] | undefined;
 }
 
-export function itemSums(lines: Line[], entries: Entry[]): ItemSums {
+export function itemSums(lines: Line[], entries: MoneyEntry[]): ItemSums {
   const priced = entries.filter(({ columns }) => columns.some(Boolean));
   const charges = priced.filter(isCharge);
   const firstAt = charges[0]?.at ?? Infinity;
@@ -124,7 +124,7 @@ export function itemSums(lines: Line[], entries: Entry[]): ItemSums {
   // An online order may give only the price of one: "10 of: Marker pack".
   const pricedAts = new Set(priced.map(({ at }) => at));
   const counts = new Map(priced.map((entry) => [entry, countOf(entry, lines, pricedAts)]));
-  const timesCount = (entry: Entry) => entry.cents * counts.get(entry)!;
+  const timesCount = (entry: MoneyEntry) => entry.cents * counts.get(entry)!;
   const readings = selections.flatMap((selection) =>
     [...COLUMN_CHOICES, timesCount].map((choose) =>
       selection.map((entry) => toCharge(entry, choose(entry))).filter(({ cents }) => cents),

@@ -107,7 +107,7 @@ function looseRole(has: Has, words: (Concept | undefined)[]): Role {
 export function readLabel(text: string, isExact: boolean): Label {
   const printed = wordsOf(text).flatMap((word) => conceptsOfWord(word, isExact));
   // Points are money only when they are spent.
-  const points = printed.includes("redeemed") ? "filler" : "aside";
+  const points = printed.includes("redeemed") || printed[0] === "paid" ? "redeemed" : "aside";
   const words = printed.map((concept): Concept | undefined => (concept === "points" ? points : concept));
   const concepts = new Set(words.filter((concept) => concept !== undefined));
   const has: Has = (...anyOf) => anyOf.some((concept) => concepts.has(concept));

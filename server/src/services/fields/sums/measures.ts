@@ -1,14 +1,14 @@
 import words from "../../../../data/reading/items.json";
 import type { Line } from "../text/lines";
 import { madeOf, phrase } from "../text/words";
-import type { Entry } from "./entries";
+import type { MoneyEntry } from "./entries";
 
 const MEASURE = new RegExp(phrase(words.weights), "i");
 const isOnlyMeasure = madeOf(`${words.weights}, total, gross, net, parcel, package, shipping, item, in`);
 const namesMeasure = (text: string) => MEASURE.test(text) && !/[\d@/]/.test(text) && isOnlyMeasure(text);
 
 /** Without the figures that are weights or sizes: by their own label, or by the heading of their column. */
-export function withoutMeasures(lines: Line[], entries: Entry[]): Entry[] {
+export function withoutMeasures(lines: Line[], entries: MoneyEntry[]): MoneyEntry[] {
   const priced = new Set(entries.map(({ line }) => line));
   // Only the last column matters, since that is where an entry's amount comes from.
   const headings = lines.flatMap((line, at) => {

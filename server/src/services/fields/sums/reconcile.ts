@@ -1,26 +1,26 @@
 import type { Line } from "../text/lines";
 import { best } from "../text/words";
-import { findEntries, sizeOf, type Entry } from "./entries";
+import { findEntries, sizeOf, type MoneyEntry } from "./entries";
 import { itemSums, type Charge } from "./item-sums";
 import { withoutMeasures } from "./measures";
 import { withSettledRoles } from "./roles";
 import { findTotal, type Total } from "./total";
 
 export interface Sums {
-  entries: Entry[];
+  entries: MoneyEntry[];
   total: Total | null;
   /** Those that add up to the total or, failing that, those printed above it. */
   charges: Charge[];
 }
 
-function reconcile(lines: Line[], entries: Entry[]): Sums {
+function reconcile(lines: Line[], entries: MoneyEntry[]): Sums {
   const items = itemSums(lines, entries);
   const total = findTotal(entries, items);
   return { entries, total, charges: total?.charges ?? items.listed };
 }
 
 /** The entry with a leading 5 taken for a dollar sign, or whole dollars for a lost decimal point. */
-function mended(entry: Entry): Entry {
+function mended(entry: MoneyEntry): MoneyEntry {
   const [cents] = entry.alternatives;
   if (!cents || !(String(sizeOf(entry)).startsWith("5") || cents * 100 === entry.cents)) return entry;
   return { ...entry, cents, columns: entry.columns.with(-1, cents), alternatives: [entry.cents] };

@@ -1,7 +1,7 @@
 import { sumCents } from "@tax-receipts/core";
 import type { Line } from "../text/lines";
 import { best } from "../text/words";
-import { sizeOf, withRole, type Entry } from "./entries";
+import { sizeOf, withRole, type MoneyEntry } from "./entries";
 import { readLabel, type Role } from "./labels";
 import { isGstOf } from "./total-checks";
 
@@ -20,7 +20,7 @@ function isTaxTableHeading({ text, isExact }: Line): boolean {
 }
 
 /** Where no label says "total", it is the line that the items above add up to, or a bare amount at the head of them. */
-function withUnnamedTotal(entries: Entry[]): Entry[] {
+function withUnnamedTotal(entries: MoneyEntry[]): MoneyEntry[] {
   if (withRole(entries, "total", "due", "newCharges").length) return entries;
   const items = withRole(entries, "item", "discount").filter(({ isInProse }) => !isInProse);
   const [first, ...rest] = items;
@@ -34,7 +34,7 @@ function withUnnamedTotal(entries: Entry[]): Entry[] {
 }
 
 /** A garbled or displaced label hides a total, but not that it is the amount above plus the tax in between. */
-function withSummedTotal(entries: Entry[]): Entry[] {
+function withSummedTotal(entries: MoneyEntry[]): MoneyEntry[] {
   const firm = entries.filter(({ isGuess, isInProse, cents }) => !isGuess && !isInProse && cents > 0);
   const largestNamed = best(withRole(firm, "total", "due", "newCharges", "payment"), sizeOf);
   const total = firm.findLast((sum, index) => {
@@ -47,7 +47,7 @@ function withSummedTotal(entries: Entry[]): Entry[] {
 }
 
 /** Corrects the roles that a label alone gets wrong, by each amount's size and place. */
-export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
+export function withSettledRoles(lines: Line[], entries: MoneyEntry[]): MoneyEntry[] {
   const priced = entries.filter(({ isGuess }) => !isGuess);
   const sums = withRole(entries, "total", "subtotal", "newCharges", "due", "payment");
   const taxes = withRole(entries, "tax").slice(0, TAX_TABLE_LINES);
@@ -70,7 +70,7 @@ export function withSettledRoles(lines: Line[], entries: Entry[]): Entry[] {
 
   const hasPurchase = withRole(entries, "item").some(({ cents }) => cents > 0);
 
-  function settle(entry: Entry): Role {
+  function settle(entry: MoneyEntry): Role {
     const { role, concepts, cents, at } = entry;
     if (taxTableAts.has(at) && entry.columns.length > 1) return "tax";
     // "Total incl. GST" names the total on one receipt and the tax on another.

@@ -1,13 +1,13 @@
 import { sumCents } from "@tax-receipts/core";
 import weights from "../../../../data/reading/total-weights.json";
 import { weigh } from "../weighing";
-import { sizeOf, withRole, type Entry } from "./entries";
+import { sizeOf, withRole, type MoneyEntry } from "./entries";
 import type { ItemSums } from "./item-sums";
 
 export interface Candidate {
   cents: number;
   /** Where this amount is printed, best label first. */
-  entries: Entry[];
+  entries: MoneyEntry[];
   /** How firmly its best label says "this is the total". */
   weight: number;
 }
@@ -18,7 +18,7 @@ const PAYMENT_WORDS = ["paid", "total", "due", "donation", "prepaid", "refund"] 
 const SPEAKS_OF_OTHERS = /\b(?:supporters|donors|members|customers|every|could|can|would|up to|over|orders|spend)\b/i;
 const MAX_CANDIDATES = 12;
 
-function weightInProse({ role, concepts, labelCells }: Entry): number {
+function weightInProse({ role, concepts, labelCells }: MoneyEntry): number {
   const tellsOfPayment = PAYMENT_WORDS.some((concept) => concepts.has(concept));
   const clause =
     labelCells
@@ -29,7 +29,7 @@ function weightInProse({ role, concepts, labelCells }: Entry): number {
   return tellsOfPayment && !isOther ? LABEL_WEIGHTS.payment : 0;
 }
 
-function weightOf(entry: Entry, isAfterPayment: boolean): number {
+function weightOf(entry: MoneyEntry, isAfterPayment: boolean): number {
   const { role, concepts, isPlain } = entry;
   if (entry.isInProse) return weightInProse(entry);
   if (role === "item") return LABEL_WEIGHTS.unnamed;
@@ -49,10 +49,10 @@ function weightOf(entry: Entry, isAfterPayment: boolean): number {
 }
 
 /** A till may take a gift card off before it prints any total. The goods then cost what is left plus the card. */
-function costBeforePrepayments(entries: Entry[], items: ItemSums): Candidate | undefined {
+function costBeforePrepayments(entries: MoneyEntry[], items: ItemSums): Candidate | undefined {
   const prepayments = withRole(entries, "prepaid");
   const [first] = prepayments;
-  const left = first && withRole(entries, "total", "due").find(({ at }) => at > first.at);
+  const left = first && withRole(entries, "total", "due", "payment").find(({ at }) => at > first.at);
   if (!left) return;
   const cents = sizeOf(left) + sumCents(prepayments.filter(({ at }) => at < left.at).map(sizeOf));
   const isSumOfItems = items.addingTo(cents) && !items.addingTo(sizeOf(left));
@@ -60,9 +60,9 @@ function costBeforePrepayments(entries: Entry[], items: ItemSums): Candidate | u
 }
 
 /** The amounts that could be the total, each once, best label first. */
-export function findCandidates(entries: Entry[], items: ItemSums): Candidate[] {
+export function findCandidates(entries: MoneyEntry[], items: ItemSums): Candidate[] {
   const byAmount = new Map<number, Candidate>();
-  const add = (cents: number, entry: Entry, weight: number) => {
+  const add = (cents: number, entry: MoneyEntry, weight: number) => {
     const candidate = byAmount.get(cents) ?? { cents, entries: [], weight: 0 };
     if (weight > candidate.weight) byAmount.set(cents, { cents, entries: [entry, ...candidate.entries], weight });
     else candidate.entries.push(entry);

@@ -1,6 +1,6 @@
 import { sumCents } from "@tax-receipts/core";
 import { best } from "../text/words";
-import { sizeOf, withRole, type Entry } from "./entries";
+import { sizeOf, withRole, type MoneyEntry } from "./entries";
 import type { Charge } from "./item-sums";
 import { LABEL_WEIGHTS, type Candidate } from "./total-candidates";
 
@@ -11,7 +11,7 @@ const SUGGESTED_TIP = /\d ?%.*(?:tip|grat)|(?:tip|grat).*\d ?%|suggest/i;
 const SUM_ROLES = ["subtotal", "total", "newCharges", "due", "payment"];
 
 /** What a line under a subtotal may do to it. Tax may be in it already, and OCR may have lost a minus. */
-function effectsOf(entry: Entry): number[] {
+function effectsOf(entry: MoneyEntry): number[] {
   const size = sizeOf(entry);
   if (entry.isInProse) return [0];
   if (entry.role === "rounding") return [0, size, -size];
@@ -21,7 +21,7 @@ function effectsOf(entry: Entry): number[] {
 }
 
 /** Pairs of sums where the later is the earlier with the tax, fees, discounts and rounding printed between them. */
-export function findSteps(entries: Entry[]): { from: number; to: number }[] {
+export function findSteps(entries: MoneyEntry[]): { from: number; to: number }[] {
   return entries.flatMap((start, index) => {
     // Just above the tax stands the subtotal, whatever it is called.
     const isAboveTax =
@@ -45,8 +45,8 @@ export function findSteps(entries: Entry[]): { from: number; to: number }[] {
 }
 
 /** What the payments come to, less change and cash out. A card slip repeats a payment, so each reading is kept. */
-export function paidAmounts(entries: Entry[]): Set<number> {
-  const sizes = (...roles: Entry["role"][]) =>
+export function paidAmounts(entries: MoneyEntry[]): Set<number> {
+  const sizes = (...roles: MoneyEntry["role"][]) =>
     withRole(entries, ...roles)
       .map(sizeOf)
       .filter(Boolean)
@@ -65,7 +65,7 @@ export const isGstOf = (gstCents: number, totalCents: number) =>
   gstCents > 0 && Math.abs(gstCents - totalCents / 11) < 1.6;
 
 /** A tax line agrees with the total: as GST at the Australian rate, or as a net amount and its tax side by side. */
-export function taxAgrees(taxes: Entry[], totalCents: number): boolean {
+export function taxAgrees(taxes: MoneyEntry[], totalCents: number): boolean {
   return taxes.some(
     (tax) =>
       isGstOf(sizeOf(tax), totalCents) || (tax.columns.length > 1 && sumCents(tax.columns.slice(-2)) === totalCents),
@@ -74,7 +74,7 @@ export function taxAgrees(taxes: Entry[], totalCents: number): boolean {
 
 /** The amount is another candidate plus change, cash out or arrears, or less a gift card. None changes what the goods cost. */
 export function isAfterOtherMoney(
-  entries: Entry[],
+  entries: MoneyEntry[],
   { cents, entries: printed }: Candidate,
   candidates: Candidate[],
 ): boolean {
@@ -97,11 +97,15 @@ export function isAfterOtherMoney(
 }
 
 /** The true total may be misread: a fee, rounding or larger total below this one is unexplained, or a gift card above. */
-export function hasLooseEnd(entries: Entry[], { cents, entries: printed }: Candidate, charges: Charge[] = []): boolean {
+export function hasLooseEnd(
+  entries: MoneyEntry[],
+  { cents, entries: printed }: Candidate,
+  charges: Charge[] = [],
+): boolean {
   const lastAt = best(printed, ({ at }) => at)?.at ?? 0;
   const cashOut = sizeOf(withRole(entries, "cashOut")[0] ?? { cents: 0 });
   const counted = new Set(charges.map(({ entry }) => entry));
-  const isLoose = (entry: Entry) => {
+  const isLoose = (entry: MoneyEntry) => {
     if (entry.role === "prepaid") return printed.every(({ at }) => at > entry.at);
     if (entry.at <= lastAt || counted.has(entry)) return false;
     if (entry.role === "rounding") return cents % 5 !== 0;

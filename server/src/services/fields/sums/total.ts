@@ -2,7 +2,7 @@ import weights from "../../../../data/reading/total-weights.json";
 import { isShaky } from "../text/lines";
 import { best } from "../text/words";
 import { ranked, weigh, type Signs, type Verdict } from "../weighing";
-import { sizeOf, withRole, type Entry } from "./entries";
+import { sizeOf, withRole, type MoneyEntry } from "./entries";
 import { purchases, type Charge, type ItemSums } from "./item-sums";
 import { findCandidates, LABEL_WEIGHTS, type Candidate } from "./total-candidates";
 import { findSteps, hasLooseEnd, isAfterOtherMoney, paidAmounts, taxAgrees } from "./total-checks";
@@ -30,7 +30,7 @@ const CLEAR_LEAD = 1.5;
 
 const countOf = (facts: Record<string, boolean>) => Object.values(facts).filter(Boolean).length;
 
-function weighTotals(entries: Entry[], items: ItemSums): WeighedTotal[] {
+function weighTotals(entries: MoneyEntry[], items: ItemSums): WeighedTotal[] {
   const candidates = findCandidates(entries, items);
   const steps = findSteps(entries);
   const paid = paidAmounts(entries);
@@ -91,7 +91,7 @@ function isNamed({ weight, entries, signs, witnesses, fails }: WeighedTotal): bo
 }
 
 /** Exact text needs only a clear label. */
-function isSureInText(entries: Entry[], total: WeighedTotal): boolean {
+function isSureInText(entries: MoneyEntry[], total: WeighedTotal): boolean {
   const failures = countOf(total.fails);
   const isOnlyAmount = entries.every(
     (entry) => sizeOf(entry) === total.cents || entry.isInProse || entry.role === "tax",
@@ -101,7 +101,7 @@ function isSureInText(entries: Entry[], total: WeighedTotal): boolean {
 }
 
 /** A scan's digits need the receipt's arithmetic too, unless it has none and they were read cleanly. */
-function isSureInScan(entries: Entry[], total: WeighedTotal): boolean {
+function isSureInScan(entries: MoneyEntry[], total: WeighedTotal): boolean {
   const { signs, fails } = total;
   // GST pins a total down only to within a few cents, and some of the items may add up by chance.
   const proofs = total.witnesses - Number(signs.tax) - Number(!!signs.items && total.omitsItems);
@@ -117,7 +117,7 @@ function isSureInScan(entries: Entry[], total: WeighedTotal): boolean {
 }
 
 /** Chooses the amount that its label and the receipt's own arithmetic best bear out. */
-export function findTotal(entries: Entry[], items: ItemSums): Total | null {
+export function findTotal(entries: MoneyEntry[], items: ItemSums): Total | null {
   const all = ranked(weighTotals(entries, items));
   const [winner, rival] = all;
   if (!winner || (winner.weight <= LABEL_WEIGHTS.unnamed && rival && !winner.witnesses)) return null;
