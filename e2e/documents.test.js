@@ -37,7 +37,7 @@ test("the list is searched and filtered, and a swipe deletes after asking", asyn
   await see(page, "To review");
   await see(page, "Not claimed");
 
-  await byRole(page, "searchbox", "Search by merchant").fill("bobs cafe");
+  await byRole(page, "searchbox", /^Search/).fill("bobs cafe");
   await expect.poll(() => rows(page).allTextContents()).toEqual([expect.stringContaining("Bob's Café")]);
   await tap(page, "Any status");
   await choose(dialog(page), "To review");
@@ -60,7 +60,7 @@ test("files just saved are not hidden by an earlier search", async () => {
   const { page } = await newUser(server);
   const file = { name: "invoice.pdf", mimeType: "application/pdf", buffer: await receiptPdf(receipt()) };
   await importFiles(page, file, file);
-  await byRole(page, "searchbox", "Search by merchant").fill("bilby");
+  await byRole(page, "searchbox", /^Search/).fill("bilby");
   await openTab(page, "Home");
   await importFiles(page, file, file);
   await expect.poll(() => rows(page).count()).toBe(4);
@@ -127,7 +127,7 @@ test("a refund leads to the purchase that it undoes", async () => {
   await tap(page, "Save");
 
   await tap(page, "Find the original");
-  expect(await byRole(page, "searchbox", "Search by merchant").inputValue()).toBe("Wombat Creek Hardware");
+  expect(await byRole(page, "searchbox", /^Search/).inputValue()).toBe("Wombat Creek Hardware");
   await see(page, "Not claimed");
 });
 

@@ -65,14 +65,14 @@ test("8. Audit score", async () => {
     ids.push((await claim(user)).id, (await claim(user)).id);
   });
   await openTab(page, "Review");
-  await see(page, "D5 · 2 deductions");
+  await see(page, /so it is counted once/);
   await tap(page, "Run audit check");
   await see(page, "5 out of 100");
   await see(page, /is claimed 2 times/);
 
   const opened = [];
   for (const index of [0, 1]) {
-    await button(page, /^Kestrel Clinical Supplies/)
+    await button(page, /^Kestrel Clinical Supplies \d/)
       .nth(index)
       .click();
     await page.waitForURL(/\/document\//);
@@ -80,6 +80,15 @@ test("8. Audit score", async () => {
     await tap(page, "Back");
   }
   expect(opened.toSorted()).toEqual(ids.toSorted());
+
+  await page.reload();
+  await see(page, /^Checked on/);
+  await button(page, /^Kestrel Clinical Supplies \d/)
+    .first()
+    .click();
+  await tap(page, "Reject");
+  await tap(page, "Back");
+  await see(page, /^The year has changed since/);
 });
 
 test("each export matches Review to the cent and keeps a merchant's name as text", async () => {

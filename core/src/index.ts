@@ -30,6 +30,7 @@ export * from "./report/csv";
 export * from "./report/html";
 export * from "./report/rows";
 export * from "./report/tables";
+export * from "./review/waiting";
 export * from "./schemas/account";
 export * from "./schemas/chat";
 export * from "./schemas/common";

@@ -7,7 +7,11 @@ const levelSchema = z.enum(["low", "medium", "high"]);
 export const auditInputSchema = z.object({ fy: fySchema });
 
 export const auditIssueSchema = z.object({
-  documentId: idSchema,
+  /** Names like issues, such as "duplicate" or "to-review". */
+  kind: z.string(),
+  points: z.int(),
+  /** Null for an issue with the user's records. */
+  documentId: idSchema.nullable(),
   relatedDocumentIds: z.array(idSchema),
   severity: levelSchema,
   message: z.string(),

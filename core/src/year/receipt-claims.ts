@@ -59,6 +59,12 @@ function notesOn(books: LinkedBooks, document: Document, deduction: Deduction, p
 const isOtherVehicle = ({ piece, asset }: Part) =>
   piece.thing?.role === "vehicle" && asset !== null && (piece.thing.life?.years ?? Infinity) < vehicleLifeYears.car;
 
+/** A claim is no longer low once the user has given its purpose, or the share that it asked for. */
+function confidenceOf({ note }: Document, { confidence, staysLow, question, editedByUser }: Deduction) {
+  const isAnswered = Boolean(note) || (question === "work-use" && editedByUser);
+  return confidence === "low" && !staysLow && isAnswered ? "medium" : confidence;
+}
+
 function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, garage: Garage): Claim {
   const { id, fy, baseCents, workUsePct, deductibleCents } = deduction;
   const first = document.locked ? undefined : firstYearOf(document, deduction);
@@ -70,7 +76,6 @@ function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, g
   const assets = document.locked ? stubAssets(document, deduction) : parts.flatMap(({ asset }) => asset ?? []);
   const homeCosts = parts.filter(({ piece, asset }) => piece.thing?.role === "home-cost" && !asset);
   const gainCents = sumCents(assets.map((asset) => declineIn(asset, fy)?.gainCents ?? 0));
-  const isAnswered = deduction.confidence === "low" && !deduction.staysLow && Boolean(document.note);
 
   const claim: Claim = {
     id,
@@ -90,7 +95,7 @@ function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, g
     vehicle: null,
     forBusiness: deduction.forBusiness && deduction.category !== "gifts" && deduction.category !== "D15",
     onTopOfStandard: deduction.onTopOfStandard,
-    confidence: isAnswered ? "medium" : deduction.confidence,
+    confidence: confidenceOf(document, deduction),
     isProvisional: false,
     notes: notesOn(books, document, deduction, parts),
   };

@@ -1,6 +1,7 @@
-import { canAccept, type Claim, formatMoney, fyName, isVehicleCost } from "@tax-receipts/core";
+import { canAccept, type Claim, followsVehicle, formatMoney, fyName, isVehicleCost } from "@tax-receipts/core";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { OfferForOthers } from "@/components/triage/OfferForOthers";
 import { Button, Card, Checkbox, Icon, IconButton, Inline, Text, Touchable } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { useAccount } from "@/lib/store/account";
@@ -11,14 +12,11 @@ import { CategoryPicker } from "./CategoryPicker";
 import { ClaimNotes } from "./ClaimNotes";
 import { CONFIDENCE_TONES, ConfidenceBadge, Covered, Reason } from "./Grounds";
 import { OptionsSheet } from "./OptionsSheet";
+import { Purpose } from "./Purpose";
 import { VehicleChoice } from "./VehicleChoice";
 import { WorkUse, WorkUseSheet } from "./WorkUse";
 
 type Props = DeductionProps & { claim: Claim };
-
-/** Its vehicle decides what it comes to, so it needs no share of its own. */
-const followsVehicle = ({ notes }: Claim) =>
-  notes.some(({ code }) => ["vehicle-share", "km-method", "no-logbook", "which-vehicle"].includes(code));
 
 /** A deduction that is pending or accepted, with the figure that the year gives it. */
 export function SuggestionCard({ claim, ...props }: Props) {
@@ -72,8 +70,10 @@ export function SuggestionCard({ claim, ...props }: Props) {
       <Assets {...props} claim={claim} />
       {isVehicleCost(document, deduction) && <VehicleChoice {...props} claim={claim} />}
       {!followsVehicle(claim) && <WorkUse {...props} />}
+      <Purpose {...props} claim={claim} />
       <Business {...props} />
       {isAccepted ? <Accepted {...props} /> : <Decision {...props} claim={claim} />}
+      {isAccepted && <OfferForOthers {...props} />}
       {sheet === "category" && <CategoryPicker {...props} onClose={close} />}
       {sheet === "options" && <OptionsSheet {...props} claim={claim} onClose={close} />}
     </Card>

@@ -1,6 +1,7 @@
 import { awaitsDecision, canAccept, formatMoney } from "@tax-receipts/core";
 import { useState } from "react";
 import { View } from "react-native";
+import { OfferForOthers } from "@/components/triage/OfferForOthers";
 import { Badge, Button, Card, Checkbox, Inline, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { type DeductionProps, useDeductionChange } from "./actions";
@@ -69,6 +70,7 @@ export function RejectedCard(props: DeductionProps) {
         </View>
         <Button label={t("deductions.undo")} variant="link" onPress={() => change({ userDecision: "pending" })} />
       </Inline>
+      <OfferForOthers {...props} />
     </Card>
   );
 }

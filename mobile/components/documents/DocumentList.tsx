@@ -12,6 +12,7 @@ import { space } from "@/lib/theme";
 import { DocumentRow } from "./DocumentRow";
 import { useListQuery } from "./filter-state";
 import { FilterBar, SearchBox } from "./ListControls";
+import { SelectionBar } from "./SelectionBar";
 
 export function DocumentList() {
   const documents = useDocuments();
@@ -23,6 +24,7 @@ export function DocumentList() {
       {documents.length > 0 && <SearchBox />}
       {documents.length > 0 && <FilterBar />}
       <Rows items={items} hasDocuments={documents.length > 0} showsFailed={filters.standing === "failed"} />
+      <SelectionBar listed={items.filter((item) => typeof item !== "string")} />
     </>
   );
 }

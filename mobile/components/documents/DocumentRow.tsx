@@ -8,9 +8,10 @@ import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
 import { type Standing, standingOf, titleOf } from "@/lib/receipts/standing";
 import { makeStyles, space, type Tone } from "@/lib/theme";
-import { deleteAfterAsking } from "./delete-document";
-import { Thumbnail } from "./Thumbnail";
 import { ClaimedBadge } from "./ClaimedBadge";
+import { deleteAfterAsking } from "./delete-document";
+import { toggleSelected, useSelection } from "./selection";
+import { Thumbnail } from "./Thumbnail";
 
 const TONES: Partial<Record<Standing, Tone>> = { review: "warning", claimed: "success", failed: "danger" };
 
@@ -22,6 +23,24 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: D
   const [remove] = useAction(async () => {
     if (!(await deleteAfterAsking(document))) swipeable.current?.close();
   });
+  const isSelected = useSelection(({ ids }) => ids?.has(document.id));
+  if (isSelected !== undefined) {
+    return (
+      <Touchable
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={() => toggleSelected(document.id)}
+        style={[styles.frame, styles.opaque, styles.row]}
+      >
+        <Icon
+          name={isSelected ? "checkbox-sharp" : "square-outline"}
+          size={26}
+          color={isSelected ? "selected" : "muted"}
+        />
+        <Summary document={document} />
+      </Touchable>
+    );
+  }
   return (
     <Swipeable
       ref={swipeable}
@@ -39,6 +58,7 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: D
       <View style={styles.opaque}>
         <Touchable
           onPress={() => swiped.current || router.push(`/document/${document.id}`)}
+          onLongPress={() => swiped.current || toggleSelected(document.id)}
           accessibilityActions={[{ name: "delete", label: t("common.delete") }]}
           onAccessibilityAction={() => remove()}
           style={styles.row}
@@ -87,7 +107,7 @@ function Summary({ document }: { document: Document }) {
           {t(`documents.error.${errorCode}`)}
         </Text>
       )}
-      {duplicateOf && (
+      {duplicateOf && !document.isSecondPurchase && (
         <Text variant="small" color="warning">
           {t("documents.duplicate")}
         </Text>

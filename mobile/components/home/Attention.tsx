@@ -1,4 +1,4 @@
-import { needsReview } from "@tax-receipts/core";
+import type { Year } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { showDocuments } from "@/components/documents/filter-state";
 import { UnseenMailBanner } from "@/components/inbox/UnseenMail";
@@ -9,13 +9,12 @@ import { t } from "@/lib/i18n";
 import { standingOf } from "@/lib/receipts/standing";
 import { useOnline } from "@/lib/store/connection";
 import { useDocuments, useFirstSync, useWaiting } from "@/lib/store/documents";
+import { ToReview } from "./ToReview";
 
 /** What the user should know or do next. */
-export function Attention() {
+export function Attention({ year }: { year: Year }) {
   const documents = useDocuments();
   const syncing = useFirstSync();
-  const toReview = documents.filter(needsReview);
-  const [firstToReview] = toReview;
   const failed = documents.filter((document) => standingOf(document) === "failed").length;
   return (
     <>
@@ -26,15 +25,7 @@ export function Attention() {
       {!documents.length && !syncing && (
         <Banner icon="receipt-outline" title={t("home.start")} text={t("home.startText")} />
       )}
-      {firstToReview && (
-        <Banner
-          tone="warning"
-          icon="reader-outline"
-          title={t("home.review", { count: toReview.length })}
-          text={t("home.reviewText")}
-          onPress={() => router.push(`/document/${firstToReview.id}`)}
-        />
-      )}
+      <ToReview year={year} />
       {failed > 0 && (
         <Banner
           tone="danger"

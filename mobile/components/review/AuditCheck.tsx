@@ -1,37 +1,22 @@
-import type { AuditIssue, AuditReport, Claim } from "@tax-receipts/core";
-import { router } from "expo-router";
-import { useState } from "react";
-import { Badge, Banner, Button, Card, Group, Inline, Row, Section, Text } from "@/components/ui";
-import { postAudit } from "@/lib/api/review";
+import { type AuditIssue, type AuditReport, formatDate, localDate, type Year } from "@tax-receipts/core";
+import { DocumentLinks } from "@/components/documents/DocumentLinks";
+import { Badge, Banner, Button, Card, Inline, Section, Text } from "@/components/ui";
 import { usePaidAction } from "@/lib/hooks/usePaidAction";
 import { t } from "@/lib/i18n";
-import { addedOn, titleOf } from "@/lib/receipts/standing";
 import { useIsSubscriber } from "@/lib/store/account";
-import { flush, useDocuments } from "@/lib/store/documents";
+import { fingerprintOf, runAudit, useAudits } from "@/lib/store/audits";
 
 const BAND_TONES = { low: "success", medium: "warning", high: "danger" } as const;
 
-const fingerprint = (claims: Claim[]) =>
-  claims.map(({ id, category, deductibleCents }) => `${id} ${category} ${deductibleCents}`).join();
-
-export function AuditCheck({ claims, fy }: { claims: Claim[]; fy: number }) {
+export function AuditCheck({ year }: { year: Year }) {
   const subscriber = useIsSubscriber();
-  const [checked, setChecked] = useState<{ report: AuditReport; claims: string } | null>(null);
-  const [run, busy] = usePaidAction(async () => {
-    await flush();
-    setChecked({ report: await postAudit(fy), claims: fingerprint(claims) });
-  });
-  const shown = subscriber ? checked : null;
+  const checked = useAudits(({ byYear }) => (subscriber ? byYear[year.fy] : undefined));
+  const [run, busy] = usePaidAction(() => runAudit(year.fy));
+  const isOutdated = checked !== undefined && checked.fingerprint !== fingerprintOf(year);
   return (
     <Section label={t("review.audit.label")}>
-      {shown?.report.issues.map((issue, index) => (
-        <Issue key={index} issue={issue} />
-      ))}
-      {shown && !shown.report.issues.length && (
-        <Banner tone="success" icon="checkmark-circle-outline" title={t("review.audit.clear")} />
-      )}
       <Card>
-        {shown && <Score report={shown.report} outdated={shown.claims !== fingerprint(claims)} />}
+        {checked && <Score report={checked.report} isOutdated={isOutdated} />}
         <Text variant="small" color="muted">
           {t("review.audit.text")}
         </Text>
@@ -42,46 +27,60 @@ export function AuditCheck({ claims, fy }: { claims: Claim[]; fy: number }) {
           onPress={run}
         />
       </Card>
+      {checked?.report.issues.length === 0 && !isOutdated && (
+        <Banner tone="success" icon="checkmark-circle-outline" title={t("review.audit.clear")} />
+      )}
+      {likeIssues(checked?.report.issues ?? []).map(([kind, issues]) => (
+        <Issues key={kind} issues={issues} />
+      ))}
     </Section>
   );
 }
 
-function Score({ report: { score, band }, outdated }: { report: AuditReport; outdated: boolean }) {
+function Score({ report: { score, band, createdAt }, isOutdated }: { report: AuditReport; isOutdated: boolean }) {
   return (
     <>
       <Inline wrap>
         <Text variant="amount" figures grow>
           {t("review.audit.score", { score })}
         </Text>
-        <Badge label={t(`review.audit.band.${band}`)} tone={BAND_TONES[band]} />
+        <Badge label={t(`review.audit.band.${band}`)} tone={isOutdated ? "neutral" : BAND_TONES[band]} />
       </Inline>
-      {outdated && (
-        <Text variant="smallStrong" color="warning">
-          {t("review.audit.outdated")}
-        </Text>
-      )}
+      <Text variant="smallStrong" color={isOutdated ? "warning" : "muted"}>
+        {t(isOutdated ? "review.audit.outdated" : "review.audit.checked", {
+          date: formatDate(localDate(new Date(createdAt))),
+        })}
+      </Text>
     </>
   );
 }
 
-function Issue({ issue }: { issue: AuditIssue }) {
-  const all = useDocuments();
-  const documents = [issue.documentId, ...issue.relatedDocumentIds].flatMap(
-    (id) => all.find((document) => document.id === id) ?? [],
-  );
+function groupBy(issues: AuditIssue[], keyOf: (issue: AuditIssue) => string) {
+  const groups = new Map<string, AuditIssue[]>();
+  for (const issue of issues) groups.set(keyOf(issue), [...(groups.get(keyOf(issue)) ?? []), issue]);
+  return [...groups];
+}
+
+const likeIssues = (issues: AuditIssue[]) => groupBy(issues, ({ kind, points }) => `${kind} ${points > 0}`);
+
+/** Issues of one kind. Those that say the same thing say it once, above all their receipts. */
+function Issues({ issues }: { issues: AuditIssue[] }) {
+  const points = issues.reduce((sum, issue) => sum + issue.points, 0);
+  const stripe = issues[0]?.severity === "high" ? "danger" : points > 0 ? "warning" : "neutral";
   return (
-    <Card stripe={issue.severity === "high" ? "danger" : "warning"}>
-      <Text>{issue.message}</Text>
-      <Group>
-        {documents.map((document) => (
-          <Row
-            key={document.id}
-            title={titleOf(document)}
-            subtitle={t(`documents.origin.${document.source}`, { date: addedOn(document) })}
-            onPress={() => router.push(`/document/${document.id}`)}
-          />
-        ))}
-      </Group>
+    <Card stripe={stripe}>
+      <Text variant="smallStrong" color="muted">
+        {t("review.audit.points", { count: points })}
+      </Text>
+      {groupBy(issues, ({ message }) => message).flatMap(([message, alike]) => {
+        const ids = alike.flatMap(({ documentId, relatedDocumentIds }) =>
+          [documentId ?? [], relatedDocumentIds].flat(),
+        );
+        return [
+          <Text key={message}>{message}</Text>,
+          <DocumentLinks key={`${message} links`} ids={[...new Set(ids)]} />,
+        ];
+      })}
     </Card>
   );
 }

@@ -12,6 +12,7 @@ import kinds from "./en-AU/kinds.json";
 import paywall from "./en-AU/paywall.json";
 import review from "./en-AU/review.json";
 import settings from "./en-AU/settings.json";
+import triage from "./en-AU/triage.json";
 import waiting from "./en-AU/waiting.json";
 import year from "./en-AU/year.json";
 
@@ -29,6 +30,7 @@ const translation = {
   paywall,
   review,
   settings,
+  triage,
   waiting,
   year,
 };

@@ -1,4 +1,4 @@
-import { type Category, type Document, effectiveDate, fyOf, sydneyDate } from "@tax-receipts/core";
+import { type Category, type Document, effectiveDate, fyOf, plainAmount, sydneyDate } from "@tax-receipts/core";
 import { type Standing, standingOf, titleOf } from "./standing";
 
 export interface Filters {
@@ -14,16 +14,28 @@ export type ListItem = string | Document;
 const searchable = (text: string) =>
   text
     .normalize("NFKD")
-    .replace(/[\p{M}\s'’.,&-]/gu, "")
+    .replace(/[\p{M}\s'’.,&$-]/gu, "")
     .toLowerCase();
 
 /** A document keeps its identity until it changes, so what a search needs is worked out once for each. */
-const entries = new WeakMap<Document, { name: string; month: string }>();
+const entries = new WeakMap<Document, { words: string; month: string }>();
+
+function findableIn(document: Document): string[] {
+  const { note, totalCents, foreign, lineItems, deductions } = document;
+  const amounts = [totalCents, foreign?.totalCents, ...lineItems.map((line) => line.amountCents)];
+  return [
+    titleOf(document),
+    note ?? "",
+    ...lineItems.map((line) => line.description),
+    ...deductions.map((deduction) => deduction.label),
+    ...amounts.flatMap((cents) => (typeof cents === "number" ? plainAmount(cents) : [])),
+  ];
+}
 
 function entryOf(document: Document) {
   let entry = entries.get(document);
   if (!entry) {
-    entry = { name: searchable(titleOf(document)), month: effectiveDate(document).slice(0, 7) };
+    entry = { words: findableIn(document).map(searchable).join("\n"), month: effectiveDate(document).slice(0, 7) };
     entries.set(document, entry);
   }
   return entry;
@@ -44,8 +56,8 @@ export function listByMonth(documents: Document[], search: string, filters: Filt
   const items: ListItem[] = [];
   let lastMonth = "";
   for (const document of documents) {
-    const { name, month } = entryOf(document);
-    if (!name.includes(wanted) || !passes(document, filters)) continue;
+    const { words, month } = entryOf(document);
+    if (!words.includes(wanted) || !passes(document, filters)) continue;
     if (month !== lastMonth) items.push(month);
     items.push(document);
     lastMonth = month;

@@ -59,3 +59,21 @@ test("an export holds the year's accepted claims and nothing else", async () => 
   const { rows } = await user.must("POST", "/exports", { fy: thisFy(), format: "xlsx" });
   expect(rows).toMatchObject([{ merchant: "Kestrel Clinical Supplies", totalCents: 12_000, deductibleCents: 6000 }]);
 });
+
+test("all else that the year knows is listed with no points, and a purpose lifts a low claim", async () => {
+  const user = await server.newUser({ subscribed: true });
+  const doubted = await claimByHand(user, { totalCents: 900, confidence: "low", question: "work-trip" });
+  await claimByHand(user, { totalCents: 900, confidence: "low", staysLow: true });
+  await user.analyse(await invoice());
+  expect((await audit(user)).score).toBe(30);
+
+  await user.must("PATCH", `/documents/${doubted}`, { note: "Parking for a home visit" });
+  const { score, issues } = await audit(user);
+  expect(score).toBe(15);
+  expect(issues.map(({ kind, points }) => `${kind} ${points}`)).toEqual([
+    "low-confidence 15",
+    "unsure-figures 0",
+    "unsure-figures 0",
+    "to-review 0",
+  ]);
+});

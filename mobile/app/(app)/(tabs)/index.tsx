@@ -35,7 +35,7 @@ export default function Home() {
       <AddReceipt />
       <UnfinishedReceipt />
       <YearQuestion />
-      <Attention />
+      <Attention year={year} />
       <YearQuestions year={year} />
       <TopCategories year={year} />
       <InboxCard />

@@ -23,7 +23,7 @@ export default function Review() {
       <YearQuestions year={year} />
       <MyTaxGuide year={year} />
       <YearChanges year={year} />
-      <AuditCheck key={fy} claims={year.claims} fy={fy} />
+      <AuditCheck year={year} />
       <Exports fy={fy} />
       <StandardDeduction year={year} />
       <LodgingNotes />

@@ -1,6 +1,7 @@
 import { InboxSettings } from "@/components/inbox/InboxSettings";
 import { AccountRows } from "@/components/settings/AccountRows";
 import { AiExplanation } from "@/components/settings/AiExplanation";
+import { HabitsRow } from "@/components/settings/Habits";
 import { ProfileRows } from "@/components/settings/ProfileRows";
 import { SubscriptionRow } from "@/components/settings/SubscriptionRow";
 import { TfnRows } from "@/components/settings/TfnRows";
@@ -13,6 +14,7 @@ export default function SettingsScreen() {
       <ProfileRows />
       <TfnRows />
       <InboxSettings />
+      <HabitsRow />
       <SubscriptionRow />
       <AiExplanation />
       <AccountRows />

@@ -94,7 +94,7 @@ async function readAndJudge(context: Context, job: Job, started: StoredDocument)
   const question = await ifStillDue(context, job, async (document, ledger) => {
     const named = await withRememberedName(ledger.tx, applyReading(document, reading, context.keys));
     const account = await loadAccount(ledger.tx, ledger.userId);
-    const read = applyKind(await withDuplicateLink(ledger.tx, named), account);
+    const read = await withDuplicateLink(ledger.tx, applyKind(named, account));
     const question = await judge(context, ledger, read, account);
     await queueSiblings(context, ledger, read, siblings);
     // The user may have named the seller before its ABN was read.

@@ -1,4 +1,4 @@
-import { daysBetween, merchantKeyOf } from "@tax-receipts/core";
+import { daysBetween, isClaimable, merchantKeyOf } from "@tax-receipts/core";
 import { and, desc, eq, isNull, ne, or } from "drizzle-orm";
 import { documents } from "../../db/schema/documents";
 import type { Db } from "../../db/types";
@@ -8,8 +8,8 @@ import type { StoredDocument } from "./stored-document";
 const PAYMENT_WINDOW_DAYS = 27;
 const MAX_CANDIDATES = 400;
 
-const { id, sha256, pageRange, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund } = documents;
-const COMPARED = { id, sha256, pageRange, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund };
+const { id, sha256, pageRange, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund, kind } = documents;
+const COMPARED = { id, sha256, pageRange, merchantKey, abn, docDate, referenceHash, isUnpaid, isRefund, kind };
 type Compared = Pick<StoredDocument, keyof typeof COMPARED>;
 
 /** For two documents with one total: the same receipt twice, or an invoice and the receipt for paying it. */
@@ -18,13 +18,15 @@ function isSamePurchase(a: Compared, b: Compared): boolean {
   // The invoices of one file all hold the whole of it.
   if (share("sha256")) return (a.pageRange?.first ?? 1) === (b.pageRange?.first ?? 1);
   if (!(share("merchantKey") || share("abn")) || !share("isRefund")) return false;
+  // A quote is no copy of the invoice that follows it.
+  if (isClaimable(a) !== isClaimable(b)) return false;
   if (share("docDate")) return true;
 
   const [invoice, payment] = a.isUnpaid ? [a, b] : [b, a];
   const days = invoice.docDate && payment.docDate ? daysBetween(invoice.docDate, payment.docDate) : 0;
   const isClose = Math.abs(days) <= PAYMENT_WINDOW_DAYS;
   // Monthly bills may all quote one account number, so a shared number alone is not enough for two of a kind.
-  if (share("isUnpaid")) return share("referenceHash") && isClose;
+  if (share("isUnpaid")) return share("referenceHash") && isClose && a.docDate !== null && b.docDate !== null;
   return share("referenceHash") || (days > 0 && isClose);
 }
 

@@ -1,17 +1,19 @@
 // Reports and exports are worked out on request and not stored: any edit would outdate them.
 import { randomUUID } from "node:crypto";
-import { type AuditReport, claimRows, type ExportInput, type ExportJob } from "@tax-receipts/core";
+import { type AuditReport, claimRows, type ExportInput, type ExportJob, priceYear } from "@tax-receipts/core";
 import { now } from "../../db/columns";
 import type { Db } from "../../db/types";
 import { type Account, requireSubscriber, taxpayerOf } from "../accounts/account.service";
 import { benchmarkCents } from "../tax-data";
-import { loadYear } from "../years/year.service";
-import { scoreClaims } from "./audit";
+import { booksOf, loadYear } from "../years/year.service";
+import { scoreYear } from "./audit";
 
 export async function auditYear(db: Db, account: Account, fy: number): Promise<AuditReport> {
   requireSubscriber(account);
-  const year = await loadYear(db, account, fy);
-  const result = scoreClaims(year, (category) => benchmarkCents(taxpayerOf(account), category));
+  const books = await booksOf(db, account);
+  const result = scoreYear(priceYear(books, fy), books.documents, (category) =>
+    benchmarkCents(taxpayerOf(account), category),
+  );
   return { id: randomUUID(), fy, ...result, createdAt: now() };
 }
 
