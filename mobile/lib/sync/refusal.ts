@@ -2,7 +2,7 @@ import { FILE_REFUSALS } from "@tax-receipts/core";
 
 const SENTENCES = {
   ...FILE_REFUSALS,
-  file_unreadable: "This file could not be read. Save it to your phone, then import it.",
+  file_unreadable: "This file could not be read. Save it to your phone, then use Import PDF or photo.",
   file_missing: "This receipt's file is no longer on this phone.",
   disk_full: "This could not be saved, because your phone's storage is full. Free some space and try again.",
   document_gone: "This receipt has been deleted.",
