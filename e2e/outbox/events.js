@@ -21,7 +21,9 @@ function receiptEvents({ device: { name, app }, model, random, serial }, documen
 
   const mayClaim = !document.isRefund && document.totalCents !== null;
   const deduction = random.pick(document.deductions);
-  const decision = { workUsePct: serial % 101, userDecision: random.chance(0.8) ? "accepted" : "rejected" };
+  // A share that stays as it was is no change, and would rightly give way to another device's.
+  const workUsePct = [serial % 100, 100].find((share) => share !== deduction?.workUsePct);
+  const decision = { workUsePct, userDecision: random.chance(0.8) ? "accepted" : "rejected" };
   const decided = (claimId, saved) => model.wrote(name, id, parts.claim(claimId), decisionText(decision), saved);
   const conflict = random.pick(openConflicts(document));
 
