@@ -1,0 +1,1 @@
+export { EquipmentList as default } from "@/components/records/EquipmentList";

@@ -1,0 +1,1 @@
+export { RecordsOverview as default } from "@/components/records/RecordsOverview";
