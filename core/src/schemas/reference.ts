@@ -7,6 +7,8 @@ export const oftenMissedSchema = z.object({
   reason: z.string(),
   /** A deduction of one of these kinds shows that the user is not missing it. */
   itemKinds: z.array(z.string()),
+  /** Set where it is claimed with this kind of record, which then shows the same. */
+  record: z.enum(["trip", "home", "laundry"]).optional(),
   source: sourceSchema,
 });
 export type OftenMissed = z.infer<typeof oftenMissedSchema>;

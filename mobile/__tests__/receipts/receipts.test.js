@@ -81,8 +81,15 @@ test("the list heads each month that has a match", () => {
 test("a reminder goes once a receipt of that year shows its kind", () => {
   const reminders = [{ itemKinds: ["sunscreen", "hat"] }, { itemKinds: ["union-fees"] }];
   const documents = [receipt({ amounts: [900], deductions: [{ itemKinds: ["hat"] }] })];
-  expect(stillMissing(reminders, documents, 2026)).toEqual([reminders[1]]);
-  expect(stillMissing(reminders, documents, 2025)).toEqual(reminders);
+  expect(stillMissing(reminders, { documents, records: [] }, 2026)).toEqual([reminders[1]]);
+  expect(stillMissing(reminders, { documents, records: [] }, 2025)).toEqual(reminders);
+});
+
+test("a reminder goes once that year has its kind of record", () => {
+  const reminders = ["laundry", "home"].map((record) => ({ itemKinds: [], record }));
+  const books = { documents: [], records: [{ kind: "laundry", date: "2026-08-01", loads: 1 }] };
+  expect(stillMissing(reminders, books, 2026)).toEqual([reminders[1]]);
+  expect(stillMissing(reminders, books, 2025)).toEqual(reminders);
 });
 
 test("a form that was only retyped changes nothing", () => {

@@ -30,15 +30,19 @@ export function ProfileFields() {
   const { control, setValue } = useFormContext<z.input<typeof profileFormSchema>>();
   const occupations = useAccount((account) => account.reference?.occupations) ?? [];
   const occupation = useController({ control, name: "occupation" });
+  const second = useController({ control, name: "secondOccupation" }).field;
   const employment = useController({ control, name: "employmentType" }).field;
   const year = useController({ control, name: "currentFy" }).field;
 
   function chooseOccupation(id: string) {
     occupation.field.onChange(id);
+    if (id === second.value) second.onChange(null);
     // A field that is no longer shown must not fail the form.
     if (id !== "other") setValue("occupationOther", "", { shouldValidate: true });
   }
 
+  // Only the main occupation can be described in the user's own words.
+  const seconds = occupations.filter(({ id }) => id !== "other" && id !== occupation.field.value);
   return (
     <>
       <Select
@@ -57,6 +61,16 @@ export function ProfileFields() {
           placeholder={t("auth.occupationOtherPlaceholder")}
         />
       )}
+      <Select
+        label={t("records.secondOccupation")}
+        hint={t("records.secondOccupationHint")}
+        options={[
+          { value: null, label: t("records.noSecondOccupation") },
+          ...seconds.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
+        value={second.value ?? null}
+        onChange={second.onChange}
+      />
       <Labelled label={t("auth.employmentType")}>
         <Chips
           label={t("auth.employmentType")}

@@ -16,7 +16,10 @@ import { amountText, typedAmount, typedNumber } from "@/lib/receipts/typed";
 import { type DeductionProps, useDeductionChange } from "./actions";
 import { Schedule } from "./Schedule";
 
-const METHODS = (["diminishing", "prime"] as const).map((value) => ({ value, label: t(`deductions.asset.${value}`) }));
+export const METHODS = (["diminishing", "prime"] as const).map((value) => ({
+  value,
+  label: t(`deductions.asset.${value}`),
+}));
 
 const typedLife = typedNumber.pipe(equipmentSchema.shape.lifeYears);
 const common = {

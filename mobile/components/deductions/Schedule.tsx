@@ -11,15 +11,18 @@ export function Schedule({ document, deduction, asset }: DeductionProps & { asse
   const books = useBooks();
   const firstId = deduction.carried?.fromId ?? deduction.id;
   const ofAsset = document.deductions.filter(({ id, carried }) => (carried?.fromId ?? id) === firstId);
-  const lastShownFy = fyOf(sydneyDate()) + YEARS_AHEAD;
-  const schedule = declineSchedule(asset, lastShownFy + 1);
 
   function shareIn(fy: number): number {
     const latest = ofAsset.findLast((one) => one.fy <= fy) ?? deduction;
     const isRejected = latest.fy === fy && latest.userDecision === "rejected";
     return isRejected ? 0 : (claimFor(books, latest) ?? latest).workUsePct;
   }
+  return <ScheduleRows asset={asset} shareIn={shareIn} />;
+}
 
+export function ScheduleRows({ asset, shareIn }: { asset: Asset; shareIn: (fy: number) => number }) {
+  const lastShownFy = fyOf(sydneyDate()) + YEARS_AHEAD;
+  const schedule = declineSchedule(asset, lastShownFy + 1);
   return (
     <>
       <Group>

@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 import { Deductions } from "@/components/deductions/Deductions";
 import { LineItems } from "@/components/deductions/LineItems";
+import { DocumentNote } from "@/components/records/DocumentNote";
 import { Button, Disclaimer, goBack, Group, IconButton, Row, Screen, Section } from "@/components/ui";
 import { Conflicts } from "@/components/waiting/Conflicts";
 import { useAction } from "@/lib/hooks/useAction";
@@ -51,6 +52,7 @@ export function DetailScreen({ document }: { document: Document }) {
           <LineItems document={document} />
         </>
       )}
+      {!document.locked && <DocumentNote document={document} />}
       {!document.locked && <Original document={document} />}
       <Disclaimer />
     </Screen>

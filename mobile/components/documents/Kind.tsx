@@ -54,7 +54,11 @@ export function KindNotice({ document }: Props) {
     : t(`kinds.text.${kind}`);
   return (
     <Banner icon="document-text-outline" title={t(`kinds.title.${kind}`)} text={text}>
-      <Button label={t("kinds.makePurchase")} variant="secondary" onPress={makePurchase} />
+      <Button
+        label={t(kind === "bank-statement" ? "kinds.claimPayment" : "kinds.makePurchase")}
+        variant="secondary"
+        onPress={makePurchase}
+      />
     </Banner>
   );
 }

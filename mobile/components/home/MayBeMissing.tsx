@@ -1,12 +1,14 @@
+import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Group, Icon, IconButton, Inline, Section, Sheet, SourceLink, Text, Touchable } from "@/components/ui";
+import { openDiary } from "@/components/records/routes";
+import { Button, Group, Icon, IconButton, Inline, Section, Sheet, SourceLink, Text, Touchable } from "@/components/ui";
 import type { OftenMissed } from "@tax-receipts/core";
 import { t } from "@/lib/i18n";
 import { stillMissing } from "@/lib/receipts/missing";
 import { useAccount } from "@/lib/store/account";
-import { useDocuments } from "@/lib/store/documents";
 import { createUserStore } from "@/lib/store/user-store";
+import { useBooks } from "@/lib/store/year";
 import { space } from "@/lib/theme";
 
 const SHOWN = 3;
@@ -18,7 +20,7 @@ export function MayBeMissing({ fy }: { fy: number }) {
   const oftenMissed = useAccount((account) => account.reference?.oftenMissed) ?? [];
   const dismissed = useDismissed((state) => state.keys);
   const keyOf = ({ id }: OftenMissed) => `${fy}/${id}`;
-  const reminders = stillMissing(oftenMissed, useDocuments(), fy).filter((item) => !dismissed.includes(keyOf(item)));
+  const reminders = stillMissing(oftenMissed, useBooks(), fy).filter((item) => !dismissed.includes(keyOf(item)));
   if (!reminders.length) return null;
   return (
     <Section label={t("home.missing")}>
@@ -35,8 +37,14 @@ export function MayBeMissing({ fy }: { fy: number }) {
   );
 }
 
-function Reminder({ item: { title, reason, source }, onDismiss }: { item: OftenMissed; onDismiss: () => void }) {
+function Reminder({ item, onDismiss }: { item: OftenMissed; onDismiss: () => void }) {
+  const { title, reason, record, source } = item;
   const [open, setOpen] = useState(false);
+  function act() {
+    setOpen(false);
+    if (record) openDiary(record);
+    else router.push("/capture");
+  }
   return (
     <Inline gap={0}>
       <Touchable onPress={() => setOpen(true)} style={styles.reminder}>
@@ -53,6 +61,7 @@ function Reminder({ item: { title, reason, source }, onDismiss }: { item: OftenM
         <Sheet title={title} onClose={() => setOpen(false)}>
           <Text>{reason}</Text>
           <SourceLink source={source} />
+          <Button label={t(`records.tipAction.${record ?? "receipt"}`)} onPress={act} />
         </Sheet>
       )}
     </Inline>

@@ -13,13 +13,13 @@ export function StandardDeduction({ year }: { year: Year }) {
   const amounts = { covered: formatMoney(coveredCents), standard: formatMoney(cents).replace(/\.00$/, "") };
   const side = coveredCents > cents ? "over" : "under";
   return (
-    <Section label={t("home.standard.label")}>
+    <Section label={t("records.standard.label")}>
       <Card>
-        <Text variant="strong">{t(`home.standard.${side}.title`, amounts)}</Text>
+        <Text variant="strong">{t(`records.standard.${side}.title`, amounts)}</Text>
         <Bar share={coveredCents / cents} color={side === "under" ? "gold" : "successStripe"} />
         <Text variant="small" color="muted">
-          {t(`home.standard.${side}.text`, amounts)}
-          {onTopCents > 0 && ` ${t("home.standard.onTop", { amount: formatMoney(onTopCents) })}`}
+          {t(`records.standard.${side}.text`, amounts)}
+          {onTopCents > 0 && ` ${t("records.standard.onTop", { amount: formatMoney(onTopCents) })}`}
         </Text>
       </Card>
     </Section>

@@ -1,6 +1,6 @@
 import { formatMoney, type Year } from "@tax-receipts/core";
 import { StyleSheet } from "react-native";
-import { showDocuments } from "@/components/documents/filter-state";
+import { showClaims } from "@/components/records/routes";
 import { Bar, Group, Inline, Section, Text, Touchable } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { space } from "@/lib/theme";
@@ -15,7 +15,7 @@ export function TopCategories({ year: { fy, totals } }: { year: Year }) {
     <Section label={t("home.topCategories")}>
       <Group>
         {top.map(({ category, cents }) => (
-          <Touchable key={category} onPress={() => showDocuments({ fy, category })} style={styles.row}>
+          <Touchable key={category} onPress={() => showClaims(fy, category)} style={styles.row}>
             <Inline>
               <Text grow>{t(`common.category.${category}`)}</Text>
               <Text variant="strong" figures>

@@ -1,4 +1,4 @@
-import { formatMoney, fyLabel, sumCents, type Year } from "@tax-receipts/core";
+import { formatMoney, fyLabel, fyOf, sumCents, type Year } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { useState } from "react";
 import { View } from "react-native";
@@ -8,6 +8,7 @@ import { t } from "@/lib/i18n";
 import { yearsOf } from "@/lib/receipts/list";
 import { useIsSubscriber } from "@/lib/store/account";
 import { useDocuments } from "@/lib/store/documents";
+import { useRecords } from "@/lib/store/records";
 import { makeStyles, space, TOUCH } from "@/lib/theme";
 
 export function YearTotal({ year: { fy, totalCents, totals } }: { year: Year }) {
@@ -32,7 +33,8 @@ function YearSwitcher() {
   const styles = useStyles();
   const { fy, isOpen } = useYear();
   const [picking, setPicking] = useState(false);
-  const years = yearsOf(useDocuments(), fy, fy - 1);
+  const diaryYears = new Set(useRecords().flatMap((record) => ("date" in record ? fyOf(record.date) : [])));
+  const years = yearsOf(useDocuments(), fy, fy - 1, ...diaryYears);
   const canSwitch = useIsSubscriber() || years.filter(isOpen).length > 1;
   const openPaywall = () => router.push("/paywall");
   return (

@@ -15,7 +15,8 @@ export function ConfirmWeek({ usual, fy }: { usual: UsualWeek; fy: number }) {
     await confirmWeeks(usual, fy, [monday]);
     toast.success(t("records.weeks.recorded", { count: 1 }));
   });
-  if (!week) return <Row icon={DIARY_ICONS[kind]} title={t(`records.${kind}.list`)} subtitle={t("records.weeks.none")} />;
+  if (!week)
+    return <Row icon={DIARY_ICONS[kind]} title={t(`records.${kind}.list`)} subtitle={t("records.weeks.none")} />;
 
   const span = weekSpan(week);
   return isOpenWeek(week) ? (

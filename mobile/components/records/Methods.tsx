@@ -92,7 +92,12 @@ function Comparison<Method extends AnyMethod>(props: ComparisonProps<Method>) {
     <Card role="radiogroup" aria-label={title}>
       <Text variant="strong">{title}</Text>
       {offers.map((offer) => (
-        <OfferRow key={offer.method} offer={offer} isUsed={offer.method === used} onPress={() => onChoose(offer.method)} />
+        <OfferRow
+          key={offer.method}
+          offer={offer}
+          isUsed={offer.method === used}
+          onPress={() => onChoose(offer.method)}
+        />
       ))}
       {!isChosen && (
         <Text variant="small" color="muted">

@@ -9,7 +9,7 @@ import { t } from "@/lib/i18n";
 import { measureText, weekSpan } from "@/lib/records/diary";
 import { isOpenWeek, pastWeeks, type UsualWeek, type Week, WEEKDAYS } from "@/lib/records/weeks";
 import { useRecords } from "@/lib/store/records";
-import { confirmWeeks, } from "@/lib/store/usual-weeks";
+import { confirmWeeks } from "@/lib/store/usual-weeks";
 import { makeStyles, space, TOUCH } from "@/lib/theme";
 
 const TICK_SIZE = 26;

@@ -113,7 +113,10 @@ function Details({ entry: { title, description, details, isProvisional, isUnconf
             ),
         )}
       </View>
-      <CopyButton label={t("records.guide.copy", { what: t("records.guide.descriptionOf", { title }) })} text={description} />
+      <CopyButton
+        label={t("records.guide.copy", { what: t("records.guide.descriptionOf", { title }) })}
+        text={description}
+      />
     </Inline>
   );
 }

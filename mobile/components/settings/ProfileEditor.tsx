@@ -13,6 +13,7 @@ export function ProfileEditor({ profile }: { profile: Profile }) {
     defaultValues: {
       occupation,
       occupationOther: occupationOther ?? "",
+      secondOccupation: profile.secondOccupation ?? null,
       employmentType,
       abn: profile.abn ?? "",
       currentFy: workingYear(currentFy),

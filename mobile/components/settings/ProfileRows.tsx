@@ -10,6 +10,7 @@ export function ProfileRows() {
   const { profile, reference } = useAccount();
   if (!profile) return null;
   const listed = reference?.occupations.find(({ id }) => id === profile.occupation);
+  const second = reference?.occupations.find(({ id }) => id === profile.secondOccupation);
   return (
     <Section label={t("settings.profile.title")}>
       <Group>
@@ -19,6 +20,9 @@ export function ProfileRows() {
           subtitle={profile.occupationOther ?? listed?.name ?? profile.occupation}
           onPress={edit}
         />
+        {second && (
+          <Row icon="briefcase-outline" title={t("records.secondOccupation")} subtitle={second.name} onPress={edit} />
+        )}
         <Row
           icon="person-outline"
           title={t("auth.employmentType")}

@@ -10,6 +10,7 @@ import home from "./en-AU/home.json";
 import inbox from "./en-AU/inbox.json";
 import kinds from "./en-AU/kinds.json";
 import paywall from "./en-AU/paywall.json";
+import records from "./en-AU/records.json";
 import review from "./en-AU/review.json";
 import settings from "./en-AU/settings.json";
 import triage from "./en-AU/triage.json";
@@ -28,6 +29,7 @@ const translation = {
   inbox,
   kinds,
   paywall,
+  records,
   review,
   settings,
   triage,

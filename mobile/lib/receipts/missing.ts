@@ -1,11 +1,13 @@
-import type { Document, OftenMissed } from "@tax-receipts/core";
+import type { Books, OftenMissed } from "@tax-receipts/core";
+import { diaryEntries } from "../records/diary";
 
-/** What this occupation often claims and none of the year's receipts shows. */
-export function stillMissing(oftenMissed: OftenMissed[], documents: Document[], fy: number): OftenMissed[] {
+/** What this occupation often claims and none of the year's receipts or records shows. */
+export function stillMissing(oftenMissed: OftenMissed[], { documents, records }: Books, fy: number): OftenMissed[] {
   const bought = new Set(
     documents.flatMap(({ deductions }) =>
       deductions.flatMap((deduction) => (deduction.fy === fy ? deduction.itemKinds : [])),
     ),
   );
-  return oftenMissed.filter(({ itemKinds }) => !itemKinds.some((kind) => bought.has(kind)));
+  const isRecorded = ({ record }: OftenMissed) => record && diaryEntries(records, record, fy).length > 0;
+  return oftenMissed.filter((tip) => !tip.itemKinds.some((kind) => bought.has(kind)) && !isRecorded(tip));
 }

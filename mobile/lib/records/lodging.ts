@@ -48,7 +48,8 @@ const CLOTHING_TYPES: Record<string, "uniform" | "occupation" | "protective" | u
 /** myTax takes whole dollars, and the tax office's examples drop the cents. */
 export const wholeDollars = (cents: number) => String(Math.floor(cents / 100));
 
-export const centsIn = (figure: Figure, claim: Claim) => (figure === "income" ? claim.gainCents : claim.deductibleCents);
+export const centsIn = (figure: Figure, claim: Claim) =>
+  figure === "income" ? claim.gainCents : claim.deductibleCents;
 
 export function claimsBehind(year: Year, figure: Figure): Claim[] {
   if (figure === "income") return [...year.byId.values()].filter((claim) => claim.isAccepted && claim.gainCents > 0);

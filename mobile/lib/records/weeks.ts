@@ -28,8 +28,14 @@ const addDays = (date: CalendarDate, days: number) =>
 
 const mondayOf = (date: CalendarDate) => addDays(date, -((new Date(date).getUTCDay() + 6) % 7));
 
-export function dayEntry({ kind, mixed, forBusiness }: Omit<UsualWeek, "amounts">, date: CalendarDate, amount: number): Week["entries"][0] {
-  return kind === "home" ? { kind, date, hours: amount, forBusiness } : { kind, date, loads: amount, mixed, forBusiness };
+export function dayEntry(
+  { kind, mixed, forBusiness }: Omit<UsualWeek, "amounts">,
+  date: CalendarDate,
+  amount: number,
+): Week["entries"][0] {
+  return kind === "home"
+    ? { kind, date, hours: amount, forBusiness }
+    : { kind, date, loads: amount, mixed, forBusiness };
 }
 
 /** The year's weeks whose usual days have all come, newest first. */

@@ -8,6 +8,7 @@ import { TopCategories } from "@/components/home/TopCategories";
 import { YearQuestion } from "@/components/home/YearQuestion";
 import { YearTotal } from "@/components/home/YearTotal";
 import { InboxCard } from "@/components/inbox/InboxCard";
+import { QuickRecords } from "@/components/records/QuickRecords";
 import { Disclaimer, IconButton, Screen } from "@/components/ui";
 import { YearQuestions } from "@/components/year/YearChanges";
 import { useYear } from "@/lib/hooks/useYear";
@@ -37,6 +38,7 @@ export default function Home() {
       <YearQuestion />
       <Attention year={year} />
       <YearQuestions year={year} />
+      <QuickRecords />
       <TopCategories year={year} />
       <InboxCard />
       <MayBeMissing fy={fy} />

@@ -1,8 +1,10 @@
 import { StandardDeduction } from "@/components/home/StandardDeduction";
 import { YearTotal } from "@/components/home/YearTotal";
+import { Methods } from "@/components/records/Methods";
+import { RecordIssues } from "@/components/records/RecordIssues";
 import { AuditCheck } from "@/components/review/AuditCheck";
 import { Exports } from "@/components/review/Exports";
-import { LodgingNotes, MyTaxGuide } from "@/components/review/MyTaxGuide";
+import { MyTaxGuide } from "@/components/review/MyTaxGuide";
 import { NotCounted } from "@/components/review/NotCounted";
 import { Disclaimer, Screen } from "@/components/ui";
 import { UpdateNotice } from "@/components/waiting/UpdateNotice";
@@ -21,12 +23,13 @@ export default function Review() {
       <YearTotal year={year} />
       <NotCounted fy={fy} />
       <YearQuestions year={year} />
+      <RecordIssues year={year} />
+      <StandardDeduction year={year} />
+      <Methods year={year} />
       <MyTaxGuide year={year} />
       <YearChanges year={year} />
       <AuditCheck year={year} />
       <Exports fy={fy} />
-      <StandardDeduction year={year} />
-      <LodgingNotes />
       <Disclaimer />
     </Screen>
   );
