@@ -118,17 +118,22 @@ test("a reading that does not add up is marked until the user confirms it", asyn
     .toMatchObject({ totalCents: 18745, doubtfulFields: [] });
 });
 
-test("a refund leads to the purchase that it undoes", async () => {
+test("a refund that fits no purchase asks which it is for", async () => {
   const { page } = await newUser(server);
-  await importPdf(page, await receiptPdf(receipt()));
+  await importPdf(page, await receiptPdf(receipt({ items: [["Claw hammer", 20000]] })));
+  await tap(page, "Accept");
+  await tap(page, "Back");
+  await importPdf(page, await receiptPdf(receipt({ merchant: "Bilby Tools", items: [["Goodwill", 5000]] })));
   await see(page, /Analysed$/);
   await tap(page, "Edit details");
   await byRole(page, "checkbox", /refund/).click();
   await tap(page, "Save");
 
-  await tap(page, "Find the original");
-  expect(await byRole(page, "searchbox", /^Search/).inputValue()).toBe("Wombat Creek Hardware");
-  await see(page, "Not claimed");
+  await see(page, /reduces no claim yet/);
+  await tap(page, "Choose the purchase");
+  await choose(dialog(page), /^Wombat Creek Hardware/);
+  await tap(page, "Back");
+  expect(await homeTotal(page)).toBe("$150.00");
 });
 
 test("a locked PDF names its cause, and is filled in and claimed by hand", async () => {
@@ -141,13 +146,16 @@ test("a locked PDF names its cause, and is filled in and claimed by hand", async
   await field(page, "Total").fill("80");
   await tap(page, "Add an item");
   await field(page, "Item 1").fill("Spirit level");
-  await field(page, "Amount of item 1").fill("80");
+  await field(page, "Amount of item 1").fill("30");
   await tap(page, "Save");
   await tap(page, "Add a deduction");
+  await tap(page, "It isn't listed");
   await field(page, "Amount").fill("90");
   await tap(page, "Add and accept");
-  await see(page, /^Only \$80.00/);
-  await field(page, "Amount").fill("30");
+  await see(page, /^Only \$50.00/);
+  await tap(dialog(page), "Close");
+  await tap(page, "Add a deduction");
+  await byRole(page, "checkbox", /^Spirit level/).click();
   await tap(page, "Add and accept");
   await see(page, /^Accepted/);
   await tap(page, "Back");

@@ -1,12 +1,20 @@
 import { randomUUID } from "node:crypto";
 import { expect, test } from "vitest";
-import { bindTypedAmounts, editDeduction, editDocument, linesAddUp, planMove, putDeduction } from "../src";
+import {
+  bindTypedAmounts,
+  deductionInputSchema,
+  editDeduction,
+  editDocument,
+  linesAddUp,
+  planMove,
+  putDeduction,
+} from "../src";
 import { bases, bought, labelsOf, lasting, receipt, yearOf } from "./receipts";
 
 function move(document, lineIndex, category) {
   const plan = planMove(document, document.lineItems[lineIndex], category);
   return plan.add
-    ? putDeduction(document, { ...plan.add, id: randomUUID() })
+    ? putDeduction(document, deductionInputSchema.parse({ ...plan.add, id: randomUUID() }))
     : editDeduction(document, plan.deductionId, plan.edit);
 }
 

@@ -10,7 +10,7 @@ import { isTypedAmount, linesCosting, withoutOverlaps, withoutSpentSuggestions }
 import { partsIn } from "./parts";
 import { isPurchase } from "./permissions";
 import { priceDocument, usersOwn } from "./pricing";
-import { relabel, unexplained } from "./relabel";
+import { ownGrounds, relabel } from "./relabel";
 
 /** Gives each line's new id, or none for a line that goes. A deduction left with no lines goes too. */
 function mapLines(deductions: Deduction[], newId: (lineItemId: string) => string | undefined): Deduction[] {
@@ -99,7 +99,9 @@ function place(document: Document, deduction: Deduction): Document {
   const isEmptied = (other: Deduction) =>
     other.id !== own.id && other.basis.kind === "remainder" && other.costCents === 0 && taken.size > 0;
   const emptied = new Set(placed.totalCents ? directDeductions(placed).filter(isEmptied) : []);
-  return emptied.size ? priceDocument({ ...placed, deductions: placed.deductions.filter((one) => !emptied.has(one)) }) : placed;
+  return emptied.size
+    ? priceDocument({ ...placed, deductions: placed.deductions.filter((one) => !emptied.has(one)) })
+    : placed;
 }
 
 function edited(deduction: Deduction, edit: DeductionEdit): Deduction {
@@ -116,7 +118,8 @@ function edited(deduction: Deduction, edit: DeductionEdit): Deduction {
 
   const wasPrivate = deduction.category === "none";
   const startingPct = changed.category === "none" ? 0 : wasPrivate ? 100 : deduction.workUsePct;
-  return unexplained({ ...changed, workUsePct: edit.workUsePct ?? startingPct, onTopOfStandard: false }, wasPrivate);
+  const workUsePct = edit.workUsePct ?? startingPct;
+  return { ...changed, ...ownGrounds(changed, wasPrivate), workUsePct, onTopOfStandard: false };
 }
 
 /** Leaves the document as it is when it has no such deduction. */
@@ -159,11 +162,17 @@ export function bindTypedAmounts(document: Document): Document {
 /** Adds a deduction, or restores one that was decided offline and that a later analysis has since replaced. */
 export function putDeduction(document: Document, input: DeductionInput): Document {
   const equipmentByUser = input.equipmentByUser ?? Boolean(input.equipment);
-  const deduction = completeDeduction({ ...input, equipmentByUser, editedByUser: true, basis: basisOf(document, input) });
+  const deduction = completeDeduction({
+    ...input,
+    equipmentByUser,
+    editedByUser: true,
+    basis: basisOf(document, input),
+  });
   const coversAll = deduction.basis.kind === "remainder" && !deduction.carried;
   const isKnown = document.deductions.some(({ id }) => id === deduction.id);
-  const placed = bindTypedAmounts(place(coversAll ? { ...document, deductions: usersOwn(document) } : document, deduction));
+  const placed = bindTypedAmounts(
+    place(coversAll ? { ...document, deductions: usersOwn(document) } : document, deduction),
+  );
   const typed = placed.deductions.filter((one) => one.id === deduction.id && isTypedAmount(one));
   return isKnown ? placed : withoutOverlaps(placed, typed);
 }
-

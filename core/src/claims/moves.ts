@@ -1,9 +1,8 @@
 import type { Deduction, DeductionEdit, DeductionInput } from "../schemas/deduction";
 import type { Document, LineItem } from "../schemas/document";
-import { completeDeduction } from "./blank";
 import { coveredLines, linesBasis, ownersOf } from "./lines";
 import { isItem } from "./net-lines";
-import { unexplained } from "./relabel";
+import { ownGrounds } from "./relabel";
 
 type Move = { deductionId: string; edit: DeductionEdit } | { add: Omit<DeductionInput, "id"> };
 
@@ -17,11 +16,8 @@ export function planMove(document: Document, line: LineItem, category: Deduction
     return { deductionId: owner.id, edit: { category, userDecision, workUsePct } };
   }
 
-  const moved = { ...completeDeduction({ id: line.id, documentId: document.id, category, workUsePct }), userDecision };
-  const { chosenFy, forBusiness, confidence, staysLow } = owner ?? moved;
-  const { id: _id, ...add } = unexplained(
-    { ...moved, chosenFy, forBusiness, confidence, staysLow, basis: linesBasis([line]) },
-    owner?.category === "none",
-  );
-  return { add };
+  const { chosenFy, forBusiness, staysLow, confidence = "medium" } = owner ?? {};
+  const grounds = ownGrounds({ category, confidence }, owner?.category === "none");
+  const kept = { userDecision, workUsePct, ...(owner && { chosenFy, forBusiness, staysLow }) };
+  return { add: { documentId: document.id, category, basis: linesBasis([line]), ...kept, ...grounds } };
 }

@@ -5,15 +5,14 @@ import { labelFor, linesByDeduction } from "./lines";
 import { isItem } from "./net-lines";
 
 /** The rule that we gave was for something else, so we are no longer sure. What we called private stays doubtful. */
-export function unexplained(deduction: Deduction, wasPrivate: boolean): Deduction {
-  const isLow = deduction.category !== "none" && (wasPrivate || deduction.confidence === "low");
+export function ownGrounds({ category, confidence }: Pick<Deduction, "category" | "confidence">, wasPrivate: boolean) {
+  const isLow = category !== "none" && (wasPrivate || confidence === "low");
   return {
-    ...deduction,
     reason: "You chose this yourself. Keep a note of how it relates to your work.",
     source: null,
     question: isLow ? "work-purpose" : null,
     confidence: isLow ? "low" : "medium",
-  };
+  } as const;
 }
 
 const dearestFirst = (lines: LineItem[] = []) => lines.filter(isItem).sort((a, b) => b.amountCents - a.amountCents);
@@ -37,7 +36,7 @@ export function relabel(before: Document, after: Document): Document {
     const itemKinds = kindsOf(after, holds);
     const labelled = { ...deduction, label: labelFor(namesOf(holds)), itemKinds };
     const isAboutSame = isNew || itemKinds.join() === deduction.itemKinds.join() || deduction.category === "none";
-    return isAboutSame ? labelled : unexplained(labelled, false);
+    return isAboutSame ? labelled : { ...labelled, ...ownGrounds(labelled, false) };
   });
   return { ...after, deductions };
 }
