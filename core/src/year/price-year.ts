@@ -66,6 +66,7 @@ export function priceYear(books: Books, fy: number): Year {
   const { claims: afterCars, vehicles } = applyCarMethods(costs, records, choices, garage);
   const { claims: all, home } = applyHomeMethod(afterCars, records, choices, fy);
 
+  const waiting = all.filter((claim) => !claim.isAccepted);
   const accepted = all.filter((claim) => claim.isAccepted);
   const claims = accepted.filter((claim) => claim.deductibleCents > 0).sort(inReturnOrder);
   const lodged = claims.filter((claim) => !claim.forBusiness);
@@ -83,7 +84,8 @@ export function priceYear(books: Books, fy: number): Year {
     home,
     toReview: {
       documentIds: linked.documents.filter((document) => waitsIn(document, fy)).map(({ id }) => id),
-      cents: centsOf(all.filter((claim) => !claim.isAccepted)),
+      cents: centsOf(waiting),
+      unsharedCents: sumCents(waiting.map((claim) => (claim.workUsePct === 0 ? claim.baseCents : 0))),
     },
     issues: issuesOf(linked, { fy, accepted, vehicles, home }, trips),
   };

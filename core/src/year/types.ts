@@ -137,7 +137,7 @@ export interface Year {
   standard: { cents: number | null; coveredCents: number; onTopCents: number };
   vehicles: VehicleYear[];
   home: HomeYear;
-  /** The documents that wait for the user, and what accepting their suggestions would add. */
-  toReview: { documentIds: string[]; cents: number };
+  /** The documents that wait for the user, and what accepting their suggestions would add. Some have no work share yet. */
+  toReview: { documentIds: string[]; cents: number; unsharedCents: number };
   issues: YearIssue[];
 }

@@ -7,7 +7,11 @@ import { useDocuments } from "@/lib/store/documents";
 
 /** What waits in this year, in receipts and dollars, and in other years. */
 export function ToReview({ year: { toReview } }: { year: Year }) {
-  const { documentIds, cents } = toReview;
+  const { documentIds, cents, unsharedCents } = toReview;
+  const sentences = [
+    cents > 0 && t("home.reviewAmount", { amount: formatMoney(cents) }),
+    unsharedCents > 0 && t("home.reviewUnshared", { amount: formatMoney(unsharedCents) }),
+  ];
   const inYear = new Set(documentIds);
   const elsewhere = useDocuments().filter((document) => !inYear.has(document.id) && needsReview(document)).length;
   return (
@@ -17,7 +21,7 @@ export function ToReview({ year: { toReview } }: { year: Year }) {
           tone="warning"
           icon="reader-outline"
           title={t("home.review", { count: documentIds.length })}
-          text={cents > 0 ? t("home.reviewAmount", { amount: formatMoney(cents) }) : t("home.reviewText")}
+          text={sentences.filter(Boolean).join(" ") || t("home.reviewText")}
           onPress={() => router.push(documentIds.length > 1 ? "/to-review" : `/document/${documentIds[0]}`)}
         />
       )}

@@ -30,7 +30,8 @@ const unscored = (kind: string, message: string, documentIds: string[]) =>
 const nameOf = (document: Document) => document.merchant ?? "A receipt";
 
 function lowConfidenceClaims({ claims }: Year): AuditIssue[] {
-  const message = "Claimed with low confidence. Say on the receipt how it relates to your work, or reject it.";
+  const message =
+    "Claimed with low confidence. Note how it relates to your work, or reject it. Ordinary clothing and commuting stay low.";
   const finding: Finding = { kind: "low-confidence", severity: "high", points: POINTS.lowConfidence, message };
   return claims.flatMap(({ confidence, document }) =>
     confidence === "low" && document ? issueOf(finding, [document.id]) : [],
