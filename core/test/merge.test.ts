@@ -84,6 +84,13 @@ describe("lines", () => {
     expect([claimed(merged), merged.conflicts]).toMatchObject([[5000], [{ kind: "line", line: null }]]);
   });
 
+  test("stay when removed by a device that also rejected what the other accepted", () => {
+    const before = start();
+    const reject = decide(before, 2, { userDecision: "rejected" });
+    const merged = arrive(before, decide(before, 2, ACCEPT), reject, editLines(reject(before), { 2: null }));
+    expect(merged.conflicts).toMatchObject([{ kind: "decision", choices: ACCEPT }, { kind: "line" }]);
+  });
+
   test("that were removed first take no claim unasked", () => {
     const before = start();
     const restore = (held) => mergeAddition(held, { ...before.deductions[2], ...ACCEPT }, seenIn(before));

@@ -55,9 +55,15 @@ function stillDisputed(other: Line, { saw, mine }: Omit<Versions, "held">, wasSe
   return { ...other, ...pick(mine, replaced) };
 }
 
+/** The deductions on which the other device's decision lost, and would be forgotten if they went. */
+function unseenDisputes({ conflicts, deductions }: Document, seen: Seen) {
+  const unseen = conflicts.filter(({ id }) => !seen.conflictIds.includes(id));
+  return deductions.filter(({ id }) => unseen.some((one) => one.kind === "decision" && one.deductionId === id));
+}
+
 /** Gives the merged lines, and all the line conflicts that are then left. */
 export function mergeLines(document: Document, mine: LineItem[], saw: LineItem[], seen: Seen) {
-  const claimedUnseen = new Set(unseenClaims(document, seen).flatMap(linesOf));
+  const claimedUnseen = new Set([...unseenClaims(document, seen), ...unseenDisputes(document, seen)].flatMap(linesOf));
   // The user's word wins over what was only read.
   const isOnlyRead = !document.editedFields.includes("lineItems") && claimedUnseen.size === 0;
   if (isOnlyRead) return { lineItems: mine, conflicts: [] };
