@@ -1,4 +1,4 @@
-// What keeps requests from filling the server's disk or memory.
+// What keeps requests from filling the server's disk or memory, and one user's from crowding out the rest.
 import { finished } from "node:stream/promises";
 import type { Request, RequestHandler } from "express";
 import type { Context } from "../context";
@@ -19,25 +19,27 @@ export const refuseWritesOnFullDisk =
 
 /** A request that waits here holds almost nothing, since its body is not read until its turn. */
 const takeTurns =
-  (limitFor: (request: Request) => FairLimit): RequestHandler =>
+  (limitFor: (request: Request) => FairLimit, stallMs?: number): RequestHandler =>
   (request, response, next) => {
     const ended = finished(response).catch(() => {});
     void limitFor(request)(response.locals.account.user.id, () => {
       if (request.socket.destroyed) return Promise.resolve();
-      response.setTimeout(STALL_MS);
+      if (stallMs) response.setTimeout(stallMs);
       next();
       return ended;
     });
   };
 
-/** A file is held whole in memory on its way in or out, so only so many are on their way at once. */
-export function limitFilesInFlight() {
+/** A handler for each kind of request. A file is held whole in memory on its way in or out. */
+export function limitRequestsInFlight() {
   const smallUploads = fairLimit({ total: 48, each: 4 });
   const largeUploads = fairLimit({ total: 8, each: 2 });
   const downloads = fairLimit({ total: 16, each: 3 });
+  const others = fairLimit({ total: Infinity, each: 4 });
   const isSmall = (request: Request) => Number(request.get("content-length")) <= LARGE_UPLOAD_BYTES;
   return {
-    body: takeTurns((request) => (isSmall(request) ? smallUploads : largeUploads)),
-    reply: takeTurns(() => downloads),
+    body: takeTurns((request) => (isSmall(request) ? smallUploads : largeUploads), STALL_MS),
+    reply: takeTurns(() => downloads, STALL_MS),
+    json: takeTurns(() => others),
   };
 }

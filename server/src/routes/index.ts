@@ -2,7 +2,7 @@ import { MAX_FILE_BYTES } from "@tax-receipts/core";
 import express, { Router } from "express";
 import type { Context } from "../context";
 import { requireSession } from "../middleware/auth.middleware";
-import { limitFilesInFlight, refuseWritesOnFullDisk } from "../middleware/capacity.middleware";
+import { limitRequestsInFlight, refuseWritesOnFullDisk } from "../middleware/capacity.middleware";
 import { limitFailedSignIns, limitUser } from "../middleware/rate-limit.middleware";
 import { CALLBACK_PATH } from "../services/accounts/oidc-attempt";
 import { notFound } from "../services/api-error";
@@ -32,7 +32,7 @@ const ROUTES = [
 export function createApiRouter(context: Context): Router {
   const router = Router();
   const guards = [requireSession(context), limitUser(context), refuseWritesOnFullDisk(context)];
-  const inFlight = limitFilesInFlight();
+  const inFlight = limitRequestsInFlight();
   const readJson = express.json({ type: () => true, limit: "256kb" });
   const readFile = express.raw({ type: () => true, limit: MAX_FILE_BYTES, inflate: false });
 
@@ -44,7 +44,8 @@ export function createApiRouter(context: Context): Router {
   router.all(CALLBACK_PATH, express.urlencoded(), providerCallback(context));
   for (const route of ROUTES) {
     const readBody = route.binary === "body" ? readFile : readJson;
-    const checks = route.open ? [] : [...guards, ...(route.binary ? [inFlight[route.binary]] : [])];
+    const turns = route.waits ? [] : [inFlight[route.binary ?? "json"]];
+    const checks = route.open ? [] : [...guards, ...turns];
     router[route.method](route.path, ...checks, readBody, handlerFor(context, route));
   }
 

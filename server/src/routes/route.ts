@@ -24,6 +24,8 @@ export interface Route<Body = unknown, Query = unknown, Reply = unknown> {
   summary: string;
   /** Needs no session. */
   open?: true;
+  /** May hold its reply, and so takes none of the caller's turns. */
+  waits?: true;
   body?: z.ZodType<Body>;
   query?: z.ZodType<Query>;
   /** The JSON reply. */
