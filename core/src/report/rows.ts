@@ -1,7 +1,7 @@
-import type { ClaimRow } from "../schemas/review";
+import type { ClaimRow } from "../schemas/report";
 import type { Year } from "../year/types";
 
-/** What a year lodges at its labels, as the rows of every export. */
+/** What a year lodges at its labels, as plain rows for callers of the API. */
 export const claimRows = ({ claims }: Year): ClaimRow[] =>
   claims
     .filter((claim) => !claim.forBusiness)

@@ -1,100 +1,56 @@
-// The one description of an export. Each format only draws these tables.
-import { formatAbn } from "../checksums";
-import { RETURN_LABELS, totalsByCategory } from "../year/labels";
-import { formatDate } from "../dates";
-import { fyLabel } from "../financial-year";
-import { formatMoney, sumCents } from "../money";
-import type { ClaimRow } from "../schemas/review";
+// Makes a report's tables, and reads their cells.
+import type { Cell, Column, Table } from "../schemas/report";
 
-/** Money is in cents, and a date is `YYYY-MM-DD`. */
-export type CellKind = "text" | "date" | "money" | "percent" | "count";
-export type Cell = string | number | null;
-
-export interface Column {
-  heading: string;
-  kind: CellKind;
-  /** In characters, roughly. */
-  width: number;
+export interface Field<Item> extends Column {
+  read(item: Item): Cell | undefined;
+  isSummed?: boolean;
 }
 
-export interface Table {
-  title: string;
-  columns: Column[];
-  rows: Cell[][];
-  total: Cell[];
+const fieldOf =
+  (kind: Column["kind"], usualWidth: number) =>
+  <Item>(heading: string, read: Field<Item>["read"], options?: Partial<Field<Item>>): Field<Item> => ({
+    heading,
+    kind,
+    width: usualWidth,
+    read,
+    ...options,
+  });
+
+export const field = {
+  text: fieldOf("text", 25),
+  date: fieldOf("date", 13),
+  money: fieldOf("money", 13),
+  percent: fieldOf("percent", 9),
+  number: fieldOf("number", 10),
+};
+
+export const SUMMED = { isSummed: true };
+export const DETAIL = { below: "detail", width: 50 } as const;
+export const WARNING = { below: "warning", width: 50 } as const;
+
+function totalOf<Item>(fields: Field<Item>[], rows: Cell[][]): Cell[] | null {
+  if (!fields.some(({ isSummed }) => isSummed)) return null;
+  // Rounded, since tenths of an hour or a kilometre do not add up exactly.
+  const sumOf = (index: number) => Math.round(rows.reduce((sum, row) => sum + Number(row[index]), 0) * 100) / 100;
+  const labelIndex = fields.findIndex(({ kind }) => kind === "text");
+  return fields.map(({ isSummed }, index) => (isSummed ? sumOf(index) : index === labelIndex ? "Total" : null));
 }
 
-export interface Report {
-  title: string;
-  summary: Table;
-  claims: Table;
+/** A title also names a sheet, so it has 31 characters at most. */
+export function tableOf<Item>(title: string, items: readonly Item[], fields: Field<Item>[]): Table {
+  const blankless = (cell: Cell | undefined) => (cell === undefined || cell === "" ? null : cell);
+  const rows = items.map((item) => fields.map(({ read }) => blankless(read(item))));
+  const columns = fields.map(({ heading, kind, width, below }) => ({ heading, kind, width, below }));
+  return { title, columns, rows, total: totalOf(fields, rows) };
 }
-
-const column = (heading: string, kind: CellKind, width: number): Column => ({ heading, kind, width });
-
-const describe = ({ description, depreciated }: ClaimRow) =>
-  depreciated ? `${description} (decline in value)`.trim() : description;
-
-export function buildReport(fy: number, rows: ClaimRow[]): Report {
-  const totalCents = sumCents(rows.map((row) => row.deductibleCents));
-  return {
-    title: `Deductions ${fyLabel(fy)}`,
-    summary: {
-      title: "Summary",
-      columns: [
-        column("Label", "text", 7),
-        column("Heading in myTax", "text", 54),
-        column("Claims", "count", 8),
-        column("Amount", "money", 14),
-      ],
-      rows: totalsByCategory(rows).map(({ category, count, cents }) => {
-        const { label, heading } = RETURN_LABELS[category];
-        return [label, heading, count, cents];
-      }),
-      total: ["Total", null, rows.length, totalCents],
-    },
-    claims: {
-      title: "Claims",
-      columns: [
-        column("Label", "text", 7),
-        column("Date", "date", 13),
-        column("Merchant", "text", 25),
-        column("ABN", "text", 16),
-        column("Bought", "text", 28),
-        column("Receipt total", "money", 13),
-        column("Base amount", "money", 13),
-        column("Work use", "percent", 9),
-        column("Amount", "money", 14),
-      ],
-      rows: rows.map((row) => [
-        RETURN_LABELS[row.category].label,
-        row.date,
-        row.merchant,
-        // Spaced, so that no spreadsheet takes it for a number.
-        row.abn && formatAbn(row.abn),
-        describe(row),
-        row.totalCents,
-        row.baseCents,
-        row.workUsePct,
-        row.deductibleCents,
-      ]),
-      total: ["Total", ...Array<null>(7).fill(null), totalCents],
-    },
-  };
-}
-
-export const isFigure = ({ kind }: Column) => kind !== "text" && kind !== "date";
 
 /** Gives a row with each cell put through `convert`, and `blank` for an empty one. */
-export const mapCells = <T>(table: Table, row: Cell[], blank: T, convert: Record<CellKind, (cell: never) => T>) =>
-  table.columns.map(({ kind }, index) => (row[index] === null ? blank : convert[kind](row[index] as never)));
+export const mapCells = <T>(
+  columns: Column[],
+  row: Cell[],
+  blank: T,
+  convert: Record<Column["kind"], (cell: never) => T>,
+) => columns.map(({ kind }, index) => (row[index] === null ? blank : convert[kind](row[index] as never)));
 
-/** A row as it reads on paper. */
-export const printedRow = (table: Table, row: Cell[]) =>
-  mapCells<string>(table, row, "", {
-    text: String,
-    count: String,
-    date: formatDate,
-    money: formatMoney,
-    percent: (percent) => `${percent}%`,
-  });
+/** Joins those that have something to say. */
+export const sentences = (parts: (string | false | null | undefined)[]) => parts.filter(Boolean).join(" ");

@@ -36,31 +36,3 @@ export const lodgementSchema = z.object({
   incomeCents: z.int(),
 });
 export type Lodgement = z.infer<typeof lodgementSchema>;
-
-export const claimRowSchema = z.object({
-  /** Null for a claim that rests on the user's own records. */
-  documentId: idSchema.nullable(),
-  category: z.enum(CLAIM_CATEGORIES),
-  /** Null when none was read or typed. The day of capture is not a purchase date. */
-  date: z.iso.date().nullable(),
-  merchant: z.string(),
-  abn: z.string().nullable(),
-  description: z.string(),
-  totalCents: z.int().nullable(),
-  baseCents: z.int(),
-  /** The base is a year's decline in value, not a price. */
-  depreciated: z.boolean(),
-  workUsePct: z.int(),
-  deductibleCents: z.int(),
-});
-export type ClaimRow = z.infer<typeof claimRowSchema>;
-
-export const exportInputSchema = z.object({ fy: fySchema, format: z.enum(["pdf", "csv", "xlsx"]) });
-export type ExportInput = z.infer<typeof exportInputSchema>;
-
-export const exportJobSchema = exportInputSchema.extend({
-  id: idSchema,
-  status: z.literal("ready"),
-  rows: z.array(claimRowSchema),
-});
-export type ExportJob = z.infer<typeof exportJobSchema>;

@@ -1,4 +1,4 @@
-import { type Document, effectiveDate, FILE_EXTENSIONS } from "@tax-receipts/core";
+import { type Document, originalFileName } from "@tax-receipts/core";
 import { confirm } from "@/components/ui";
 import { shareFile } from "@/lib/device/share-out";
 import { t } from "@/lib/i18n";
@@ -11,12 +11,5 @@ export async function shareOriginal(document: Document) {
     confirmLabel: t("documents.tfn.shareAnyway"),
   };
   if (document.holdsTfn && !(await confirm(warning))) return;
-  const { merchant, mimeType } = document;
-  const who =
-    merchant
-      ?.replace(/[^\p{L}\p{N}]+/gu, " ")
-      .slice(0, 60)
-      .trim() || "Receipt";
-  const name = `${who} ${effectiveDate(document)}.${FILE_EXTENSIONS[mimeType]}`;
-  await shareFile({ name, mimeType, uri: await originalUri(document) });
+  await shareFile({ name: originalFileName(document), mimeType: document.mimeType, uri: await originalUri(document) });
 }

@@ -5,6 +5,7 @@ import { makeStyles, space } from "@/lib/theme";
 
 const FEATURES = [
   ["export", "share-outline"],
+  ["pack", "archive-outline"],
   ["audit", "shield-checkmark-outline"],
   ["pastYears", "calendar-outline"],
 ] as const;

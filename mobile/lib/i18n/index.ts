@@ -6,6 +6,7 @@ import common from "./en-AU/common.json";
 import deductions from "./en-AU/deductions.json";
 import documents from "./en-AU/documents.json";
 import evidence from "./en-AU/evidence.json";
+import exportTexts from "./en-AU/exports.json";
 import home from "./en-AU/home.json";
 import inbox from "./en-AU/inbox.json";
 import kinds from "./en-AU/kinds.json";
@@ -25,6 +26,7 @@ const translation = {
   deductions,
   documents,
   evidence,
+  exports: exportTexts,
   home,
   inbox,
   kinds,

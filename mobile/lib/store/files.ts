@@ -74,3 +74,6 @@ export const useDocumentImage = (
 export const useOriginal = (document: Document) => useLocalFile(document);
 
 export const originalUri = async (document: Document) => outbox().cache.fetch(document);
+
+/** Passes the cache by, so that fetching a whole year pushes nothing out of it. */
+export const downloadOriginal = async (documentId: string) => outbox().cache.readFromServer(documentId);

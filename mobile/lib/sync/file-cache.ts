@@ -46,12 +46,17 @@ export function createFileCache(userId: string, entries: Entries, files: Files, 
     if ((addedBytes += bytes) > SLACK_BYTES) void trim();
   }
 
-  async function download(document: FileOwner, preview: Preview | undefined, name: string) {
-    const { fileUrl, previewUrl } = await api.detail(document.id);
+  async function readFromServer(documentId: string, preview?: Preview) {
+    const { fileUrl, previewUrl } = await api.detail(documentId);
     const url = preview ? previewUrl : fileUrl;
     if (!url) throw new Refusal("file_missing");
     const bytes = await api.download(url, preview);
     if (!detectMimeType(bytes)) throw new ApiError("garbled");
+    return bytes;
+  }
+
+  async function download(document: FileOwner, preview: Preview | undefined, name: string) {
+    const bytes = await readFromServer(document.id, preview);
     await files.save(name, bytes);
     noteAdded(bytes.length);
   }
@@ -59,6 +64,7 @@ export function createFileCache(userId: string, entries: Entries, files: Files, 
   return {
     trim,
     noteAdded,
+    readFromServer,
     heldOriginals: async () =>
       new Set((await files.list(originalsFolder(userId))).map(({ name }) => documentIdOf(name))),
     find: (document: FileOwner, preview?: Preview) => files.uri(nameOf(document, preview)),

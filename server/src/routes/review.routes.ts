@@ -1,5 +1,6 @@
 import { auditInputSchema, auditReportSchema, exportInputSchema, exportJobSchema } from "@tax-receipts/core";
-import { auditYear, exportYear } from "../services/review/review.service";
+import { exportYear } from "../services/review/export.service";
+import { auditYear } from "../services/review/review.service";
 import { route } from "./route";
 
 export const reviewRoutes = [
@@ -14,7 +15,8 @@ export const reviewRoutes = [
   route({
     method: "post",
     path: "/exports",
-    summary: "A year's claims as the rows that the app renders. Needs the subscription.",
+    summary:
+      "A year's report as the tables that the app draws, and the originals that it numbers. Needs the subscription.",
     body: exportInputSchema,
     reply: exportJobSchema,
     handle: ({ context, account, body }) => exportYear(context.db, account, body),

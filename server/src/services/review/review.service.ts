@@ -1,11 +1,11 @@
-// Reports and exports are worked out on request and not stored: any edit would outdate them.
+// A report is worked out on request and not stored: any edit would outdate it.
 import { randomUUID } from "node:crypto";
-import { type AuditReport, claimRows, type ExportInput, type ExportJob, priceYear } from "@tax-receipts/core";
+import { type AuditReport, priceYear } from "@tax-receipts/core";
 import { now } from "../../db/columns";
 import type { Db } from "../../db/types";
 import { type Account, requireSubscriber, taxpayerOf } from "../accounts/account.service";
 import { benchmarkCents } from "../tax-data";
-import { booksOf, loadYear } from "../years/year.service";
+import { booksOf } from "../years/year.service";
 import { scoreYear } from "./audit";
 
 export async function auditYear(db: Db, account: Account, fy: number): Promise<AuditReport> {
@@ -15,10 +15,4 @@ export async function auditYear(db: Db, account: Account, fy: number): Promise<A
     benchmarkCents(taxpayerOf(account), category),
   );
   return { id: randomUUID(), fy, ...result, createdAt: now() };
-}
-
-export async function exportYear(db: Db, account: Account, { fy, format }: ExportInput): Promise<ExportJob> {
-  requireSubscriber(account);
-  const rows = claimRows(await loadYear(db, account, fy));
-  return { id: randomUUID(), fy, format, status: "ready", rows };
 }
