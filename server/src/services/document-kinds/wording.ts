@@ -17,11 +17,14 @@ const MAX_LINE_LENGTH = 400;
 const LINES_AT_EACH_END = 200;
 /** A letterhead and an address may come before the title. */
 const HEAD_LINES = 14;
-const AMOUNT = /(?<![\d.,/])\d[\d,]{0,10}\.\d\d(?![\d.%]| ?[ap]m)|(?<=\$ ?)\d[\d,]{0,10}/g;
+const AMOUNT = /(?<![\d.,/])\d[\d,]{0,10}\.\d\d(?![\d.%]| ?[ap]m)|(?<=\$ ?)\d(?:[\d,]{0,9}\d)?/g;
 const SUBJECT = /^subject: ?(?:(?:re|fwd?) ?: ?)*/;
 const MAIL_HEADER = /^(?:from|to|cc|sent):.*@/;
 /** What may follow a title: a number or a date. */
 const TITLE_TAIL = String.raw`(?:[\s:#-]+[a-z]{0,4}-?\d[\d/.-]*)?`;
+
+/** In cents, without their signs. */
+export const amountsIn = (text: string) => (text.match(AMOUNT) ?? []).flatMap((amount) => parseAmount(amount) ?? []);
 
 export function toLine(printed: string): Line {
   const plain = printed.slice(0, MAX_LINE_LENGTH).normalize("NFKC").toLowerCase();
@@ -32,8 +35,7 @@ export function toLine(printed: string): Line {
     .trim()
     .split(/\s{2,}/);
   const text = cells.join(" ");
-  const amount = text.match(AMOUNT)?.at(-1);
-  return { text, cells, cents: amount ? parseAmount(amount) : null, isSubject: SUBJECT.test(tidy) };
+  return { text, cells, cents: amountsIn(text).at(-1) ?? null, isSubject: SUBJECT.test(tidy) };
 }
 
 export function toLines(text: string): Line[] {

@@ -1,7 +1,7 @@
-import { isClaimable, plainAmount } from "@tax-receipts/core";
+import { isClaimable } from "@tax-receipts/core";
 import { tellKind } from "../../document-kinds";
 import { findPurchaseSigns } from "../../document-kinds/purchase-signs";
-import { toLines } from "../../document-kinds/wording";
+import { amountsIn, toLines } from "../../document-kinds/wording";
 import type { Reading } from "../../reading/types";
 
 /** As much of a body or an attachment as it takes to choose between them. */
@@ -17,18 +17,16 @@ export interface Gist {
   isWhole: boolean;
   /** It says that something is attached, and lists no items or payment of its own. */
   isCover: boolean;
-  /** Each amount that it prints, as "1234.50". */
-  amounts: string[];
+  /** Each amount that it prints. */
+  amounts: number[];
 }
 
 const POINTS_TO_FILE = /\b(?:attach(?:ed|ment|ments|ing)?|enclosed|herewith)\b/i;
-const AMOUNT = /(?<![\d.,])\d[\d,]{0,10}\.\d\d(?!\d)|(?<=\$ ?)\d[\d,]{0,10}/g;
 
 export function gistOf({ text, fields }: Pick<Reading, "text" | "fields">): Gist {
   const { isTitled, isPaid, isTendered, hasTotal } = findPurchaseSigns(toLines(text).filter((line) => !line.isSubject));
   const hasItems = fields.lineItems.length > 0;
   const isCover = POINTS_TO_FILE.test(text) && !isPaid && !(hasItems && hasTotal);
-  const printed = (text.match(AMOUNT) ?? []).map((amount) => Number(amount.replaceAll(",", "")).toFixed(2));
   return {
     totalCents: fields.foreign?.totalCents ?? fields.totalCents,
     reference: fields.reference,
@@ -36,7 +34,7 @@ export function gistOf({ text, fields }: Pick<Reading, "text" | "fields">): Gist
     isTitled,
     isWhole: hasTotal && !isCover && (hasItems || isPaid || isTitled),
     isCover,
-    amounts: [...new Set(printed)],
+    amounts: amountsIn(text),
   };
 }
 
@@ -44,6 +42,6 @@ export function gistOf({ text, fields }: Pick<Reading, "text" | "fields">): Gist
 export const isSamePurchase = (body: Gist, file: Gist) =>
   (body.reference !== null && body.reference === file.reference) ||
   (body.totalCents !== null &&
-    (body.totalCents === file.totalCents || (body.isCover && file.amounts.includes(plainAmount(body.totalCents)))));
+    (body.totalCents === file.totalCents || (body.isCover && file.amounts.includes(body.totalCents))));
 
 export const showsAmounts = ({ totalCents, amounts }: Gist) => totalCents !== null || amounts.length > 0;

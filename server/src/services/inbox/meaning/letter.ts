@@ -25,7 +25,7 @@ export interface Letter extends Pick<Body, "rows" | "links" | "isCut"> {
 export interface Transcript extends Pick<Letter, "header" | "payee"> {
   rows: SetRow[];
   pageCount: number;
-  /** The total may stand in a part that was not read. */
+  /** The total may stand in a part that was not read: past a limit, or in a quoted mail. */
   isPartial: boolean;
 }
 
@@ -44,7 +44,12 @@ export function lettersOf(sent: Heading, { rows: allRows, links, isCut }: Body):
   const header = { sender: seller.from ?? "", subject: heading.subject ?? "", date: seller.date ?? null };
   const orders = splitOrders([...extraRows, ...original.ownRows]);
   return orders.map(({ shared, own }, index) => ({
-    ...{ heading, rows, links, isCut, header, isDisputed },
+    heading,
+    rows,
+    links,
+    isCut,
+    header,
+    isDisputed,
     ownRows: [...shared, ...own],
     order: orders.length > 1 ? `${index + 1} of ${orders.length}` : undefined,
     payee: findPayee([...own, ...shared, subjectRow], header.sender),

@@ -42,23 +42,25 @@ function cutAt(rows: Row[], starts: number[]): Row[][] {
   return cuts.map((cut, index) => rows.slice(cut, cuts[index + 1]));
 }
 
+/** The last order, without any total for the whole mail that follows it. Undefined if that total holds more than the orders. */
+function withoutGrandTotal(last: Row[], earlierTotals: number[][]): Row[] | undefined {
+  const totals = totalsIn(last);
+  const closing = totals.at(-1) ?? 0;
+  const hasGrandTotal = totals.length > (earlierTotals[0]?.length ?? 0) && closing !== totals[0];
+  if (!hasGrandTotal) return last;
+  const earlierCents = sumCents(earlierTotals.map((own) => own.at(-1) ?? 0));
+  if (!totals.includes(closing - earlierCents)) return undefined;
+  const closesAt = last.findIndex((row) => totalsIn([row])[0] === closing);
+  return last.slice(0, closesAt);
+}
+
 function splitAt(rows: Row[], starts: number[]): Order[] | undefined {
   const sections = cutAt(rows, starts);
   const totals = sections.map(totalsIn);
   if (totals.some((own) => own.length === 0)) return undefined;
-
-  // A total for the whole mail may follow the last order's own. If it holds more than the orders, they are one purchase.
-  const lastTotals = totals.at(-1) ?? [];
-  const others = sumCents(totals.slice(0, -1).map((own) => own.at(-1) ?? 0));
-  const [lastOwn = 0, closing = 0] = [lastTotals[0], lastTotals.at(-1)];
-  const hasClosingTotal = lastTotals.length > (totals[0]?.length ?? 0);
-  if (hasClosingTotal && !lastTotals.includes(closing - others) && closing !== lastOwn) return undefined;
-
-  const last = sections.at(-1) ?? [];
-  const closesAt =
-    hasClosingTotal && closing !== lastOwn ? last.findIndex((row) => totalsIn([row])[0] === closing) : undefined;
+  const last = withoutGrandTotal(sections.at(-1) ?? [], totals.slice(0, -1));
   const shared = rows.slice(0, starts[0]).filter((row) => !hasAmount([row]));
-  return sections.with(-1, last.slice(0, closesAt)).map((own) => ({ shared, own }));
+  return last && sections.with(-1, last).map((own) => ({ shared, own }));
 }
 
 export function splitOrders(rows: Row[]): Order[] {

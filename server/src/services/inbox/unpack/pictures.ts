@@ -40,7 +40,10 @@ function shownPixels({ width, height }: Partial<Placement>, ratio: number): numb
   return height ? height * height * ratio : Infinity;
 }
 
-async function judge({ bytes, name = "", isInline }: Attachment, { placement, hasOtherEvidence }: Setting) {
+async function looksLikeDecoration(
+  { bytes, name = "", isInline }: Attachment,
+  { placement, hasOtherEvidence }: Setting,
+) {
   const { width, height } = await sizeOf(bytes);
   const ratio = width / height;
   const isSquare = Math.abs(ratio - 1) < 0.1;
@@ -59,7 +62,8 @@ async function judge({ bytes, name = "", isInline }: Attachment, { placement, ha
  * Tells logos, banners, icons and adverts from photos and screenshots of receipts.
  * A picture that cannot be opened is no decoration: it is kept, and fails where the user can see it.
  */
-export const isDecoration = (picture: Attachment, setting: Setting) => judge(picture, setting).catch(() => false);
+export const isDecoration = (picture: Attachment, setting: Setting) =>
+  looksLikeDecoration(picture, setting).catch(() => false);
 
 export async function isLegibleSize(bytes: Buffer): Promise<boolean> {
   const { width, height } = await sizeOf(bytes);
