@@ -12,7 +12,7 @@ export const MALAYSIAN_FORM = containing(words.malaysianForms);
 export const LEGAL_FORM = containing(`${words.legalForms}, ${words.malaysianForms}`);
 export const TRADE = containingGlued(words.trades);
 // OCR may drop the sign and leave the year.
-export const COPYRIGHT = /^(?:©|\(c\)|copyright|20\d\d (?=\p{L}))[ ©\d-]*/iu;
+export const COPYRIGHT = /^(?:©|\(c\)|copyright|20\d\d (?=\p{L}))[ ©@\d-]*/iu;
 export const OPERATOR = startingWith(words.operators);
 export const CONTACT = startingWith(words.contact);
 

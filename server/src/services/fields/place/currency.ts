@@ -78,7 +78,8 @@ export function findCurrency(lines: Line[], { entries, total }: Sums, countries:
       .find(Boolean) ?? markElsewhere(lines, entries, local, score > 0);
   if (marked) return { code: marked, isDoubtful: false };
 
-  if (score === 0 && hasDecimalCommas(entries)) return { code: "EUR", isDoubtful: true };
+  // "VAT" suggests Britain, but not on a receipt with decimal commas.
+  if ((score === 0 || country === "GB") && hasDecimalCommas(entries)) return { code: "EUR", isDoubtful: true };
   const isInDollars = entries.filter(({ line }) => line.text.includes("$")).length * 2 > entries.length;
   if (isInDollars && !WRITTEN_WITH_DOLLAR.includes(local)) {
     // A company in Dublin that bills in dollars means ours if it charges our GST, and else American ones.
