@@ -1,4 +1,4 @@
-import { fyOf, sydneyDate } from "@tax-receipts/core";
+import { formatMoney, fyOf, homeRate, sydneyDate } from "@tax-receipts/core";
 import { expect, test } from "vitest";
 import {
   button,
@@ -20,9 +20,11 @@ import { addVehicle, fill, heading, openRecords, save, setUsualWeek, tick } from
 
 const server = withServer();
 const today = sydneyDate();
+const weekday = new Date(today).toLocaleDateString("en-AU", { weekday: "long", timeZone: "UTC" });
 const thisFy = fyOf(today);
 
-const recordsOn = async (api, kind) => (await api("GET", "/documents")).records.filter((record) => record.kind === kind);
+const recordsOn = async (api, kind) =>
+  (await api("GET", "/documents")).records.filter((record) => record.kind === kind);
 
 async function editProfile(page, edit) {
   await tap(page, "Settings");
@@ -84,13 +86,13 @@ test("a tip leads to home hours, where bad input is refused and a double tap rec
   await tap(page, "Back");
   await tap(dialog(page), "Discard");
 
-  await setUsualWeek(page, { Sunday: "7:30" });
+  await setUsualWeek(page, { [weekday]: "7:30" });
   await tap(page, "Back");
   expect(await recordsOn(api, "home")).toEqual([]);
   await button(page, /^Confirm 7\.5 hours at home/).dblclick();
   await see(page, /is recorded$/);
   await expect.poll(() => recordsOn(api, "home")).toMatchObject([{ hours: 7.5 }]);
-  expect(await homeTotal(page)).toBe("$5.25");
+  expect(await homeTotal(page)).toBe(formatMoney(Math.round(7.5 * homeRate(thisFy).cents)));
   expect(await button(page, /^Hours worked from home/).count()).toBe(0);
 });
 
@@ -173,8 +175,9 @@ test("a payment on a bank statement can be filled in, noted and claimed, with a 
   await tap(page, /^Edit/);
   await fill(page, { Merchant: "Bilby Tools", Date: today, Total: "64" });
   await save(page);
+  await tap(page, "Looks right");
   await tap(page, "Add a deduction");
-  await fill(dialog(page), { "What was it?": "Chisels" });
+  await tick(dialog(page), /Bilby Tools/);
   await tap(dialog(page), "Add and accept");
   await see(page, /^A bank record does not show what was bought/);
 

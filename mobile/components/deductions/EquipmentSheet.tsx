@@ -8,9 +8,9 @@ import {
   formatMoney,
   pastDateSchema,
 } from "@tax-receipts/core";
-import { Controller, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
-import { Button, Checkbox, Chips, DateInput, FormField, Labelled, Sheet, Text } from "@/components/ui";
+import { Button, FormCheckbox, FormChips, FormDate, FormField, Sheet, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { amountText, typedAmount, typedNumber } from "@/lib/receipts/typed";
 import { type DeductionProps, useDeductionChange } from "./actions";
@@ -89,36 +89,20 @@ export function EquipmentSheet({ asset, onClose, ...props }: Props) {
         hint={t("deductions.asset.quantityHint")}
         inputMode="numeric"
       />
-      <Controller
+      <FormChips
         control={control}
         name="method"
-        render={({ field: { value, onChange } }) => (
-          <Labelled label={t("deductions.asset.method")} hint={t("deductions.asset.methodHint")}>
-            <Chips label={t("deductions.asset.method")} options={METHODS} value={value} onChange={onChange} />
-          </Labelled>
-        )}
+        label={t("deductions.asset.method")}
+        hint={t("deductions.asset.methodHint")}
+        options={METHODS}
       />
       {asset && (
         <Schedule {...props} asset={{ ...asset, method, lifeYears: typedLife.safeParse(life).data ?? startingLife }} />
       )}
-      <Controller
-        control={control}
-        name="isSold"
-        render={({ field }) => (
-          <Checkbox label={t("deductions.asset.isSold")} checked={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormCheckbox control={control} name="isSold" label={t("deductions.asset.isSold")} />
       {isSold && (
         <>
-          <Controller
-            control={control}
-            name="date"
-            render={({ field: { value, onChange }, fieldState }) => (
-              <Labelled label={t("deductions.asset.soldOn")} error={fieldState.error?.message}>
-                <DateInput label={t("deductions.asset.soldOn")} value={value} onChange={onChange} />
-              </Labelled>
-            )}
-          />
+          <FormDate control={control} name="date" label={t("deductions.asset.soldOn")} />
           <FormField
             control={control}
             name="proceedsCents"

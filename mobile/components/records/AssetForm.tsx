@@ -4,21 +4,12 @@ import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { METHODS } from "@/components/deductions/EquipmentSheet";
 import { typedWorkUse } from "@/components/deductions/WorkUse";
-import { Banner, FormField } from "@/components/ui";
+import { Banner, FormCheckbox, FormChips, FormDate, FormField } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { amountText, blankAsNull, typedAmount, typedNumber } from "@/lib/receipts/typed";
 import { numberText, typedDay } from "@/lib/records/typed";
 import { useRecords } from "@/lib/store/records";
-import {
-  annotationFields,
-  BusinessField,
-  FormCheckbox,
-  FormChips,
-  FormDate,
-  NoteField,
-  useStartsForBusiness,
-  whenTicked,
-} from "./fields";
+import { annotationFields, BusinessField, NoteField, useStartsForBusiness, whenTicked } from "./fields";
 import { RecordForm } from "./RecordForm";
 
 const rules = assetSchema.shape;

@@ -2,14 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { homeHoursSchema, laundrySchema, type RecordOf } from "@tax-receipts/core";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
-import { Banner, FormField } from "@/components/ui";
+import { Banner, FormCheckbox, FormDate, FormField } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { typedNumber } from "@/lib/receipts/typed";
 import { diaryEntries, measureOf } from "@/lib/records/diary";
 import { hoursText, typedDay, typedHours } from "@/lib/records/typed";
 import { dayEntry, type WeeklyKind } from "@/lib/records/weeks";
 import { useRecords } from "@/lib/store/records";
-import { annotationFields, BusinessField, FormCheckbox, FormDate, NoteField, useStartsForBusiness } from "./fields";
+import { annotationFields, BusinessField, NoteField, useStartsForBusiness } from "./fields";
 import { RecordForm, useStartingDate } from "./RecordForm";
 
 /** How a day's hours or loads are typed. A decimal keypad has no colon for "7:30". */

@@ -3,13 +3,13 @@ import { recordsOfKind, type Trip, tripSchema } from "@tax-receipts/core";
 import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
-import { Banner, Button, FormField } from "@/components/ui";
+import { Banner, Button, FormChips, FormDate, FormField } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { blankAsNull } from "@/lib/receipts/typed";
 import { diaryEntries } from "@/lib/records/diary";
 import { numberText, typedDay, typedKm } from "@/lib/records/typed";
 import { useRecords } from "@/lib/store/records";
-import { annotationFields, BusinessField, FormChips, FormDate, NoteField, useStartsForBusiness } from "./fields";
+import { annotationFields, BusinessField, NoteField, useStartsForBusiness } from "./fields";
 import { RecordForm, useStartingDate } from "./RecordForm";
 import { openRecord } from "./routes";
 

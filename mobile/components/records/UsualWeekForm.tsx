@@ -2,14 +2,14 @@ import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { z } from "zod";
-import { FormField, FormScreen, Inline, Text } from "@/components/ui";
+import { FormCheckbox, FormField, FormScreen, Inline, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { hoursText } from "@/lib/records/typed";
 import { WEEKDAYS, type WeeklyKind } from "@/lib/records/weeks";
 import { setUsualWeek, useUsualWeek } from "@/lib/store/usual-weeks";
 import { space } from "@/lib/theme";
 import { DAY_AMOUNTS } from "./DayForm";
-import { BusinessField, FormCheckbox, useStartsForBusiness } from "./fields";
+import { BusinessField, useStartsForBusiness } from "./fields";
 
 function formSchema(kind: WeeklyKind) {
   const dayOffAsNull = z.string().transform((typed) => (/^[\s0]*$/.test(typed) ? null : typed));

@@ -14,13 +14,13 @@ import { router } from "expo-router";
 import { useForm, useFormContext, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { typedWorkUse } from "@/components/deductions/WorkUse";
-import { Banner, Button, FormField, Text } from "@/components/ui";
+import { Banner, Button, FormCheckbox, FormChips, FormDate, FormField, Text } from "@/components/ui";
 import { useYear } from "@/lib/hooks/useYear";
 import { t } from "@/lib/i18n";
 import { blankAsNull } from "@/lib/receipts/typed";
 import { numberText, typedDay, typedKm } from "@/lib/records/typed";
 import { useRecords } from "@/lib/store/records";
-import { FormCheckbox, FormChips, FormDate, NoteField, typedNote, whenTicked } from "./fields";
+import { NoteField, typedNote, whenTicked } from "./fields";
 import { RecordForm } from "./RecordForm";
 
 const TYPES = [

@@ -1,45 +1,11 @@
-// The controls that the record forms share, each tied to a react-hook-form field.
+// The fields that the record forms share.
 import { freeText } from "@tax-receipts/core";
-import { type Control, type FieldPath, type FieldValues, useController, useFormContext } from "react-hook-form";
+import { type FieldValues, useFormContext } from "react-hook-form";
 import { z } from "zod";
-import { Checkbox, Chips, DateInput, FormField, Labelled, type Option } from "@/components/ui";
+import { FormCheckbox, FormField } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { blankAsNull } from "@/lib/receipts/typed";
 import { useAccount } from "@/lib/store/account";
-
-interface Props<Values extends FieldValues, Parsed> {
-  control: Control<Values, unknown, Parsed>;
-  name: FieldPath<Values>;
-  label: string;
-}
-
-export function FormDate<Values extends FieldValues, Parsed>({ label, ...props }: Props<Values, Parsed>) {
-  const { field, fieldState } = useController(props);
-  return (
-    <Labelled label={label} error={fieldState.error?.message}>
-      <DateInput label={label} value={field.value} onChange={field.onChange} />
-    </Labelled>
-  );
-}
-
-export function FormCheckbox<Values extends FieldValues, Parsed>({ label, ...props }: Props<Values, Parsed>) {
-  const { field } = useController(props);
-  return <Checkbox label={label} checked={field.value} onChange={field.onChange} />;
-}
-
-export function FormChips<Values extends FieldValues, Parsed>({
-  label,
-  hint,
-  options,
-  ...props
-}: Props<Values, Parsed> & { hint?: string; options: Option<unknown>[] }) {
-  const { field, fieldState } = useController(props);
-  return (
-    <Labelled label={label} hint={hint} error={fieldState.error?.message}>
-      <Chips label={label} options={options} value={field.value} onChange={field.onChange} />
-    </Labelled>
-  );
-}
 
 export const typedNote = blankAsNull.pipe(freeText(500).nullable());
 

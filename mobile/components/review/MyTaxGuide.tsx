@@ -132,5 +132,5 @@ const styles = StyleSheet.create({
   amount: { flex: 1, flexDirection: "row", alignItems: "center", gap: space.sm, minHeight: TOUCH, paddingVertical: 10 },
   words: { flex: 1, gap: 2 },
   figures: { alignItems: "flex-end", maxWidth: "50%" },
-  details: { paddingVertical: space.xs },
+  details: { paddingVertical: space.sm },
 });

@@ -8,6 +8,7 @@ export { confirm, ConfirmHost } from "./Confirm";
 export { CopyButton } from "./CopyButton";
 export { DateInput } from "./DateInput";
 export { Field, FormField, Labelled, useFieldStyles } from "./Field";
+export { FormCheckbox, FormChips, FormDate } from "./FormControls";
 export { FormScreen } from "./FormScreen";
 export { Icon, type IconName } from "./Icon";
 export { Inline } from "./Inline";
