@@ -52,3 +52,43 @@ test("a failure keeps the question for another try", async () => {
   await tap(page, "Send");
   await see(page, "Sources");
 });
+
+test("a reply that is lost on its way back is shown once, with no error", async () => {
+  const { page, input } = await openChat();
+  await see(page, "Ask about your deductions");
+  await page.route("**/api/chat", (route) => route.fetch().then(() => route.abort()), { times: 1 });
+  await input.fill("Can I claim union fees?");
+  await input.press("Enter");
+  await see(page, /^Yes, you can claim union fees/);
+  await expect.poll(() => input.inputValue()).toBe("");
+  expect(await page.getByText("Couldn't answer, try again").count()).toBe(0);
+});
+
+test("leaving and returning during a reply shows the question once", async () => {
+  const { page, input } = await openChat();
+  await see(page, "Ask about your deductions");
+  const held = new Promise((resolve) => {
+    page.route("**/api/chat", async (route) => resolve({ route, response: await route.fetch() }), { times: 1 });
+  });
+  await input.fill("Can I claim union fees?");
+  await input.press("Enter");
+  const { route, response } = await held;
+  await openTab(page, "Home");
+  await openTab(page, "Chat");
+  await see(page, /^Yes, you can claim union fees/);
+  await route.fulfill({ response });
+  await input.fill("next");
+  await expect.poll(() => byRole(page, "button", "Send").isEnabled()).toBe(true);
+  expect(await page.getByText("Can I claim union fees?").count()).toBe(1);
+});
+
+test("an unsure answer offers subjects to tap, and the thread is read without the server", async () => {
+  const { page, input } = await openChat();
+  await input.fill("Can I claim a flibbet?");
+  await input.press("Enter");
+  await tap(page, "What makes a cost deductible");
+  await see(page, /three things hold/);
+  await page.route("**/api/**", (route) => route.abort());
+  await page.reload();
+  await see(page, /three things hold/);
+});

@@ -17,6 +17,7 @@ export * from "./claims/upgrade";
 export * from "./dates";
 export * from "./files";
 export * from "./financial-year";
+export * from "./income-tax";
 export * from "./merchant-key";
 export * from "./merge/decisions";
 export * from "./merge/fields";

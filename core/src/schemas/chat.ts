@@ -9,6 +9,7 @@ export const chatInputSchema = z.object({
   id: idSchema.optional(),
   text: z.string().trim().min(1, "Type a question.").max(MAX_QUESTION_LENGTH, "Use at most 2,000 characters."),
 });
+export type ChatInput = z.infer<typeof chatInputSchema>;
 
 export const chatMessageSchema = z.object({
   id: idSchema,

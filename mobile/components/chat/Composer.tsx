@@ -3,25 +3,19 @@ import { TextInput } from "react-native";
 import { IconButton, Inline, Text } from "@/components/ui";
 import { useFieldStyles } from "@/components/ui/Field";
 import { t } from "@/lib/i18n";
-import { useChat } from "@/lib/store/chat";
+import { ask, setDraft, useChat } from "@/lib/store/chat";
 import { useOnline } from "@/lib/store/connection";
 import { useColors } from "@/lib/theme";
 
-interface Props {
-  draft: string;
-  failed: boolean;
-  onChange: (draft: string) => void;
-  onSend: () => void;
-}
-
-export function Composer({ draft, failed, onChange, onSend }: Props) {
+export function Composer() {
   const styles = useFieldStyles();
   const colors = useColors();
   const online = useOnline();
-  const waiting = useChat(({ asking }) => asking !== null);
+  const { draft, asking, failed } = useChat();
+  const send = () => void ask(draft);
   return (
     <>
-      {(failed || !online) && (
+      {(failed !== null || !online) && (
         <Text variant="small" role="alert" color={online ? "danger" : "muted"}>
           {t(online ? "chat.failed" : "chat.offline")}
         </Text>
@@ -37,15 +31,15 @@ export function Composer({ draft, failed, onChange, onSend }: Props) {
           enterKeyHint="send"
           submitBehavior="submit"
           value={draft}
-          onChangeText={onChange}
-          onSubmitEditing={onSend}
+          onChangeText={setDraft}
+          onSubmitEditing={send}
           style={[styles.box, styles.input, { flex: 1, minWidth: 0, opacity: online ? 1 : 0.5 }]}
         />
         <IconButton
           icon="send"
           label={t("chat.send")}
-          disabled={!online || waiting || !draft.trim()}
-          onPress={onSend}
+          disabled={!online || asking !== null || !draft.trim()}
+          onPress={send}
         />
       </Inline>
     </>

@@ -3,7 +3,7 @@ import { useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { EmptyState, ErrorState, Group, LoadingState, Row, Text } from "@/components/ui";
 import { t } from "@/lib/i18n";
-import { loadChat, useChat } from "@/lib/store/chat";
+import { ask, loadChat, useChat, useThread } from "@/lib/store/chat";
 import { useOnline } from "@/lib/store/connection";
 import { space } from "@/lib/theme";
 import { Bubble } from "./Bubble";
@@ -13,15 +13,19 @@ const STARTERS = ["occupation", "claimed", "home", "standard"] as const;
 /** On a shorter screen the introduction would push the starter questions out of sight. */
 const ROOMY_HEIGHT = 700;
 
-export function Thread({ onAsk }: { onAsk: (question: string) => void }) {
-  const { messages, loadError, asking } = useChat();
+export function Thread() {
+  const { messages } = useThread();
+  const loadError = useChat((chat) => chat.loadError);
+  const sent = useChat((chat) => chat.asking);
+  // A history loaded meanwhile may already hold the question and its answer.
+  const asking = sent && !messages?.some(({ id }) => id === sent.id) ? sent.text : null;
   const online = useOnline();
   if (messages?.length || asking) return <Messages messages={messages ?? []} asking={asking} />;
   if (!messages && online) return loadError ? <ErrorState text={loadError} onRetry={loadChat} /> : <LoadingState />;
-  return <Starters disabled={!online} onAsk={onAsk} />;
+  return <Starters disabled={!online} />;
 }
 
-function Starters({ disabled, onAsk }: { disabled: boolean; onAsk: (question: string) => void }) {
+function Starters({ disabled }: { disabled: boolean }) {
   const { height } = useWindowDimensions();
   return (
     <ScrollView contentContainerStyle={styles.thread} keyboardShouldPersistTaps="handled">
@@ -32,10 +36,22 @@ function Starters({ disabled, onAsk }: { disabled: boolean; onAsk: (question: st
       )}
       <Group>
         {STARTERS.map((starter) => t(`chat.starters.${starter}`)).map((question) => (
-          <Row key={question} title={question} disabled={disabled} onPress={() => onAsk(question)} />
+          <Row key={question} title={question} disabled={disabled} onPress={() => void ask(question)} />
         ))}
       </Group>
     </ScrollView>
+  );
+}
+
+function Suggestions({ titles }: { titles: string[] }) {
+  const online = useOnline();
+  if (!titles.length) return null;
+  return (
+    <Group>
+      {titles.map((title) => (
+        <Row key={title} title={title} disabled={!online} onPress={() => void ask(title)} />
+      ))}
+    </Group>
   );
 }
 
@@ -63,6 +79,7 @@ function Messages({ messages, asking }: { messages: ChatMessage[]; asking: strin
         }}
       >
         {bubbles.slice(latest)}
+        {!asking && <Suggestions titles={messages.at(-1)?.suggestions ?? []} />}
         {!!asking && (
           <>
             <Bubble role="user" text={asking} />

@@ -1,4 +1,4 @@
-import { chatHistorySchema, chatReplySchema } from "@tax-receipts/core";
+import { chatHistorySchema, type ChatInput, chatReplySchema } from "@tax-receipts/core";
 import { request } from "./client";
 
 /** Longer than the server waits for an AI provider, so that its own refusal arrives first. */
@@ -6,5 +6,5 @@ const ANSWER_TIMEOUT_MS = 120_000;
 
 export const getChat = () => request(chatHistorySchema, { url: "/chat" });
 
-export const postQuestion = (text: string) =>
-  request(chatReplySchema, { method: "POST", url: "/chat", data: { text }, timeout: ANSWER_TIMEOUT_MS });
+export const postQuestion = (question: ChatInput) =>
+  request(chatReplySchema, { method: "POST", url: "/chat", data: question, timeout: ANSWER_TIMEOUT_MS });

@@ -9,7 +9,7 @@ export const chatRoutes = [
     summary: "Ask a question. It is masked, then stored with its answer.",
     body: chatInputSchema,
     reply: chatReplySchema,
-    handle: ({ context, account, body }) => ask(context, account, body.text),
+    handle: ({ context, account, body }) => ask(context, account, body),
   }),
   route({
     method: "get",

@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { chatReplySchema, fySpan, MASK } from "@tax-receipts/core";
+import { chatReplySchema, formatMoney, fySpan, MASK, sydneyDate } from "@tax-receipts/core";
 import { describe, expect, test } from "vitest";
 import { useStandIn } from "../ai/use-stand-in";
 import { receiptPdf } from "../reading/draw";
@@ -45,6 +45,27 @@ describe("with no provider", () => {
     expect(await answerTo(user, "How much did I claim in 2022-23?")).toMatch(/\$60\.00 for 2022–23.*\nD5 /);
   });
 
+  test("a question sent again under its id is stored once, and the id is no use to anyone else", async () => {
+    const user = await server.newUser();
+    const question = { id: randomUUID(), text: "Can I claim my commute?" };
+    const send = () => user.must("POST", "/chat", question);
+    const [first, racing] = await Promise.all([send(), send()]);
+    expect([racing, await send()]).toEqual([first, first]);
+    expect(await historyOf(user)).toMatchObject([{ id: question.id, verdict: null }, { verdict: "no" }]);
+    expect((await (await server.newUser()).call("POST", "/chat", question)).status).toBe(422);
+  });
+
+  test("an answer about receipts links to them, and follows an edit", async () => {
+    const user = await server.newUser();
+    const { id } = await user.analyse(await receiptPdf());
+    for (const totalCents of [4200, 5100]) {
+      await user.must("PATCH", `/documents/${id}`, { merchant: "Quokka Depot", totalCents, docDate: sydneyDate() });
+      const { message } = await ask(user, "How much have I spent at Quokka?");
+      expect(message.text).toContain(`spent ${formatMoney(totalCents)}`);
+      expect(message.receipts).toMatchObject([{ documentId: id, title: "Quokka Depot" }]);
+    }
+  });
+
   test("a TFN is removed before it is stored, also from the turn that began it", async () => {
     const user = await server.newUser();
     expect((await ask(user, "It starts with 8765")).question.numberRemoved).toBe(false);
@@ -60,7 +81,7 @@ describe("with no provider", () => {
     for (const text of ["  ", "a".repeat(2001), 7])
       expect((await user.call("POST", "/chat", { text })).status).toBe(422);
     for (const text of ["\0", "\ud83d", "???", "{claims} $& constructor", "q ".repeat(1000)]) {
-      expect(await answerTo(user, text)).toContain("I don't know");
+      expect((await ask(user, text)).message.verdict).toBe("unknown");
     }
   });
 });
@@ -68,23 +89,27 @@ describe("with no provider", () => {
 describe("with a provider", () => {
   const server = useServer(standIn.env);
 
-  test("it words the answer from the passages, the occupation and the thread", async () => {
+  test("it gets every turn with the settled answer, and its words follow the verdict", async () => {
     const user = await server.newUser({ occupation: "teacher" });
-    standIn.behaviour = { reply: "It is $1 a load." };
-    await ask(user, "Who painted the Mona Lisa?");
-    const { message } = await ask(user, "How much for washing my uniform?");
-    expect(message.text).toBe("It is $1 a load.");
+    standIn.behaviour = { reply: "Keep a note of each wash." };
+    expect(await answerTo(user, "Who painted the Mona Lisa?")).not.toContain("wash");
+    const { message } = await ask(user, "How much for 30 loads of uniforms?");
+    expect(message.text).toMatch(/^That comes to \$30: .* Keep a note of each wash\.$/);
     expect(message.sources).not.toEqual([]);
     expect(standIn.requests).toHaveLength(2);
-    for (const part of ["Teacher", "50 cents per load", "Mona Lisa"]) expect(standIn.lastSent()).toContain(part);
+    for (const part of ["Teacher", "That comes to $30", "Mona Lisa"]) expect(standIn.lastSent()).toContain(part);
   });
 
   test.each([
     ["a made-up amount", "You get $777 for that."],
+    ["a made-up rate", "It is 99 cents a kilometre."],
+    ["another verdict", "In your case you can claim it."],
     ["too many words", "word ".repeat(200)],
-  ])("the guide answers when the provider gives %s", async (_, reply) => {
+  ])("its words are left out when they give %s", async (_, reply) => {
     standIn.behaviour = { reply };
-    expect(await answerTo(await server.newUser(), "How much for washing my uniform?")).toContain("50 cents per load");
+    const { message } = await ask(await server.newUser(), "Can I claim driving to work?");
+    expect(message).toMatchObject({ verdict: "no", text: expect.stringMatching(/^No, you can't claim travel/) });
+    expect(message.text).not.toContain(reply.trim());
   });
 
   test.each(["refuse", "malformed", "rate-limit", "error"])("%s is a 502 that stores nothing", async (fail) => {

@@ -1,23 +1,28 @@
 // Fills a passage's blanks from the tax data, so that the guide repeats no yearly figure.
-import { formatMoney, fySpan, type Rates, ratesFor } from "@tax-receipts/core";
-import { findOccupation, type Occupation } from "../tax-data";
+import {
+  formatMoney,
+  fySpan,
+  MEDICARE_LEVY_PCT,
+  type Rates,
+  ratesFor,
+  TAX_FREE_CENTS,
+  taxBrackets,
+  vehicleLifeYears,
+} from "@tax-receipts/core";
+import { type Occupation } from "../tax-data";
 import { lookupIn } from "../tax-data/files";
 import { kindFor } from "../tax-data/knowledge";
 import type { Passage } from "./guide";
 
 export interface Asked {
-  question: string;
   fy: number;
   occupation: Occupation;
-  /** A sentence or two on what the user has claimed in that year. */
-  claims: string;
 }
 
-const MAX_KILOMETRES = 5000;
 /** How many years from the one asked about to look for a figure, nearest first. */
 const YEARS_AWAY = Array.from({ length: 30 }, (_, distance) => [-distance, distance]).flat();
 
-const dollars = (cents: number) => formatMoney(cents).replace(/\.00$/, "");
+export const dollars = (cents: number) => formatMoney(cents).replace(/\.00$/, "");
 const listed = (items: string[]) =>
   items.map((item) => item.replace(/^[A-Z](?![A-Z])/, (c) => c.toLowerCase())).join("; ");
 
@@ -27,35 +32,31 @@ function nearestKnown(rate: keyof Rates, askedFy: number): { fy: number; cents: 
 }
 
 /** States a rate for the year, or says that it is not known. Another year's rate is never passed off as this one's. */
-function rateSentence(rate: keyof Rates, unit: string, askedFy: number, worked: (cents: number) => string): string {
+export function rateSentence(rate: keyof Rates, unit: string, askedFy: number): string {
   const { fy, cents } = nearestKnown(rate, askedFy);
-  if (fy === askedFy) return `For ${fySpan(fy)} the rate is ${cents} cents per ${unit}.${worked(cents)}`;
-  return `I have no confirmed rate for ${fySpan(askedFy)}, so check with the ATO. For ${fySpan(fy)} it is ${cents} cents per ${unit}.`;
+  if (fy === askedFy) return `For ${fySpan(fy)} the rate is ${cents} cents per ${unit}.`;
+  return `For ${fySpan(fy)} the rate is ${cents} cents per ${unit}; I have no confirmed rate for ${fySpan(askedFy)}, so check with the ATO.`;
 }
 
-/** A yearly count of some unit in the question: 3,000 in "I drove 3,000 km", but nothing in "40 km a day". */
-function countOf(unit: string, question: string): number {
-  const perShortPeriod = " (?:a|an|per|each|every) (?:day|week|fortnight|month|way|shift|trip)";
-  const count = new RegExp(
-    `(?<![\\d$.,-])(\\d{1,2},\\d{3}|\\d{1,5}) ?(?:work )?(?:${unit})s?\\b(?!${perShortPeriod})`,
-    "i",
-  );
-  return Number(count.exec(question)?.[1]?.replace(",", "") ?? 0);
+function taxRates({ fy }: Asked): string {
+  const brackets = taxBrackets(fy);
+  if (!brackets) return `I don't know the tax rates for ${fySpan(fy)}. The ATO lists them for each year.`;
+  const steps = brackets.map(({ pct, aboveCents }) => `${pct}% above ${dollars(aboveCents)}`).join(", ");
+  const levy = `The ${MEDICARE_LEVY_PCT}% Medicare levy is extra.`;
+  return `For ${fySpan(fy)}, residents pay no tax up to ${dollars(TAX_FREE_CENTS)}, then ${steps}. Each rate applies only to the income in its band. ${levy}`;
 }
 
-function carRate({ fy, question }: Asked): string {
-  const km = Math.min(countOf("km|k|kilomet(?:re|er)", question) || MAX_KILOMETRES, MAX_KILOMETRES);
-  const lead = km === MAX_KILOMETRES ? "The limit of" : "So";
-  const worked = (cents: number) =>
-    ` ${lead} ${km.toLocaleString("en-AU")} km of work trips gives ${dollars(km * cents)}.`;
-  return rateSentence("carCentsPerKm", "kilometre", fy, worked);
+function carLimit({ fy: askedFy }: Asked): string {
+  const { fy, cents } = nearestKnown("carLimitCents", askedFy);
+  return `The car limit for ${fySpan(fy)} is ${dollars(cents)}. A dearer car first held in that year is depreciated from the limit.`;
 }
 
-function homeRate({ fy, question }: Asked): string {
-  const hours = countOf("hour|hr", question);
-  const worked = (cents: number) => (hours ? ` So ${hours} hours gives ${dollars(hours * cents)}.` : "");
-  return rateSentence("homeCentsPerHour", "hour worked from home", fy, worked);
-}
+const NO_GIFT_MINIMUM_FROM_FY = 2024;
+
+const giftMinimum = ({ fy }: Asked) =>
+  fy < NO_GIFT_MINIMUM_FROM_FY
+    ? `For ${fySpan(fy)} a gift had to be $2 or more, to a deductible gift recipient (DGR).`
+    : "There is no minimum: the $2 minimum was removed for gifts from 1 July 2024. The gift must go to a deductible gift recipient (DGR).";
 
 function dueDate({ fy }: Asked): string {
   const date = new Date(Date.UTC(fy + 1, 9, 31));
@@ -63,8 +64,8 @@ function dueDate({ fy }: Asked): string {
   return date.toLocaleDateString("en-AU", { dateStyle: "full", timeZone: "UTC" }).replace(",", "");
 }
 
-function occupationClaims({ question, occupation }: Asked): string {
-  const { work, claimable, wronglyClaimed, oftenMissed } = findOccupation(question) ?? occupation;
+function occupationClaims({ occupation }: Asked): string {
+  const { work, claimable, wronglyClaimed, oftenMissed } = occupation;
   return [
     `For work in ${work}, you can usually claim: ${listed(claimable)}.`,
     `You can't claim: ${listed(wronglyClaimed)}.`,
@@ -78,24 +79,28 @@ const figureFor = lookupIn<(asked: Asked, argument: string) => string>(
   {
     year: ({ fy }) => fySpan(fy),
     endYear: ({ fy }) => String(fy + 1),
-    carRate,
-    homeRate,
+    carRate: ({ fy }) => rateSentence("carCentsPerKm", "kilometre", fy),
+    homeRate: ({ fy }) => rateSentence("homeCentsPerHour", "hour worked from home", fy),
+    carLimit,
+    vehicleLife: () =>
+      `The effective life is ${vehicleLifeYears.car} years for a car, and ${vehicleLifeYears.ute} years for a one-tonne ute. Cents per kilometre already covers depreciation.`,
+    taxRates,
+    giftMinimum,
     dueDate,
     standardDeduction: amount("standardDeductionCents"),
     laundryLimit: amount("laundryWithoutReceiptsCents"),
     noReceiptLimit: amount("workClaimsWithoutReceiptsCents"),
     life: (_, kind) => `${kindFor(kind).lifeYears} years`,
     occupationClaims,
-    claims: ({ claims }) => claims,
   },
   "figure",
 );
 
+export const filledIn = (template: string, asked: Asked) =>
+  template.replace(/\{(\w+):?([\w-]*)\}/g, (_, name: string, argument: string) => figureFor(name)(asked, argument));
+
 /** The passage as it reads for this user and year. */
 export function render({ answer, earlier, notes }: Passage, asked: Asked): string {
   const template = earlier && asked.fy < earlier.before ? earlier.answer : answer;
-  const text = template.replace(/\{(\w+):?([\w-]*)\}/g, (_, name: string, argument: string) =>
-    figureFor(name)(asked, argument),
-  );
-  return [text, notes[asked.occupation.id]].filter(Boolean).join(" ");
+  return [filledIn(template, asked), notes[asked.occupation.id]].filter(Boolean).join(" ");
 }

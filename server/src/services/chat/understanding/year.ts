@@ -2,6 +2,12 @@ import { type CalendarDate, fyOf } from "@tax-receipts/core";
 
 const MONTHS = "jan feb mar apr may jun jul aug sep oct nov dec".split(" ");
 
+export const MONTH_PATTERN =
+  "(?:jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may(?! i| be)|june?|july?|aug(?:ust)?|sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?)\\b";
+
+/** From 1. */
+export const monthNumber = (name: string) => MONTHS.indexOf(name.slice(0, 3)) + 1;
+
 /** What follows a number that only looks like a year: 2025 km, or 20-21 hours. */
 const NO_UNIT = "(?! ?(?:k|hour|hr|day|week|dollar|buck))";
 
@@ -23,7 +29,7 @@ export function yearAskedAbout(question: string, today: CalendarDate): number | 
   const span = [...text.matchAll(SPAN)].find(([, from, to]) => Number(to) === Number(from) + 1);
   if (span) return 2000 + Number(span[1]);
   const [, monthName = "", year] = MONTH_AND_YEAR.exec(text) ?? [];
-  if (year) return fyOfMonth(year, MONTHS.indexOf(monthName) + 1);
+  if (year) return fyOfMonth(year, monthNumber(monthName));
   const [, month, datedYear] = NUMERIC_DATE.exec(text) ?? [];
   if (datedYear) return fyOfMonth(datedYear, Number(month));
   const [, named, bare] = END_YEAR.exec(text) ?? [];
