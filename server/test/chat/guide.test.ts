@@ -38,7 +38,7 @@ describe("the guide", () => {
       ...Object.keys(CUES),
       ...INTENT_NAMES.map((intent) => `?${intent}`),
       ...passages.flatMap(({ id, family }) => [`@${id}`, `+${id}`, `@${family}`]),
-      ...["@nothing", "namesThing", "followUp"],
+      ...["@nothing", "namesThing", "followUp", "unknownObject"],
     ]);
     const tested = allRulings.flatMap(({ when }) => when.flat()).map((tag) => tag.replace("!", ""));
     expect(tested.filter((tag) => !tags.has(tag))).toEqual([]);

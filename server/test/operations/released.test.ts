@@ -1,6 +1,6 @@
 // `backup-0.1.0.tgz` was written by that release, from invented receipts, on 6 January 2027.
 import { fileURLToPath } from "node:url";
-import { priceYear } from "@tax-receipts/core";
+import { chatHistorySchema, priceYear } from "@tax-receipts/core";
 import { expect, onTestFinished, test } from "vitest";
 import { signIn, until } from "../support/client";
 import { setClock } from "../support/clock";
@@ -29,7 +29,7 @@ test("a backup of release 0.1.0 opens whole, and its figures change only when th
   expect(documents).toHaveLength(6);
   for (const { id } of documents) expect((await user.download(id)).subarray(0, 5).toString()).toBe("%PDF-");
   expect(await user.must("GET", "/profile")).toMatchObject({ occupation: "it", tfnLast3: "782" });
-  expect((await user.must("GET", "/chat")).messages).toHaveLength(2);
+  expect(chatHistorySchema.parse(await user.must("GET", "/chat")).messages).toHaveLength(2);
 
   const { issues } = priceYear({ documents, records: [] }, 2026);
   const changes = issues.filter(({ code }) => code === "rule-change");

@@ -69,7 +69,8 @@ function declined({ intent, subjects, unknownObject }: Question): Reply {
 function explained(enquiry: Enquiry): Reply | undefined {
   const { question } = enquiry;
   const main = mainSubject(question);
-  if (!main || coverageOf(question.asking, main.passage) < (main.isNamed ? MIN_COVERAGE : 1)) return undefined;
+  if (!main || coverageOf(question.asking, main.passage) < (main.isNamed && !isThing(main) ? MIN_COVERAGE : 1))
+    return undefined;
   const text = render(main.passage, enquiry);
   const lacksFigure = question.intent === "amount" && !/\$\d|\d cents|\d%/.test(text);
   return lacksFigure ? undefined : stated(text, main.passage.source);
@@ -84,7 +85,8 @@ function isAboutClaiming(question: Question): boolean {
   const hasCount = countsSomething(quantities) || (intent === "amount" && Boolean(quantities.prices));
   if (intent === "polar") {
     // "…, is that ok?" has no matter of its own.
-    const isBare = contentWords(asking).length <= 2 || /\b(?:ok|okay|related)\W*$/.test(asking);
+    const isBare =
+      contentWords(asking).length <= 2 || cues.includes("mayI") || /\b(?:ok|okay|related)\W*$/.test(asking);
     return (
       main !== undefined &&
       isThing(main) &&
@@ -115,7 +117,8 @@ function fromRules(enquiry: Enquiry): Reply | undefined {
   if (intent === "life") return onLife(enquiry);
   if (mainSubject(enquiry.question)?.passage.id === "labels") return onHeading(enquiry) ?? explained(enquiry);
   if (intent === "label") return onLabel(enquiry) ?? explained(enquiry);
-  return claim ?? (intent === "fact" || intent === "amount" || !intent ? explained(enquiry) : undefined);
+  if (intent === "fact") return explained(enquiry);
+  return claim ?? (intent === "amount" || !intent ? explained(enquiry) : undefined);
 }
 
 function withFigure(claim: Reply, sum: Reply): Reply {

@@ -12,6 +12,9 @@ import { ruledBy } from "./rulings";
 
 /** A second subject that scores this share of the first could as well be the one meant. */
 const CLOSE_SECOND = 0.85;
+const STUDY = /\b(?:course|study\w*|degree|diploma|cert\w*|masters?|bachelor|bootcamp)\b/;
+/** Passages on circumstances that bar a claim. Named without their cue, they leave it in doubt. */
+const CONTRARY = ["reimbursed", "new-career"];
 const MAX_UNREAD_WORDS = 4;
 const MAX_UNREAD_WORDS_FOR_WORK = 6;
 
@@ -52,7 +55,26 @@ function onDearEquipment({ life, source }: Partial<Judgement>, verdict: Verdict,
   );
 }
 
+/** The judge knows which fields of study belong to which jobs, so it is given the course's whole name. */
+function isStudyOfAnotherField({ passage, item }: Subject, { question, taxpayer, occupation, fy }: Enquiry): boolean {
+  if (passage.id !== "self-education" || occupation.id === "other" || question.cues.includes("currentJob"))
+    return false;
+  const clause = question.text.split(/[.,?!] | (?:so|while|because|but) /).find((part) => STUDY.test(part));
+  const judge = (words: string) => judgeDescribed(`${words} course`, taxpayer, { fy }).confidence;
+  return (
+    clause !== undefined && judge(clause) === "low" && judge(item ?? "") !== "low" && !question.cues.includes("forWork")
+  );
+}
+
 function onThing(subject: Subject, enquiry: Enquiry): Reply | undefined {
+  if (isStudyOfAnotherField(subject, enquiry)) {
+    const studyRule = passageFor("new-career");
+    return decided(
+      "no",
+      `That study does not seem to relate to your current job. ${render(studyRule, enquiry)}`,
+      studyRule.source,
+    );
+  }
   const { passage } = subject;
   const judgement = judgementOf(enquiry, subject);
   if (!judgement)
@@ -72,7 +94,8 @@ function onThing(subject: Subject, enquiry: Enquiry): Reply | undefined {
   }
 
   const isLikely = judgement.confidence !== "low";
-  if (passage.verdict === "no" && !isLikely) return quoted(passage, enquiry);
+  if (passage.verdict === "no" && (!isLikely || !passage.kinds.includes(judgement.kind.id)))
+    return quoted(passage, enquiry);
   const isSettled = isLikely && (!judgement.question || isForWork) && passage.verdict === "yes";
   const verdict = isSettled || judgement.confidence === "high" ? "yes" : "depends";
   if (judgement.isDepreciated && judgement.role !== "vehicle") return onDearEquipment(judgement, verdict, enquiry);
@@ -85,7 +108,9 @@ function withDoubt(reply: Reply | undefined, subject: Subject, { question }: Enq
   if (!reply || reply.verdict === "no" || question.intent !== "claim") return reply;
   const unread = unreadWords(question.text, subject.passage).length;
   const allowed = question.cues.includes("forWork") ? MAX_UNREAD_WORDS_FOR_WORK : MAX_UNREAD_WORDS;
-  if (unread <= allowed) return reply;
+  const hasThirdParty = question.cues.includes("thirdParty") && !question.cues.includes("denied");
+  const hasContraryTerm = question.subjects.some(({ passage, isNamed }) => isNamed && CONTRARY.includes(passage.id));
+  if (unread <= allowed && !hasThirdParty && !hasContraryTerm) return reply;
   return unsure(
     "I'm not sure that I followed all of that. Did you pay for it yourself, for your own current job? If so, tap the subject for its rule.",
     [subject],
@@ -97,7 +122,7 @@ export function onClaiming(enquiry: Enquiry): Reply | undefined {
   const { question } = enquiry;
   const ruled = ruledBy(rulings.circumstances, enquiry);
   const main = mainSubject(question);
-  if (ruled) return ruled;
+  if (ruled && (ruled.verdict === "no" || !question.unknownObject || question.cues.includes("travels"))) return ruled;
   if (!main || !(main.isNamed || isWeakObject(main)) || question.unknownObject) return undefined;
 
   const reply = withDoubt(onThing(main, enquiry), main, enquiry);
@@ -107,7 +132,8 @@ export function onClaiming(enquiry: Enquiry): Reply | undefined {
   const isClose =
     rival &&
     rival.isObject === main.isObject &&
-    ((rival.isObject && reply?.verdict !== "no") || rival.score >= main.score * CLOSE_SECOND);
+    ((rival.isObject && reply?.verdict !== "no" && /\b(?:and|or)\b/.test(question.asking)) ||
+      rival.score >= main.score * CLOSE_SECOND);
   const isOtherFamily = rival && (!rival.passage.family || rival.passage.family !== main.passage.family);
   const rivalReply = isClose && isOtherFamily ? onThing(rival, enquiry) : undefined;
   if (!reply || !rival || !rivalReply || (reply.verdict === "no") === (rivalReply.verdict === "no")) return reply;

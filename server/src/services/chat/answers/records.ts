@@ -212,15 +212,13 @@ export function onRecords(query: RecordQuery, text: string, { books, year }: { b
   const words = soughtAmong(query.words, known, text);
   const hasFilter = query.category ?? query.months ?? query.isWaiting;
   const needsNoReceipt = query.measure === "distance" || query.measure === "hours" || query.measure === "standard";
-  if (query.words.length && !words.length && !hasFilter && !needsNoReceipt) {
-    return unsure("I'm not sure which of your receipts you mean. Can you name a seller, an item, a month or a label?");
+  const meansEither = /. (?:and|or) (?!donations|laundry)./.test(text);
+  const isUnclear = words.length ? meansEither && query.category : query.words.length && !hasFilter && !needsNoReceipt;
+  if (isUnclear) {
+    return unsure("I'm not sure which of your receipts you mean. Can you name one seller, item, month or label?");
   }
 
-  const { found: purchases, isAlike } = named(
-    withinFilters(all, query, year),
-    words,
-    /\b(?:and|or)\b./.test(text.slice(4)) && known.length > 1,
-  );
+  const { found: purchases, isAlike } = named(withinFilters(all, query, year), words, meansEither && known.length > 1);
   const claims = claimsAmong(purchases, query, words, year);
   const typed = words.map((word) => text.match(/[\p{L}\d]+/gu)?.find((one) => wordsOf(one)[0] === word) ?? word);
   const scope = scopeOf(query, isAlike && purchases.length ? [] : typed);

@@ -12,6 +12,8 @@ const CONTINUES =
 /** These change a circumstance, so a thing that they mention is not a new subject. */
 const SAME_THING =
   /^(?:\w+[,.]? ){0,2}?(?:(?:what|and|but|even) if|if|i (?:\w+ )?(?:use|wear|need|bought|got|paid for) (?:it|them)|(?:and|what about) (?:at|on|with|when|for a client|the first))\b(?! (?:it (?:is|was|were)|its|i (?:buy|bought|get|got)) an? )/;
+/** "I'm using the fixed rate" adds to the story. */
+const TELLS_MORE = /^(?:but )?(?:im|i am|i use|i take|using)\b/;
 const REFERS_BACK = anyOf("it|its|that|this(?! (?:year|fin|tax|app|month))|them|they|those|these|ones?|there");
 
 /** Ways of claiming. Like circumstances, they hold until the subject changes. */
@@ -48,7 +50,10 @@ function followsUp(question: Question, earlier: Question): boolean {
   if (!intent) return CONTINUES.test(text) || isShort || (cues.length > 0 && !subjects.some(isThing));
   if (subjects.some(isThing) || unknownObject) return false;
   return (
-    CONTINUES.test(text) || REFERS_BACK.test(text) || (isShort && intent !== "fact") || contentWords(text).length <= 1
+    CONTINUES.test(text) ||
+    REFERS_BACK.test(text) ||
+    (isShort && (intent !== "fact" || cues.includes("receipts"))) ||
+    contentWords(text).length <= 1
   );
 }
 
@@ -94,6 +99,7 @@ function inLightOf(earlier: Question, question: Question): Question {
   };
   const namesAnother =
     !SAME_THING.test(text) &&
+    !TELLS_MORE.test(text) &&
     subjects.some(isThing) &&
     !subjects.some(({ passage, item }) => passage === earlier.subjects[0]?.passage && !item);
   if (namesAnother) {

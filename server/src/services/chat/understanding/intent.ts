@@ -14,23 +14,25 @@ const INTENTS = {
     "(?:what|which) (?:\\w+ ){1,2}(?:did|have) i|(?:when|what date|what day|where) (?:was|were) (?:my|the|that|it)(?! (?:\\S+ ){0,3}(?:due|deadline|rate|rule|introduced))|how much (?:went|has gone) (?:on|to)|remind me (?:what|how much)|sitting (?:in|under|at)|am i (?:over|under|past|above|below|near|close to) (?:the )?(?:\\$?1,?000|standard)",
     `^(?:any|anything|receipts?|purchases?|spending) (?:(?:\\w+ ){1,3}receipts|from|in ${MONTH_PATTERN})|^(?:\\w+ ){1,4}(?:total|so far)(?=\\W*$)`,
     `(?:how much|what|when|where|who) ?(?:did|have|ve) i(?! (?:need|have|got to|miss\\w*|do wrong))|what was (?:on|in) (?:the|my)|(?:sum|total) of (?:all )?my|waiting (?:for me|on me)|(?:whats|how much|total)(?: \\w+){0,3} (?:for|in) ${MONTH_PATTERN}(?=\\W*$)`,
-    "how many (?:\\w+ ){0,2}(?:receipts|documents|purchases|claims|deductions|items|things)(?! (?:can|do i need|should))",
+    // The rules are asked about in the present tense, and one's own receipts in the past.
+    "(?:whatd|whered|whend) i|(?:most|least) (?:ive|i have|i) (?:ever )?(?:spent|paid)|where am i (?:at|up to)|^(?:was|were) there any\\w*|how much did (?!i (?:need|have)|you|it used)\\w+|^(?:\\w+ ){1,4}total (?:pls|please)",
+    "how many (?!years|weeks|months|days)(?:\\w+ ){0,2}(?:receipts|documents|purchases|claims|deductions|items|things)(?! (?:can|do i need|should))",
     "my (?:\\w+ ){0,2}(?:totals?|spend|spending|tally)|my (?:biggest|largest|smallest|cheapest|dearest|priciest|most \\w+|latest|last|newest|oldest|first|top|average)(?: \\w+)? (?:receipts?|purchases?|expenses?|claims?|deductions?|items?|buys?|spend)",
-    "(?:biggest|largest|smallest|cheapest|most expensive|dearest|latest) (?:single )?(?:receipt|purchase)|(?:which|what) (?:shop|store|seller|month|receipts?) (?:did|have|is|was|are|were|has)",
+    "(?:biggest|largest|smallest|cheapest|most expensive|dearest|latest) (?:single )?(?:receipt|purchase)|(?:which|what) (?:shop|store|seller|month|receipts?|purchases?|items?|one) (?:cost|did|have|is|was|are|were|has)",
     "(?:left|still|waiting|yet|needs?|got|have|anything) (?:\\w+ ){0,3}(?:review\\w*|accept\\w*)|unreviewed|(?:havent|not|not been) (?:reviewed|accepted)|pending",
-    "(?:show|list|find)(?: me)? (?:all |the )?(?:my |\\w+ (?:receipts|purchases))|(?:how much|what) (?:was|were) (?:my|the|that) (?!(?:\\S+ ){0,4}(?:rate|limit|threshold|cap|deadline|levy|cents|per |rule|standard|minimum|maximum))\\w+|did (?:\\w+ ){1,4}(?:charge|cost)(?: me)?[?. ]*(?:again|$)",
-    "(?:whats|what is|how much is|how much|what do i have|what have i got) (?:in|under|at) (?:my )?d\\d+|how much (?:is|do i have) (?:in|under)|add up my|what do i have (?:from|for|in|at)|my d\\d+|d\\d+ total|total (?:for|of|at|in|under|spent|claim\\w*|deductions?)|my (?:\\w+ )?(?:deductions|claims|receipts|expenses) (?:so far|add up|come to|total)",
+    "(?:show|list|find)(?: me)? (?:all |the )?(?:my|everything|\\w+ (?:receipts|purchases))|(?:how much|what) (?:was|were) (?:my|the|that) (?!(?:\\S+ ){0,4}(?:rate|limit|threshold|cap|deadline|levy|cents|per |rule|standard|minimum|maximum))\\w+|did (?:\\w+ ){1,4}(?:charge|cost)(?: me)?[?. ]*(?:again|$)",
+    "(?:whats|what is|how much is|how much|what do i have|what have i got) (?:in|under|at) (?:my )?d\\d+|how much (?:is|do i have) (?:in|under)|add up my|needs my attention|do i have anything (?:from|for|in|at|under|left)|^whats (?:in|under) (?!it|an? )\\w+|what do i have (?:from|for|in|at)|my d\\d+|d\\d+ total|total (?:for|of|at|in|under|spent|claim\\w*|deductions?)|my (?:\\w+ )?(?:deductions|claims|receipts|expenses) (?:so far|worth|add up|come to|total)",
   ),
   label: anyOf(
     "(?:which|what) (?:\\w+ ){0,2}(?:label|category|section|item|box|bit|part|heading|code|field|question)|what(?:s| is) the (?:label|category|section)",
-    "where (?:\\S+ ){1,9}(?:go|goes|put|belong|claim|claimed)|(?:go|goes|put \\w+) (?:in|under|at) d\\d+|d\\d+ or d\\d+|(?:go|goes|come|fall|put(?: \\w+){1,4}) under",
+    "where ?(?:abouts)? (?:\\S+ ){1,9}(?:go|goes|put|enter (?!(?:my |a )?(?:trip|hour|km))\\w+|belong|claim|claimed)|(?:go|goes|put \\w+) (?:in|under|at) d\\d+|d\\d+ or d\\d+|(?:go|goes|come|fall|put(?: \\w+){1,4}) under",
   ),
   life: anyOf(
-    "(?:effective|useful|depreciation) life|life ?span|(?:how many years|how long|what period)\\b.*\\b(?:for an?(?! (?:car )?log)|depreciat\\w+|writ\\w+ (?:\\w+ ){0,4}off|spread|claim\\w* .*over)",
+    "(?:effective|useful|depreciation) (?:life|period)|life ?span|the life (?:of|for)|how many (?:years|yrs)(?=\\W*$)|(?:how many years|how long|what period)\\b.*\\b(?:for an?(?! (?:car )?log)|depreciat\\w+|writ\\w+ (?:\\w+ ){0,4}off|spread|claim\\w* .*over)",
   ),
   amount: anyOf(
     "how much|what(?:s| is| does| do| would| will| are)? (?:\\S+ ){0,8}(?:worth|come to|comes to|work out (?:to|at)|add up to|give me|get me|end up)",
-    "what(?:s| is| would| will)? (?:be )?(?:my|the) (?:\\S+ ){0,3}(?:claim|deduction|depreciation|gst|tax|bracket|total(?<=gst.*))(?: be)?(?! (?:for an?|free|rate))|what (?:do|would|will) i get|what can i claim (?:for|on) (?:it|that|this|them)|calculate|work (?:it|that) out",
+    "what(?:s| is| would| will)? (?:be )?(?:my|the) (?:\\S+ ){0,3}(?:claim|deduction|depreciation|gst|(?<!for )tax(?! return| time| deadline| year)|bracket|total(?<=gst.*))(?: be)?(?! (?:for an?|free|rate))|what (?:do|would|will) i get|whats claimable|what can i claim (?:for|on) (?:it|that|this|them)|calculate|work (?:it|that) out",
   ),
   fact: anyOf(
     "(?<!(?:know|sure|thats|is|was|and thats) )(?:^|(?<=[.,?!:;] |\\b(?:so|and|but|then|ok|hey|hi) ))(?:what|whats|when|whens|which|who|why|where|wheres|how|hows)(?! (?:about|if|i|im|we|is (?:private|work))\\b)|(?:at|by|over|for) (?:what|when|how)|explain|tell me",
@@ -40,7 +42,7 @@ const INTENTS = {
   ),
   claim: anyOf(
     CLAIMING,
-    "(?:on|in|off|against) (?:my |the )?(?:tax|return)|tax break|(?:do|can) i get (?:anything|something|any)|separately|any good for tax|can i(?=\\?)|counts?|(?:add|put|chuck|include) (?:\\w+ ){0,4}(?:on top|as well|in|on|too)|work expense|get (?:\\w+ ){1,3}back",
+    "(?:on|in|off|against) (?:my |the )?(?:tax|return)|tax break|(?:is (?:it|that|this)|as) a donation|on top|(?:reduce|lower|cut) my tax|wear and tear|(?:do|can) i get (?:anything|something|any)|separately|any good for tax|can i(?=\\?)|counts?|(?:add|put|chuck|include) (?:\\w+ ){0,4}(?:on top|as well|in|on|too)|work expense|get (?:\\S+ ){1,8}back",
   ),
   polar: anyOf(
     "(?:^|(?<=[.,?!:;] |\\b(?:so|and|but) ))(?:is|are|does|do|will|would|should|has|am)|can (?:i|you|we|my)|could i|allowed|ok(?:ay)?\\?|enough",

@@ -48,6 +48,7 @@ function withDigits(text: string): string {
     .replace(/\btwice\b/, "2 times")
     .replace(/\ba (grand|load)\b(?= )/, "1 $1")
     .replace(/\b(?:half(?! (?:an|the year|of the year))|50\/50)/, "50%")
+    .replace(/\b([1-9]0)\/[1-9]0(?= (?:split )?work)/, "$1%")
     .replace(FORMER_PRICE, "")
     .replace(STANDARD_DEDUCTION, "")
     .replace(YEAR_SPAN, "");
@@ -109,7 +110,9 @@ export function quantitiesIn(plain: string): Quantities {
     .map(({ count, per }) => ({ count: Math.round(count * 100), per }));
   const found: Quantities = {
     km: first(`(?<!\\$)${NUMBER} ?(?:work |business |work related )?(?:kms?|ks|kays|kilomet(?:re|er)s?)\\b`),
-    hours: first(`${NUMBER} ?(?:wfh |home )?(?:hours?|hrs?|h)\\b`),
+    hours:
+      first(`${NUMBER} ?(?:wfh |home )?(?:hours?|hrs?|h)\\b`) ??
+      first(`\\bhours (?:\\w+ ){0,3}(?:were|was|are|is|came to|total) ${NUMBER}`),
     loads: first(`${NUMBER} (?:[a-z]+ ){0,2}(?:loads?|washes)\\b`),
     prices: prices.length ? prices : undefined,
     incomeCents: income && Math.round(income.count * 100),

@@ -1,6 +1,6 @@
 // Works out what is asked, about what, and under which circumstances.
 import { type CalendarDate, MASK } from "@tax-receipts/core";
-import { CIRCUMSTANCES, cuesIn } from "./cues";
+import { cuesIn } from "./cues";
 import { askedIn, type Intent } from "./intent";
 import { withoutTypos } from "./lexicon";
 import { plainText } from "./patterns";
@@ -58,31 +58,41 @@ export function readQuestion(typed: string, today: CalendarDate): Question {
   };
 }
 
+/** "Drive" alone is a weak word, but not when the question says where to. */
+const isJourney = ({ passage }: Subject, cues: string[]) =>
+  passage.family === "travel" && cues.includes("travels") && (cues.includes("commute") || cues.includes("workTrip"));
+
 /** What rulings test: its cues, `?intent`, `@subject` with its family, and `+subject` for each one that it names. */
 export function tagsOf(question: Question): Set<string> {
   const { cues, intent = "claim", subjects, earlier } = question;
   const named = subjects.filter(({ isNamed }) => isNamed).map(({ passage }) => `+${passage.id}`);
   const main = mainSubject(question);
-  // "Drive" alone is a weak word, but not beside a journey.
-  const isJourney = main?.passage.family === "travel" && cues.some((cue) => cue in CIRCUMSTANCES.journey);
-  const isSettled = main && (main.isNamed || isWeakObject(main) || isJourney);
+  const isSettled = main && (main.isNamed || isWeakObject(main) || isJourney(main, cues));
   const { id = "nothing", family = id } = isSettled ? main.passage : {};
   const tags = new Set([...cues, ...named, `?${intent}`, `@${id}`, `@${family}`]);
   if (main && isThing(main)) tags.add("namesThing");
+  if (question.unknownObject) tags.add("unknownObject");
   if (earlier) tags.add("followUp");
   return tags;
 }
 
 /** A question about claiming is about a thing, even when it also names a method or a rule. */
-export function mainSubject({
-  intent = "claim",
-  subjects,
-}: Pick<Question, "intent" | "subjects">): Subject | undefined {
+export function mainSubject({ intent = "claim", subjects, cues }: Question): Subject | undefined {
   if (intent === "life") return subjects.find(({ item }) => item) ?? subjects[0];
   const wantsThing = ["claim", "label", "amount"].includes(intent);
-  const isCandidate = (subject: Subject) => isThing(subject) || isWeakObject(subject);
+  const isCandidate = (subject: Subject) => isThing(subject) || isWeakObject(subject) || isJourney(subject, cues);
   const [first, ...others] = wantsThing ? subjects.filter(isCandidate) : [];
   const isOnlyMethod = first && !first.isObject && METHOD_PASSAGES.includes(first.passage.id);
   const rival = others.find(({ isObject, isBought }) => isObject || isBought || intent === "claim");
-  return (isOnlyMethod ? rival : undefined) ?? first ?? subjects.find(({ isNamed }) => isNamed) ?? subjects[0];
+  // What is asked about outright, and is private, is not outweighed by something that is only mentioned.
+  const privateObject = first?.isObject
+    ? undefined
+    : others.find((one) => one.isObject && one.isNamed && one.passage.verdict === "no");
+  return (
+    privateObject ??
+    (isOnlyMethod ? rival : undefined) ??
+    first ??
+    subjects.find(({ isNamed }) => isNamed) ??
+    subjects[0]
+  );
 }

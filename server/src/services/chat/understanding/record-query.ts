@@ -21,7 +21,7 @@ const MEASURES = {
   average: anyOf("average"),
   gst: anyOf("gst"),
   count: anyOf("how many|number of"),
-  claimed: anyOf("claim(?:s|ed|ing)?|deduct\\w+|accepted|d\\d+|am i up to|percentage|work use"),
+  claimed: anyOf("claim(?:s|ed|ing)?|deduct\\w+|accepted|d\\d+|am i (?:up to|at)|percentage|work use"),
   spent: anyOf("how much|total|spen[dt]|spending|cost|charged?|add up"),
   list: anyOf("what|whats|which|when|where|who|show|list|any|anything|do i have|did i|have i"),
 };
@@ -36,13 +36,13 @@ const LABEL_NAMES: Record<ClaimCategory, RegExp> = {
   D3: anyOf("cloth(?:es|ing)(?: and laundry)?|uniforms(?! ?shop)|workwear"),
   D4: anyOf("(?:self )?education|study|training|professional development|courses"),
   D5: anyOf("other (?:work )?(?:related )?(?:expenses?|deductions?)"),
-  gifts: anyOf("donat\\w+|charit\\w+|gifts"),
+  gifts: anyOf("gifts (?:and|or) donations|donat\\w+|charit\\w+|gifts"),
   D10: anyOf("tax affairs|managing (?:my )?tax|accountant|accounting"),
   D15: anyOf("income protection"),
 };
 
 const WAITING = anyOf(
-  "(?<!have (?:i )?(?:already )?)review\\w*|unreviewed|pending|waiting|(?:not|havent|to|yet) (?:been |yet |i )?accept\\w*|unaccepted|undecided|approv\\w+|havent i (?:looked|checked)|(?:not|havent) (?:looked|checked)|outstanding",
+  "(?<!have (?:i )?(?:already )?)review\\w*|unreviewed|pending|waiting|(?:not|havent|to|yet) (?:been |yet |i )?accept\\w*|unaccepted|undecided|attention|approv\\w+|havent i (?:looked|checked)|(?:not|havent) (?:looked|checked)|outstanding",
 );
 
 /** Words that shape the question and name no purchase. */
@@ -55,7 +55,7 @@ const QUERY_WORDS = wordSet(`
   most expensive highest priciest smallest cheapest lowest least latest newest recent recently oldest earliest first
   average gst single shop store seller merchant label category date day price worth come since between before after
   during until end related app here moment roughly exactly thanks ok okay then same only else other out off go going
-  looking look see remind know check made make whatve damage blow blew keep kept went gone standard near close past
+  looking look see remind know check made make value whatd whered whend pls set back like whatve damage blow blew keep kept went gone standard near close past
   above below hour km kilometre driven done percentage percent share use time sum running whole combined together got
   get being`);
 

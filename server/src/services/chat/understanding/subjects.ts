@@ -60,7 +60,8 @@ function matchesIn(words: Word[]): { terms: Match[]; items: Match[] } {
   // Terms are matched without their spaces, so "did I" would be found as "DiDi".
   const isPhrase = (span: Word[]) =>
     span.some(({ text }) => !STOP_WORDS.has(text)) && span.slice(1).every(({ opensClause }) => !opensClause);
-  const isItem = (span: Word[]) => span.some(({ text }) => !TAX_TALK.has(text)) && !LINKS.has(span.at(-1)?.text ?? "");
+  const isItem = (span: Word[]) =>
+    span.some(({ text }) => !TAX_TALK.has(text) && !STOP_WORDS.has(text)) && !LINKS.has(span.at(-1)?.text ?? "");
   const items = findItems(textOf(words)).filter((item) => isPhrase(spanOf(item)) && isItem(spanOf(item)));
   const terms = findTerms(textOf(words)).filter((term) => isPhrase(spanOf(term)));
   return { items, terms: terms.filter((term) => !items.some((item) => isPartOf(term, item))) };

@@ -22,7 +22,7 @@ export const SETTINGS = wordSet("at in with because since cause while after duri
 
 /** Things that shops sell, but that mean something else in a question about tax. */
 export const TAX_TALK = wordSet(`
-  label tax return box form card record file number code rate top cap app method interest service`);
+  bit deduction label tax return box form card record file number code rate top cap app method interest service`);
 
 export const SMALL_TALK = wordSet(`
   while after mostly long like around about roughly ok okay need needed use used using job only every each few couple
@@ -33,7 +33,7 @@ export const SMALL_TALK = wordSet(`
 export const STAND_INS = wordSet(`
   it that this them em those these one any anything some something someone somebody guy bloke all both either her his
   myself own bit part slice portion share half rest lot heaps loads bunch gap extra increase difference percentage cost
-  fee expense amount price money bill premium repayment payment purchase trip thing stuff time day week month year new
+  fee expense amount price money bill premium repayment payment purchase trip value way first second thing stuff time day week month year new
   full whole entire much back off over up top straight away outright instantly still too well also now then again yeah
   right nah nope anyway tho though least legit really or not`);
 
