@@ -24,6 +24,8 @@ function receiptEvents({ device: { name, app }, model, random, serial }, documen
   // A share that stays as it was is no change, and would rightly give way to another device's.
   const workUsePct = [serial % 100, 100].find((share) => share !== deduction?.workUsePct);
   const decision = { workUsePct, userDecision: random.chance(0.8) ? "accepted" : "rejected" };
+  // A private item is claimed by giving it a category.
+  const asWork = deduction?.category === "none" && { category: "D5" };
   const decided = (claimId, saved) => model.wrote(name, id, parts.claim(claimId), decisionText(decision), saved);
   const conflict = random.pick(openConflicts(document));
 
@@ -39,7 +41,11 @@ function receiptEvents({ device: { name, app }, model, random, serial }, documen
     markRefund: [1, () => model.swept(name, id, edit({ isRefund: !document.isRefund }))],
     decide: [
       when(mayClaim && deduction, 6),
-      () => decided(deduction.id, app.editDeductions([{ documentId: id, deductionId: deduction.id, edit: decision }])),
+      () =>
+        decided(
+          deduction.id,
+          app.editDeductions([{ documentId: id, deductionId: deduction.id, edit: { ...decision, ...asWork } }]),
+        ),
     ],
     addDeduction: [
       when(mayClaim, 2),

@@ -5,6 +5,7 @@ import {
   type Document,
   type FieldName,
   fieldNameSchema,
+  isClaim,
   isSame,
   isUsersOwn,
   recordFieldsSchema,
@@ -30,18 +31,23 @@ function isWoundBack(vouched: Run | null, mine: Copy, theirs: Copy | null, run: 
 export const mayBeForgotten = (entry: Entry, theirs: Document | null, run: Run) =>
   !isDeleted(entry) && !theirs?.deleted && isWoundBack(entry.run, entry.document, theirs, run);
 
-/** With no file left to read again, what was read from it is worth as much as what was typed. */
-const fieldsToKeep = (mine: Document, fileSurvives: boolean): FieldName[] =>
-  fieldNameSchema.options.filter(
-    (name) =>
-      mine.editedFields.includes(name) ||
-      (!fileSurvives && mine.status === "analysed" && !mine.doubtfulFields.includes(name)),
+/**
+ * With no file left to read again, what was read from it is worth as much as what was typed. So is the total under a
+ * claim, which the server would refuse until it has one.
+ */
+function fieldsToKeep(mine: Document, theirs: Document | null, fileSurvives: boolean): FieldName[] {
+  const needsTotal = mine.deductions.some(isClaim) && (theirs?.totalCents ?? null) === null;
+  const isSureReading = (name: FieldName) => mine.status === "analysed" && !mine.doubtfulFields.includes(name);
+  const isWanted = (name: FieldName) => !fileSurvives || (name === "totalCents" && needsTotal);
+  return fieldNameSchema.options.filter(
+    (name) => mine.editedFields.includes(name) || (isSureReading(name) && isWanted(name)),
   );
+}
 
 function editsLacking(mine: Document, theirs: Document | null, fileSurvives: boolean): Change[] {
   // What someone has set since the restore stands. What the backup held gives way.
   const theirsIsNewer = theirs !== null && theirs.updatedAt > mine.updatedAt;
-  const names = fieldsToKeep(mine, fileSurvives).filter(
+  const names = fieldsToKeep(mine, theirs, fileSurvives).filter(
     (name) => !theirs?.editedFields.includes(name) || (!theirsIsNewer && !isSame(mine[name], theirs[name])),
   );
   const decisions = mine.deductions.filter(isUsersOwn).filter((deduction) => {
@@ -60,9 +66,10 @@ function editsLacking(mine: Document, theirs: Document | null, fileSurvives: boo
 export function rejoin(entry: Entry, theirs: Document | null, run: Run, holdsFile: boolean): Entry {
   const serverHasFile = Boolean(theirs?.sha256);
   const changes = [...editsLacking(entry.document, theirs, serverHasFile || holdsFile), ...entry.changes];
-  if (!theirs) changes.unshift({ kind: "create" });
   const wasUploaded = entry.document.sha256 !== null;
-  if (!serverHasFile && wasUploaded && !waitsTo(entry, "upload")) changes.push({ kind: "upload" });
+  // The file goes ahead of the edits, so that none that is refused can keep it back.
+  if (!serverHasFile && wasUploaded && !waitsTo(entry, "upload")) changes.unshift({ kind: "upload" });
+  if (!theirs) changes.unshift({ kind: "create" });
   return { document: theirs ?? { ...entry.document, revision: 0, sha256: null, status: "queued" }, run, changes };
 }
 
