@@ -40,6 +40,10 @@ describe("a basket", () => {
     ["VOID", -10_000, [5000, 0]],
     ["Discount stethoscope 50% off", -5000, [5000, 5000]],
     ["Shampoo promo", -1000, [4000, 10_000]],
+    ["Catalogue offer on anti-dandruff shampoos", -1000, [4000, 10_000]],
+    ["Haircare 20% off", -1000, [4000, 10_000]],
+    ["$15 off all items", -1500, [4500, 9000]],
+    ["Discount on whole purchase", -1500, [4500, 9000]],
     ["Express shipping", 1500, [5500, 11_000]],
     ["Freight handling course", 1500, [5000, 10_000]],
   ])("a last line of %j goes where it belongs", (name, amount, wanted) => {
@@ -50,6 +54,14 @@ describe("a basket", () => {
   test("an order's discount above its shipping is still the whole basket's", () => {
     const lines = { amounts: [10_000, 10_000, -4000, 1000], names: ["Tray", "Perfume", "Order discount", "Shipping"] };
     expect(bases(receipt({ ...lines, deductions: [{ lines: [0] }, { lines: [1] }] }))).toEqual([8500, 8500]);
+  });
+
+  test.each([
+    ["free shipping makes no item cheaper", [1200, -1200], ["Shipping", "Free shipping"], [5000, 10_000]],
+    ["a percentage may be of the basket after a markdown", [-4000, -1100], ["Markdown", "Staff 10%"], [4500, 5400]],
+  ])("%s", (_name, amounts, names, wanted) => {
+    const lines = { amounts: [5000, 10_000, ...amounts], names: ["Shampoo", "Stethoscope", ...names] };
+    expect(bases(receipt({ ...lines, deductions: [{ lines: [0] }, { lines: [1] }] }))).toEqual(wanted);
   });
 
   test("bases never exceed the total, whatever the lines say", () => {

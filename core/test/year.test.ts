@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { editDeduction, editDocument, priceDocument, upgradeDeduction } from "../src";
+import { editDeduction, editDocument, priceDocument, upgradeDeduction, waitingGroups } from "../src";
 import { bought, labelsOf, lasting, receipt, yearOf } from "./receipts";
 
 const ACCEPTED = { userDecision: "accepted" };
@@ -57,6 +57,17 @@ describe("equipment", () => {
     expect(yearOf(stools, [], 2025).changed.map(({ notes }) => codes(notes))).toEqual(Array(3).fill(["identical"]));
   });
 
+  test.each([
+    ["Ergo chair, charcoal", "Ergo chair (cream)", 19_000],
+    ["Acme 27QX400 27in monitor", 'ACME 27" IPS Monitor 27QX400-B', 19_000],
+    ["Acme 24in monitor", "ACME 24 INCH MONITOR", 19_000],
+    ["Acme DHP484 drill", "Battery for DHP484", 38_000],
+    ["Oak desk 1600x800mm", "Steel bench 1600x800mm", 38_000],
+  ])("%j and %j at $190 each claim %i cents", (first, second, cents) => {
+    const pair = [first, second].map((name) => bought(name, 19_000, lasting(4), { docDate: "2026-07-01" }));
+    expect(labelsOf(pair)).toEqual({ D5: cents });
+  });
+
   test("a possible duplicate is counted once, and is no second item until the user says so", () => {
     const first = bought("Monitor 27", 18_900, lasting(4), { docDate: "2026-07-01" });
     const copy = bought("Monitor 27", 18_900, lasting(4), { docDate: "2026-07-01", duplicateOf: first.id });
@@ -111,12 +122,43 @@ describe("a refund", () => {
 
   test.each([
     ["names a line", refundOf("SCRUB PANTS", 6000), 5000],
+    ["names a line among remarks", refundOf("Part refund - scrub pants (torn hem)", 1000), 10_000],
+    ["shortens its words", refundOf("SCR PANT", 1000), 10_000],
     ["equals a line", refundOf("Item", 6000), 5000],
     ["equals the total", refundOf("Goods returned", 11_900), undefined],
     ["is for a private line", refundOf("Chocolate", 900), 11_000],
   ])("that %s is taken off at once", (_name, refund, cents) => {
     expect(labelsOf([scrubs(), refund]).D3).toBe(cents);
     expect(yearOf([scrubs(), refund]).issues).toEqual([]);
+  });
+
+  test("goes to the like purchase whose price it equals", () => {
+    const top = bought("Acme scrub top M", 4500, {}, { deduction: { category: "D3" } });
+    const pants = bought("Acme scrub pants M", 5500);
+    expect(labelsOf([top, pants, refundOf("Acme scrub top M", 4500)])).toEqual({ D5: 5500 });
+  });
+
+  test("of part of a fee needs no name, but other goods of one kind do", () => {
+    const [course, saw] = [{ kind: "course" }, lasting(4, "power-tools")];
+    const withdrawal = { ...refundOf("Withdrawal, 75%", 45_000), things: bought("", 1, course).things };
+    const drill = { ...refundOf("Refund of drill", 5000), things: bought("", 1, saw).things };
+    expect(labelsOf([bought("Life support", 60_000, course), withdrawal])).toEqual({ D5: 15_000 });
+    expect(labelsOf([bought("Jigsaw", 20_000, saw), drill])).toEqual({ D5: 20_000 });
+  });
+
+  test("within an exchange leaves the new thing at its whole price, if we hold what came back", () => {
+    const drill = bought("Acme drill", 14_900, lasting(4), { docDate: "2026-07-01" });
+    const exchange = receipt({
+      merchant: "Bilby Supplies",
+      docDate: "2026-07-01",
+      amounts: [40_000, -14_900],
+      names: ["Rotary hammer", "Returned: Acme drill"],
+      things: [lasting(4)],
+      deductions: [ACCEPTED],
+    });
+    expect(labelsOf([drill, exchange])).toEqual({ D5: 20_000 });
+    expect(labelsOf([drill, exchange], [], 2027)).toEqual({ D5: 10_027 });
+    expect(yearOf([exchange])).toMatchObject({ totalCents: 25_100, issues: [] });
   });
 
   test("that fits nothing asks, and is then taken from the claim", () => {
@@ -151,6 +193,27 @@ test("a statement counts in the year that it names, and the user can choose any 
   const fees = bought("Union fees", 70_000, {}, { docDate: "2026-07-08", kind: "statement", statementFy: 2025 });
   expect([labelsOf([fees], [], 2025), labelsOf([fees])]).toEqual([{ D5: 70_000 }, {}]);
   expect(labelsOf([editDeduction(fees, fees.deductions[0].id, { chosenFy: 2026 })])).toEqual({ D5: 70_000 });
+});
+
+test("a claimed statement counts in place of the receipts that it adds up", () => {
+  const gift = (cents, fields) => bought("Donation", cents, {}, { deduction: { category: "gifts" }, ...fields });
+  const statement = gift(25_000, { docDate: "2026-07-08", kind: "statement", statementFy: 2025 });
+  const [within, after] = [gift(10_000, { docDate: "2025-12-15" }), gift(4000, { docDate: "2026-07-02" })];
+  const books = [within, statement, after];
+  expect([labelsOf(books, [], 2025), labelsOf(books)]).toEqual([{ gifts: 25_000 }, { gifts: 4000 }]);
+  expect(yearOf(books, [], 2025).changed).toMatchObject([{ notes: [{ documentIds: [statement.id] }] }]);
+
+  const undone = editDeduction(statement, statement.deductions[0].id, { userDecision: "pending" });
+  expect(labelsOf([within, undone], [], 2025)).toEqual({ gifts: 10_000 });
+  expect(labelsOf([editDocument(within, { isSecondPurchase: true }), statement], [], 2025)).toEqual({ gifts: 35_000 });
+});
+
+test("a foreign amount that we could not place is not cleared with the others", () => {
+  const unknown = { deduction: { category: "none", confidence: "low", userDecision: "pending" } };
+  const foreign = { ...unknown, totalCents: null, foreign: { currency: "USD", totalCents: 900 } };
+  const documents = [bought("Widget", 900, {}, unknown), bought("Widget", 900, {}, foreign)];
+  const groups = waitingGroups({ documents, records: [] }, yearOf(documents));
+  expect(groups.map(({ kind }) => kind)).toEqual(["unknown", "careful"]);
 });
 
 test("business costs reach no label, and a claim of nothing is not counted", () => {

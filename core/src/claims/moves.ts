@@ -16,8 +16,8 @@ export function planMove(document: Document, line: LineItem, category: Deduction
     return { deductionId: owner.id, edit: { category, userDecision, workUsePct } };
   }
 
-  const { chosenFy, forBusiness, staysLow, confidence = "medium" } = owner ?? {};
+  const { chosenFy, vehicleId, forBusiness, staysLow, confidence = "medium" } = owner ?? {};
   const grounds = ownGrounds({ category, confidence }, owner?.category === "none");
-  const kept = { userDecision, workUsePct, ...(owner && { chosenFy, forBusiness, staysLow }) };
+  const kept = { userDecision, workUsePct, ...(owner && { chosenFy, vehicleId, forBusiness, staysLow }) };
   return { add: { documentId: document.id, category, basis: linesBasis([line]), ...kept, ...grounds } };
 }

@@ -21,6 +21,8 @@ export interface Refund {
 /** What a user's other documents and records add to one document's own figures. */
 export interface Links {
   refunds?: Refund[];
+  /** What it hands back is taken off an earlier purchase, so it is no discount here. */
+  isExchange?: boolean;
   /** Lines whose identical items, bought in the same year, cost over $300 together. */
   identicalLineIds?: Set<string>;
   /** By deduction id. */

@@ -45,6 +45,8 @@ function laterYears(document: Document, first: Deduction, thisFy: number, links?
   const lastFy = Math.max(thisFy, ...decided.map(({ fy }) => fy));
   const counts = isPurchase(document) && !isRepaid(document, first) && first.category !== "none";
   const offers = counts && first.userDecision !== "rejected" && !wasClaimedAtOnce(first);
+  const isOffered = (one: Deduction) => one.carried?.fromId === first.id && !isUsersOwn(one);
+  const isDearByExchange = links?.isExchange && !document.deductions.some(isOffered);
 
   const years: Deduction[] = [];
   let { workUsePct } = first;
@@ -55,8 +57,8 @@ function laterYears(document: Document, first: Deduction, thisFy: number, links?
     const isSoldNow = parts.some(({ asset }) => asset?.sold && fyOf(asset.sold.date) === fy);
     if (!own && !(offers && fy <= thisFy && (baseCents > 0 || isSoldNow))) continue;
 
-    // The user accepted the whole price before its twin came, so the rest of it needs no second yes.
-    const follows = parts.every(({ isOneOfMany }) => isOneOfMany);
+    // The user accepted it at once, before its twin or an exchange made it dear, so the rest needs no second yes.
+    const follows = isDearByExchange || parts.every(({ isOneOfMany }) => isOneOfMany);
     workUsePct = own?.workUsePct ?? workUsePct;
     years.push({
       ...first,

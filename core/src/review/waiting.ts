@@ -47,8 +47,8 @@ export const followsVehicle = ({ notes }: Claim) =>
 
 function kindOf(books: Books, { document, deduction, claim }: Suggested): GroupKind {
   const { confidence, question, workUsePct } = deduction;
-  if (!claim) return confidence === "low" ? "unknown" : "private";
   if (needsCare(books, document)) return "careful";
+  if (!claim) return confidence === "low" ? "unknown" : "private";
   if (question) return question;
   if (confidence === "low" || workUsePct === 0) return "work-purpose";
   return confidence === "high" ? "sure" : "likely";

@@ -6,7 +6,7 @@ import type { Piece } from "../claims/pieces";
 import { sumCents } from "../money";
 import type { Deduction } from "../schemas/deduction";
 import type { Document } from "../schemas/document";
-import { productWords } from "./names";
+import { modelOf, productWords } from "./names";
 
 export interface Bought {
   document: Document;
@@ -28,7 +28,8 @@ export function equipmentBought(documents: readonly Document[], linksOf: (id: st
       if (deduction.carried || deduction.category === "none" || deduction.userDecision === "rejected") continue;
       for (const { piece, refundedCents } of partsIn(document, deduction, deduction.fy, linksOf(document.id))) {
         const costCents = piece.costCents - refundedCents;
-        if (piece.equipment && piece.lines.length === 1 && costCents > 0) bought.push({ document, deduction, piece, costCents });
+        if (piece.equipment && piece.lines.length === 1 && costCents > 0)
+          bought.push({ document, deduction, piece, costCents });
       }
     }
   }
@@ -49,11 +50,18 @@ function dearGroups(bought: Bought[], keyOf: (one: Bought) => string): Bought[][
   return [...groups.values()].filter((group) => group.length > 1 && isDear(group));
 }
 
-export const identicalGroups = (bought: Bought[]) => dearGroups(bought, ({ piece }) => productWords(piece.name).join(" "));
+function productKey({ piece: { name, thing } }: Bought): string {
+  const model = modelOf(name);
+  return model ? `${thing?.kind} ${model}` : productWords(name).join(" ");
+}
+
+export const identicalGroups = (bought: Bought[]) => dearGroups(bought, productKey);
 
 /** Only the user knows what makes a set. We ask about one kind of thing that shares a brand, as its first word. */
 export function possibleSets(bought: Bought[]): Bought[][] {
-  const undecided = bought.filter(({ deduction, costCents }) => deduction.inSet === null && !isOverInstantLimit(costCents));
+  const undecided = bought.filter(
+    ({ deduction, costCents }) => deduction.inSet === null && !isOverInstantLimit(costCents),
+  );
   const brandOf = (name: string) => /[a-z]{2,}/i.exec(name)?.[0].toLowerCase() ?? "";
   return dearGroups(undecided, ({ piece }) => (piece.thing ? `${piece.thing.kind} ${brandOf(piece.name)}` : ""));
 }

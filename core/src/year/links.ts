@@ -1,12 +1,14 @@
 // What a user's documents mean for each other, in whatever year.
 import type { Links } from "../claims/parts";
 import { priceDocument } from "../claims/pricing";
-import { compareText } from "../compare-text";
 import { fyStart } from "../financial-year";
 import type { Document } from "../schemas/document";
 import { recordsOfKind } from "../schemas/record";
+import { takenAway } from "./exchanges";
 import { type Bought, equipmentBought, identicalGroups } from "./identical";
+import { byArrival } from "./order";
 import { matchRefunds, type RefundMatch } from "./refunds";
+import { coveredByStatements } from "./statements";
 import type { Books } from "./types";
 import { vehicleFor } from "./vehicles";
 
@@ -18,6 +20,8 @@ export interface LinkedBooks {
   /** Each set of documents that look like one purchase, by the id of each. The first comes first. */
   copies: Map<string, Document[]>;
   refunds: RefundMatch[];
+  /** By deduction id, the yearly statement that already includes it. */
+  stated: Map<string, Document>;
   equipment: Bought[];
   /** By line id, the documents that hold its identical items. */
   identical: Map<string, string[]>;
@@ -28,7 +32,7 @@ function copiesAmong(documents: Document[]): Map<string, Document[]> {
   const later = documents.filter((one) => one.duplicateOf && !one.isSecondPurchase);
   if (!later.length) return copies;
   const byId = new Map(documents.map((document) => [document.id, document]));
-  for (const copy of later.sort((a, b) => compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id))) {
+  for (const copy of later.sort(byArrival)) {
     const first = byId.get(copy.duplicateOf ?? "");
     if (!first || first.isRefund !== copy.isRefund) continue;
     const group = copies.get(first.id) ?? [first];
@@ -51,6 +55,7 @@ function link({ documents: all, records }: Books): LinkedBooks {
 
   const { matches, refunds } = matchRefunds(originals);
   for (const [id, ofPurchase] of refunds) addLinks(id, { refunds: ofPurchase });
+  for (const { refund } of matches) if (!refund.isRefund) addLinks(refund.id, { isExchange: true });
 
   const equipment = equipmentBought(originals, (id) => links.get(id));
   const identical = new Map<string, string[]>();
@@ -72,7 +77,7 @@ function link({ documents: all, records }: Books): LinkedBooks {
     const pairs = deductions.map((deduction) => [deduction.id, vehicleFor(deduction, owned)] as const);
     addLinks(id, { vehicles: new Map(pairs.flatMap(([id, vehicle]) => (vehicle ? [[id, vehicle]] : []))) });
   }
-  return { documents, links, copies, refunds: matches, equipment, identical };
+  return { documents, links, copies, refunds: matches, stated: coveredByStatements(originals), equipment, identical };
 }
 
 const known = new WeakMap<Books["documents"], { records: Books["records"]; linked: LinkedBooks }>();
@@ -93,9 +98,11 @@ export function linkedDocument({ links }: LinkedBooks, document: Document, throu
   const own = links.get(document.id);
   if (!own) return document;
   // A change to one document leaves nearly all links as they were.
-  const key = JSON.stringify([throughFy, own.refunds, [...(own.identicalLineIds ?? [])], [...(own.vehicles ?? [])]]);
+  const { refunds, isExchange, identicalLineIds = [], vehicles = [] } = own;
+  const key = JSON.stringify([throughFy, refunds, isExchange, [...identicalLineIds], [...vehicles]]);
   const versions = repriced.get(document) ?? new Map<string, Document>();
-  const linked = versions.get(key) ?? priceDocument(document, fyStart(throughFy), own);
+  const linked =
+    versions.get(key) ?? priceDocument(isExchange ? takenAway(document) : document, fyStart(throughFy), own);
   repriced.set(document, versions.set(key, linked));
   return linked;
 }

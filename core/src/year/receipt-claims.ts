@@ -103,8 +103,13 @@ function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, g
   return isVehicleCost(document, deduction) ? withVehicle(shared, deduction, garage) : shared;
 }
 
-/** Of several documents for one purchase, the first with a claim in the year counts. */
+/** A statement counts in place of its receipts. Of copies of one purchase, the first with a claim in the year counts. */
 function unlessCopy(books: LinkedBooks, claim: Claim, document: Document, fy: number): Claim {
+  const statement = books.stated.get(claim.id);
+  if (statement) {
+    const text = "The yearly statement that you claimed includes this payment, so it is counted once.";
+    return setAside(claim, { code: "duplicate", text, documentIds: [statement.id] });
+  }
   const copies = books.copies.get(document.id);
   if (!copies) return claim;
   const isClaimed = (copy: Document) =>

@@ -10,9 +10,9 @@ export interface DeductionProps {
   deduction: Deduction;
 }
 
-/** The mark goes on the later of the two, which is the one that points at the other. */
+/** Of two copies, the mark goes on the later, which points at the other. A receipt beside a statement takes it itself. */
 export const markSecondPurchase = (document: Document, other: Document) =>
-  editDocument(document.duplicateOf ? document.id : other.id, { isSecondPurchase: true });
+  editDocument(other.duplicateOf === document.id ? other.id : document.id, { isSecondPurchase: true });
 
 /** Asks before the first claim on a receipt whose copy is already claimed. */
 export async function mayClaim(document: Document): Promise<boolean> {

@@ -22,7 +22,7 @@ export function Notices({ document }: Props) {
       <MissingDate document={document} />
       <Doubts document={document} />
       <Duplicate document={document} />
-      {document.isRefund && <RefundNotice refund={document} />}
+      {(document.isRefund || document.refundOf !== null) && <RefundNotice refund={document} />}
     </>
   );
 }

@@ -66,6 +66,26 @@ test("a decision is remembered for its seller and kind until it is undone, and a
   expect(document.deductions).toMatchObject([{ category: "none" }]);
 });
 
+test("rejecting a copy does not make the seller's next receipt private", async () => {
+  const user = await server.newUser();
+  await claim(user);
+  await claim(user, {}, { userDecision: "rejected" });
+  const next = await user.analyse(await invoice({ items: [["Stethoscope", 9000]] }));
+  expect(next.deductions).toMatchObject([{ category: "D5" }]);
+});
+
+test("a refund that quotes an invoice is taken off it, until the user says otherwise", async () => {
+  const user = await server.newUser();
+  const paper = (...rows) => receiptPdf([["Kestrel Clinical Supplies"], [`Date: ${printed(sydneyDate())}`], ...rows]);
+  const sale = await paper(["TAX INVOICE"], ["Invoice no: INV-7021"], ["Stethoscope", "220.00"], ["TOTAL", "$220.00"]);
+  await decide(user, (await user.analyse(sale)).deductions[0]);
+  const quoting = [["CREDIT NOTE"], ["Invoice no: INV-7555"], ["Original invoice: INV-7021"]];
+  const refund = await user.analyse(await paper(...quoting, ["Goodwill", "25.00"], ["TOTAL", "$25.00"]));
+  expect(await labels(user)).toEqual({ D5: 19_500 });
+  await user.must("PATCH", `/documents/${refund.id}`, { refundOf: "none" });
+  expect(await labels(user)).toEqual({ D5: 22_000 });
+});
+
 test("an earlier year keeps the occupation that it had", async () => {
   const user = await server.newUser({ subscribed: true });
   await user.analyse(await invoice({ date: lastYear() }));

@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { blankDocument, completeDeduction, type Document, type Habit, priceDocument } from "@tax-receipts/core";
 import { suggestDeductions } from "../../src/services/deductions/suggest";
-import { thingsIn } from "../../src/services/deductions/things";
+import { identifiedLines, thingsIn } from "../../src/services/deductions/things";
 import type { Taxpayer } from "../../src/services/deductions/types";
 
 export type Line = [description: string, amountCents: number, quantity?: number];
@@ -35,6 +35,7 @@ export function judged(who: string | Taxpayer, document: Document, { text = "", 
   const suggestions = suggestDeductions({
     document,
     text,
+    lines: identifiedLines(document, text),
     habits,
     taxpayer: typeof who === "string" ? taxpayer(who) : who,
   }).map((suggestion) => completeDeduction({ ...suggestion, id: randomUUID(), documentId: document.id }));

@@ -72,10 +72,24 @@ describe.each([
     ["total", "Total|$110.00\nInsurer|-$30.00\nGap payable|$80.00\nEFTPOS|$80.00"],
     ["foot", "Extra cash|$50.00\nTotal|$160.00"],
     ["foot", "Order 12, To Go"],
+    ["date", "Date 14/03/2026\nReturn: 14/03/2026"],
+    ["total", "Layby payments|-$35.00\nTotal|$75.00"],
+    ["total", "Trade-in|-$35.00\nTotal|$75.00"],
+    ["total", "Credit note CN-221 applied|-$35.00\nTotal|$75.00"],
     ["foot", "Arrears|$200.00\nTotal payable|$310.00"],
     ["foot", "Your year to date total is $940.00."],
   ])("the %s may be %j", (part, text) => {
     expect(outcome(read({ [part]: text }))).toEqual(WANTED);
+  });
+
+  test.each(["RETURN", "Sales return", "Return / Store credit", "Adjustment note / Credit", "Order cancelled"])(
+    "%j is the title of a refund",
+    (title) => expect(read({ head: `${PARTS.head}\n${title}` }).isRefund).toBe(true),
+  );
+
+  test.each(["Loyalty voucher", "SAVE $20"])("%j makes the goods cheaper", (name) => {
+    const fields = read({ items: `Work boots|$70.00\nRain jacket|$60.00\n${name}|-$20.00` });
+    expect(outcome(fields)).toEqual({ ...WANTED, items: [7000, 6000, -2000] });
   });
 
   test("sums by kind are not items", () => {

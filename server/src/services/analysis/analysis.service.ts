@@ -8,7 +8,7 @@ import { prepareReview, reviewPurchase } from "../ai/review";
 import { AllowanceUsed } from "../allowance.service";
 import { AnalysisError } from "../analysis-error";
 import { suggestDeductions } from "../deductions/suggest";
-import { withDuplicateLink } from "../documents/duplicates";
+import { withLinks } from "../documents/links";
 import { loadFile } from "../documents/file.service";
 import { type Ledger, unlessAccountDeleted, withLedger } from "../documents/ledger";
 import { withRememberedName } from "../documents/seller-names";
@@ -78,7 +78,7 @@ async function judge({ ai }: Context, { tx, save }: Ledger, document: StoredDocu
   const payload = prepareReview(purchase, suggestions, account.user.email);
   // Stored before the call, so that the user sees what left even when the call fails.
   const { revision } = await save({
-    ...withSuggestions(document, suggestions),
+    ...withSuggestions(document, suggestions, purchase.document.things),
     status: "analysing",
     aiPayload: payload.text,
   });
@@ -94,7 +94,7 @@ async function readAndJudge(context: Context, job: Job, started: StoredDocument)
   const question = await ifStillDue(context, job, async (document, ledger) => {
     const named = await withRememberedName(ledger.tx, applyReading(document, reading, context.keys));
     const account = await loadAccount(ledger.tx, ledger.userId);
-    const read = await withDuplicateLink(ledger.tx, applyKind(named, account));
+    const read = await withLinks(ledger.tx, applyKind(named, account));
     const question = await judge(context, ledger, read, account);
     await queueSiblings(context, ledger, read, siblings);
     // The user may have named the seller before its ABN was read.
@@ -120,7 +120,7 @@ async function review(context: Context, job: Job, asked: Question): Promise<void
   });
   await ifStillDue(context, job, async (document, ledger) => {
     // A total that the provider picked is still one that the receipt did not bear out.
-    const settled = await withDuplicateLink(ledger.tx, applyFields(document, fields, ["totalCents"]));
+    const settled = await withLinks(ledger.tx, applyFields(document, fields, ["totalCents"]));
     // The reviewed suggestions fit only the document that the provider was shown.
     const reviewed =
       document.revision === asked.revision

@@ -3,7 +3,7 @@ import { documents } from "../../db/schema/documents";
 import { sellerNames } from "../../db/schema/sellers";
 import type { Jobs } from "../../jobs/queue";
 import { loadAccount, taxpayerOf } from "../accounts/account.service";
-import { withDuplicateLink } from "../documents/duplicates";
+import { withLinks } from "../documents/links";
 import type { Ledger } from "../documents/ledger";
 import { rememberName, withRememberedName } from "../documents/seller-names";
 import { fromRow, hasDeduction, type StoredDocument } from "../documents/stored-document";
@@ -34,7 +34,7 @@ export async function renameWaiting(jobs: Jobs, { tx, userId, save }: Ledger, ab
     .limit(BATCH_SIZE);
   const taxpayer = taxpayerOf(await loadAccount(tx, userId));
   for (const { document } of batch) {
-    const renamed = await withDuplicateLink(tx, await withRememberedName(tx, fromRow(document)));
+    const renamed = await withLinks(tx, await withRememberedName(tx, fromRow(document)));
     await save(await suggestAgain(tx, renamed, taxpayer));
   }
   if (batch.length === BATCH_SIZE) await jobs.add(tx, "rename-waiting", { userId, abn });

@@ -11,6 +11,7 @@ import {
   priceDocument,
   recordsOfKind,
   separateAssets,
+  type Thing,
   usersOwn,
   withoutOverlaps,
   withoutSpentSuggestions,
@@ -18,22 +19,23 @@ import {
 } from "@tax-receipts/core";
 import type { Db } from "../../db/types";
 import { suggestDeductions } from "../deductions/suggest";
-import { thingsIn } from "../deductions/things";
+import { identifiedLines, thingOf, thingsIn } from "../deductions/things";
 import type { Purchase, Suggestion, Taxpayer } from "../deductions/types";
 import type { StoredDocument } from "../documents/stored-document";
 import { liveRecords, withIds } from "../records/stored-record";
 
-const withThings = (document: StoredDocument) => ({ ...document, things: thingsIn(document, document.rawText ?? "") });
-
 /** A purchase is judged for the occupations of its own year, starting from the user's habits with its seller. */
 export async function purchaseOf(db: Db, stored: StoredDocument, taxpayer: Taxpayer): Promise<Purchase> {
-  const document = priceDocument({ ...withThings(stored), deductions: usersOwn(stored) });
+  const text = stored.rawText ?? "";
+  const lines = identifiedLines(stored, text);
+  const document = priceDocument({ ...stored, things: lines.map(thingOf), deductions: usersOwn(stored) });
   const { merchant, things, fy } = document;
   const habitIds = merchant ? [...new Set(things?.map(({ kind }) => kind))].map((kind) => habitId(merchant, kind)) : [];
   const records = await liveRecords(db, stored.userId, withIds([yearRecordId(fy), ...habitIds]));
   return {
     document,
-    text: stored.rawText ?? "",
+    text,
+    lines,
     taxpayer: { ...taxpayer, ...choicesFor(records, fy).work },
     habits: recordsOfKind(records, "habit"),
   };
@@ -44,14 +46,18 @@ const substance = (suggestion: Suggestion) =>
   [suggestion.category, suggestion.workUsePct, suggestion.basis.kind, linesOf(suggestion)].join();
 
 /** Replaces the suggestions that the user has not touched. One that says the same as before keeps its id. */
-export function withSuggestions(document: StoredDocument, suggestions: Suggestion[]): StoredDocument {
+export function withSuggestions(
+  document: StoredDocument,
+  suggestions: Suggestion[],
+  things: Thing[] | null = thingsIn(document, document.rawText ?? ""),
+): StoredDocument {
   const own = usersOwn(document);
   const replaced = document.deductions.filter((deduction) => !deduction.carried && !own.includes(deduction));
   const ids = new Map(replaced.map((deduction) => [substance(deduction), deduction.id]));
   const suggested = suggestions.map((suggestion) =>
     completeDeduction({ ...suggestion, id: ids.get(substance(suggestion)) ?? randomUUID(), documentId: document.id }),
   );
-  const priced = priceDocument({ ...withThings(document), deductions: [...own, ...suggested] });
+  const priced = priceDocument({ ...document, things, deductions: [...own, ...suggested] });
   const bound = separateAssets(bindTypedAmounts(priced));
   return { ...document, ...withoutSpentSuggestions(withoutOverlaps(bound, bound.deductions.filter(isTypedAmount))) };
 }
@@ -59,8 +65,7 @@ export function withSuggestions(document: StoredDocument, suggestions: Suggestio
 /** Suggests again by the rules. A document of which nothing is known yet gets no suggestion. */
 export async function suggestAgain(db: Db, document: StoredDocument, taxpayer: Taxpayer): Promise<StoredDocument> {
   const isKnown = document.rawText !== null || document.totalCents !== null;
-  return withSuggestions(
-    document,
-    isKnown && isClaimable(document) ? suggestDeductions(await purchaseOf(db, document, taxpayer)) : [],
-  );
+  if (!isKnown || !isClaimable(document)) return withSuggestions(document, []);
+  const purchase = await purchaseOf(db, document, taxpayer);
+  return withSuggestions(document, suggestDeductions(purchase), purchase.document.things);
 }

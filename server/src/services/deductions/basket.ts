@@ -2,7 +2,7 @@
 import { isOverInstantLimit, linesOf, sumCents } from "@tax-receipts/core";
 import { habitFor, type StartingPoint, startingPoint } from "./habits";
 import type { Identity } from "./identify";
-import { type IdentifiedLine, identifiedLines, isSurcharge } from "./things";
+import { type IdentifiedLine, isSurcharge } from "./things";
 import type { Purchase } from "./types";
 import { verdictFor } from "./verdict";
 
@@ -22,11 +22,10 @@ export const costOf = (group: Group) => sumCents(group.map((line) => line.costCe
 export const isDearEquipment = ({ life, costCents }: Pick<JudgedLine, "life" | "costCents">) =>
   life !== null && isOverInstantLimit(costCents);
 
-function judgedLines({ document, text, taxpayer, habits }: Purchase): JudgedLine[] {
+function judgedLines({ document, lines, taxpayer, habits }: Purchase): JudgedLine[] {
   const taken = new Set(document.deductions.flatMap(linesOf));
   const isOpen = ({ item }: IdentifiedLine) => !item || !taken.has(item.id);
-  const idsOf = (lines: IdentifiedLine[]) => lines.flatMap(({ item }) => item?.id ?? []);
-  const lines = identifiedLines(document, text);
+  const idsOf = (some: IdentifiedLine[]) => some.flatMap(({ item }) => item?.id ?? []);
   const goods = lines.filter((line) => !isSurcharge(line));
   const surcharges = lines.filter(isSurcharge).filter(isOpen);
 

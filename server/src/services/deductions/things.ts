@@ -57,10 +57,11 @@ export function identifiedLines(receipt: Receipt, text: string): IdentifiedLine[
   return lines.map((line) => (line === first ? { ...line, identity } : line));
 }
 
-export const thingsIn = (receipt: Receipt, text: string): Thing[] =>
-  identifiedLines(receipt, text).map(({ item, identity: { kind, life, role } }) => ({
-    lineItemId: item?.id ?? null,
-    kind: kind.id,
-    life,
-    role,
-  }));
+export const thingOf = ({ item, identity: { kind, life, role } }: IdentifiedLine): Thing => ({
+  lineItemId: item?.id ?? null,
+  kind: kind.id,
+  life,
+  role,
+});
+
+export const thingsIn = (receipt: Receipt, text: string) => identifiedLines(receipt, text).map(thingOf);

@@ -47,7 +47,7 @@ export function titleOf(description: string): Title {
   let extrasAt = 0;
   const wordCount = (phrase: string) => (phrase === description ? wording : read(phrase)).written.length;
   const phraseEnds = main.split(PAUSE).map((phrase) => (extrasAt += wordCount(phrase)));
-  return { ...wording, terms: items.find(wording), phraseEnds, extrasAt };
+  return { ...wording, terms: items.find(wording, extrasAt), phraseEnds, extrasAt };
 }
 
 /** Whether a term only says what sort the next word is, as "training" does in "training manikin". */

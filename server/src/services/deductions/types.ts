@@ -1,4 +1,5 @@
 import type { Deduction, Document, Habit, Profile } from "@tax-receipts/core";
+import type { IdentifiedLine } from "./things";
 
 export type Taxpayer = Pick<Profile, "occupation" | "occupationOther" | "secondOccupation" | "employmentType">;
 
@@ -25,6 +26,7 @@ export interface Purchase {
   document: Document;
   /** The receipt's masked text, for what the line items alone do not say. */
   text: string;
+  lines: IdentifiedLine[];
   taxpayer: Taxpayer;
   /** The user's last decision on each kind of thing from this seller. */
   habits: Habit[];

@@ -20,7 +20,7 @@ import { learnName } from "../analysis/renaming";
 import { suggestAgain } from "../analysis/suggestions";
 import { invalidValue, notFound } from "../api-error";
 import { sources } from "../tax-data";
-import { withDuplicateLink } from "../documents/duplicates";
+import { withLinks } from "../documents/links";
 import { documentFolder } from "../documents/file-keys";
 import { type Ledger, withLedger } from "../documents/ledger";
 import {
@@ -38,7 +38,7 @@ import { withYearLock } from "./year-lock";
 async function relinkCopies({ tx, userId, save }: Ledger, originalId: string) {
   const copies = await selectDocuments(tx, userId, eq(documents.duplicateOf, originalId));
   for (const copy of copies.sort((a, b) => a.createdAt.localeCompare(b.createdAt))) {
-    const relinked = await withDuplicateLink(tx, copy);
+    const relinked = await withLinks(tx, copy);
     if (relinked.duplicateOf !== copy.duplicateOf) await save(relinked);
   }
 }
@@ -48,7 +48,7 @@ export function updateDocument({ db, jobs }: Context, account: Account, id: stri
   return withLedger(db, account.user.id, async (ledger) => {
     const { tx, userId, save } = ledger;
     const before = await requireLiveDocument(tx, userId, id);
-    const edited = await withDuplicateLink(tx, { ...before, ...mergeEdit(before, edit, seen) });
+    const edited = await withLinks(tx, { ...before, ...mergeEdit(before, edit, seen) });
     const saved = await save(withYearLock(account, before, await suggestAgain(tx, edited, taxpayerOf(account))));
     await learnName(jobs, ledger, before, saved);
     await relinkCopies(ledger, id);

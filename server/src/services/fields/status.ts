@@ -6,9 +6,12 @@ import type { Line } from "./text/lines";
 import { containing, phrase } from "./text/words";
 
 const REFUND_TITLE = new RegExp(
-  String.raw`^\W*(?:tax invoice[ :-]+|${phrase(words.refundTitles)}[ /-]+)?${phrase(words.refundTitles)}(?:[ :/-]*(?:tax invoice|invoice|receipt|docket|slip|voucher|advice|notice|notification|transaction|copy|no|number|date)\b)?[\W\d]*(?:[a-z]{1,3}-?\d[\w-]*)?$`,
+  String.raw`^\W*(?:tax invoice[ :-]+|${phrase(words.refundTitles)}[ /-]+)?${phrase(words.refundTitles)}(?:[ :/-]*(?:tax invoice|invoice|receipt|credit|docket|slip|voucher|advice|notice|notification|transaction|copy|no|number|date)\b)?[\W\d]*(?:[a-z]{1,3}-?\d[\w-]*)?$`,
   "i",
 );
+/** With anything beside them, these are a journey or a hire's end. */
+const BARE_REFUND_TITLE = /^\W*(?:RETURN|REVERSAL)\W*$/;
+const MAX_TITLE_ROW = 8;
 const ANNOUNCES_REFUND = containing(words.refundAnnouncements);
 const CONDITION = /\b(?:if|once|when|until|unless|no|not|policy)\b/i;
 const ASKS_FOR_PAYMENT = containing(words.asksForPayment);
@@ -36,6 +39,7 @@ export function isRefund(lines: Line[], { entries, total }: Sums, mailSubject = 
   const announces = (text: string) => ANNOUNCES_REFUND.test(text) && !CONDITION.test(text);
   return (
     hasCell(head, REFUND_TITLE) ||
+    head.some(({ text, row }) => row < MAX_TITLE_ROW && BARE_REFUND_TITLE.test(text)) ||
     head.some(({ text }) => announces(text)) ||
     announces(mailSubject) ||
     REFUND_TITLE.test(mailSubject)

@@ -41,12 +41,12 @@ export function indexOf(vocabulary: Vocabulary) {
   const openings = new Set([...byKey.keys()].map((key) => key.slice(0, OPENING_LENGTH)));
   const mayOpenTerm = (word = "") => word.length < OPENING_LENGTH || openings.has(word.slice(0, OPENING_LENGTH));
 
-  function longestAt(start: number, { written, meant }: Wording): Match | undefined {
+  function longestAt(start: number, limit: number, { written, meant }: Wording): Match | undefined {
     if (!mayOpenTerm(written[start]) && !mayOpenTerm(meant[start])) return undefined;
     let longest: Match | undefined;
     let writtenKey = "";
     let meantKey = "";
-    for (let at = start; at < Math.min(written.length, start + MAX_TERM_WORDS); at++) {
+    for (let at = start; at < Math.min(limit, start + MAX_TERM_WORDS); at++) {
       writtenKey += written[at];
       meantKey += meant[at];
       const exact = byKey.get(writtenKey);
@@ -56,10 +56,11 @@ export function indexOf(vocabulary: Vocabulary) {
     return longest;
   }
 
-  function find(wording: Wording): Match[] {
+  /** No term runs on into the word at `breakAt`. */
+  function find(wording: Wording, breakAt = 0): Match[] {
     const matches: Match[] = [];
     for (const start of wording.written.keys()) {
-      const match = longestAt(start, wording);
+      const match = longestAt(start, start < breakAt ? breakAt : wording.written.length, wording);
       if (match && match.end > (matches.at(-1)?.end ?? 0)) matches.push(match);
     }
     return matches;

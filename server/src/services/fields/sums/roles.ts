@@ -7,8 +7,9 @@ import { isGstOf } from "./total-checks";
 
 const SUM_WORDS = ["total", "amount", "price", "charges"] as const;
 const OFFER_WORDS = ["discount", "reduction"] as const;
-/** A voucher for 10% or 4c a litre is worth nothing on its own. */
-const OFFER_RATE = /\d ?(?:%|c\/l|cpl)|fuel/i;
+/** Nobody paid for a voucher for 10% or 4c a litre, or one that the shop gave away. */
+const FREE_VOUCHER = /\d ?(?:%|c\/l|cpl)|fuel|(?:loyalty|welcome|birthday|member|staff) voucher/i;
+const SAVING = /\bsav(?:e|ed|ings?)\b/i;
 const TAX_TABLE_LINES = 6;
 /** No common sales tax is a larger part of the total. */
 const MAX_TAX_SHARE = 0.22;
@@ -86,9 +87,11 @@ export function withSettledRoles(lines: Line[], entries: MoneyEntry[]): MoneyEnt
       return /r(?:ou)?nd/i.test(entry.line.text) ? "subtotal" : "item";
     }
     // A gift card or voucher that is taken off is payment, wherever it stands.
-    const isOffer = OFFER_WORDS.some((concept) => concepts.has(concept)) || OFFER_RATE.test(entry.line.text);
+    const isOffer = OFFER_WORDS.some((concept) => concepts.has(concept)) || FREE_VOUCHER.test(entry.line.text);
     const isTakenOff = (cents < 0 && hasPurchase) || concepts.has("less");
-    if (concepts.has("prepaid") && isTakenOff && role !== "aside") return isOffer ? "discount" : "prepaid";
+    const isPrepaid = concepts.has("prepaid") || (concepts.has("card") && concepts.has("applied"));
+    if (isPrepaid && isTakenOff && role !== "aside") return isOffer ? "discount" : "prepaid";
+    if (role === "aside" && isTakenOff && at < firstSumAt && SAVING.test(entry.line.text)) return "discount";
     // Among the items, a gift card or a cash book is being bought.
     const isOnShelf = role === "prepaid" || (role === "payment" && !entry.isPlain && firstSumAt < Infinity);
     const isSpent = concepts.has("paid") || concepts.has("tendered") || concepts.has("redeemed");
