@@ -1,4 +1,5 @@
 import type { Document } from "@tax-receipts/core";
+import words from "../../../data/document-kinds.json";
 import { findPurchaseSigns } from "./purchase-signs";
 import * as rules from "./rules";
 import { findStatementYear } from "./statement";
@@ -23,6 +24,10 @@ const AFTER_STATEMENTS: Rule[] = [
   ["shipping", rules.isShippingNotice],
   ["credit", rules.isInCredit],
   ["other", rules.isDenied],
+  ...(["declined", "cart", "shipping", "quote"] as const).map((kind): Rule => [
+    kind,
+    rules.isOnlyAbout(words[kind].topics),
+  ]),
 ];
 
 /** What a document is, from its text (a row a line, two spaces between cells). When in doubt, it is a purchase. */

@@ -26,7 +26,7 @@ const payslipSigns = signs(words.payslip.signs);
 
 export function isPayslip({ lines, purchase }: Paper): boolean {
   if (headOf(lines).some(isPayslipTitle)) return !purchase.isHeaded && payslipSigns(lines) >= 1;
-  return !purchase.isTitled && payslipSigns(lines) >= 5;
+  return !purchase.isTitled && payslipSigns(lines) >= (purchase.isOrdered || purchase.isTendered ? 5 : 4);
 }
 
 const namesBuyer = mention(words.buyers);
@@ -57,7 +57,7 @@ export function isQuote({ lines, purchase }: Paper): boolean {
 }
 
 const isCartTitle = title(words.cart.titles);
-const remindsOfCart = claim(words.cart.claims);
+const remindsOfCart = claim(words.cart.claims, words.cart.pairs);
 const cartSigns = signs(words.cart.signs);
 
 export function isCart({ lines, purchase }: Paper): boolean {
@@ -70,7 +70,7 @@ export function isCart({ lines, purchase }: Paper): boolean {
 const isDeclinedStamp = stamp(words.declined.stamps);
 const isDeclinedTender = label(words.declined.tenders);
 const isVoidTitle = heading(words.declined.titles);
-const saysDeclined = claim(words.declined.claims);
+const saysDeclined = claim(words.declined.claims, words.declined.pairs);
 const isApprovedStamp = stamp(words.purchase.paidStamps);
 
 export function isDeclined({ lines, purchase, isRefund }: Paper): boolean {
@@ -90,13 +90,13 @@ export function isDeclined({ lines, purchase, isRefund }: Paper): boolean {
 const isShippingTitle = title(words.shipping.titles);
 const namesTracking = mention(words.shipping.signs);
 const showsMoney = ({ text }: Line) => /[$€£¥]|\b(?:aud|usd|nzd|eur|gbp|gst|price)\b/.test(text);
-const saysShipped = claim(words.shipping.claims);
+const saysShipped = claim(words.shipping.claims, words.shipping.pairs);
 
 export function isShippingNotice({ lines, purchase }: Paper): boolean {
   if (isSale(purchase)) return false;
   // With no sign of money in a mail about a parcel, its figures are counts and weights.
-  if (!lines.some(showsMoney) && headOf(lines).some(({ isSubject }) => isSubject) && lines.some(namesTracking))
-    return true;
+  const isUnpricedMail = !lines.some(showsMoney) && headOf(lines).some(({ isSubject }) => isSubject);
+  if (isUnpricedMail && lines.some(namesTracking)) return true;
   // Further down, "Delivered" is a step in an order's progress bar.
   return aboveThePrices(lines).some((line) => (line.cells.length === 1 && isShippingTitle(line)) || saysShipped(line));
 }
@@ -130,17 +130,24 @@ const LETTERHEAD_LINES = 5;
 export function isBankStatement({ lines, purchase }: Paper): boolean {
   if (purchase.isTitled) return false;
   if (lines.slice(0, LETTERHEAD_LINES).some(namesBank)) return bankSigns(lines) >= 2;
-  const isHistory = !purchase.hasTotal && headOf(lines).some(isHistoryTitle);
-  return bankSigns(lines) >= (isHistory ? 2 : 4) && !lines.some(namesSupply);
+  // A supplier's account has a total, or says what it supplied.
+  const isHistory = headOf(lines).some(isHistoryTitle);
+  const signsNeeded = purchase.hasTotal ? 4 : isHistory ? 2 : 3;
+  return bankSigns(lines) >= signsNeeded && !lines.some(namesSupply);
 }
 
 const isOtherTitle = title(words.other.titles);
 const namesTicket = mention(words.other.tickets);
 const warnsOfCharge = claim(words.other.claims);
 const advertSigns = signs(words.other.signs);
+const fundSigns = signs(words.other.fundSigns);
+const isIncomeTitle = title(words.other.incomeTitles);
 
-/** Terms, price lists, tickets with no price, reminders and adverts. */
+/** Terms, price lists, tickets with no price, reminders, adverts, super statements and money that came in. */
 export function isOther({ lines, purchase }: Paper): boolean {
+  // These name invoices and payments, but of money paid to the user. A bill's remittance slip is at its foot.
+  if (!purchase.isHeaded && aboveThePrices(lines).slice(0, LETTERHEAD_LINES).some(isIncomeTitle)) return true;
+  if (!purchase.isTitled && fundSigns(lines) >= 2) return true;
   if (isSale(purchase)) return false;
   const { hasTotal } = purchase;
   const top = lines.slice(0, hasTotal ? 2 : LETTERHEAD_LINES);
@@ -155,3 +162,10 @@ const deniesPurchase = claim(words.other.denials);
 /** It says in so many words that nothing was bought. An order that is charged on dispatch says so too. */
 export const isDenied = ({ lines, purchase }: Paper) =>
   !isSale(purchase) && !purchase.isOrdered && lines.some(deniesPurchase);
+
+/** A test for a document in which nothing speaks for a purchase, so that what it talks about decides. */
+export function isOnlyAbout(topics: string[]): (paper: Paper) => boolean {
+  const namesTopic = mention(topics);
+  return ({ lines, purchase, isRefund }) =>
+    !isRefund && !Object.values(purchase).some(Boolean) && lines.some(namesTopic);
+}

@@ -77,14 +77,29 @@ export function label(patterns: string[]): (line: Line) => boolean {
 
 const HEDGE = anyOf(words.hedges);
 
+const sentencesOf = ({ text }: Line) => text.split(/[.!?] /);
+
+function states(sentence: string, pattern: RegExp): boolean {
+  const at = sentence.search(pattern);
+  return at >= 0 && !HEDGE.test(sentence.slice(0, at));
+}
+
+/** A subject and what is said of it, however the sentence joins them. */
+interface Pair {
+  about: string[];
+  says: string[];
+}
+
 /** Stated as a fact: "your order has shipped", but not "we will write when your order has shipped". */
-export function claim(patterns: string[]): (line: Line) => boolean {
+export function claim(patterns: string[], pairs: Pair[] = []): (line: Line) => boolean {
   const pattern = anyOf(patterns);
-  return ({ text }) =>
-    text.split(/[.!?] /).some((sentence) => {
-      const at = sentence.search(pattern);
-      return at >= 0 && !HEDGE.test(sentence.slice(0, at));
-    });
+  const paired = pairs.map(({ about, says }) => ({ about: anyOf(about), says: anyOf(says) }));
+  const holdsPair = (sentence: string) =>
+    paired.some(({ about, says }) => about.test(sentence) && states(sentence, says));
+  // A pair is too loose for an item's name, such as "Replace the card reader that failed".
+  const isItem = ({ cells, cents }: Line) => cells.length > 1 && cents !== null;
+  return (line) =>
+    sentencesOf(line).some((sentence) => states(sentence, pattern) || (!isItem(line) && holdsPair(sentence)));
 }
 
 /** Counts the groups of words of which the lines mention at least one. */
