@@ -59,6 +59,17 @@ test("the text of a mail can be saved beside its attachment, once, and only by i
   expect(after.mail[0].parts.map(({ dropped }) => dropped)).toEqual([null, null]);
 });
 
+test("a body with an attachment's total asks for the user only when its seller is another", async () => {
+  const beside = (seller) =>
+    compose({
+      from: `${seller} <shop@sales.example>`,
+      html: RECEIPT_HTML.replace("Quokka Stationery", seller),
+      attachments: [{ content: pdf }],
+    });
+  const { mail } = await receive(beside("Quokka Stationery"), beside("Nimbus Mobile"));
+  expect(mail.map(({ isUnseen }) => isUnseen)).toEqual([true, false]);
+});
+
 test("unpacking again doubles nothing and brings back nothing that was deleted", async () => {
   const { user, mail, documents } = await receive(withFiles(pdf, await invoice("45.00")));
   await user.must("DELETE", `/documents/${documents[0].id}`);

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { findOriginal } from "../../src/services/inbox/meaning/quoted";
+import { findOriginals } from "../../src/services/inbox/meaning/quoted";
 import { bodyOf, readLetters } from "./letters";
 import { PERSON, RECEIPT_HTML, SHOP } from "./mails";
 
@@ -8,7 +8,7 @@ const cellsOf = (rows) => rows.map((row) => row.cells).filter((cells) => cells.l
 describe("forwards", () => {
   const escaped = SHOP.replace("<", "&lt;");
   const sent = { from: PERSON, date: "2025-07-03", subject: "Fwd: Your order" };
-  const original = (content, heading = sent) => findOriginal(heading, bodyOf(content).rows);
+  const original = (content, heading = sent) => findOriginals(heading, bodyOf(content).rows)[0];
 
   test.each([
     [
@@ -64,6 +64,20 @@ describe("forwards", () => {
     expect(original(content, reply).heading).toBe(reply);
   });
 
+  test.each(["---------- Forwarded message ---------\n", ""])(
+    "each receipt of a batch is kept, under %j",
+    async (marker) => {
+      const forwarded = (seller, total) =>
+        `${marker}From: ${seller} <shop@sales.example>\nDate: 28 June 2025\nSubject: Receipt\n\n${seller}\nTax invoice\nLamp   $${total}\nTotal   $${total}\n\n`;
+      const batch = forwarded("Deskly", "40.00") + forwarded("Paperworks", "65.00") + forwarded("Inkwell", "40.00");
+      expect(await readLetters(batch, sent)).toMatchObject([
+        { merchant: "Deskly", totalCents: 4000 },
+        { merchant: "Paperworks", totalCents: 6500 },
+        { merchant: "Inkwell", totalCents: 4000 },
+      ]);
+    },
+  );
+
   test("a trip's From and To are not a mail's", () => {
     expect(original("Fare $30.00\nFrom: Airport\nTo: City\nDate: 28 June 2025\nTotal $30.00").heading).toBe(sent);
   });
@@ -73,6 +87,15 @@ describe("replies", () => {
   const header = `On 20 June 2025, 9:00 am, ${SHOP} wrote:`;
   const quote = "> Our quote:\n> First aid course   $600.00\n> Total   $600.00";
   const reply = { subject: "Re: First aid course", date: "2025-08-03" };
+
+  test.each([
+    ["Sorry, that should be $180.00, not $280.00.", true],
+    ["Thanks, $280.00 is fine.", false],
+  ])("%s above an invoice marks its total: %s", async (note, isMarked) => {
+    const invoice = "> Tax invoice\n> First aid course   $280.00\n> Total   $280.00";
+    const [{ totalCents, doubtfulFields }] = await readLetters(`${note}\n\n${header}\n${invoice}`, reply);
+    expect([totalCents, doubtfulFields.includes("totalCents")]).toEqual([28000, isMarked]);
+  });
 
   test.each([
     ["the shop's, above the quote", `We have your payment.\nTotal paid   $450.00\n\n${header}\n${quote}`, SHOP],

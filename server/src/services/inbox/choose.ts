@@ -2,7 +2,7 @@
 import { type DropReason, isRefused, sumCents } from "@tax-receipts/core";
 import type { ReceiptFile } from "../reading/types";
 import { LIMITS } from "./limits";
-import { type Gist, isSamePurchase, showsAmounts } from "./meaning/gist";
+import { type Gist, isSamePurchase, mayDiffer, showsAmounts } from "./meaning/gist";
 import type { Part } from "./unpack/types";
 
 /** Null for a file that cannot be read, such as a locked PDF. */
@@ -26,7 +26,8 @@ function chooseBetween(body: Part, gist: Gist, rivals: Rival[]) {
   const addsUp = gist.totalCents === sumCents(purchases.map((rival) => rival.gist.totalCents ?? 0));
   // A ticket may print its price, but the tax invoice is the better record.
   const isBetter = gist.isTitled && gist.isWhole && same.every(({ part, gist }) => isPdfFile(part) && !gist.isTitled);
-  if (same.length > 0 ? !isBetter : addsUp) return drop(body, "same_purchase");
+  const isInDoubt = same.length > 0 && same.every((rival) => mayDiffer(gist, rival.gist));
+  if (same.length > 0 ? !isBetter : addsUp) return drop(body, "same_purchase", isInDoubt);
 
   const isOnlyHope = purchases.length === 0 && rivals.every((rival) => rival.gist && isPdfFile(rival.part));
   if (!gist.isPurchase || !(gist.isWhole || isOnlyHope)) {
@@ -34,7 +35,7 @@ function chooseBetween(body: Part, gist: Gist, rivals: Rival[]) {
     return drop(body, "covering_note", !isEchoed);
   }
 
-  for (const { part } of same) drop(part, "same_purchase");
+  for (const rival of same) drop(rival.part, "same_purchase", mayDiffer(gist, rival.gist));
   for (const { part, gist } of rivals) {
     if (gist && !gist.isPurchase && isPdfFile(part)) drop(part, "enclosure", showsAmounts(gist));
   }

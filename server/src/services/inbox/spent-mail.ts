@@ -17,7 +17,6 @@ export async function removeSpentMail(context: Context, userId: string, document
   for (const row of rows) {
     const ids = row.parts.flatMap((part) => part.documentId ?? []);
     const live = await db.$count(documents, and(inArray(documents.id, ids), eq(documents.deleted, false)));
-    const mayHoldReceipt = row.needsUser !== false && row.seenAt === null;
-    if (live === 0 && !mayHoldReceipt) await removeMail(context, row);
+    if (live === 0) await removeMail(context, row);
   }
 }

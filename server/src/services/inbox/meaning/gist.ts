@@ -1,4 +1,4 @@
-import { isClaimable } from "@tax-receipts/core";
+import { isClaimable, merchantKeyOf } from "@tax-receipts/core";
 import { tellKind } from "../../document-kinds";
 import { findPurchaseSigns } from "../../document-kinds/purchase-signs";
 import { amountsIn, toLines } from "../../document-kinds/wording";
@@ -9,6 +9,7 @@ export interface Gist {
   /** As printed, in any currency. */
   totalCents: number | null;
   reference: string | null;
+  seller: string | null;
   /** It is no quote, terms or the like, and has a total, a title or a payment to show for it. */
   isPurchase: boolean;
   /** It calls itself an invoice or a receipt. */
@@ -30,6 +31,7 @@ export function gistOf({ text, fields }: Pick<Reading, "text" | "fields">): Gist
   return {
     totalCents: fields.foreign?.totalCents ?? fields.totalCents,
     reference: fields.reference,
+    seller: merchantKeyOf(fields.merchant),
     isPurchase: isClaimable(tellKind(text, fields, null)) && (isTitled || isPaid || isTendered || hasTotal),
     isTitled,
     isWhole: hasTotal && !isCover && (hasItems || isPaid || isTitled),
@@ -43,5 +45,12 @@ export const isSamePurchase = (body: Gist, file: Gist) =>
   (body.reference !== null && body.reference === file.reference) ||
   (body.totalCents !== null &&
     (body.totalCents === file.totalCents || (body.isCover && file.amounts.includes(body.totalCents))));
+
+/** Two whole receipts from different sellers may share a total by chance, or one seller may go by two names. */
+export function mayDiffer(body: Gist, file: Gist): boolean {
+  if (!body.isWhole || !body.seller || !file.seller) return false;
+  const sharesReference = body.reference !== null && body.reference === file.reference;
+  return !sharesReference && !body.seller.includes(file.seller) && !file.seller.includes(body.seller);
+}
 
 export const showsAmounts = ({ totalCents, amounts }: Gist) => totalCents !== null || amounts.length > 0;

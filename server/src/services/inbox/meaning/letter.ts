@@ -5,7 +5,7 @@ import { type Body, hasAmount, type Heading, lineToRow, type Link, type Row, row
 import { type SetRow, Typesetter } from "../body/typeset";
 import { splitOrders } from "./orders";
 import { findPayee } from "./payee";
-import { findOriginal } from "./quoted";
+import { findOriginals, type Original } from "./quoted";
 
 export interface Letter extends Pick<Body, "rows" | "links" | "isCut"> {
   heading: Heading;
@@ -17,7 +17,7 @@ export interface Letter extends Pick<Body, "rows" | "links" | "isCut"> {
   header: MailHeader;
   /** Whom a payment service paid. */
   payee: string | null;
-  /** A quoted mail tells of a payment too. */
+  /** Another mail in the thread gives a figure that may be the right one. */
   isDisputed: boolean;
 }
 
@@ -32,9 +32,7 @@ export interface Transcript extends Pick<Letter, "header" | "payee"> {
 const MAX_LINKS = 20;
 const CUT_NOTICE = "This mail was too long or too intricate to show in full.";
 
-/** One letter for each order in a body. None for a body with no words. */
-export function lettersOf(sent: Heading, { rows: allRows, links, isCut }: Body): Letter[] {
-  const { heading, seller, isDisputed, ...original } = findOriginal(sent, allRows);
+function lettersIn({ heading, seller, isDisputed, ...original }: Original, { links, isCut }: Body): Letter[] {
   const subjectRow = lineToRow(heading.subject ?? "");
   // People send themselves notes such as "Parking $12.00", with the amount only in the subject.
   const extraRows = !hasAmount(original.ownRows) && hasAmount([subjectRow]) ? [subjectRow] : [];
@@ -55,6 +53,10 @@ export function lettersOf(sent: Heading, { rows: allRows, links, isCut }: Body):
     payee: findPayee([...own, ...shared, subjectRow], header.sender),
   }));
 }
+
+/** One letter for each order in each mail that a body holds. None for a body with no words. */
+export const lettersOf = (sent: Heading, body: Body): Letter[] =>
+  findOriginals(sent, body.rows).flatMap((original) => lettersIn(original, body));
 
 function addHeading(pages: Typesetter, { heading: { from, date, subject }, order }: Letter) {
   const lines = { From: from, Date: date && formatDate(date), Subject: subject, "Saved for order": order };

@@ -14,6 +14,7 @@ const PAID_TO = [
 ];
 /** These do only in a payment service's. */
 const BOUGHT_FROM = [
+  /\b(?:for|towards|on) your (\p{Lu}[^\n$]{1,60}?) (?:order|purchase)\b/u,
   new RegExp(String.raw`\bpayment (?:was |has been )?(?:sent |made )?to ${NAME}`, "iu"),
   new RegExp(String.raw`\b(?:purchase|order|receipt|payment)(?: of ${MONEY})? (?:at|from|with) ${NAME}`, "iu"),
 ];

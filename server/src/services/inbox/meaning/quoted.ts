@@ -1,7 +1,8 @@
 // Forwards and replies: which of the mails in one body tells of the purchase.
 import { findPurchaseSigns } from "../../document-kinds/purchase-signs";
-import { toLines } from "../../document-kinds/wording";
+import { amountsIn, toLines } from "../../document-kinds/wording";
 import { hasAmount, type Heading, type Row, rowMeaning } from "../body/rows";
+import { LIMITS } from "../limits";
 import { findQuotedHeader, MAX_NOTE_ROWS, type QuotedHeader, withHeadersUnfolded } from "./quoted-header";
 
 export interface Original {
@@ -12,7 +13,7 @@ export interface Original {
   ownRows: Row[];
   /** Who sold, and when they said so. Empty when only a forwarder is known. */
   seller: Omit<Heading, "subject">;
-  /** A mail that it quotes tells of a payment too. */
+  /** Another mail in the thread gives a figure that may be the right one. */
   isDisputed: boolean;
 }
 
@@ -20,7 +21,6 @@ const FORWARD_SUBJECT = /^(?:\[[^\]]{0,30}\] ?)?\[?(?:fwd?|forward) ?: ?/i;
 const REPLY_SUBJECT = /^(?:\[[^\]]{0,30}\] ?)?re ?:/i;
 const FORWARD_MARKER = /forwarded message/i;
 const PAYMENT = /\b(?:paid|charged|received|refunded|receipt)\b/i;
-const MAX_FORWARDS = 10;
 
 const signsIn = (rows: Row[]) => findPurchaseSigns(toLines(rows.map(rowMeaning).join("\n")));
 
@@ -30,6 +30,12 @@ const tellsOfPayment = (rows: Row[]) =>
 function isReceipt(rows: Row[]): boolean {
   const { isTitled, isPaid, isTendered } = signsIn(rows);
   return hasAmount(rows) && (isTitled || isPaid || isTendered);
+}
+
+function givesNewAmount(note: Row[], quoted: Row[]): boolean {
+  const amountsOf = (rows: Row[]) => rows.flatMap((row) => amountsIn(rowMeaning(row)));
+  const known = new Set(amountsOf(quoted));
+  return amountsOf(note).some((cents) => !known.has(cents));
 }
 
 /** Where the quoted lines are marked, the writer's own may also stand between and below them. */
@@ -50,26 +56,41 @@ function withoutHeader(heading: Heading, rows: Row[]): Original {
   return { heading, rows, ownRows, seller: FORWARD_SUBJECT.test(subject) ? {} : heading, isDisputed: false };
 }
 
-/** A forward gives the mail inside it, without the forwarder's note. A reply that tells of a payment speaks for itself. */
-export function findOriginal(heading: Heading, body: Row[], forwards = 0): Original {
+/** A forward gives each mail inside it, without the forwarder's note. A reply that tells of a payment speaks for itself. */
+export function findOriginals(heading: Heading, body: Row[], forwards = 0): Original[] {
   const subject = heading.subject ?? "";
   const innerSubject = subject.replace(FORWARD_SUBJECT, "");
   const rows = withHeadersUnfolded(body, innerSubject);
-  const header = forwards < MAX_FORWARDS && findQuotedHeader(rows, innerSubject);
-  if (!header) return withoutHeader(heading, rows);
+  const header = findQuotedHeader(rows, innerSubject);
+  if (!header) return [withoutHeader(heading, rows)];
+  if (forwards >= LIMITS.orders) return [{ ...withoutHeader(heading, rows), isDisputed: true }];
 
   const { note, quoted } = partAt(rows, header);
+  const findInner = () => findOriginals(header.heading, quoted, forwards + 1);
+  // A forwarded receipt that answers nothing quotes nothing, so what follows it is the next mail in a batch.
+  const standsAlone = forwards > 0 && !FORWARD_SUBJECT.test(subject) && !REPLY_SUBJECT.test(subject);
+  if (standsAlone && tellsOfPayment(note) && tellsOfPayment(quoted)) {
+    const own = note.filter((row) => !FORWARD_MARKER.test(rowMeaning(row)));
+    return [withoutHeader(heading, own), ...findInner()];
+  }
+
   const isForward =
     FORWARD_SUBJECT.test(subject) || note.slice(0, MAX_NOTE_ROWS).some((row) => FORWARD_MARKER.test(rowMeaning(row)));
   const noteSpeaks = hasAmount(quoted)
     ? tellsOfPayment(note) && !(isForward && isReceipt(quoted))
     : hasAmount(note) || !isForward;
-  if (!noteSpeaks) return findOriginal(header.heading, quoted, forwards + 1);
+  if (!noteSpeaks) {
+    // "Sorry, that should be $180" may correct the invoice below it.
+    const mayCorrect = (!isForward || tellsOfPayment(note)) && givesNewAmount(note, quoted);
+    return findInner().map((inner) =>
+      mayCorrect ? { ...inner, rows: [...note, ...inner.rows], isDisputed: true } : inner,
+    );
+  }
 
   // Whoever sent the prices is the seller, also when it is the buyer who answers that they have paid.
   const quotesSeller = isForward || signsIn(quoted).hasTotal;
   const seller = { from: quotesSeller ? header.heading.from : heading.from, date: heading.date };
   // A forwarder's "paid $450" over an order for $600 may be right, or may be their share of it.
   const isDisputed = isReceipt(quoted) || (isForward && hasAmount(quoted));
-  return { heading, rows, ownRows: note, seller, isDisputed };
+  return [{ heading, rows, ownRows: note, seller, isDisputed }];
 }
