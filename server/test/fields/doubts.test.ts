@@ -105,3 +105,32 @@ test("the customer's company is not given for want of another name", () => {
   const { fields } = read(["Invoice to:", "Alder Plumbing Pty Ltd", "ABN 53 004 085 616", "3 Quarry Rd", ...SALE]);
   expect(fields).toMatchObject({ merchant: null, abn: null });
 });
+
+describe("a scanned total is marked", () => {
+  const doubtsOf = (...lines) => extractFields(rowsOf(lines.join("\n"), 0.98), TODAY).fields.doubtfulFields;
+
+  test("when it may hold cash out, and a misread subtotal hides that", () => {
+    const doubts = doubtsOf(
+      "Eggs          8.00",
+      "Pens          4.40",
+      "SUBTOTAL     42.40",
+      "CASH OUT     50.00",
+      "TOTAL        62.40",
+      "EFT          62.40",
+    );
+    expect(doubts).toContain("totalCents");
+  });
+
+  test("when only its label speaks for it, and the GST bears out the amount due", () => {
+    const { fields } = extractFields(
+      rowsOf(
+        `Previous balance      Payments      New charges      Amount due
+$388.00          -    $388.00   +   $712.50     =    $412.50
+New charges include GST of $37.50`,
+        0.98,
+      ),
+      TODAY,
+    );
+    expect(fields.doubtfulFields).toContain("totalCents");
+  });
+});

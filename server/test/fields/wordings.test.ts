@@ -37,6 +37,13 @@ describe.each([
   const read = (parts) => extractFields(rowsOf(print(parts), confidence), TODAY).fields;
 
   test.each([
+    ["date", "Sat Mar 14 08:14:22 AEDT 2026"],
+    ["date", "08:14/14.03.2026"],
+    ["date", "14.03.2026/08:14:22"],
+    ["date", "Dated this 14th day of March 2026"],
+    ["total", "Total (GST where applicable)|$110.00"],
+    ["total", "Total|$110.-"],
+    ["foot", "Trade-in credit|-$30.00\nVisa|$80.00"],
     ["head", "#Rental Agreement\nBluestone Traders"],
     ["head", "#Certificate of Currency\nBluestone Traders"],
     ["head", "Tax Invoice - Bluestone Traders"],

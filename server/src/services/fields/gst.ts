@@ -9,6 +9,8 @@ export interface Gst {
   isDoubtful?: boolean;
 }
 
+const SUM_ROLES: MoneyEntry["role"][] = ["total", "subtotal", "newCharges", "due"];
+
 /** The GST as printed. It is less than an eleventh of the total when some of the goods are free of it. */
 export function findGst(entries: MoneyEntry[], totalCents: number | null): Gst {
   const mentions = entries.filter(({ role, concepts }) => role === "tax" || concepts.has("tax"));
@@ -18,7 +20,7 @@ export function findGst(entries: MoneyEntry[], totalCents: number | null): Gst {
   // A row of column totals holds the GST too, under its own heading.
   const splitsTotal = ({ columns }: MoneyEntry) =>
     columns.length > 1 && columns.some((net) => isGstOf(totalCents - net, totalCents));
-  const sumRows = entries.filter((entry) => entry.role === "total" || entry.role === "subtotal" || splitsTotal(entry));
+  const sumRows = entries.filter((entry) => SUM_ROLES.includes(entry.role) || splitsTotal(entry));
   const readingsOf = ({ columns, alternatives }: MoneyEntry) => [...columns, ...alternatives].map(Math.abs);
   const eleventh = [...labelled, ...mentions.filter(({ role, isInProse }) => role !== "item" || isInProse), ...sumRows]
     .flatMap(readingsOf)

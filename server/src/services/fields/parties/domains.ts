@@ -1,5 +1,6 @@
 import { parse } from "tldts";
 import words from "../../../../data/reading/parties.json";
+import { SELLER_BY_DOMAIN } from "./large-sellers";
 
 export interface Domain {
   /** As registered, such as "example.com.au". */
@@ -17,6 +18,11 @@ const THIRD_PARTIES = new Set(words.thirdPartyDomains.split(", "));
 export function domainsIn(text: string): Domain[] {
   if (!text.includes(".")) return [];
   return [...text.matchAll(HOST)].flatMap(({ 0: host, index }) => {
+    // A state's agencies share its domain.
+    const agency = host.toLowerCase().replace(/^www\./, "");
+    if (agency.endsWith(".gov.au") && SELLER_BY_DOMAIN.has(agency)) {
+      return { name: agency, label: agency.split(".")[0]!, suffix: "gov.au" };
+    }
     const { domain: name, domainWithoutSuffix: label, publicSuffix: suffix } = parse(host.toLowerCase());
     if (!name || !label || !suffix || label === "www" || THIRD_PARTIES.has(label)) return [];
     // Many abbreviations look like a domain: "Co.No", "Ave.NE".

@@ -1,4 +1,6 @@
 import weights from "../../../../data/reading/name-weights.json";
+import words from "../../../../data/reading/parties.json";
+import { containing, squashed } from "../text/words";
 import type { MailHeader } from "../types";
 import { ranked, weigh } from "../weighing";
 import { namesBranch } from "./addresses";
@@ -6,7 +8,7 @@ import { SELLER_BY_ABN, sellerNamed } from "./large-sellers";
 import type { Layout } from "./layout";
 import { findNameCandidates, type NameCandidate } from "./name-candidates";
 import { nameSignsIn, type NameSigns } from "./name-signs";
-import { isNameEnding, stemOf } from "./names";
+import { isNameEnding, stemOf, withoutCorporateEnding } from "./names";
 import { bestSpelling, looksAlike } from "./spelling";
 
 export interface WeighedName extends NameCandidate {
@@ -21,7 +23,7 @@ export interface Merchant extends Pick<NameCandidate, "name" | "spot"> {
 /** A name is given when it scores above zero, and is sure with this score and this lead over any other. */
 const SURE_SCORE = 3;
 const CLEAR_LEAD = 1;
-const CORPORATE_WORD = /\b(?:australia|group|holdings|retail|operations|sales)\b/i;
+const CORPORATE_WORD = containing(words.corporateWords);
 
 /** Everything that could be the seller's name, likeliest first. */
 export function weighNames(layout: Layout, mail: MailHeader | null): WeighedName[] {
@@ -52,9 +54,33 @@ export const rivalOf = (name: string, names: WeighedName[]) =>
 const isVouchedFor = ({ signs }: WeighedName) =>
   signs.tradingAs || signs.supplierHeading || signs.largeSeller || (signs.inHead && signs.inDomain);
 
-/** What `longer` has after the words of `shorter`. */
-const restOf = (longer: string, shorter: string) =>
-  longer.toLowerCase().startsWith(`${shorter.toLowerCase()} `) ? longer.slice(shorter.length + 1) : undefined;
+/** What `longer` has after the words of `shorter`, however OCR spaced them. */
+function restOf(longer: string, shorter: string): string | undefined {
+  const parts = longer.split(" ");
+  const last = parts.findIndex((_, index) => squashed(parts.slice(0, index + 1).join("")) === squashed(shorter));
+  return last < 0 ? undefined : parts.slice(last + 1).join(" ");
+}
+
+/** The shop at the head of a docket, over the company that runs it under the same brand. */
+function shopOf({ name, signs }: WeighedName, names: WeighedName[]): string | undefined {
+  if (signs.malaysianForm || !signs.legalForm || !CORPORATE_WORD.test(name)) return;
+  const brand = withoutCorporateEnding(name);
+  const isShop = (other: WeighedName) => other.score > SURE_SCORE && other.signs.inHead && !other.signs.legalForm;
+  return names.find((other) => isShop(other) && restOf(other.name, brand) !== undefined)?.name;
+}
+
+/** A logo's first letter or word is often drawn, so OCR reads only the rest. Plain type then gives the whole name. */
+function wholeLogoOf(name: string, { signs, spot }: WeighedName, names: WeighedName[]): string | undefined {
+  if (!signs.largest || spot?.line.isExact) return;
+  const isPlainName = (other: WeighedName) => other.score > SURE_SCORE && !other.signs.legalForm;
+  return names.find((other) => isPlainName(other) && squashed(other.name).indexOf(squashed(name)) > 0)?.name;
+}
+
+/** Nothing but its place on the page speaks for it, and it reads like a customer, a town or a slogan. */
+function isStandIn({ signs }: WeighedName): boolean {
+  const isBackedUp = signs.inDomain || signs.inSender || signs.largeSeller || signs.inSignature || signs.largest;
+  return !isBackedUp && !!(signs.addressee || signs.person || signs.place || signs.slogan || signs.onlyTrade);
+}
 
 /** A branch's name and the "Retail Pty Ltd" of the small print are left off, when the web address shows the brand. */
 function brandOf({ name, signs }: WeighedName, names: WeighedName[]): string | undefined {
@@ -88,9 +114,15 @@ export function chooseMerchant(names: WeighedName[], abn: string | null, layout:
   }
   if (!winner) return null;
 
-  const name = brandOf(winner, names) ?? fullNameOf(winner, names) ?? bestSpelling(winner.name, winner.spot, layout);
+  const spelled = bestSpelling(winner.name, winner.spot, layout);
+  const name =
+    brandOf(winner, names) ??
+    shopOf(winner, names) ??
+    fullNameOf(winner, names) ??
+    wholeLogoOf(spelled, winner, names) ??
+    spelled;
   const lead = winner.score - (rivalOf(winner.name, names)?.score ?? 0);
   const isFaint = Number(winner.signs.faint) > 0.5 && name === winner.name && !winner.signs.repeated;
-  const isDoubtful = winner.score < SURE_SCORE || lead < CLEAR_LEAD || isFaint;
+  const isDoubtful = winner.score < SURE_SCORE || lead < CLEAR_LEAD || isFaint || isStandIn(winner);
   return { name: sellerNamed(name) ?? name, spot: winner.spot, isDoubtful };
 }

@@ -4,7 +4,7 @@ import { neighbour, type Spot } from "../text/lines";
 import { phrase, squashed } from "../text/words";
 import type { MailHeader } from "../types";
 import { withoutDomains, type Domain } from "./domains";
-import { SELLER_BY_DOMAIN } from "./large-sellers";
+import { SELLER_BY_DOMAIN, sellersMentionedIn } from "./large-sellers";
 import type { Layout } from "./layout";
 import { introducedNameIn, isNameEnding, LEGAL_FORM, nameIn, TRADE, tradingNameIn } from "./names";
 import { payeeIn } from "./sides";
@@ -12,7 +12,16 @@ import { payeeIn } from "./sides";
 export interface NameCandidate {
   name: string;
   /** How the document gives it. A `printed` name stands on its own, and a `wrapped` one on two lines. */
-  origin: "printed" | "wrapped" | "tradingAs" | "introduced" | "payee" | "domain" | "mailSender" | "mailSubject";
+  origin:
+    | "printed"
+    | "wrapped"
+    | "tradingAs"
+    | "introduced"
+    | "payee"
+    | "mentioned"
+    | "domain"
+    | "mailSender"
+    | "mailSubject";
   spot?: Spot;
 }
 
@@ -21,6 +30,7 @@ type NamedLayout = Layout & { names: Map<TextCell, string | null> };
 const MAIL_ROBOT = new RegExp(`${phrase(words.mailRobots)}| via .*|<.*|\\S*@.*|"`, "gi");
 const SURVEY_SITE = /survey|feedback|listens|^tell(?:us|the)|^talkto/;
 const BREAKS_OFF = /\b(?:and|of|the)$/i;
+const OPENS_MALAY_NAME = /^(?:perniagaan|syarikat|kedai|pasaraya|restoran) /i;
 const MAX_WORDS_IN_DOMAIN = 5;
 
 /** Two cells, one above the other, as one name: when the first breaks off, or both are one large heading. */
@@ -33,7 +43,10 @@ function joined({ names, bodyHeight, pricedLines }: NamedLayout, upper?: Spot, l
   const mismatch = Math.abs(upper.cell.height / lower.cell.height - 1);
   const isLarge = mismatch < 0.13 && lower.cell.height > 1.45 * bodyHeight;
   const isOneHeading = isLarge && lower.cell.confidence > 0.9 && !/[,\d]/.test(end) && !LEGAL_FORM.test(end);
-  const runsOn = isNameEnding(end) || BREAKS_OFF.test(start) || end.startsWith("(");
+  // "Perniagaan" or "Kedai" opens a Malay name, so the company's form under it ends the same name.
+  const isMalayName = OPENS_MALAY_NAME.test(start) && !OPENS_MALAY_NAME.test(end) && end.split(" ").length <= 3;
+  const runsOn =
+    (isMalayName && LEGAL_FORM.test(end)) || isNameEnding(end) || BREAKS_OFF.test(start) || end.startsWith("(");
   const isAlike = mismatch < 0.5 && lower.line.cells.length === upper.line.cells.length;
   const isLogoAndTrade =
     !start.includes(" ") && !TRADE.test(start) && isNameEnding(end) && lower.line.cells.length === 1;
@@ -91,7 +104,10 @@ export function findNameCandidates(layout: Layout, mail: MailHeader | null): Nam
   const firstMentions = domains.filter(
     ({ name }, index) => domains.findIndex((other) => other.name === name) === index && !SURVEY_SITE.test(name),
   );
+  const smallPrint = worded.filter(({ line, cell }) => !layout.itemLines.has(line) && !layout.sides.has(cell));
+  const mentioned = sellersMentionedIn(smallPrint.map(({ cell }) => cell.text));
   return [
+    ...mentioned.map((name) => ({ name, origin: "mentioned" as const })),
     ...worded.flatMap((spot) => printedName(named, spot) ?? []),
     ...(mail ? mailNames(mail) : []),
     ...firstMentions.map((domain) => ({

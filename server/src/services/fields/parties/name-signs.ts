@@ -5,14 +5,14 @@ import { neighbours, type Spot } from "../text/lines";
 import { containing, hasWord, squashed } from "../text/words";
 import type { MailHeader } from "../types";
 import type { Signs } from "../weighing";
-import { isAddress } from "./addresses";
+import { isAddress, upToSuburb } from "./addresses";
 import { withoutDomains } from "./domains";
 import { SELLER_BY_DOMAIN, sellerNamed } from "./large-sellers";
 import type { Layout } from "./layout";
 import type { NameCandidate } from "./name-candidates";
 import {
-  CONTACT,
   COPYRIGHT,
+  isContactDetail,
   isNameEnding,
   isTitle,
   LEGAL_FORM,
@@ -34,6 +34,7 @@ const TAGLINE = containing(words.taglines);
 const TILL_WORD = containing(words.tillWords);
 const BANK = containing(words.banks);
 const PERSON = /^\p{Lu}[\p{L}.]*(?: \p{Lu}[\p{L}'-]*){1,2}$/u;
+const TITLE_OR_INITIAL = /^(?:(?:mr|mrs|ms|miss|dr)\.?|[A-Z]\.?) \p{L}+\b/iu;
 /** Type smaller than this part of the width is on a sheet of paper, not a docket. */
 const LETTER_TYPE = 0.028;
 /** Enough of a name to know it again, when a branch or a misread letter follows. */
@@ -64,6 +65,7 @@ function wordingSigns(name: string): NameSigns {
     noWord: !isAcronym && (name.length < 4 || !hasWord(name)),
     acronym: isAcronym,
     place: placesIn(name).length > 0,
+    person: TITLE_OR_INITIAL.test(name) && !TRADE.test(name) && !LEGAL_FORM.test(name),
     digits: /\d/.test(name),
     streetNumber: /^\d{2,}[ _-]/.test(name),
     bank: BANK.test(name),
@@ -80,13 +82,12 @@ function placeSigns(layout: Layout, head: Spot[], spot: Spot, name: string): Nam
   const size = isTitle(text) ? 1 : height / layout.bodyHeight;
   const isInHead = spot.at < layout.headEndAt;
   const linesBefore = new Set(head.filter(({ at }) => at < spot.at).map(({ at }) => at)).size;
-  const isContact = (other: string) => REGISTRATION.test(other) || CONTACT.test(other) || PHONE.test(other);
+  const isContact = (other: string) => REGISTRATION.test(other) || isContactDetail(other) || PHONE.test(other);
   const hasContact = [text, ...below].some(isContact);
   const details = below.find((other) => !isNameEnding(other) && !LEGAL_FORM.test(other)) ?? "";
   const heading = head.find(({ cell }) => cell === above[0])?.cell;
-  const [left, ...rest] = spot.line.cells;
-  const isBesideHeading =
-    spot.column === 1 && rest.length === 1 && isSupplierHeading(left?.text) && !/^from$/i.test(left?.text ?? "");
+  const [left] = spot.line.cells;
+  const isBesideHeading = spot.column === 1 && isSupplierHeading(left?.text) && !/^from$/i.test(left?.text ?? "");
   const nextLine = layout.lines[spot.at + 1];
   const isAbovePrice = !!nextLine && layout.pricedLines.has(nextLine) && !/\p{L}{4}/u.test(nextLine.text);
   return {
@@ -104,6 +105,7 @@ function placeSigns(layout: Layout, head: Spot[], spot: Spot, name: string): Nam
     aboveAddress: isAddress(details) || REGISTRATION.test(details),
     headsAddress: isInHead && !heading && below.some(isAddress),
     withAbn: ABN_LABEL.test(text),
+    signsWithAbn: !isInHead && ABN_LABEL.test(text),
     aboveAbn: ABN_LABEL.test(below[0] ?? ""),
     aboveCompanyNumber: COMPANY_NUMBER.test(below[0] ?? ""),
     companyAboveAddress: MALAYSIAN_FORM.test(name) && spot.at <= layout.addressAt,
@@ -140,7 +142,14 @@ export function nameSignsIn(layout: Layout, candidates: NameCandidate[], mail: M
   );
   const isDomainInHead = candidates.some(({ name, spot }) => spot && head.includes(spot) && hasDomain(name));
 
-  const stems = candidates.map(({ name, origin, spot }) => ({ origin, spot, stem: stemOf(name) }));
+  const hasAbn = ({ spot }: NameCandidate) => !!spot && ABN_LABEL.test(spot.cell.text);
+  const signers = candidates
+    .filter((one) => standsAlone(one) && hasAbn(one) && !isCustomers(one))
+    .map(({ name }) => stemOf(name));
+  const suburbs = layout.spots.flatMap(({ cell }) => upToSuburb(cell.text) ?? []).map(squashed);
+  const stems = candidates
+    .filter(({ origin }) => origin !== "mentioned")
+    .map(({ name, origin, spot }) => ({ origin, spot, stem: stemOf(name) }));
 
   /** The true name tends to come again: with "Pty Ltd" or an ABN after it, in a web address, or as the mail's sender. */
   function echoSigns({ name, origin, spot }: NameCandidate): NameSigns {
@@ -151,6 +160,7 @@ export function nameSignsIn(layout: Layout, candidates: NameCandidate[], mail: M
     return {
       repeated: isLongEnough && echoes.length > 0,
       inSignature: isLongEnough && echoes.some(({ isSignature }) => isSignature),
+      suburb: isLongEnough && suburbs.some((suburb) => suburb.endsWith(stem)),
       inDomain: origin !== "domain" && hasDomain(name),
       domainIsAnothers: isDomainInHead && !hasDomain(name) && !MALAYSIAN_FORM.test(name),
       givenAnotherWay: stems.some((other) => other.origin !== origin && other.spot !== spot && other.stem === stem),
@@ -162,12 +172,18 @@ export function nameSignsIn(layout: Layout, candidates: NameCandidate[], mail: M
 
   return (candidate: NameCandidate): NameSigns => {
     const { name, origin, spot } = candidate;
-    return {
+    if (origin === "mentioned") return { mentioned: true };
+    const signs: NameSigns = {
       [origin]: true,
       customer: isCustomers(candidate) || customerNames.has(name),
       ...wordingSigns(name),
       ...(spot && standsAlone(candidate) ? placeSigns(layout, head, spot, name) : {}),
       ...echoSigns(candidate),
     };
+    // A letter opens with its addressee, who stands once and has no contact details. Its sender signs with an ABN.
+    const isOnlyAddressed = signs.headsAddress && !signs.aboveContact && !signs.size && !signs.repeated;
+    const mayBeCustomer = signs.legalForm || isPerson(name);
+    const isSignedByOther = signers.length > 0 && !signers.includes(stemOf(name));
+    return { ...signs, abnIsAnothers: isOnlyAddressed && mayBeCustomer && isSignedByOther };
   };
 }

@@ -3,7 +3,7 @@ import { findAmounts } from "../text/amounts";
 import { datesIn } from "../text/dates";
 import { containing, containingGlued, madeOf, phrase, squashed, startingWith } from "../text/words";
 import { isAddress } from "./addresses";
-import { SUPPLIER_HEADING } from "./sides";
+import { isHeading, SUPPLIER_HEADING } from "./sides";
 
 // OCR rarely gets both words of "Sdn Bhd" wrong, and often runs them on to the name.
 const SDN_BHD =
@@ -14,7 +14,11 @@ export const TRADE = containingGlued(words.trades);
 // OCR may drop the sign and leave the year.
 export const COPYRIGHT = /^(?:©|\(c\)|copyright|20\d\d (?=\p{L}))[ ©@\d-]*/iu;
 export const OPERATOR = startingWith(words.operators);
-export const CONTACT = startingWith(words.contact);
+const CONTACT_WORD = startingWith(words.contact);
+/** "Phone Hub" is a shop, since no number follows. */
+const NAMED_AFTER_CONTACT =
+  /^(?:Phone|PHONE|Telephone|Website) (?!No\b|NO\b|Num|NUM|Ord|ORD|Enq|ENQ)\p{Lu}[\p{L} &]+$/u;
+export const isContactDetail = (text: string) => CONTACT_WORD.test(text) && !NAMED_AFTER_CONTACT.test(text);
 
 const UP_TO_LEGAL_FORM = new RegExp(`^.{2,}?${LEGAL_FORM.source}(?: ${LEGAL_FORM.source})?`, "i");
 const TRADING_AS = new RegExp(`${phrase(words.tradingAs)}:? ?(.{3,})`, "i");
@@ -23,6 +27,11 @@ const PAID_TO = /\b(?:paid|sent|payment of)\b[^.]{0,8}\d[\d,.]*(?: [A-Z]{3})? to
 // Without an ABN after it, "Sold by" may name the person at the till.
 const ISSUED_BY = /^(?:issued|sold|supplied) by (.{3,60}?)[ ,(]+ABN/i;
 const DECLARED = new RegExp(`^(.{3,60}?),? (?:\\(?ABN[\\d :]+\\)? )?${phrase(words.declares)}`);
+// OCR often spoils the wide first letter.
+const WELCOMED = /^\W*\w{0,2}[el1]{2}come ?to ([^.!,#(]{3,})/i;
+const SIGNED_OFF = /^The ((?:\p{Lu}[\p{L}'&-]* ){1,4})[Tt]eam\W*$/u;
+const INTRODUCTIONS = [INTRODUCED, WELCOMED, SIGNED_OFF, PAID_TO, ISSUED_BY, DECLARED];
+const REFERENCE_CODE = /^[A-Z]{1,4}-?\d{4}[\dA-Z-]*$/;
 const REGISTRATION = /[ ,|·•(-]*(?:\bA\.?[BC]\.?N\b|\bco\.? ?(?:reg|no)\b|\(?[A-Z]{0,3}\d{5,}).*/i;
 const OUTLET_NUMBER = /(?:(?:restaurant|store) ?(?:# ?[A-Z]?\d{3,}|\d{4,})|\(\d{2,4}\))$/i;
 const TITLE_AFTER_NAME = /[ |:-]+(?:tax )?(?:invoice|receipt|logo|check)$/i;
@@ -31,8 +40,6 @@ const TITLE = new RegExp(`^[^|:-]*${phrase(words.titles)}\\W*$|^${phrase(words.t
 const SENTENCE = startingWith(words.sentenceOpeners);
 const SENTENCE_WORD = containing(words.sentenceWords);
 const MAX_NAME_WORDS = 9;
-
-const isHeading = madeOf(words.headings);
 
 /** Nothing but words for a kind of business, like the "Trading Sdn Bhd" that ends a wrapped name. */
 export const isNameEnding = madeOf(`${words.trades}, ${words.legalForms}, ${words.malaysianForms}, m, malaysia, and`);
@@ -45,9 +52,14 @@ const LEGAL_ENDING = new RegExp(`(?<=..)${LEGAL_FORM.source}.*`, "i");
 /** The letters that tell one business from another. */
 export const stemOf = (name: string) => squashed(name.replace(/^the /i, "").replace(LEGAL_ENDING, ""));
 
+const CORPORATE_ENDING = new RegExp(`(?:[ ,(]+(?:${phrase(words.corporateWords)}|${LEGAL_FORM.source})[.)]*)+$`, "i");
+
+/** The brand in a company's name: "Kemp" in "Kemp Retail (Australia) Pty Ltd". */
+export const withoutCorporateEnding = (name: string) => name.replace(CORPORATE_ENDING, "");
+
 /** The business name that a cell would give, or null when it is plainly something else. */
 export function nameIn(text: string): string | null {
-  if (text.length < 2 || text.endsWith(":")) return null;
+  if (text.length < 2 || text.endsWith(":") || REFERENCE_CODE.test(text)) return null;
   const spelled = text
     .split(" - ")
     .filter((part, _, parts) => parts.length === 1 || !isHeading(part))
@@ -74,8 +86,8 @@ export function nameIn(text: string): string | null {
     (SENTENCE.test(name) && !/^\p{L}+-\p{L}/u.test(name)) || (SENTENCE_WORD.test(name) && name.split(" ").length > 3);
   if (isSentence && !LEGAL_FORM.test(name) && !(TRADE.test(name) && name.split(" ").length <= 4)) return null;
   const isOtherDetail =
-    CONTACT.test(name) ||
-    /:|@\S+\.|\.(?:com|net|org)\b(?! sdn| pty)|eftpos|^\w*\d[a-z]+\d\w*$/i.test(name) ||
+    isContactDetail(name) ||
+    /:|@\S+\.|\.(?:com|net|org|gov|edu)\b(?! sdn| pty)|eftpos|^\w*\d[a-z]+\d\w*$/i.test(name) ||
     datesIn(name).length > 0 ||
     findAmounts(name, true).length > 0;
   return isOtherDetail || (isAddress(name) && !LEGAL_FORM.test(name)) ? null : name;
@@ -85,8 +97,7 @@ export const tradingNameIn = (text: string) => nameIn(TRADING_AS.exec(text)?.[1]
 
 /** The name in a phrase such as "Thank you for shopping at …". */
 export function introducedNameIn(text: string): string | null {
-  const name = nameIn(
-    (INTRODUCED.exec(text) ?? PAID_TO.exec(text) ?? ISSUED_BY.exec(text) ?? DECLARED.exec(text))?.[1] ?? "",
-  );
+  const [, introduced = ""] = INTRODUCTIONS.map((pattern) => pattern.exec(text)).find(Boolean) ?? [];
+  const name = nameIn(introduced.trim());
   return name && /^[\p{Lu}\d]/u.test(name) && !/^(?:us|our)\b/i.test(name) ? name : null;
 }

@@ -2,17 +2,20 @@ import words from "../../../../data/reading/parties.json";
 import type { TextCell } from "../../reading/types";
 import { datesIn } from "../text/dates";
 import { neighbours, type Line, type Spot } from "../text/lines";
-import { phrase, squashed } from "../text/words";
+import { madeOf, phrase, squashed } from "../text/words";
 import { isAddress } from "./addresses";
 
 const heading = (list: string) => new RegExp(`^${phrase(list)} ?(?::|$)`, "i");
 export const CUSTOMER_HEADING = heading(words.customer);
 export const SUPPLIER_HEADING = heading(words.supplier);
 
+/** Nothing but the words of headings and labels. */
+export const isHeading = madeOf(words.headings);
+
 export const ADDRESS_BLOCK_LINES = 5;
 /** A longer block goes on only while it holds more of an address. */
 const LONGEST_BLOCK_LINES = 9;
-const GREETING = /^(?:dear|hi|hello) (?:(?:mr|mrs|ms|miss|dr)\.? )?(\p{L}{2,})/iu;
+const GREETING = /^(?:dear|hi|hello),? (?:(?:mr|mrs|ms|miss|dr)\.? )?(\p{L}{2,})/iu;
 const ACCOUNT_NAME = /^(?:account|acct?|a\/c) name:?(.*)/i;
 const HONORIFIC = /^(?:mr|mrs|ms|miss|mx)\.? \p{L}+(?: [\p{L}'-]+)+$/iu;
 const ADDRESS_ENDING = /@|^australia$|^(?:ph|phone|mob|mobile)?\W*\d[\d ]{7,}$/i;
@@ -46,7 +49,18 @@ function headedParty(lines: Line[], spot: Spot): Party | undefined {
   return partyNamedBy(cell.text) ?? (isBesideLabel ? partyNamedBy(left?.text) : undefined);
 }
 
+/** In a list of labels and values, "Customer" has its name to the right, and another label or a charge under it. */
+function valueBeside(lines: Line[], { line, at, cell, column }: Spot): Spot | undefined {
+  const [value, next] = [line.cells[column + 1], lines[at + 1]?.cells];
+  const isListed = line.cells.length === 2 && next?.length === 2 && /\d/.test(next[1]!.text);
+  const isName = !!value && !/[\d:]/.test(value.text) && !isHeading(value.text) && !partyNamedBy(value.text);
+  const isOverLabel = isListed && (isHeading(next[0]!.text) || /^\W*[\d,]+\.\d\d$/.test(next[1]!.text));
+  return isName && isOverLabel && !/: ?\S/.test(cell.text) ? { line, at, cell: value, column: column + 1 } : undefined;
+}
+
 function blockFrom(lines: Line[], start: Spot): Spot[] {
+  const value = valueBeside(lines, start);
+  if (value) return [start, value];
   const below = neighbours(lines, start, 1, LONGEST_BLOCK_LINES);
   const end = below.findIndex(({ cell: { text }, line, column }, index) => {
     const isNextField = text.endsWith(":") || datesIn(text).length > 0 || !!line.cells[column - 1]?.text.endsWith(":");

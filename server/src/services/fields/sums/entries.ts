@@ -139,7 +139,9 @@ function entriesOf(lines: Line[], line: Line, at: number): MoneyEntry[] {
     const label = first.labelCells.some(hasWord)
       ? labelOf(first, line.isExact)
       : readLabel(labelCells.join(" "), line.isExact);
-    return toEntry(label, { labelCells, amounts: last.amounts });
+    // A former price and its discount, beside the price that was charged.
+    const isMarkedDown = label.role === "aside" && /\d ?%/.test(labelCells.join(" "));
+    return toEntry(isMarkedDown ? { ...label, role: "item" } : label, { labelCells, amounts: last.amounts });
   }
   const entries = groups.flatMap((group, index) => sentenceEntry(group, groups[index + 1], line.isExact));
   const isSentence = line.cells.length === 1 && entries.some(({ isInProse }) => isInProse);

@@ -69,11 +69,15 @@ export function withSettledRoles(lines: Line[], entries: MoneyEntry[]): MoneyEnt
     ),
   );
 
+  const itemsCents = sumCents(withRole(entries, "item", "discount").map(({ cents }) => cents));
   const hasPurchase = withRole(entries, "item").some(({ cents }) => cents > 0);
 
   function settle(entry: MoneyEntry): Role {
     const { role, concepts, cents, at } = entry;
     if (taxTableAts.has(at) && entry.columns.length > 1) return "tax";
+    // A remark on tax does not make the largest sum a tax: "Total due (not registered for GST)".
+    const isRemark = role === "tax" && !entry.isPlain && !entry.isInProse && concepts.has("total");
+    if (isRemark && cents >= largest && cents >= itemsCents) return "total";
     // "Total incl. GST" names the total on one receipt and the tax on another.
     if ((role === "total" || role === "newCharges") && concepts.has("tax") && !namedWithoutTax.has(cents)) {
       const namesSum =
@@ -91,7 +95,7 @@ export function withSettledRoles(lines: Line[], entries: MoneyEntry[]): MoneyEnt
     const isTakenOff = (cents < 0 && hasPurchase) || concepts.has("less");
     const isPrepaid = concepts.has("prepaid") || (concepts.has("card") && concepts.has("applied"));
     if (isPrepaid && isTakenOff && role !== "aside") return isOffer ? "discount" : "prepaid";
-    if (role === "aside" && isTakenOff && at < firstSumAt && SAVING.test(entry.line.text)) return "discount";
+    if (role === "aside" && isTakenOff && at < lastTotalAt && SAVING.test(entry.line.text)) return "discount";
     // Among the items, a gift card or a cash book is being bought.
     const isOnShelf = role === "prepaid" || (role === "payment" && !entry.isPlain && firstSumAt < Infinity);
     const isSpent = concepts.has("paid") || concepts.has("tendered") || concepts.has("redeemed");

@@ -96,7 +96,7 @@ export function isAfterOtherMoney(
   );
 }
 
-/** The true total may be misread: a fee, rounding or larger total below this one is unexplained, or a gift card above. */
+/** The true total may be misread: a fee, rounding or larger total below this one is unexplained, or a gift card or cash out above. */
 export function hasLooseEnd(
   entries: MoneyEntry[],
   { cents, entries: printed }: Candidate,
@@ -107,6 +107,7 @@ export function hasLooseEnd(
   const counted = new Set(charges.map(({ entry }) => entry));
   const isLoose = (entry: MoneyEntry) => {
     if (entry.role === "prepaid") return printed.every(({ at }) => at > entry.at);
+    if (entry.role === "cashOut") return !counted.size && printed.every(({ at }) => at > entry.at);
     if (entry.at <= lastAt || counted.has(entry)) return false;
     if (entry.role === "rounding") return cents % 5 !== 0;
     if (entry.role === "item")

@@ -122,10 +122,14 @@ export function findTotal(entries: MoneyEntry[], items: ItemSums): Total | null 
   const [winner, rival] = all;
   if (!winner || (winner.weight <= LABEL_WEIGHTS.unnamed && rival && !winner.witnesses)) return null;
   const isContested = !!rival && winner.score - rival.score < CLEAR_LEAD;
-  const isSure = winner.entries.some(({ line }) => line.isExact) ? isSureInText : isSureInScan;
+  const isExact = winner.entries.some(({ line }) => line.isExact);
+  const isSure = isExact ? isSureInText : isSureInScan;
+  // The best label may stand beside a misread digit, when the sums bear out another total and not this one.
+  const isOutwitnessed =
+    !isExact && !winner.witnesses && all.some((other) => other.weight >= LABEL_WEIGHTS.due && other.witnesses > 0);
   return {
     ...winner,
-    isDoubtful: isContested || !isSure(entries, winner),
+    isDoubtful: isContested || isOutwitnessed || !isSure(entries, winner),
     runnerUp: all.slice(1).find(({ weight }) => weight > LABEL_WEIGHTS.unnamed),
     verdicts: all.map(({ cents, signs, score }) => ({ value: cents, signs, score })),
   };

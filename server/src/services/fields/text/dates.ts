@@ -32,8 +32,8 @@ const MONTHS = new Map([
 ]);
 const NAME = `(?<name>${anyOf([...MONTHS.keys()])})`;
 const TIME = String.raw`\d\d?[:.]\d`;
-// A time may follow with a comma or a colon between, or with nothing where OCR ran it on: "02/11/2610:38".
-const END = String.raw`(?:(?![\d:]|[.,/]\d)|(?=,?${TIME}|: )|(?<=20\d\d)(?=:))`;
+// A time may follow with a comma, colon or slash between, or with nothing where OCR ran it on: "02/11/2610:38".
+const END = String.raw`(?:(?![\d:]|[.,/]\d)|(?=,?${TIME}|/\d\d?:\d\d|: )|(?<=20\d\d)(?=:))`;
 const YEAR = String.raw`(?<year>20\d\d|\d\d)${END}`;
 const FULL_YEAR = String.raw`(?<year>20\d\d)${END}`;
 const DAY = String.raw`(?<day>\d\d?)(?:st|nd|rd|th)?`;
@@ -43,12 +43,12 @@ const toPattern = (format: string) => new RegExp(format, "gi");
 const FORMATS = Object.values({
   "2026-04-03": String.raw`(?<!\d)(?<year>20\d\d)[-/.年] ?(?<month>\d\d?)[-/.月] ?(?<day>\d\d?)${END}`,
   "3/4/26": String.raw`(?<![\d$]|\d[/.])${FIRST} ?(?<mark>[-/.]) ?${SECOND} ?(?:\k<mark>|[-/.](?=20\d\d)) ?${YEAR}`,
-  "40551907/03.04.2026": String.raw`(?<=\d{3}/)${FIRST}(?<mark>[-.])${SECOND}\k<mark>${YEAR}`,
+  "40551907/03.04.2026": String.raw`(?<=\d{3}/|:\d\d/)${FIRST}(?<mark>[-.])${SECOND}\k<mark>${YEAR}`,
   "12:113/4/26": String.raw`(?<=\d:\d\d)${FIRST}(?<mark>/)${SECOND}/${YEAR}`,
   "03 04 2026": String.raw`(?<![\d$.,/:-]|\d )(?<first>\d\d)[ /-](?<second>\d\d)[ /-]${FULL_YEAR}(?! \d{3})`,
   "03-04 26 7:20": String.raw`(?<![\d$.,/:-])(?<first>\d\d)[/-](?<second>\d\d)[ .,](?<year>\d\d)(?= +\d\d?:\d\d)`,
-  "3rd of April 2026": String.raw`(?<![\d$]|\d[:.])${DAY}(?: of | de |[-/., ]{0,2})${NAME}(?: de |[-/.,' ]{0,3})${YEAR}`,
-  "Apr 3, 2026": String.raw`(?<![a-z])${NAME}[-/.' ]{0,2}${DAY}(?:[-/,. ]{1,2}| \d\d:\d\d:\d\d |(?=20\d\d))${FULL_YEAR}`,
+  "3rd of April 2026": String.raw`(?<![\d$]|\d[:.])${DAY}(?: day of | of | de |[-/., ]{0,2})${NAME}(?: de |[-/.,' ]{0,3})${YEAR}`,
+  "Apr 3, 2026": String.raw`(?<![a-z])${NAME}[-/.' ]{0,2}${DAY}(?:[-/,. ]{1,2}| \d\d:\d\d:\d\d (?:[a-z]{3,4} )?|(?=20\d\d))${FULL_YEAR}`,
   "Apr 3, 26": String.raw`(?<![a-z]|\d[ -])${NAME}[-/. ]{0,2}${DAY}(?:, ?'?| ?['’]|[/ ]|(?<=-\d\d)-)(?<year>\d\d)${END}(?! ?[ap]m| [a-z]{4})`,
   "Apr0326 1:47": String.raw`(?<![a-z\d]|\d[ -])${NAME}(?<day>\d\d)(?<year>\d\d)(?= ?\d\d?:\d\d)`,
   "2026-Apr-03": String.raw`(?<!\d)(?<year>20\d\d)[-/ ]${NAME}[-/ ](?<day>\d\d?)${END}`,

@@ -34,6 +34,9 @@ const SPACED_POINT = /(?<=\d)(?: ?\. | \.|, )(?=\d\d(?![\d:/.]| [a-z]{3}))/gi;
 const MONTH_AND_DAY =
   /\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:t|\w*(?:ary|ch|il|e|y|ust|ber))?\.? ?\d\d?$/i;
 
+/** "45.-" */
+const DASH_FOR_CENTS = /(?<=(?<![\d.,/])\d{1,4})[.,]--?$/;
+
 const tidied = (text: string) =>
   text
     .slice(0, MAX_CELL_LENGTH)
@@ -42,6 +45,7 @@ const tidied = (text: string) =>
     .replace(/[−–—]/g, "-")
     .replace(/[._=*-]{3,}(?!\d{4}\b)|\s/g, " ")
     .replace(/ +/g, " ")
+    .replace(DASH_FOR_CENTS, ".00")
     .replace(PRICE_WITH_TAX_MARK, "$1")
     .replace(SPACED_CAPITALS, (word) => word.replaceAll(" ", ""))
     .trim();
