@@ -89,3 +89,14 @@ test("an original that the server has lost gives its name and no pack", async ()
   await expect.poll(() => button(page, PACK).isEnabled()).toBe(true);
   expect(downloads).toEqual([]);
 });
+
+test("Stop gives no pack", async () => {
+  const { page, downloads } = await subscriber(claim);
+  const fetching = new Promise((resolve) => page.route(/\/file\?/, resolve));
+  await tap(page, PACK);
+  const held = await fetching;
+  await tap(page, "Stop");
+  await held.continue();
+  await expect.poll(() => button(page, PACK).isEnabled()).toBe(true);
+  expect(downloads).toEqual([]);
+});

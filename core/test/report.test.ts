@@ -179,7 +179,7 @@ test("records are listed with the methods used, and with a logbook kept in an ea
   expect(rowsOf(report, "Laundry")).toMatchObject([{ Loads: 3, Washed: "With private clothes" }]);
   expect(rowsOf(report, "Methods").filter(({ Used }) => Used === "Yes")).toMatchObject([
     { Method: "Cents per kilometre", "Comes to": year.vehicles[0].kmCents },
-    { Method: "Fixed rate", "Comes to": year.home.fixedCents, Check: expect.stringContaining("Provisional") },
+    { Method: "Fixed rate", "Comes to": year.home.fixedCents, Check: expect.stringContaining("provisional") },
   ]);
   expect(rowsOf(report, "Changed or set aside")).toMatchObject([{ Bought: "Internet", Counted: 0, "Receipt no.": 1 }]);
 });

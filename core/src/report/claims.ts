@@ -8,7 +8,7 @@ import type { AnyRecord } from "../schemas/record";
 import { RETURN_LABELS } from "../year/labels";
 import type { CategoryTotal, Claim, Year } from "../year/types";
 import { doubtsAbout } from "./doubts";
-import { numberField, type Numbering, receiptNumbers } from "./originals";
+import { evidenceFor, numberField, type Numbering, receiptNumbers } from "./originals";
 import { DETAIL, type Field, field, sentences, SUMMED, tableOf, WARNING } from "./tables";
 
 export const AMOUNT = "Amount";
@@ -35,9 +35,9 @@ function itemsOf(claim: Claim): string {
 }
 
 function changesTo({ notes }: Claim, numbering: Numbering): string {
-  const explained = notes.map(({ text, documentIds }) => {
-    const numbers = receiptNumbers(numbering, documentIds);
-    return numbers ? `${text} (${numbers})` : text;
+  const explained = notes.map((note) => {
+    const numbers = receiptNumbers(numbering, evidenceFor(note));
+    return numbers ? `${note.text} (${numbers})` : note.text;
   });
   return sentences(explained);
 }

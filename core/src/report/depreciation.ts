@@ -2,7 +2,7 @@ import { type Asset, type DeclineYear, declineIn } from "../claims/depreciation"
 import { formatDate } from "../dates";
 import { fyOf } from "../financial-year";
 import { formatMoney, percentOf } from "../money";
-import type { Claim } from "../year/types";
+import type { Claim, Note } from "../year/types";
 import { claimedLines, firstDeductionOf, labelOf } from "./claims";
 import { numberField, type Numbering } from "./originals";
 import { DETAIL, field, sentences, SUMMED, tableOf, WARNING } from "./tables";
@@ -13,7 +13,7 @@ interface Held {
   decline: DeclineYear;
 }
 
-const hasNote = ({ notes }: Claim, code: string) => notes.some((note) => note.code === code);
+const hasNote = ({ notes }: Claim, code: Note["code"]) => notes.some((note) => note.code === code);
 
 const isSold = ({ asset, decline }: Held) => Boolean(asset.sold && fyOf(asset.sold.date) <= decline.fy);
 
@@ -51,7 +51,7 @@ export function depreciationTable(accepted: Claim[], fy: number, numbering: Numb
     field.date("First used", ({ asset }) => asset.firstUsed),
     field.money("Cost", ({ asset }) => asset.costCents),
     field.number("Life in years", ({ asset }) => asset.lifeYears, { width: 8 }),
-    field.text("Method", ({ asset }) => (asset.method === "prime" ? "Prime cost" : "Diminishing value"), { width: 14 }),
+    field.text("Method", ({ asset }) => (asset.method === "prime" ? "Prime cost" : "Diminishing value"), { width: 19 }),
     field.money("Opening value", ({ decline }) => decline.openingCents),
     field.number("Days held", ({ decline }) => decline.daysHeld, { width: 7 }),
     field.money("Decline", ({ decline }) => decline.declineCents, SUMMED),

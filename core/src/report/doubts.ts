@@ -14,7 +14,7 @@ const DOUBTS: Partial<Record<FieldName, string>> = {
   abn: "The ABN is doubtful.",
 };
 
-export const PROVISIONAL = "Provisional: the rate is not confirmed for this year.";
+export const PROVISIONAL = "The rate is provisional for this year.";
 
 function documentDoubts({ doubtfulFields, docDate, statementFy, foreign, readKind }: Document) {
   return [

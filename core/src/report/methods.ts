@@ -53,6 +53,4 @@ export const methodsTable = ({ vehicles, home }: Year) =>
 
 /** Null in a year that has none. */
 export const standardDeductionText = ({ standard: { cents, coveredCents } }: Year) =>
-  cents === null
-    ? null
-    : `Up to ${formatMoney(cents)}, in place of work expenses of ${formatMoney(coveredCents)}. It is in no total here.`;
+  cents === null ? null : `Up to ${formatMoney(cents)}, in place of work expenses of ${formatMoney(coveredCents)}.`;

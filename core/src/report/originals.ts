@@ -3,7 +3,7 @@ import { FILE_EXTENSIONS } from "../files";
 import { effectiveDate } from "../financial-year";
 import type { Document } from "../schemas/document";
 import type { Original } from "../schemas/report";
-import type { Claim } from "../year/types";
+import type { Claim, Note } from "../year/types";
 import { field, tableOf } from "./tables";
 
 /** Short enough that a name in any script fits a file system's 255 bytes. */
@@ -12,11 +12,14 @@ const MAX_MERCHANT_LETTERS = 40;
 /** Each document with its number from 1, by its id and in that order. */
 export type Numbering = ReadonlyMap<string, { number: number; document: Document }>;
 
+/** Identical items have rows of their own, and naming each beside every other would grow as their square. */
+export const evidenceFor = ({ code, documentIds = [] }: Note) => (code === "identical" ? [] : documentIds);
+
 /** Claims come first, in the order of their rows. Then come the refunds and copies that their notes name. */
 export function numberDocuments(claims: Claim[], documents: readonly Document[]): Numbering {
   const byId = new Map(documents.map((document) => [document.id, document]));
   const own = claims.flatMap(({ document }) => document?.id ?? []);
-  const named = claims.flatMap(({ notes }) => notes.flatMap(({ documentIds = [] }) => documentIds));
+  const named = claims.flatMap(({ notes }) => notes.flatMap(evidenceFor));
   const found = [...new Set([...own, ...named])].flatMap((id) => byId.get(id) ?? []);
   return new Map(found.map((document, index) => [document.id, { number: index + 1, document }]));
 }
@@ -25,7 +28,7 @@ export const numberField = <Item>(numbering: Numbering, claimOf: (item: Item) =>
   field.number<Item>("Receipt no.", (item) => numbering.get(claimOf(item).document?.id ?? "")?.number, { width: 9 });
 
 /** "Receipt 3, 7", or nothing where none has a number. */
-export function receiptNumbers(numbering: Numbering, documentIds: string[] = []): string {
+export function receiptNumbers(numbering: Numbering, documentIds: string[]): string {
   const numbers = documentIds.flatMap((id) => numbering.get(id)?.number ?? []).sort((a, b) => a - b);
   return numbers.length ? `Receipt ${numbers.join(", ")}` : "";
 }

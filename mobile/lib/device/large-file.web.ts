@@ -1,23 +1,34 @@
-// A blob that is read back from IndexedDB is on disk, and a blob made of such blobs only points at them.
-import { get, set } from "idb-keyval";
 import { Refusal } from "../sync/refusal";
 import type { LargeFile } from "./large-file";
 import { shareFile } from "./share-out";
-import { clearParts, partsTable } from "./temporary-files.web";
+import { emptyOutgoingFolder } from "./temporary-files.web";
 
-export async function openLargeFile(name: string, mimeType: string): Promise<LargeFile> {
-  await clearParts();
+/** A page served without HTTPS has no file system, so there the browser holds the pieces. */
+function heldAsBlobs(name: string, mimeType: string): LargeFile {
   const parts: Blob[] = [];
   return {
-    async append(chunks) {
-      const key = String(parts.length);
-      await set(key, new Blob(chunks as BlobPart[]), partsTable.store).catch((error) =>
-        Promise.reject(new Refusal("disk_full", error)),
-      );
-      parts.push((await get<Blob>(key, partsTable.store)) ?? (await Promise.reject(new Refusal("file_missing"))));
-    },
-    // The parts stay until the next pack or start, since a page is not told when a download ends.
+    append: async (chunks) => void parts.push(new Blob(chunks as BlobPart[])),
     share: () => shareFile({ name, mimeType, uri: URL.createObjectURL(new Blob(parts, { type: mimeType })) }),
-    discard: clearParts,
+    discard: async () => void parts.splice(0),
+  };
+}
+
+const noRoom = (error: unknown) => Promise.reject(new Refusal("disk_full", error));
+
+export async function openLargeFile(name: string, mimeType: string): Promise<LargeFile> {
+  if (!isSecureContext) return heldAsBlobs(name, mimeType);
+  const folder = await emptyOutgoingFolder();
+  const handle = await folder.getFileHandle(name, { create: true });
+  const stream = await handle.createWritable();
+  return {
+    async append(chunks) {
+      for (const chunk of chunks) await stream.write(chunk as BufferSource).catch(noRoom);
+    },
+    // The file stays until the next one or the next start, since a page is not told when a download ends.
+    async share() {
+      await stream.close().catch(noRoom);
+      await shareFile({ name, mimeType, uri: URL.createObjectURL(await handle.getFile()) });
+    },
+    discard: () => stream.abort(),
   };
 }

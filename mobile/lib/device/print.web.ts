@@ -27,16 +27,21 @@ const usableWidth = (pdf: jsPDF) => pdf.internal.pageSize.width - 2 * MARGIN;
 function bodyOf({ columns, rows }: PaperTable): CellInput[][] {
   const lineBelow = ({ text, isWarning }: PaperTable["rows"][number]["below"][number]): CellInput => ({
     content: text,
-    colSpan: columns.length,
+    colSpan: columns.length - 1,
     styles: {
       textColor: isWarning ? AMBER : GREY,
       fontStyle: isWarning ? "bold" : "normal",
       fontSize: 7.5,
-      cellPadding: { top: 0, right: 4, bottom: 3, left: 16 },
+      cellPadding: { top: 0, right: 4, bottom: 3, left: 4 },
       lineWidth: 0,
     },
   });
-  return rows.flatMap(({ cells, below }) => [cells, ...below.map((line) => [lineBelow(line)])]);
+  const indent: CellInput = { content: "", styles: { cellPadding: 0, lineWidth: 0 } };
+  return rows.flatMap(({ cells: [first = "", ...others], below }) => [
+    // A cell that spans both rows keeps a warning on the page of its figure.
+    [{ content: first, rowSpan: below[0]?.isWarning ? 2 : 1 }, ...others],
+    ...below.map((line, index) => (index === 0 && line.isWarning ? [lineBelow(line)] : [indent, lineBelow(line)])),
+  ]);
 }
 
 /** Returns how far down its last page the table ends. */
