@@ -45,6 +45,7 @@ export * from "./schemas/reference";
 export * from "./schemas/report";
 export * from "./schemas/review";
 export * from "./schemas/seen";
+export { isHandedBack } from "./year/exchanges";
 export * from "./year/identical";
 export * from "./year/labels";
 export * from "./year/links";

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { editDeduction, editDocument, priceDocument, upgradeDeduction, waitingGroups } from "../src";
+import { editDeduction, editDocument, hasItsShare, priceDocument, upgradeDeduction, waitingGroups } from "../src";
 import { bought, labelsOf, lasting, receipt, yearOf } from "./receipts";
 
 const ACCEPTED = { userDecision: "accepted" };
@@ -216,6 +216,23 @@ test("a foreign amount that we could not place is not cleared with the others", 
   expect(groups.map(({ kind }) => kind)).toEqual(["unknown", "careful"]);
 });
 
+test("a guessed share is not ready to be accepted with others, until the user gives one", () => {
+  const guess = { userDecision: "pending", question: "work-use", workUsePct: 50 };
+  const bill = bought("Phone plan", 6000, {}, { deduction: guess });
+  const answered = editDeduction(bill, bill.deductions[0].id, { workUsePct: 30 });
+  const waiting = (one) => waitingGroups({ documents: [one], records: [] }, yearOf([one]))[0].members[0];
+  expect([bill, answered].map(waiting).map(hasItsShare)).toEqual([false, true]);
+});
+
+test("a typed share answers for a ute, but a car needs its logbook", () => {
+  const asked = { category: "D1", confidence: "low", question: "vehicle", workUsePct: 0 };
+  const confidenceAfterShare = (years) => {
+    const invoice = bought("Vehicle", 5_200_000, { ...lasting(years), role: "vehicle" }, { deduction: asked });
+    return yearOf([editDeduction(invoice, invoice.deductions[0].id, { workUsePct: 80 })]).claims[0].confidence;
+  };
+  expect([7.5, 8].map(confidenceAfterShare)).toEqual(["medium", "low"]);
+});
+
 test("business costs reach no label, and a claim of nothing is not counted", () => {
   const hosting = bought("Hosting", 13_200, {}, { deduction: { forBusiness: true } });
   const nothing = bought("Parking", 900, {}, { deduction: { workUsePct: 0 } });
@@ -235,5 +252,6 @@ test("a figure from an earlier release stands, and says so, until the user takes
     totalCents: 192_000,
     issues: [{ code: "rule-change", message: expect.stringMatching(/\$1,920\.00.*\$1,436\.06/) }],
   });
+  expect(labelsOf([editDocument(upgraded, { totalCents: 240_000 })])).toEqual({ D5: 192_000 });
   expect(labelsOf([editDeduction(upgraded, stored.id, { earlierFigure: null })])).toEqual({ D5: 143_606 });
 });

@@ -1,5 +1,6 @@
 // What each of a user's changes does to a document. The phone applies these at once, and the server when they arrive.
 import { v5 as derivedId } from "uuid";
+import { isSame } from "../merge/conflicts";
 import type { Basis, Deduction, DeductionEdit, DeductionInput } from "../schemas/deduction";
 import type { Document, DocumentEdit, FieldName, LineItem } from "../schemas/document";
 import { completeDeduction } from "./blank";
@@ -71,7 +72,7 @@ export function editDocument(document: Document, edit: DocumentEdit): Document {
   });
   // The user's decisions wait, at nothing, while it is called a refund or something other than a purchase.
   const kept = isPurchase(document) && !isPurchase(edited) ? usersOwn(document) : document.deductions;
-  const changesFigures = names.some((name) => !WORDS_ONLY.includes(name));
+  const changesFigures = names.some((name) => !WORDS_ONLY.includes(name) && !isSame(document[name], edited[name]));
   const mendsLines = changesFigures && linesAddUp(edited) && !linesAddUp(document);
   const checked: FieldName[] = mendsLines ? [...names, "lineItems"] : names;
 

@@ -15,6 +15,8 @@ export function ownGrounds({ category, confidence }: Pick<Deduction, "category" 
   } as const;
 }
 
+const ITEMS_CHANGED = "Its items have changed since it was suggested. Check that they are for your work.";
+
 const dearestFirst = (lines: LineItem[] = []) => lines.filter(isItem).sort((a, b) => b.amountCents - a.amountCents);
 
 const namesOf = (lines: LineItem[]) => lines.map((line) => line.description);
@@ -36,7 +38,7 @@ export function relabel(before: Document, after: Document): Document {
     const itemKinds = kindsOf(after, holds);
     const labelled = { ...deduction, label: labelFor(namesOf(holds)), itemKinds };
     const isAboutSame = isNew || itemKinds.join() === deduction.itemKinds.join() || deduction.category === "none";
-    return isAboutSame ? labelled : { ...labelled, ...ownGrounds(labelled, false) };
+    return isAboutSame ? labelled : { ...labelled, ...ownGrounds(labelled, false), reason: ITEMS_CHANGED };
   });
   return { ...after, deductions };
 }

@@ -45,6 +45,11 @@ export function needsCare(books: Books, document: Document): boolean {
 export const followsVehicle = ({ notes }: Claim) =>
   notes.some(({ code }) => ["vehicle-share", "km-method", "no-logbook", "which-vehicle"].includes(code));
 
+/** A share that we only guessed is never accepted unasked. */
+export function hasItsShare({ deduction: { question, editedByUser }, claim }: Suggested): boolean {
+  return claim !== undefined && (followsVehicle(claim) || (claim.workUsePct > 0 && (!question || editedByUser)));
+}
+
 function kindOf(books: Books, { document, deduction, claim }: Suggested): GroupKind {
   const { confidence, question, workUsePct } = deduction;
   if (needsCare(books, document)) return "careful";

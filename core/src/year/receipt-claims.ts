@@ -56,13 +56,20 @@ function notesOn(books: LinkedBooks, document: Document, deduction: Deduction, p
 }
 
 /** Even before the user lists it, a ute or a motorcycle is known by its life. */
-const isOtherVehicle = ({ piece, asset }: Part) =>
-  piece.thing?.role === "vehicle" && asset !== null && (piece.thing.life?.years ?? Infinity) < vehicleLifeYears.car;
+function isOtherVehicle({ locked }: Document, deduction: Deduction, parts: Part[]): boolean {
+  const isShort = (years = Infinity) => years < vehicleLifeYears.car;
+  const { category, itemKinds, equipment, equipmentByUser } = deduction;
+  if (category !== "D1") return false;
+  if (locked) return itemKinds.includes("vehicle") && !equipmentByUser && isShort(equipment?.lifeYears);
+  return parts.some(({ piece: { thing }, asset }) => thing?.role === "vehicle" && asset && isShort(thing.life?.years));
+}
 
 /** A claim is no longer low once the user has given its purpose, or the share that it asked for. */
-function confidenceOf({ note }: Document, { confidence, staysLow, question, editedByUser }: Deduction) {
-  const isAnswered = Boolean(note) || (question === "work-use" && editedByUser);
-  return confidence === "low" && !staysLow && isAnswered ? "medium" : confidence;
+function confidenceOf({ note }: Document, deduction: Deduction, category: ClaimCategory) {
+  const { confidence, staysLow, question, editedByUser } = deduction;
+  // A car's share must come from its logbook.
+  const asksShare = question === "work-use" || (question === "vehicle" && category !== "D1");
+  return confidence === "low" && !staysLow && (note || (asksShare && editedByUser)) ? "medium" : confidence;
 }
 
 function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, garage: Garage): Claim {
@@ -76,6 +83,7 @@ function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, g
   const assets = document.locked ? stubAssets(document, deduction) : parts.flatMap(({ asset }) => asset ?? []);
   const homeCosts = parts.filter(({ piece, asset }) => piece.thing?.role === "home-cost" && !asset);
   const gainCents = sumCents(assets.map((asset) => declineIn(asset, fy)?.gainCents ?? 0));
+  const category = isOtherVehicle(document, deduction, parts) ? "D2" : (deduction.category as ClaimCategory);
 
   const claim: Claim = {
     id,
@@ -83,7 +91,7 @@ function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, g
     document,
     recordIds: [],
     isAccepted: deduction.userDecision === "accepted",
-    category: deduction.category === "D1" && parts.some(isOtherVehicle) ? "D2" : (deduction.category as ClaimCategory),
+    category,
     date: document.docDate,
     label: deduction.label,
     baseCents,
@@ -95,7 +103,7 @@ function claimOf(books: LinkedBooks, document: Document, deduction: Deduction, g
     vehicle: null,
     forBusiness: deduction.forBusiness && deduction.category !== "gifts" && deduction.category !== "D15",
     onTopOfStandard: deduction.onTopOfStandard,
-    confidence: confidenceOf(document, deduction),
+    confidence: confidenceOf(document, deduction, category),
     isProvisional: false,
     notes: notesOn(books, document, deduction, parts),
   };

@@ -1,12 +1,4 @@
-import {
-  type Document,
-  followsVehicle,
-  formatMoney,
-  hasClaim,
-  isPurchase,
-  needsCare,
-  sumCents,
-} from "@tax-receipts/core";
+import { type Document, hasItsShare, formatMoney, hasClaim, isPurchase, needsCare, sumCents } from "@tax-receipts/core";
 import { View } from "react-native";
 import { useBatch } from "@/components/triage/useBatch";
 import { Button, confirm, Inline, Text, toast } from "@/components/ui";
@@ -38,10 +30,7 @@ export function SelectionBar({ listed }: { listed: Document[] }) {
 
   const [accept] = useAction(async () => {
     const waiting = membersOf(selected).filter(({ claim }) => claim && !claim.isAccepted);
-    const ready = waiting.filter(
-      ({ document, claim }) =>
-        claim && (claim.workUsePct > 0 || followsVehicle(claim)) && !needsCare(getBooks(), document),
-    );
+    const ready = waiting.filter((member) => hasItsShare(member) && !needsCare(getBooks(), member.document));
     if (!ready.length) return toast.error(t(waiting.length ? "triage.select.noneReady" : "triage.select.noneWaiting"));
     const amount = formatMoney(sumCents(ready.map(({ claim }) => claim?.deductibleCents ?? 0)));
     const leftCount = waiting.length - ready.length;

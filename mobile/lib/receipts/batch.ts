@@ -12,6 +12,8 @@ const change = ({ document, deduction }: Member, edit: DeductionEdit) => ({
 
 function asItWas(member: Member, edit: DeductionEdit) {
   const names = Object.keys(edit) as (keyof DeductionEdit)[];
+  // Any decision lets go of an earlier release's figure.
+  if (member.deduction.earlierFigure) names.push("earlierFigure");
   return change(member, Object.fromEntries(names.map((name) => [name, member.deduction[name]])));
 }
 

@@ -114,6 +114,61 @@ test("a free user's phone prices the year as the server does, when a locked purc
   expect(await labels(user)).toEqual({});
 });
 
+describe("after a subscription lapses, the phone prices the year as the server does", () => {
+  const lastYears = (user, name, cents, fields = {}) =>
+    claim(user, { date: lastYear(), merchant: "Bilby Trade", items: [[name, cents]], ...fields }, { workUsePct: 80 });
+  const withLaterYear = async (user, ...purchase) => decide(user, (await lastYears(user, ...purchase)).deductions[1]);
+  const drill = "Cordless drill";
+
+  test.each([
+    ["a ute that is not listed", (user) => withLaterYear(user, "New Ford Ranger XL ute", 5_200_000)],
+    ["a car over the limit", (user) => withLaterYear(user, "New Lexus ES300h sedan", 9_000_000)],
+    [
+      "identical items",
+      async (user) => {
+        await lastYears(user, drill, 19_000);
+        await lastYears(user, drill, 19_000, { date: `${thisFy()}-06-01` });
+      },
+    ],
+    [
+      "two copies of one purchase",
+      async (user) => {
+        await withLaterYear(user, drill, 60_000);
+        await withLaterYear(user, drill, 60_000);
+      },
+    ],
+    [
+      "a copy whose later year alone was accepted",
+      async (user) => {
+        await lastYears(user, drill, 60_000);
+        await withLaterYear(user, drill, 60_000);
+      },
+    ],
+    [
+      "an exchange",
+      async (user) => {
+        await withLaterYear(user, drill, 60_000);
+        const items = [
+          ["Corded mitre saw", 80_000],
+          [`Returned ${drill}`, -60_000],
+        ];
+        await claim(user, { merchant: "Bilby Trade", items });
+      },
+    ],
+  ])("with %s", async (_name, buy) => {
+    const user = await server.newUser({ subscribed: true, occupation: "tradie" });
+    await buy(user);
+    const lodged = await labels(user);
+    await server.context().db.execute(`delete from subscriptions where user_id = '${user.id}'`);
+    const { totals } = priceYear(await synced(user), thisFy());
+    expect(lodged).not.toEqual({});
+    expect([await labels(user), Object.fromEntries(totals.map((one) => [one.category, one.cents]))]).toEqual([
+      lodged,
+      lodged,
+    ]);
+  });
+});
+
 test("a date that locks a receipt can be corrected for 30 days from then, and no later", async () => {
   const user = await server.newUser();
   const [early, late] = [await claim(user), await claim(user, { merchant: "Wombat Medical" })];
