@@ -153,7 +153,9 @@ test("signing out with an unsent receipt asks first, and it sends on the user's 
   await tap(dialog(page), "Sign out anyway");
   await byRole(page, "heading", "Settings").waitFor({ state: "detached" });
 
+  await see(page, "Can't sign in just now");
   await context.setOffline(false);
+  await field(page, "Email").waitFor();
   await page.reload();
   await signIn(page, email);
   await expect.poll(async () => (await api("GET", "/documents")).documents).toMatchObject([{ status: "analysed" }]);

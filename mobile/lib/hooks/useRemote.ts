@@ -1,5 +1,6 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { describeError } from "@/lib/api/errors";
+import { useConnection } from "@/lib/store/connection";
 
 /** Loads something that the phone does not keep. `load` must keep its identity between renders. */
 export function useRemote<Data>(load: () => Promise<Data>) {
@@ -15,9 +16,15 @@ export function useRemote<Data>(load: () => Promise<Data>) {
     return () => void (current = false);
   }, [load, attempt]);
 
-  function retry() {
+  const retry = useCallback(() => {
     setResult({});
-    setAttempt(attempt + 1);
-  }
+    setAttempt((count) => count + 1);
+  }, []);
+
+  // What failed for want of a connection loads by itself once that is back.
+  useEffect(() => {
+    if (result.error) return useConnection.subscribe(({ online }, before) => online && !before.online && retry());
+  }, [result.error, retry]);
+
   return { ...result, retry };
 }

@@ -177,3 +177,8 @@ test("a body of many pages is read to its end", async () => {
   const [{ totalCents, doubtfulFields }] = await readLetters(text);
   expect([totalCents, doubtfulFields.includes("totalCents")]).toEqual([60_000, false]);
 });
+
+test("an instalment's mail is from the shop whose order it pays for", async () => {
+  const text = "Your payment of $50.00 for your Deskly order was successful\nPaid today   $50.00";
+  expect(await readLetters(text, { from: "Laterpay <no@laterpay.example>" })).toMatchObject([{ merchant: "Deskly" }]);
+});
