@@ -29,6 +29,8 @@ describe("the customer goes, and the purchase stays", () => {
     ["Subject: Imogen, your receipt"],
     ["Dear Dr Quarrier,"],
     ["Received from Imogen Quarrier the sum of $18.95"],
+    ["Received with thanks from Imogen Quarrier"],
+    ["This confirms that Imogen Quarrier is enrolled"],
     ["Passenger  Seat  Fare", "Imogen Quarrier  12A  $0.00"],
     ["QUARRIER/IMOGEN MS"],
     ["Name on card: imogen quarrier"],

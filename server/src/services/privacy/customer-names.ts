@@ -15,7 +15,7 @@ const HEADINGS = `${words.customer}, ${OTHER_HEADINGS}`;
 const HEADING = new RegExp(`^${phrase(HEADINGS)}(?: ?\\(s\\)|s)? ?(?::|$)(.*)`, "i");
 /** These need no colon. */
 const INTRODUCTION =
-  /\b(?:(?:bill|invoice|issue|ship|deliver)(?:e?d|ped)? to|sold to|received from|prepared for|certif(?:y|ies) that|attn\.?) (.*)/i;
+  /\b(?:(?:bill|invoice|issue|ship|deliver)(?:e?d|ped)? to|sold to|received (?:with thanks |gratefully )?from|(?:prepared|booked|reserved) for|(?:donated|purchased|ordered) by|(?:certif(?:y|ies)|confirms?|acknowledges?) that|attn\.?) (.*)/i;
 const SIGN_OFF = /^(?:(?:kind |best |warm )?regards|cheers|thanks),?$/i;
 
 const NAME_WORD = "\\p{Lu}[\\p{L}'’.-]{0,24}";
