@@ -71,6 +71,18 @@ test("a marked total is shown enlarged, and one tap takes the runner-up", async 
     .toMatchObject({ totalCents: Math.round(dollars * 100), editedFields: ["totalCents"] });
 });
 
+test("a marked total in other money is not stated as a fact", async () => {
+  const { page } = await newUser(server);
+  const head = [["Oak Tools"], ["12 Main St"], ["Austin, TX 78701"], ["08/13/2026"]];
+  const sums = [
+    ["Safety boots", "$70.00"],
+    ["Total", "$187.00"],
+    ["Total", "$110.00"],
+  ];
+  await importPdf(page, await makePdf((pdf) => addDocket(pdf, [...head, ...sums])));
+  await see(page, "This receipt is for USD 187.00?");
+});
+
 test("a PDF of two invoices is listed as two receipts", async () => {
   const { page } = await newUser(server);
   const invoice = (number, cents) => receipt({ items: [["Safety boots", cents]] }).with(2, [`TAX INVOICE ${number}`]);

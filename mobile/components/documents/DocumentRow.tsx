@@ -1,4 +1,4 @@
-import { type Document, effectiveDate, type FieldName, formatDay, formatMoney, isClaimable } from "@tax-receipts/core";
+import { type Document, effectiveDate, formatDay, formatMoney, isClaimable } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { memo, useRef } from "react";
 import { View } from "react-native";
@@ -6,7 +6,7 @@ import Swipeable, { type SwipeableMethods } from "react-native-gesture-handler/R
 import { Badge, Icon, Inline, Text, Touchable } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { type Standing, standingOf, titleOf } from "@/lib/receipts/standing";
+import { foreignTotalOf, type Standing, standingOf, titleOf, withDoubt } from "@/lib/receipts/standing";
 import { makeStyles, space, type Tone } from "@/lib/theme";
 import { ClaimedBadge } from "./ClaimedBadge";
 import { deleteAfterAsking } from "./delete-document";
@@ -73,14 +73,12 @@ export const DocumentRow = memo(function DocumentRow({ document }: { document: D
 
 function Summary({ document }: { document: Document }) {
   const styles = useStyles();
-  const { totalCents, foreign, errorCode, source, duplicateOf, docDate, doubtfulFields } = document;
+  const { totalCents, errorCode, source, duplicateOf, docDate, doubtfulFields } = document;
   const standing = standingOf(document);
   const amount =
-    totalCents !== null ? formatMoney(totalCents) : foreign && formatMoney(foreign.totalCents, foreign.currency);
-  const marked = (name: FieldName, text: string) =>
-    doubtfulFields.includes(name) ? t("documents.unsure", { text }) : text;
+    totalCents !== null ? withDoubt(document, "totalCents", formatMoney(totalCents)) : foreignTotalOf(document);
   const day = formatDay(effectiveDate(document));
-  const origin = `${docDate ? marked("docDate", day) : t("documents.added", { day })} · ${t(`documents.source.${source}`)}`;
+  const origin = `${docDate ? withDoubt(document, "docDate", day) : t("documents.added", { day })} · ${t(`documents.source.${source}`)}`;
   const badge = t(
     standing === "unclaimed" && !isClaimable(document)
       ? `kinds.name.${document.kind}`
@@ -93,7 +91,7 @@ function Summary({ document }: { document: Document }) {
           {titleOf(document)}
         </Text>
         <Text variant="strong" figures color={doubtfulFields.includes("totalCents") ? "warning" : "text"}>
-          {amount && marked("totalCents", amount)}
+          {amount}
         </Text>
       </Inline>
       <Inline wrap gap={space.xs} style={styles.details}>

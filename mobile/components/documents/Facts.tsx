@@ -11,7 +11,7 @@ import { StyleSheet, View } from "react-native";
 import { FieldSheet } from "@/components/evidence/FieldSheet";
 import { Card, Icon, IconButton, Inline, Text, Touchable } from "@/components/ui";
 import { t } from "@/lib/i18n";
-import { addedOn } from "@/lib/receipts/standing";
+import { addedOn, foreignTotalOf } from "@/lib/receipts/standing";
 import { space, TOUCH } from "@/lib/theme";
 import { openEditor } from "./open-editor";
 
@@ -23,7 +23,7 @@ const describePages = ({ first, last }: PageRange) =>
 export function Facts({ document }: { document: Document }) {
   const { docDate, totalCents, gstCents, abn, foreign, sender, source, status, pageRange } = document;
   const notes = [
-    foreign && t("documents.field.printedAs", { amount: formatMoney(foreign.totalCents, foreign.currency) }),
+    foreign && t("documents.field.printedAs", { amount: foreignTotalOf(document) }),
     abn && `${t("documents.field.abn")} ${formatAbn(abn)}`,
     sender && t("documents.sender", { sender }),
     pageRange && describePages(pageRange),

@@ -1,11 +1,11 @@
-import { type Document, formatMoney, fyName, hasClaim } from "@tax-receipts/core";
+import { type Document, fyName, hasClaim } from "@tax-receipts/core";
 import { router } from "expo-router";
 import { MarkedFields } from "@/components/evidence/MarkedFields";
 import { Banner, Button, Inline } from "@/components/ui";
 import { RefundNotice } from "@/components/year/RefundNotice";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { addedOn, copiesOf, titleOf } from "@/lib/receipts/standing";
+import { addedOn, copiesOf, foreignTotalOf, titleOf } from "@/lib/receipts/standing";
 import { editDocument, useDocuments } from "@/lib/store/documents";
 import { openEditor } from "./open-editor";
 
@@ -34,11 +34,7 @@ function MissingTotal({ document }: Props) {
     <Banner
       tone="warning"
       icon="cash-outline"
-      title={
-        foreign
-          ? t("documents.foreign", { amount: formatMoney(foreign.totalCents, foreign.currency) })
-          : t("documents.noTotal")
-      }
+      title={foreign ? t("documents.foreign", { amount: foreignTotalOf(document) }) : t("documents.noTotal")}
       text={t(foreign ? "documents.foreignText" : "documents.noTotalText")}
     >
       <Button label={t(foreign ? "documents.enterAud" : "documents.enterTotal")} onPress={() => openEditor(document)} />

@@ -1,5 +1,14 @@
 // Where a document stands for its owner, which is more than its status on the way to being read.
-import { type Document, formatDate, fyName, hasClaim, localDate, needsReview } from "@tax-receipts/core";
+import {
+  type Document,
+  type FieldName,
+  formatDate,
+  formatMoney,
+  fyName,
+  hasClaim,
+  localDate,
+  needsReview,
+} from "@tax-receipts/core";
 import { t } from "@/lib/i18n";
 
 export const STANDINGS = ["review", "claimed", "unclaimed", "queued", "reading", "failed", "locked"] as const;
@@ -35,4 +44,14 @@ export function nextToReview(documents: Document[], afterId: string): Document |
 export function copiesOf(document: Document, documents: Document[]): Document[] {
   const firstOf = ({ id, duplicateOf, isSecondPurchase }: Document) => (!isSecondPurchase && duplicateOf) || id;
   return documents.filter((other) => other.id !== document.id && firstOf(other) === firstOf(document));
+}
+
+/** A value as read, with a question mark if its field is in doubt. */
+export const withDoubt = ({ doubtfulFields }: Document, name: FieldName, text: string) =>
+  doubtfulFields.includes(name) ? t("documents.unsure", { text }) : text;
+
+/** The total of an overseas receipt, in its own money. */
+export function foreignTotalOf(document: Document): string | null {
+  const { foreign } = document;
+  return foreign && withDoubt(document, "totalCents", formatMoney(foreign.totalCents, foreign.currency));
 }
