@@ -8,7 +8,7 @@ import { SELLER_BY_ABN, sellerNamed } from "./large-sellers";
 import type { Layout } from "./layout";
 import { findNameCandidates, type NameCandidate } from "./name-candidates";
 import { nameSignsIn, type NameSigns } from "./name-signs";
-import { isNameEnding, stemOf, withoutCorporateEnding } from "./names";
+import { isNameEnding, stemOf } from "./names";
 import { bestSpelling, looksAlike } from "./spelling";
 
 export interface WeighedName extends NameCandidate {
@@ -61,12 +61,20 @@ function restOf(longer: string, shorter: string): string | undefined {
   return last < 0 ? undefined : parts.slice(last + 1).join(" ");
 }
 
-/** The shop at the head of a docket, over the company that runs it under the same brand. */
-function shopOf({ name, signs }: WeighedName, names: WeighedName[]): string | undefined {
-  if (signs.malaysianForm || !signs.legalForm || !CORPORATE_WORD.test(name)) return;
-  const brand = withoutCorporateEnding(name);
-  const isShop = (other: WeighedName) => other.score > SURE_SCORE && other.signs.inHead && !other.signs.legalForm;
-  return names.find((other) => isShop(other) && restOf(other.name, brand) !== undefined)?.name;
+/** The shop at the head of a docket, over the Australian company that runs it. */
+function shopOf({ name, signs, spot }: WeighedName, names: WeighedName[]): string | undefined {
+  if (
+    !signs.inHead ||
+    signs.supplierHeading ||
+    !/\bpty\b/i.test(name) ||
+    !CORPORATE_WORD.test(name) ||
+    sellerNamed(name)
+  )
+    return;
+  const isAbove = (other: WeighedName) => !!other.spot && !!spot && other.spot.at === spot.at - 1;
+  return names.find(
+    (other) => isAbove(other) && other.score > SURE_SCORE && !other.signs.legalForm && !isStandIn(other),
+  )?.name;
 }
 
 /** A logo's first letter or word is often drawn, so OCR reads only the rest. Plain type then gives the whole name. */

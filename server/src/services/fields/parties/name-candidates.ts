@@ -6,7 +6,7 @@ import type { MailHeader } from "../types";
 import { withoutDomains, type Domain } from "./domains";
 import { SELLER_BY_DOMAIN, sellersMentionedIn } from "./large-sellers";
 import type { Layout } from "./layout";
-import { introducedNameIn, isNameEnding, LEGAL_FORM, nameIn, TRADE, tradingNameIn } from "./names";
+import { embeddedNameIn, introducedNameIn, isNameEnding, LEGAL_FORM, nameIn, TRADE, tradingNameIn } from "./names";
 import { payeeIn } from "./sides";
 
 export interface NameCandidate {
@@ -17,6 +17,7 @@ export interface NameCandidate {
     | "wrapped"
     | "tradingAs"
     | "introduced"
+    | "embedded"
     | "payee"
     | "mentioned"
     | "domain"
@@ -28,7 +29,7 @@ export interface NameCandidate {
 type NamedLayout = Layout & { names: Map<TextCell, string | null> };
 
 const MAIL_ROBOT = new RegExp(`${phrase(words.mailRobots)}| via .*|<.*|\\S*@.*|"`, "gi");
-const SURVEY_SITE = /survey|feedback|listens|^tell(?:us|the)|^talkto/;
+const SURVEY_SITE = /survey|feedback|listens|opinion|(?<!in)voice\.|cares\.|^tell(?:us|the)|^talkto/;
 const BREAKS_OFF = /\b(?:and|of|the)$/i;
 const OPENS_MALAY_NAME = /^(?:perniagaan|syarikat|kedai|pasaraya|restoran) /i;
 const MAX_WORDS_IN_DOMAIN = 5;
@@ -64,6 +65,8 @@ function printedName(layout: NamedLayout, spot: Spot): NameCandidate | null {
   if (introducedName) return { name: introducedName, origin: "introduced", spot };
   const payee = nameIn(payeeIn(lines, spot) ?? "");
   if (payee) return { name: payee, origin: "payee", spot };
+  const embedded = embeddedNameIn(text);
+  if (embedded) return { name: embedded, origin: "embedded", spot };
   const name = names.get(spot.cell);
   if (!name) return null;
   const wrapped = joined(layout, neighbour(lines, spot, -1), spot) ?? joined(layout, spot, neighbour(lines, spot, 1));

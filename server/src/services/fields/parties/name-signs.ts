@@ -13,6 +13,7 @@ import type { NameCandidate } from "./name-candidates";
 import {
   COPYRIGHT,
   isContactDetail,
+  isKindOfBusiness,
   isNameEnding,
   isTitle,
   LEGAL_FORM,
@@ -113,6 +114,7 @@ function placeSigns(layout: Layout, head: Spot[], spot: Spot, name: string): Nam
     afterDate: isInHead && spot.at > layout.dateAt,
     // What the business does, in smaller type under its name.
     underHeading: !!heading && heading.height > 1.15 * height && !MALAYSIAN_FORM.test(name),
+    describesHeading: !!heading && isKindOfBusiness(name),
     besideLarger: spot.line.cells.some(
       (cell) => cell.height > 1.3 * height && head.some((other) => other.cell === cell),
     ),

@@ -34,6 +34,16 @@ const INTRODUCTIONS = [INTRODUCED, WELCOMED, SIGNED_OFF, PAID_TO, ISSUED_BY, DEC
 const REFERENCE_CODE = /^[A-Z]{1,4}-?\d{4}[\dA-Z-]*$/;
 const REGISTRATION = /[ ,|·•(-]*(?:\bA\.?[BC]\.?N\b|\bco\.? ?(?:reg|no)\b|\(?[A-Z]{0,3}\d{5,}).*/i;
 const OUTLET_NUMBER = /(?:(?:restaurant|store) ?(?:# ?[A-Z]?\d{3,}|\d{4,})|\(\d{2,4}\))$/i;
+const LEADING_ABN = /^ABN\W{0,2}[\d ]{11,14}\W{1,3}(?=\p{Lu}.* (?:Pty|PTY|Ltd|LTD|Limited))/u;
+const TRAILING_PHONE = /(?<=\p{L})[ ,|•·-]+\(\d{2,3}\) ?\d{3,4}[ -]\d{4}$/u;
+/** One word, or a store number, before "Ph" is a supermarket's branch. */
+const BEFORE_PHONE = /^(\p{L}\S* \D+?)[ ,|•·-]+(?:ph|phone|tel)\W{1,3}\d/iu;
+/** "3rd Street Diner" is named after its address. A centre or a market may be one. */
+const ENDS_IN_TRADE = new RegExp(`^[^,]+ (?!cent|market|shop|store|co\\b)${phrase(words.trades)}(?: # ?\\d+)?$`, "i");
+const BEFORE_ADDRESS = /^(\p{Lu}[^,|•·\d]{2,40}?)(?: ?[,|•·] | - | (?=\d+ \p{L}))(.+)/u;
+const AFTER_TITLE = /^(?:tax )?(?:invoice|receipt): (\D{4,})$/i;
+/** In a sentence, only a name has capitals. */
+const YOUR_ORDER = /^Your ((?:\p{Lu}[\p{L}'&.-]* ){1,4})(?:order|receipt|invoice|bill|booking|purchase)\b/u;
 const TITLE_AFTER_NAME = /[ |:-]+(?:tax )?(?:invoice|receipt|logo|check)$/i;
 const DOMAIN_ENDING = /(?<=^\p{L}{3,})\.com(?:\.[a-z]{2})?(?:,? inc\.?)?$/iu;
 const TITLE = new RegExp(`^[^|:-]*${phrase(words.titles)}\\W*$|^${phrase(words.titles)} (?:of|for) `, "i");
@@ -43,6 +53,9 @@ const MAX_NAME_WORDS = 9;
 
 /** Nothing but words for a kind of business, like the "Trading Sdn Bhd" that ends a wrapped name. */
 export const isNameEnding = madeOf(`${words.trades}, ${words.legalForms}, ${words.malaysianForms}, m, malaysia, and`);
+
+/** Says only what kind of business it is, like "Thai Restaurant". */
+export const isKindOfBusiness = madeOf(`${words.trades}, ${words.cuisines}, and`);
 
 /** Names the kind of document, like "Rental Agreement", though a shop's name may lead it. */
 export const isTitle = (text: string) => TITLE.test(text);
@@ -66,6 +79,8 @@ export function nameIn(text: string): string | null {
     .join(" - ")
     .replace(SUPPLIER_HEADING, "")
     .replace(OPERATOR, "")
+    .replace(LEADING_ABN, "")
+    .replace(TRAILING_PHONE, "")
     .replace(/^#?\d{5,} (?=\p{L})/u, (code) => (LEGAL_FORM.test(text) ? "" : code))
     .replace(COPYRIGHT, "")
     .replace(/(?<=\b\p{Lu}{2,})\$(?!\d)/u, "S")
@@ -90,7 +105,8 @@ export function nameIn(text: string): string | null {
     /:|@\S+\.|\.(?:com|net|org|gov|edu)\b(?! sdn| pty)|eftpos|^\w*\d[a-z]+\d\w*$/i.test(name) ||
     datesIn(name).length > 0 ||
     findAmounts(name, true).length > 0;
-  return isOtherDetail || (isAddress(name) && !LEGAL_FORM.test(name)) ? null : name;
+  const isPlace = isAddress(name) && !LEGAL_FORM.test(name) && !ENDS_IN_TRADE.test(name);
+  return isOtherDetail || isPlace ? null : name;
 }
 
 export const tradingNameIn = (text: string) => nameIn(TRADING_AS.exec(text)?.[1]?.replace(/\)$/, "") ?? "");
@@ -100,4 +116,14 @@ export function introducedNameIn(text: string): string | null {
   const [, introduced = ""] = INTRODUCTIONS.map((pattern) => pattern.exec(text)).find(Boolean) ?? [];
   const name = nameIn(introduced.trim());
   return name && /^[\p{Lu}\d]/u.test(name) && !/^(?:us|our)\b/i.test(name) ? name : null;
+}
+
+/** A name that shares its cell with an address, a phone number or a title: "Kemp Books, 12 Main St", "Your Kemp Books order". */
+export function embeddedNameIn(text: string): string | null {
+  const [, lead, rest = ""] = BEFORE_ADDRESS.exec(text) ?? [];
+  const [, beside] = [BEFORE_PHONE, AFTER_TITLE, YOUR_ORDER].map((pattern) => pattern.exec(text)).find(Boolean) ?? [];
+  const isBeforeStreet = /^(?:shop |level |unit |suite )?\d/i.test(rest) && isAddress(rest);
+  const name = nameIn((isBeforeStreet ? lead : beside)?.trim() ?? "");
+  const isMonth = datesIn(`1 ${name} 2000`).length > 0;
+  return isMonth ? null : name;
 }
