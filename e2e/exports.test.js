@@ -47,7 +47,7 @@ test("the pack holds the report, the workbook and each original under its row's 
   await tap(page, PACK);
   const pack = unzipSync(await downloaded(downloads));
 
-  const [report, workbook, ...originals] = Object.keys(pack);
+  const [workbook, report, ...originals] = Object.keys(pack).reverse();
   expect([report, workbook]).toEqual([expect.stringMatching(/\.pdf$/), expect.stringMatching(/\.xlsx$/)]);
   const { Claims, Laundry } = read(pack[workbook]).Sheets;
   expect(utils.sheet_to_json(Laundry)[0].Loads).toBe(2);

@@ -36,13 +36,14 @@ export async function sharePack({ fy, report, originals }: ExportJob, { onProgre
   const file = await openLargeFile(`evidence-${fyName(fy)}.zip`, "application/zip");
   try {
     onProgress(0, originals.length);
-    for (const format of ["pdf", "xlsx"] as const) {
-      await file.append(zip.add(reportFileName(fy, format), await FORMATS[format].render(report)));
-    }
     for (const [index, original] of originals.entries()) {
       if (signal.aborted) break;
       await file.append(zip.add(`Originals/${original.fileName}`, await bytesOf(original)));
       onProgress(index + 1, originals.length);
+    }
+    // Last, so that what drawing leaves to collect does not lie under the originals.
+    for (const format of ["pdf", "xlsx"] as const) {
+      await file.append(zip.add(reportFileName(fy, format), await FORMATS[format].render(report)));
     }
     await file.append(zip.end());
   } catch (error) {
