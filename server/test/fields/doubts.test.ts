@@ -134,3 +134,16 @@ New charges include GST of $37.50`,
     expect(fields.doubtfulFields).toContain("totalCents");
   });
 });
+
+describe("a date in exact text", () => {
+  const read = (...lines) => extractFields(rowsOf([...lines, "Total      22.00"].join("\n")), TODAY).fields;
+
+  test("is marked when another has no label either", () => {
+    expect(read("Unit 4 let 02/01/2025", "13/08/2026").doubtfulFields).toContain("docDate");
+  });
+
+  test.each(["Move in 02/01/2025", "Competition opened 01/07/26 09:00"])("is not that of %j", (other) => {
+    const { docDate, doubtfulFields } = read(other, "13/08/2026");
+    expect([docDate, doubtfulFields.includes("docDate")]).toEqual(["2026-08-13", false]);
+  });
+});

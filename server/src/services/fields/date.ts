@@ -62,7 +62,9 @@ export function findDate(lines: Line[], given: DateContext): FoundDate {
   const others = mentions.filter(({ date }) => date !== winner.date);
   // A better-labelled date that cannot be right, or an equally good one that differs, may be the true one misread.
   const ownScore = ({ score, signs }: DateMention) => score - Number(signs.repeats) * words.weights.repeats;
-  const rivals = others.filter((other) => ownScore(other) >= ownScore(winner) + Number(other.spot.line.isExact));
+  // Exact text is not misread, but with no label on either date nothing says which is the purchase's.
+  const marginFor = ({ spot }: DateMention) => Number(spot.line.isExact && !winner.signs.unlabelled);
+  const rivals = others.filter((other) => ownScore(other) >= ownScore(winner) + marginFor(other));
   const isShakyAlone = !!winner.signs.shakyDigit && !winner.signs.repeats;
   const isTurnable = isOrderUnsure(winner, mentions, context.order, today);
   const mayBeMisread = rivals.length > 0 || isShakyAlone || surprisesCamera(winner.date, context);
