@@ -9,10 +9,12 @@ import {
   homeTotal,
   importPdf,
   newUser,
+  openApp,
   openTab,
   receipt,
   receiptPdf,
   see,
+  signIn,
   tap,
   withServer,
 } from "./support/index.js";
@@ -112,7 +114,13 @@ test("a logbook gives a car its share, and refuses an odometer that runs backwar
   await fill(page, { "Odometer at the start": "84,900", "Odometer at the end": "84,300" });
   await tap(page, "Save");
   await see(page, /^The odometer cannot run backwards/);
-  await fill(page, { "Odometer at the start": "84,300", "Odometer at the end": "84,900" });
+  await fill(page, { "Odometer at the start": "84,300", "Odometer at the end": "84,400" });
+  await save(page);
+  await tap(page, /Client visit.*100 km/);
+  await fill(page, { "Odometer at the end": "84,300" });
+  await tap(page, "Save");
+  await see(page, "A trip must be from 0.1 to 5,000 km.");
+  await fill(page, { "Odometer at the end": "84,900" });
   await save(page);
   await tap(page, "Back");
 
@@ -121,12 +129,65 @@ test("a logbook gives a car its share, and refuses an odometer that runs backwar
   await tick(page, "The 12 weeks are over");
   await tap(page, "Save");
   await see(page, "Choose a date.");
+  await fill(page, { "Logbook's last day": `${thisFy}-04-05`, "Odometer on the last day": "8,500" });
+  await tap(page, "Save");
+  await see(page, "The odometer cannot run backwards.");
+  await see(page, "Check the fields marked above.");
   await fill(page, { "Logbook's last day": `${thisFy}-04-05`, "Odometer on the last day": "85 000 km" });
   await save(page);
   await tap(page, /^Jazz.*60% for work/);
   await fill(page, { [`Share for FY${thisFy + 1} only (%)`]: 45 });
   await save(page);
   await see(page, "Car · 45% for work");
+});
+
+test("earlier equipment takes no purchase of this year, and an edit keeps another device's sale", async () => {
+  const { page, api } = await newUser(server);
+  await openRecords(page);
+  await tap(page, /^Equipment/);
+  await tap(page, "Add earlier equipment");
+  await fill(page, { "What is it?": "Desk", "First used": today, Cost: 900, "Effective life (years)": 10 });
+  await tap(page, "Save");
+  await see(page, /^This is for equipment from before/);
+  await fill(page, { "First used": `${thisFy - 2}-07-01` });
+  await tap(page, "Save");
+  await see(page, "Enter its work use, or choose its vehicle.");
+  await fill(page, { "Work use (%)": 50 });
+  await save(page);
+
+  await tap(page, "Edit, or record a sale or loss");
+  await fill(page, { "What is it?": "Standing desk" });
+  await expect.poll(() => recordsOn(api, "asset")).toHaveLength(1);
+  const [desk] = await recordsOn(api, "asset");
+  const sold = { date: today, proceedsCents: 0 };
+  await api("PUT", `/records/${desk.id}`, { ...desk, sold });
+  await save(page);
+  await expect.poll(() => recordsOn(api, "asset")).toMatchObject([{ name: "Standing desk", sold }]);
+});
+
+test("a week that two devices confirm offline counts once", async () => {
+  const first = await newUser(server);
+  const second = await openApp(server);
+  await signIn(second.page, first.email);
+  for (const { page, context } of [first, second]) {
+    await openRecords(page);
+    await tap(page, /^Laundry/);
+    await setUsualWeek(page, { [weekday]: 3 });
+    await tap(page, "Back");
+    await tap(page, "Back");
+    await context.setOffline(true);
+  }
+  for (const { page } of [first, second]) {
+    await tap(page, /^Confirm 3 loads/);
+    await see(page, /is recorded$/);
+  }
+  for (const { page, context } of [first, second]) {
+    const sent = page.waitForResponse(/\/api\/records\//);
+    await context.setOffline(false);
+    expect((await sent).ok()).toBe(true);
+  }
+  expect(await recordsOn(first.api, "laundry")).toMatchObject([{ loads: 3 }]);
+  expect([await homeTotal(first.page), await homeTotal(second.page)]).toEqual(["$3.00", "$3.00"]);
 });
 
 test("a contractor's records go to the business, which has its own total", async () => {

@@ -21,6 +21,7 @@ export * from "./income-tax";
 export * from "./merchant-key";
 export * from "./merge/decisions";
 export * from "./merge/fields";
+export * from "./merge/records";
 export * from "./merge/settle";
 export * from "./money";
 export * from "./privacy/found";

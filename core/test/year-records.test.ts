@@ -82,11 +82,18 @@ test("laundry is $1 a load, or 50c when mixed, and counts against the standard d
   });
 });
 
+test("equipment entered by hand lacks evidence in the year of its purchase, and in no later one", () => {
+  const desk = { name: "Desk", costCents: 90_000, lifeYears: 5, method: "prime", workUsePct: 50 };
+  const issuesFor = (firstUsed) => yearOf([], [record("asset", { ...desk, firstUsed })]).issues.map(({ code }) => code);
+  expect(issuesFor("2026-07-01")).toEqual(["missing-evidence"]);
+  expect(issuesFor("2026-06-30")).toEqual([]);
+});
+
 test("bad records are refused in plain words", () => {
   const car = vehicle();
   const logged = trip(car, 50, { odometerStart: 100, odometerEnd: 150 });
   const records = [car, logged, record("home", { date: "2026-08-03", hours: 15 })];
-  const refusalOf = (input) => recordRefusal(input, records);
+  const refusalOf = (input) => recordRefusal(input, records)?.message ?? null;
   const asset = { name: "Desk", firstUsed: "2026-01-01", costCents: 1, lifeYears: 5, method: "prime", workUsePct: 50 };
   expect(refusalOf(record("home", { date: "2026-08-03", hours: 15 }))).toMatch(/more than 24 hours/);
   expect(refusalOf(trip(car, 10, { date: "2026-08-04", odometerStart: 90, odometerEnd: 100 }))).toMatch(/backwards/);

@@ -1,6 +1,6 @@
 import { priceYear } from "@tax-receipts/core";
 import { claimsBehind, lodgingEntries, wholeDollars } from "@/lib/records/lodging";
-import { measureText } from "@/lib/records/diary";
+import { diaryEntries, measureText } from "@/lib/records/diary";
 import { hoursText, parseHours, parseKm, typedDay } from "@/lib/records/typed";
 import { isOpenWeek, pastWeeks } from "@/lib/records/weeks";
 
@@ -103,4 +103,10 @@ describe("the lodging guide", () => {
   });
 
   test("drops cents rather than rounding up", () => expect(wholeDollars(120_399)).toBe("1203"));
+});
+
+test("the latest trip of a day is the one that still waits to be sent", () => {
+  const trip = (id, revision, updatedAt) => ({ id, kind: "trip", date: "2025-08-04", revision, updatedAt });
+  const trips = [trip("waiting", 0, new Date(0).toISOString()), trip("sent", 7, "2025-08-04T01:00:00.000Z")];
+  expect(diaryEntries(trips, "trip").map(({ id }) => id)).toEqual(["waiting", "sent"]);
 });

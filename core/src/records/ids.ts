@@ -10,6 +10,14 @@ export const yearRecordId = (fy: number) => derivedId(`year ${fy}`, NAMESPACE);
 export const habitId = (seller: string, itemKind: string) =>
   derivedId(`habit ${itemKind} ${merchantKeyOf(seller)}`, NAMESPACE);
 
+/** A day of a usual week. A deleted id stays deleted, so confirming that day again takes the next one that is free. */
+export function usualDayId({ kind, date }: { kind: string; date: string }, isTaken: (id: string) => boolean): string {
+  for (let turn = 0; ; turn++) {
+    const id = derivedId(`usual ${kind} ${date} ${turn}`, NAMESPACE);
+    if (!isTaken(id)) return id;
+  }
+}
+
 export const choicesFor = (records: readonly AnyRecord[], fy: number): RecordOf<"year"> =>
   recordsOfKind(records, "year").find((year) => year.fy === fy) ?? { id: yearRecordId(fy), kind: "year", fy };
 

@@ -126,6 +126,15 @@ export type RecordFields = z.infer<typeof recordFieldsSchema>;
 export const recordInputSchema = recordFieldsSchema.and(z.object({ id: idSchema }));
 export type RecordInput = z.infer<typeof recordInputSchema>;
 
+/** If the record exists, only the `changed` fields are taken, so that another device's changes to the rest stand. */
+const changedSchema = z.object({ changed: z.array(z.string().max(30)).max(30).optional() });
+
+export const recordBodySchema = recordFieldsSchema.and(changedSchema);
+export type RecordBody = z.infer<typeof recordBodySchema>;
+
+export const recordSaveSchema = recordInputSchema.and(changedSchema);
+export type RecordSave = z.infer<typeof recordSaveSchema>;
+
 /** What is left to show of a deleted record, or of one in a locked year. */
 const hiddenSchema = z.object({ kind: z.literal("hidden") });
 

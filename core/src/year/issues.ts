@@ -1,7 +1,7 @@
 // What the year knows to be unanswered or unsupported.
 import { netLines } from "../claims/net-lines";
 import { hasUnsureFigures } from "../claims/standing";
-import { fySpan } from "../financial-year";
+import { fyOf, fySpan } from "../financial-year";
 import { formatMoney, sumCents } from "../money";
 import { ratesFor } from "../rates";
 import type { Document } from "../schemas/document";
@@ -91,6 +91,19 @@ function claimIssues({ id, document, recordIds, notes, gainCents, label }: Claim
   return [...issues, { code: "gain", message, ...about }];
 }
 
+/** Equipment is entered by hand for its later years. In the year of its purchase it is an expense like any other. */
+function unreceiptedIssues({ fy, accepted }: Priced): YearIssue[] {
+  const bought = accepted.filter(
+    ({ origin, date, deductibleCents }) => origin === "equipment" && deductibleCents > 0 && date && fyOf(date) === fy,
+  );
+  return bought.map(({ id, label }) => ({
+    code: "missing-evidence",
+    message: `${label} is new in ${fySpan(fy)} and has no receipt here. Add its receipt, and delete it from Equipment.`,
+    documentIds: [],
+    recordId: id,
+  }));
+}
+
 function vehicleIssues({ fy, vehicles, accepted }: Priced, trips: Trip[]): YearIssue[] {
   const documentsOf = (claims: Claim[]) => [...new Set(claims.flatMap(({ document }) => document?.id ?? []))];
   if (!vehicles.length) {
@@ -152,6 +165,7 @@ export function issuesOf(books: LinkedBooks, year: Priced, trips: Trip[]): YearI
     ...duplicateIssues(books, fy, accepted),
     ...setIssues(books, fy),
     ...[...counted].flatMap(documentIssues),
+    ...unreceiptedIssues(year),
     ...vehicleIssues(year, trips),
     ...diaryIssues(year, hasHomeBill),
   ];

@@ -67,6 +67,7 @@ export function setUpPhone() {
       "account",
       "documents",
       "records",
+      "usual-weeks",
       "background",
       "outbox",
       "connection",

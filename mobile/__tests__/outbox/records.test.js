@@ -1,4 +1,4 @@
-import { choicesFor, yearRecordId } from "@tax-receipts/core";
+import { choicesFor, usualDayId, yearRecordId } from "@tax-receipts/core";
 import { randomUUID } from "node:crypto";
 import { pass, setUpPhone, storedText } from "./phone";
 import { refuse } from "./stand-in-server";
@@ -105,4 +105,47 @@ it("counts a waiting record and a waiting deletion as changes, which signing out
   await phone.setNetwork(true);
   await phone.signIn();
   expect(phone.server.records()).toHaveLength(2);
+});
+
+describe("a usual week", () => {
+  const usual = { kind: "home", amounts: [8, 8, 8, 0, 0, 0, 0], mixed: false, forBusiness: false };
+  const confirmWeek = () => phone.app.confirmWeeks(usual, 2025, ["2025-07-07"]);
+  const hours = (records) => records.map((day) => day.hours).sort();
+
+  it("counts once when two devices confirm it, and keeps what the other made of its days", async () => {
+    await phone.setNetwork(false);
+    await confirmWeek();
+    const theirs = (date, fields) => ({ id: usualDayId({ kind: "home", date }, () => false), ...fields });
+    phone.server.saveRecord(theirs("2025-07-07", { kind: "home", date: "2025-07-07", hours: 4 }));
+    phone.server.saveRecord(theirs("2025-07-08", { kind: "hidden", deleted: true }));
+    await phone.setNetwork(true);
+    await pass(1000);
+    expect(hours(phone.server.records())).toEqual([4, 8]);
+    expect([hours(phone.app.getRecords()), phone.app.waiting()]).toEqual([[4, 8], []]);
+  });
+
+  it("can be confirmed again once its days are deleted or moved", async () => {
+    await confirmWeek();
+    const [moved, ...others] = phone.app.getRecords();
+    await phone.app.saveRecord({ ...moved, date: "2025-08-04", hours: 2 });
+    await phone.app.deleteRecords(others.map(({ id }) => id));
+    await confirmWeek();
+    await pass(1000);
+    expect(hours(phone.server.records())).toEqual([2, 8, 8, 8]);
+  });
+});
+
+it("keeps another device's logbook through offline edits of the same vehicle", async () => {
+  const car = vehicle();
+  await phone.app.saveRecord(car);
+  await pass(1000);
+  await phone.setNetwork(false);
+  await phone.app.saveRecord({ ...car, name: "Old Corolla", changed: ["name"] });
+  await phone.app.saveRecord({ ...car, name: "Old Corolla", workUsePct: 30, changed: ["workUsePct"] });
+  const logbook = { from: "2026-01-05", odometerStart: 100 };
+  phone.server.saveRecord({ ...car, logbook });
+  await phone.setNetwork(true);
+  await pass(1000);
+  expect(phone.server.records()).toMatchObject([{ name: "Old Corolla", workUsePct: 30, logbook }]);
+  expect(phone.app.getRecords()).toEqual(phone.server.records());
 });

@@ -1,9 +1,8 @@
 // Just enough of the API to put the app in each situation. e2e/outbox runs the same code against the real server.
 import {
   blankDocument,
-  choicesFor,
   deletionRefusal,
-  mergeChoices,
+  mergeRecord,
   recordRefusal,
   completeDeduction,
   mergeAddition,
@@ -60,9 +59,9 @@ export function createServer() {
       return refusal ? refuse(422, refusal) : json(saveRecord({ id, kind: "hidden", deleted: true }, owner));
     }
     if (owner.records.get(id)?.deleted) return refuse(410);
-    const input = body.kind === "year" ? mergeChoices(choicesFor(records, body.fy), body) : { ...body, id };
+    const input = mergeRecord(owner.records.get(id), { ...body, id });
     const refusal = recordRefusal(input, records);
-    return refusal ? refuse(422, refusal) : json(saveRecord(input, owner));
+    return refusal ? refuse(422, refusal.message) : json(saveRecord(input, owner));
   }
 
   function onSync(owner, { since = 0, wait }) {

@@ -1,10 +1,20 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import { assetSchema, type RecordOf, recordsOfKind, vehicleLifeYears } from "@tax-receipts/core";
+import {
+  assetSchema,
+  type CalendarDate,
+  formatDate,
+  fyStart,
+  type RecordOf,
+  recordsOfKind,
+  vehicleLifeYears,
+} from "@tax-receipts/core";
+import { useEffect } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { METHODS } from "@/components/deductions/EquipmentSheet";
 import { typedWorkUse } from "@/components/deductions/WorkUse";
 import { Banner, FormCheckbox, FormChips, FormDate, FormField } from "@/components/ui";
+import { useYear } from "@/lib/hooks/useYear";
 import { t } from "@/lib/i18n";
 import { amountText, blankAsNull, typedAmount, typedNumber } from "@/lib/receipts/typed";
 import { numberText, typedDay } from "@/lib/records/typed";
@@ -15,9 +25,8 @@ import { RecordForm } from "./RecordForm";
 const rules = assetSchema.shape;
 const amount = typedAmount.pipe(rules.costCents);
 
-const formSchema = z.object({
+const fieldsSchema = z.object({
   name: rules.name,
-  firstUsed: typedDay,
   costCents: amount,
   lifeYears: typedNumber.pipe(rules.lifeYears),
   method: rules.method,
@@ -27,13 +36,23 @@ const formSchema = z.object({
   ...annotationFields,
 });
 
+/** A purchase of the year in view needs its receipt. A date that was already saved may stay. */
+const formSchema = (fy: number, savedDate?: CalendarDate) =>
+  fieldsSchema.extend({
+    firstUsed: typedDay.refine(
+      (date) => date === savedDate || date < fyStart(fy),
+      t("records.asset.needsReceipt", { date: formatDate(fyStart(fy)) }),
+    ),
+  });
+
 /** Equipment from an earlier year. `ofVehicleId` starts a new one as that vehicle's purchase. */
 export function AssetForm({ asset, ofVehicleId }: { asset?: RecordOf<"asset">; ofVehicleId?: string }) {
+  const { fy } = useYear();
   const vehicles = recordsOfKind(useRecords(), "vehicle");
   const vehicle = vehicles.find(({ id }) => id === ofVehicleId);
   const startsForBusiness = useStartsForBusiness();
   const form = useForm({
-    resolver: zodResolver(formSchema),
+    resolver: zodResolver(formSchema(fy, asset?.firstUsed)),
     defaultValues: {
       name: (asset ?? vehicle)?.name ?? "",
       firstUsed: asset?.firstUsed ?? "",
@@ -51,8 +70,12 @@ export function AssetForm({ asset, ofVehicleId }: { asset?: RecordOf<"asset">; o
       forBusiness: asset ? (asset.forBusiness ?? false) : startsForBusiness,
     },
   });
-  const { control } = form;
+  const { control, setValue } = form;
   const [vehicleId, sold] = useWatch({ control, name: ["vehicleId", "sold"] });
+  // A vehicle has its own share, and a hidden field must neither count nor hold up the save.
+  useEffect(() => {
+    if (vehicleId) setValue("workUsePct", "", { shouldValidate: true });
+  }, [vehicleId, setValue]);
   return (
     <RecordForm
       title={t(asset ? "records.asset.edit" : "records.asset.add")}

@@ -44,6 +44,7 @@ export function DayForm({ kind, day }: { kind: WeeklyKind; day?: RecordOf<"home"
       form={form}
       record={day}
       toRecords={({ date, amount, note, ...how }) => [{ ...dayEntry({ kind, ...how }, date, amount), note }]}
+      fieldNames={{ hours: "amount" }}
       lastDate={useWatch({ control, name: "date" })}
     >
       <Banner text={t(`records.${kind}.rule`)} />

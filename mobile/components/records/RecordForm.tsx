@@ -1,18 +1,23 @@
 import {
   type CalendarDate,
+  changedFields,
   deletionRefusal,
   fyLabel,
   fyOf,
   localDate,
+  mergeRecord,
   type RecordFields,
+  recordFieldsSchema,
   type RecordOf,
   recordRefusal,
+  type RecordRefusal,
+  type RecordSave,
   recordsOfKind,
 } from "@tax-receipts/core";
 import { useLocalSearchParams } from "expo-router";
 import { type ReactNode, useEffect, useState } from "react";
-import type { FieldValues, UseFormReturn } from "react-hook-form";
-import { Button, confirm, EmptyState, FormScreen, goBack, Screen, toast } from "@/components/ui";
+import type { FieldPath, FieldValues, UseFormReturn } from "react-hook-form";
+import { Banner, Button, confirm, EmptyState, FormScreen, goBack, Screen, toast } from "@/components/ui";
 import { newId } from "@/lib/device/ids";
 import { useAction } from "@/lib/hooks/useAction";
 import { useYear } from "@/lib/hooks/useYear";
@@ -54,6 +59,17 @@ function useLockWarning() {
     });
 }
 
+/** What the server would say, of the record as it will stand and of any value that was worked out rather than typed. */
+function refusalOf(save: RecordSave): RecordRefusal | null {
+  const records = getRecords();
+  const merged = mergeRecord(
+    records.find(({ id }) => id === save.id),
+    save,
+  );
+  const [issue] = recordFieldsSchema.safeParse(merged).error?.issues ?? [];
+  return recordRefusal(merged, records) ?? (issue ? { field: issue.path.join("."), message: issue.message } : null);
+}
+
 interface Props<Values extends FieldValues, Parsed> {
   title: string;
   form: UseFormReturn<Values, unknown, Parsed>;
@@ -62,21 +78,27 @@ interface Props<Values extends FieldValues, Parsed> {
   toRecords: (values: Parsed, id: string) => [RecordFields, ...RecordFields[]];
   /** The last day that it bears on, if it has one. */
   lastDate?: CalendarDate;
+  /** The form's names for the record's fields, where they differ. */
+  fieldNames?: Record<string, string>;
   children: ReactNode;
 }
 
 export function RecordForm<Values extends FieldValues, Parsed>(props: Props<Values, Parsed>) {
-  const { title, form, record, toRecords, lastDate, children } = props;
+  const { title, form, record, toRecords, lastDate, fieldNames, children } = props;
   const [id] = useState(() => record?.id ?? newId());
   const { fy } = useYear();
   const maySaveOn = useLockWarning();
 
   async function save(values: Parsed) {
     const [fields, ...others] = toRecords(values, id);
-    const refusal = recordRefusal({ ...fields, id }, getRecords());
-    if (refusal) toast.error(refusal);
+    const saved = { ...fields, id, changed: record && changedFields(record, fields) };
+    const refusal = refusalOf(saved);
+    if (refusal) {
+      const name = (fieldNames?.[refusal.field] ?? refusal.field) as FieldPath<Values>;
+      form.setError(name, { message: refusal.message }, { shouldFocus: true });
+    }
     if (refusal || !(await maySaveOn(lastDate))) return false;
-    await saveRecords([{ ...fields, id }, ...others]);
+    await saveRecords([saved, ...others]);
   }
 
   const isElsewhere = lastDate && fyOf(lastDate) !== fy;
@@ -91,9 +113,11 @@ export function RecordForm<Values extends FieldValues, Parsed>(props: Props<Valu
 
 function DeleteButton({ record, dropChanges }: { record: { id: string; kind: string }; dropChanges: () => void }) {
   const [deleted, setDeleted] = useState(false);
+  const [refusal, setRefusal] = useState<string | null>(null);
   const [remove] = useAction(async () => {
-    const refusal = deletionRefusal(record.id, getRecords());
-    if (refusal) return toast.error(refusal);
+    const reason = deletionRefusal(record.id, getRecords());
+    setRefusal(reason);
+    if (reason) return;
     const isSure = await confirm({
       title: t("records.remove.title"),
       message: t(record.kind === "vehicle" ? "records.remove.vehicle" : "records.remove.message"),
@@ -110,5 +134,10 @@ function DeleteButton({ record, dropChanges }: { record: { id: string; kind: str
   useEffect(() => {
     if (deleted) goBack();
   }, [deleted]);
-  return <Button label={t("common.delete")} variant="danger" onPress={remove} />;
+  return (
+    <>
+      {refusal && <Banner tone="danger" text={refusal} />}
+      <Button label={t("common.delete")} variant="danger" onPress={remove} />
+    </>
+  );
 }

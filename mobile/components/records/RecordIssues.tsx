@@ -7,7 +7,7 @@ const isAboutRecords = ({ code, documentIds }: YearIssue) => !documentIds.length
 /** What the year says about vehicles, diaries and earlier equipment. A receipt's issues show on the receipt. */
 export function RecordIssues({ year }: { year: Year }) {
   function remedyFor({ code, recordId }: YearIssue) {
-    if (code === "gain") return () => openRecord("asset", recordId);
+    if (code === "gain" || (code === "missing-evidence" && recordId)) return () => openRecord("asset", recordId);
     if (code === "no-logbook" || code === "unfinished-logbook") return () => openRecord("vehicle", recordId);
   }
   return year.issues

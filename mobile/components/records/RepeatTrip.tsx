@@ -4,7 +4,7 @@ import { useState } from "react";
 import { Button, Row, Sheet, Text, toast } from "@/components/ui";
 import { useAction } from "@/lib/hooks/useAction";
 import { t } from "@/lib/i18n";
-import { DIARY_ICONS, measureText } from "@/lib/records/diary";
+import { DIARY_ICONS, isLoggedToday, measureText } from "@/lib/records/diary";
 import { saveRecord, useRecords } from "@/lib/store/records";
 
 const openCopy = () => router.push("/records/trip?repeat=1");
@@ -24,7 +24,6 @@ export function RepeatTrip({ last }: { last: Trip }) {
     openCopy();
   }
 
-  const needsReadings = vehicle?.logbook && !vehicle.logbook.to;
   const summary = [purpose, measureText("trip", km), vehicle?.name].filter(Boolean).join(" · ");
   const isToday = last.date === localDate();
   return (
@@ -33,7 +32,7 @@ export function RepeatTrip({ last }: { last: Trip }) {
         icon={DIARY_ICONS.trip}
         title={t("records.trip.again")}
         subtitle={summary}
-        onPress={needsReadings ? openCopy : () => setAsking(true)}
+        onPress={isLoggedToday(vehicle) ? openCopy : () => setAsking(true)}
       />
       {asking && (
         <Sheet title={t("records.trip.again")} onClose={() => setAsking(false)}>

@@ -6,7 +6,7 @@ import { z } from "zod";
 import { Banner, Button, FormChips, FormDate, FormField } from "@/components/ui";
 import { t } from "@/lib/i18n";
 import { blankAsNull } from "@/lib/receipts/typed";
-import { diaryEntries } from "@/lib/records/diary";
+import { diaryEntries, isLoggedToday } from "@/lib/records/diary";
 import { numberText, typedDay, typedKm } from "@/lib/records/typed";
 import { useRecords } from "@/lib/store/records";
 import { annotationFields, BusinessField, NoteField, useStartsForBusiness } from "./fields";
@@ -31,10 +31,14 @@ const formSchema = z
     error: t("records.trip.noKm"),
   });
 
-function toTrip({ km, ...trip }: z.output<typeof formSchema>) {
-  const driven = Number(((trip.odometerEnd ?? 0) - (trip.odometerStart ?? 0)).toFixed(1));
-  return { ...trip, kind: "trip" as const, km: km ?? driven };
-}
+const drivenKm = ({ odometerStart, odometerEnd }: Pick<Trip, "odometerStart" | "odometerEnd">) =>
+  Number(((odometerEnd ?? 0) - (odometerStart ?? 0)).toFixed(1));
+
+const toTrip = ({ km, ...trip }: z.output<typeof formSchema>) => ({
+  ...trip,
+  kind: "trip" as const,
+  km: km ?? drivenKm(trip),
+});
 
 /** With `repeatsLast`, a new trip starts as a copy of the latest. */
 export function TripForm({ trip, repeatsLast }: { trip?: Trip; repeatsLast: boolean }) {
@@ -42,13 +46,17 @@ export function TripForm({ trip, repeatsLast }: { trip?: Trip; repeatsLast: bool
   const vehicles = recordsOfKind(records, "vehicle");
   const [last] = diaryEntries(records, "trip");
   const copied = trip ?? (repeatsLast ? last : undefined);
+  // Kilometres that came from the readings stay empty, so that they follow new ones.
+  const followsReadings = trip
+    ? trip.km === drivenKm(trip)
+    : isLoggedToday(vehicles.find(({ id }) => id === last?.vehicleId));
   const startingDate = useStartingDate();
   const startsForBusiness = useStartsForBusiness(last);
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: {
       date: trip?.date ?? startingDate,
-      km: numberText(copied?.km),
+      km: followsReadings ? "" : numberText(copied?.km),
       purpose: copied?.purpose ?? "",
       vehicleId: (trip ?? last)?.vehicleId ?? "",
       odometerStart: numberText(trip?.odometerStart),

@@ -11,6 +11,7 @@ import {
   vehicleSchema,
 } from "@tax-receipts/core";
 import { router } from "expo-router";
+import { useState } from "react";
 import { useForm, useFormContext, useWatch } from "react-hook-form";
 import { z } from "zod";
 import { typedWorkUse } from "@/components/deductions/WorkUse";
@@ -20,6 +21,8 @@ import { t } from "@/lib/i18n";
 import { blankAsNull } from "@/lib/receipts/typed";
 import { numberText, typedDay, typedKm } from "@/lib/records/typed";
 import { useRecords } from "@/lib/store/records";
+import { usePricedYear } from "@/lib/store/year";
+import { depreciatedIn } from "./EquipmentList";
 import { NoteField, typedNote, whenTicked } from "./fields";
 import { RecordForm } from "./RecordForm";
 
@@ -54,7 +57,8 @@ function toVehicle({ name, isCar, workUsePct, note, logbook: typed }: z.output<t
 export function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
   const { fy } = useYear();
   const records = useRecords();
-  const yearShare = (vehicle && choicesFor(records, fy).vehicleShares?.[vehicle.id]) ?? null;
+  // As the form opened, so that a share which another device sets meanwhile is not taken for the user's change.
+  const [yearShare] = useState((vehicle && choicesFor(records, fy).vehicleShares?.[vehicle.id]) ?? null);
   const logbook = vehicle?.logbook;
   const form = useForm({
     resolver: zodResolver(formSchema),
@@ -80,13 +84,15 @@ export function VehicleForm({ vehicle }: { vehicle?: Vehicle }) {
     return [toVehicle(values), { kind: "year", fy, vehicleShares: { [id]: values.yearShare } }];
   }
 
-  const hasPurchase = recordsOfKind(records, "asset").some(({ vehicleId }) => vehicleId === vehicle?.id);
+  const hasReceipt = depreciatedIn(usePricedYear(fy)).some((claim) => claim.vehicle?.id === vehicle?.id);
+  const hasPurchase = hasReceipt || recordsOfKind(records, "asset").some(({ vehicleId }) => vehicleId === vehicle?.id);
   return (
     <RecordForm
       title={t(vehicle ? "records.vehicle.edit" : "records.vehicle.add")}
       form={form}
       record={vehicle}
       toRecords={toRecords}
+      fieldNames={{ "logbook.to": "logbook.end.to", "logbook.odometerEnd": "logbook.end.odometerEnd" }}
     >
       <FormField
         control={control}

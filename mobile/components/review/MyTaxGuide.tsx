@@ -4,7 +4,14 @@ import { StyleSheet, View } from "react-native";
 import { showClaims } from "@/components/records/routes";
 import { Badge, Card, CopyButton, Group, Inline, Section, Text, Touchable } from "@/components/ui";
 import { t } from "@/lib/i18n";
-import { type LodgingEntry, lodgingEntries, wholeDollars } from "@/lib/records/lodging";
+import {
+  claimsBehind,
+  type LodgingEntry,
+  lodgingEntries,
+  type Marks,
+  marksOf,
+  wholeDollars,
+} from "@/lib/records/lodging";
 import { space, TOUCH } from "@/lib/theme";
 
 /** What myTax asks for, under its own headings. */
@@ -34,6 +41,7 @@ export function MyTaxGuide({ year }: { year: Year }) {
               <Amount name={t(`records.guide.${figure}`)} cents={cents} onPress={() => showClaims(fy, figure)}>
                 <Text variant="strong">{t(`records.guide.${figure}`)}</Text>
                 <Small>{t(`records.guide.${figure}Text`)}</Small>
+                <MarkLines {...marksOf(year, claimsBehind(year, figure))} />
               </Amount>
             </Group>
           ),
@@ -92,8 +100,7 @@ function Amount({ name, cents, onPress, children }: AmountProps) {
   );
 }
 
-function Details({ entry: { title, description, details, isProvisional, isUnconfirmed } }: { entry: LodgingEntry }) {
-  const marks = [isProvisional && ("provisional" as const), isUnconfirmed && ("unconfirmed" as const)];
+function Details({ entry: { title, description, details, ...marks } }: { entry: LodgingEntry }) {
   return (
     <Inline gap={0} style={[styles.row, styles.details]}>
       <View style={styles.words}>
@@ -103,21 +110,26 @@ function Details({ entry: { title, description, details, isProvisional, isUnconf
             {label}: <Text variant="smallStrong">{value}</Text>
           </Small>
         ))}
-        {marks.map(
-          (mark) =>
-            mark && (
-              <Inline key={mark} wrap gap={space.xs}>
-                <Badge label={t(`records.guide.${mark}`)} tone="warning" />
-                <Small>{t(`records.guide.${mark}Text`)}</Small>
-              </Inline>
-            ),
-        )}
+        <MarkLines {...marks} />
       </View>
       <CopyButton
         label={t("records.guide.copy", { what: t("records.guide.descriptionOf", { title }) })}
         text={description}
       />
     </Inline>
+  );
+}
+
+function MarkLines({ isProvisional, isUnconfirmed }: Marks) {
+  const marks = [isProvisional && ("provisional" as const), isUnconfirmed && ("unconfirmed" as const)];
+  return marks.map(
+    (mark) =>
+      mark && (
+        <Inline key={mark} wrap gap={space.xs}>
+          <Badge label={t(`records.guide.${mark}`)} tone="warning" />
+          <Small>{t(`records.guide.${mark}Text`)}</Small>
+        </Inline>
+      ),
   );
 }
 

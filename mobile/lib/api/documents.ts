@@ -6,7 +6,7 @@ import {
   documentDetailSchema,
   type DocumentEdit,
   documentSchema,
-  type RecordInput,
+  type RecordSave,
   type Seen,
   storedFileSchema,
 } from "@tax-receipts/core";
@@ -109,7 +109,7 @@ export function createDocumentsApi(
 
     remove: (id: string) => request(z.null(), { method: "DELETE", url: `/documents/${id}` }),
 
-    saveRecord: ({ id, ...data }: RecordInput) =>
+    saveRecord: ({ id, ...data }: RecordSave) =>
       request(recordStampSchema, { method: "PUT", url: `/records/${id}`, data }),
 
     removeRecord: (id: string) => request(recordStampSchema, { method: "DELETE", url: `/records/${id}` }),

@@ -1,5 +1,14 @@
 // Trips, home hours and laundry, as their lists show them.
-import { type AnyRecord, formatDay, fyOf, type RecordOf, recordsOfKind } from "@tax-receipts/core";
+import {
+  type AnyRecord,
+  formatDay,
+  fyOf,
+  localDate,
+  type RecordOf,
+  recordsOfKind,
+  type TaxRecord,
+  type Vehicle,
+} from "@tax-receipts/core";
 import { t } from "@/lib/i18n";
 import type { Week } from "./weeks";
 
@@ -9,13 +18,21 @@ export type DiaryEntry = RecordOf<"trip"> | RecordOf<"home"> | RecordOf<"laundry
 
 export const DIARY_ICONS = { trip: "navigate-outline", home: "home-outline", laundry: "shirt-outline" } as const;
 
-const savedAt = (entry: DiaryEntry) => ("updatedAt" in entry ? String(entry.updatedAt) : "");
+/** One that the server has yet to see is later than any that it has. */
+const savedAt = ({ revision, updatedAt }: DiaryEntry & Partial<Pick<TaxRecord, "revision" | "updatedAt">>) =>
+  revision ? updatedAt : "unsent";
 const sortKey = (entry: DiaryEntry) => `${entry.date} ${savedAt(entry)}`;
 
 /** Newest first. Without a year, all of them. */
 export function diaryEntries<Kind extends DiaryKind>(records: readonly AnyRecord[], kind: Kind, fy?: number) {
   const entries = (recordsOfKind(records, kind) as DiaryEntry[]).filter(({ date }) => !fy || fyOf(date) === fy);
   return entries.sort((a, b) => (sortKey(a) < sortKey(b) ? 1 : -1)) as RecordOf<Kind>[];
+}
+
+/** Whether a trip today falls in the vehicle's logbook, which one without odometer readings would spoil. */
+export function isLoggedToday(vehicle?: Vehicle): boolean {
+  const logbook = vehicle?.logbook;
+  return Boolean(logbook && (!logbook.to || logbook.to >= localDate()));
 }
 
 export function measureOf(entry: DiaryEntry): number {

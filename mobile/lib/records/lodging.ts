@@ -18,7 +18,12 @@ export interface Detail {
   value: string;
 }
 
-export interface LodgingEntry {
+export interface Marks {
+  isProvisional: boolean;
+  isUnconfirmed: boolean;
+}
+
+export interface LodgingEntry extends Marks {
   /** Names it within its label. */
   part: string;
   title: string;
@@ -26,8 +31,6 @@ export interface LodgingEntry {
   description: string;
   claims: Claim[];
   cents: number;
-  isProvisional: boolean;
-  isUnconfirmed: boolean;
 }
 
 const LABELS_DESCRIBED = 3;
@@ -58,13 +61,18 @@ export function claimsBehind(year: Year, figure: Figure): Claim[] {
 }
 
 /** Whether something about it is doubtful, or its evidence falls short. */
-export function isUnconfirmed({ issues }: Year, { document, vehicle, confidence }: Claim): boolean {
+export function isUnconfirmed({ issues }: Year, { id, document, vehicle, confidence }: Claim): boolean {
   if (confidence === "low" || (document && hasUnsureFigures(document))) return true;
   return issues.some(({ code, documentIds, recordId }) => {
     if (code !== "missing-evidence" && code !== "no-logbook" && code !== "unfinished-logbook") return false;
-    return (document && documentIds.includes(document.id)) || (vehicle && recordId === vehicle.id);
+    return (document && documentIds.includes(document.id)) || recordId === id || (vehicle && recordId === vehicle.id);
   });
 }
+
+export const marksOf = (year: Year, claims: Claim[]): Marks => ({
+  isProvisional: claims.some((claim) => claim.isProvisional),
+  isUnconfirmed: claims.some((claim) => isUnconfirmed(year, claim)),
+});
 
 const itemKindsOf = ({ id, document }: Claim) => document?.deductions.find((one) => one.id === id)?.itemKinds ?? [];
 
@@ -149,8 +157,7 @@ export function lodgingEntries(year: Year, category: ClaimCategory): LodgingEntr
       description: describeClaims(claims),
       claims,
       cents,
-      isProvisional: claims.some((claim) => claim.isProvisional),
-      isUnconfirmed: claims.some((claim) => isUnconfirmed(year, claim)),
+      ...marksOf(year, claims),
     };
   });
 }

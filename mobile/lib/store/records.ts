@@ -1,15 +1,15 @@
-import { type RecordFields, type RecordInput, type YearChoices, yearRecordId } from "@tax-receipts/core";
+import { type RecordBody, type RecordSave, type YearChoices, yearRecordId } from "@tax-receipts/core";
 import { newId } from "../device/ids";
 import { outbox, useOutboxView } from "./outbox";
 
 /** A new record has no id yet. */
-type Draft = RecordFields & { id?: string };
+type Draft = RecordBody & { id?: string };
 
 /** Live records in no set order, with waiting changes applied. The list and each record stay the same until changed. */
 export const useRecords = () => useOutboxView((view) => view.records);
 export const getRecords = () => useOutboxView.getState().records;
 
-const withId = (draft: Draft): RecordInput => ({
+const withId = (draft: Draft): RecordSave => ({
   ...draft,
   id: draft.kind === "year" ? yearRecordId(draft.fy) : (draft.id ?? newId()),
 });

@@ -1,5 +1,6 @@
-import { type CalendarDate, localDate } from "@tax-receipts/core";
+import { type CalendarDate, localDate, usualDayId } from "@tax-receipts/core";
 import { isOpenWeek, pastWeeks, type UsualWeek, type WeeklyKind } from "../records/weeks";
+import { outbox } from "./outbox";
 import { getRecords, saveRecords } from "./records";
 import { createUserStore } from "./user-store";
 
@@ -17,5 +18,7 @@ export const setUsualWeek = (usual: UsualWeek) => useUsualWeeks.setState({ [usua
 export async function confirmWeeks(usual: UsualWeek, fy: number, mondays: CalendarDate[]) {
   const open = pastWeeks(usual, getRecords(), fy, localDate()).filter(isOpenWeek);
   const confirmed = open.filter(({ monday }) => mondays.includes(monday));
-  if (confirmed.length) await saveRecords(confirmed.flatMap(({ entries }) => entries));
+  const days = confirmed.flatMap(({ entries }) => entries);
+  // Another device that confirms the week gives its days the same ids. Whatever it has made of them stands.
+  await saveRecords(days.map((day) => ({ ...day, id: usualDayId(day, outbox().isRecordIdTaken), changed: [] })));
 }

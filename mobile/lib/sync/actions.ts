@@ -8,12 +8,12 @@ import {
   type Side,
 } from "@tax-receipts/core";
 import type { Entries } from "./entries";
-import { isDeleted, newEntry, withChanges } from "./entry";
+import { isDeleted, newEntry, withChanges } from "./document-entry";
 import { originalName } from "./layout";
 import type { Clock, Files } from "./ports";
 import { Refusal } from "./refusal";
 import { additionStep, decisionStep, type DeductionChange, editStep, settlingSteps, type Step } from "./steps";
-import type { Change, Entry } from "./types";
+import type { Change, DocumentEntry } from "./types";
 import { unblock } from "./unblock";
 
 export interface Capture {
@@ -30,20 +30,23 @@ interface Needs {
   entries: Entries;
   files: Files;
   clock: Clock;
-  save(work: () => Entry[]): Promise<void>;
+  save(work: () => DocumentEntry[]): Promise<void>;
   /** Whether the document's first waiting change is stuck. */
   isStuck(id: string): boolean;
   onFileAdded(bytes: number): void;
 }
 
-const queued = (entry: Entry, change: Change): Entry => ({ ...entry, changes: [...entry.changes, change] });
+const queued = (entry: DocumentEntry, change: Change): DocumentEntry => ({
+  ...entry,
+  changes: [...entry.changes, change],
+});
 
 /** What a user can do. Each action resolves once it is on disk, and none waits for the network. */
 export function createActions({ userId, entries, files, clock, save, isStuck, onFileAdded }: Needs) {
   /** Queues a change for each step, in one write. If any step is refused, none is saved. */
   const queueAll = (steps: Step[]) =>
     save(() => {
-      const changed = new Map<string, Entry>();
+      const changed = new Map<string, DocumentEntry>();
       for (const [id, changeFor] of steps) {
         const entry = changed.get(id) ?? entries.get(id);
         if (!entry || isDeleted(entry)) throw new Refusal("document_gone");
@@ -52,7 +55,7 @@ export function createActions({ userId, entries, files, clock, save, isStuck, on
       return [...changed].map(([id, entry]) => (isStuck(id) ? unblock(entry) : entry));
     });
 
-  const retryFailed = (candidates: () => (Entry | undefined)[]) =>
+  const retryFailed = (candidates: () => (DocumentEntry | undefined)[]) =>
     save(() =>
       candidates().flatMap((entry) =>
         entry && !isDeleted(entry) && withChanges(entry).status === "failed" ? queued(entry, { kind: "analyse" }) : [],
@@ -94,7 +97,7 @@ export function createActions({ userId, entries, files, clock, save, isStuck, on
 
     deleteDocuments: (ids: string[]) =>
       save(() =>
-        ids.flatMap((id): Entry[] => {
+        ids.flatMap((id): DocumentEntry[] => {
           const entry = entries.get(id);
           if (!entry || isDeleted(entry)) return [];
           return [{ ...entry, document: withChanges(entry), changes: [{ kind: "delete" }] }];

@@ -3,7 +3,7 @@ import { decode, documentKeys, encode, positionKey, recordKeys } from "./layout"
 import type { TextStorage } from "./ports";
 import { Refusal } from "./refusal";
 import { createQueue } from "./turns";
-import type { AnyEntry, Change, Entry, RecordEntry, Run } from "./types";
+import type { AnyEntry, Change, DocumentEntry, RecordEntry, Run } from "./types";
 import { understanding } from "./understanding";
 
 /** How far syncing has come. */
@@ -29,7 +29,7 @@ const decodeAll = <T>(pairs: [string, string][]) => pairs.flatMap(([, text]) => 
 const upgradeChange = (change: Change): Change =>
   change.kind === "editDeduction" ? { ...change, result: upgradeDeduction(change.result) } : change;
 
-const upgrade = ({ document, run, changes }: Entry): Entry => ({
+const upgrade = ({ document, run, changes }: DocumentEntry): DocumentEntry => ({
   document: upgradeDocument(document),
   run,
   changes: changes.map(upgradeChange),
@@ -42,7 +42,7 @@ export async function loadEntries(storage: TextStorage, userId: string) {
     storage.entries(recordKeys(userId)),
     storage.get(positionKey(userId)),
   ]);
-  const documents = new Map(decodeAll<Entry>(storedDocuments).map((entry) => [idOf(entry), upgrade(entry)]));
+  const documents = new Map(decodeAll<DocumentEntry>(storedDocuments).map((entry) => [idOf(entry), upgrade(entry)]));
   const records = new Map(decodeAll<RecordEntry>(storedRecords).map((entry) => [idOf(entry), entry]));
 
   let position = { ...START, ...decode<Position>(storedPosition) };

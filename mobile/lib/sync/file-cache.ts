@@ -2,7 +2,7 @@ import { detectMimeType, type Document } from "@tax-receipts/core";
 import type { DocumentsApi } from "../api/documents";
 import { ApiError } from "../api/errors";
 import type { Entries } from "./entries";
-import { isDeleted, waitsTo } from "./entry";
+import { isDeleted, waitsTo } from "./document-entry";
 import { documentIdOf, originalName, originalsFolder, type Preview, previewName, previewsFolder } from "./layout";
 import type { Files } from "./ports";
 import { Refusal } from "./refusal";

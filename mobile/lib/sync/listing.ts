@@ -1,6 +1,6 @@
 import { type Document, effectiveDate } from "@tax-receipts/core";
-import { isDeleted, withChanges } from "./entry";
-import type { Entry } from "./types";
+import { isDeleted, withChanges } from "./document-entry";
+import type { DocumentEntry } from "./types";
 
 interface Row {
   order: string;
@@ -24,13 +24,13 @@ export function createListing(isUploading: (id: string) => boolean) {
   const byId = new Map<string, Document>();
   let rows: Row[] = [];
 
-  function rowOf(entry: Entry): Row {
+  function rowOf(entry: DocumentEntry): Row {
     const shown = withChanges(entry);
     const document = isUploading(shown.id) && !shown.sha256 ? { ...shown, status: "uploading" as const } : shown;
     return { document, order: effectiveDate(document) + document.createdAt + document.id };
   }
 
-  return (changed: Entry[]) => {
+  return (changed: DocumentEntry[]) => {
     for (const { document } of changed) byId.delete(document.id);
     const kept = rows.filter(({ document }) => byId.has(document.id));
     const added = changed.filter((entry) => !isDeleted(entry)).map(rowOf);

@@ -1,13 +1,13 @@
 import { FILE_EXTENSIONS, idSchema, MIME_TYPES } from "@tax-receipts/core";
 import type { Entries } from "./entries";
-import { isDeleted, newEntry, waitsTo } from "./entry";
+import { isDeleted, newEntry, waitsTo } from "./document-entry";
 import { documentIdOf } from "./layout";
 import type { ListedFile } from "./ports";
-import type { Entry } from "./types";
+import type { DocumentEntry } from "./types";
 
 /** Queues each original that nothing is set to upload: the app was killed before its record, or the record was lost. */
-export function adoptOrphans(entries: Entries, originals: ListedFile[]): Entry[] {
-  return originals.flatMap(({ name, modifiedAt }): Entry[] => {
+export function adoptOrphans(entries: Entries, originals: ListedFile[]): DocumentEntry[] {
+  return originals.flatMap(({ name, modifiedAt }): DocumentEntry[] => {
     const id = documentIdOf(name);
     const entry = entries.get(id);
     if (entry) {

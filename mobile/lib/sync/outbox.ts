@@ -4,7 +4,7 @@ import { createActions } from "./actions";
 import { createDelivery } from "./deliver";
 import { createDisplay } from "./display";
 import { idOf, loadEntries } from "./entries";
-import { isDeleted } from "./entry";
+import { isDeleted } from "./document-entry";
 import { createFileCache } from "./file-cache";
 import { originalsFolder } from "./layout";
 import { adoptOrphans } from "./orphans";

@@ -2,10 +2,10 @@
 import type { Document, TaxRecord } from "@tax-receipts/core";
 import type { Page } from "../api/page";
 import { type Entries, idOf } from "./entries";
-import { receive, tombstone } from "./entry";
+import { receive, tombstone } from "./document-entry";
 import { receiveRecord } from "./record-entry";
 import { mayBeForgotten, rejoin, rejoinRecord } from "./restore";
-import type { Entry } from "./types";
+import type { DocumentEntry } from "./types";
 
 export async function storePage(page: Page, entries: Entries, heldOriginals: () => Promise<Set<string>>) {
   const { documents, records, unknown, cursor, hasMore, restarted, epoch } = page;
@@ -19,7 +19,7 @@ export async function storePage(page: Page, entries: Entries, heldOriginals: () 
   for (const { id, deleted } of unknown) if (!deleted) skipped.add(id);
   const position = { ...before, cursor, run, skipped: [...skipped] };
 
-  const rejoined = (entry: Entry | undefined, theirs: Document | null) =>
+  const rejoined = (entry: DocumentEntry | undefined, theirs: Document | null) =>
     entry && mayBeForgotten(entry, theirs, run) ? rejoin(entry, theirs, run, held.has(entry.document.id)) : null;
 
   function takeDocument(theirs: Document) {

@@ -2,9 +2,9 @@
 import type { TaxRecord } from "@tax-receipts/core";
 import type { Delivery } from "./deliver";
 import type { Entries } from "./entries";
-import { confirm, isEdit, withChanges } from "./entry";
+import { confirm, isEdit, withChanges } from "./document-entry";
 import { confirmRecord, vehicleIdOf, withChange } from "./record-entry";
-import type { AnyEntry, Entry, RecordEntry, Subject, Waiting } from "./types";
+import type { AnyEntry, DocumentEntry, RecordEntry, Subject, Waiting } from "./types";
 import { discardChange, isDiscardable, unblock } from "./unblock";
 import { whatWaits } from "./unsent";
 
@@ -31,12 +31,12 @@ export interface Parcel {
 export function createParcels(entries: Entries, delivery: Delivery) {
   const currentRun = () => entries.position().run;
 
-  function ofDocument(entry: Entry): Parcel | null {
+  function ofDocument(entry: DocumentEntry): Parcel | null {
     const { id } = entry.document;
     const [head] = entry.changes;
     const what = whatWaits(entry);
     if (!head || !what) return null;
-    const settle = (outcome: (entry: Entry) => Entry) =>
+    const settle = (outcome: (entry: DocumentEntry) => DocumentEntry) =>
       entries.update(() => {
         const latest = entries.get(id);
         // A delete or a correction may have overtaken the change.

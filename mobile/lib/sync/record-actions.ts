@@ -1,4 +1,4 @@
-import { deletionRefusal, type RecordInput, recordInputSchema, recordRefusal } from "@tax-receipts/core";
+import { deletionRefusal, mergeRecord, recordRefusal, type RecordSave, recordSaveSchema } from "@tax-receipts/core";
 import type { Entries } from "./entries";
 import { blankRecordEntry, liveRecords, withChange, withSave } from "./record-entry";
 import { Refusal } from "./refusal";
@@ -9,7 +9,7 @@ interface Needs {
   save(work: () => RecordEntry[]): Promise<void>;
 }
 
-function refuseIf(reason: string | null) {
+function refuseIf(reason: string | null | undefined) {
   if (reason) throw new Refusal("record_invalid", undefined, reason);
 }
 
@@ -19,21 +19,27 @@ export function createRecordActions({ entries, save }: Needs) {
 
   return {
     /** Each is checked against those before it, so a vehicle may come with its trips. */
-    async saveRecords(typed: RecordInput[]) {
-      const inputs = typed.map((input) => recordInputSchema.parse(input));
+    async saveRecords(typed: RecordSave[]) {
+      const inputs = typed.map((input) => recordSaveSchema.parse(input));
       await save(() => {
         const live = liveById();
         const changed = new Map<string, RecordEntry>();
         for (const input of inputs) {
           const entry = changed.get(input.id) ?? entries.getRecord(input.id) ?? blankRecordEntry(input.id);
           if (withChange(entry).deleted) throw new Refusal("record_gone");
-          refuseIf(recordRefusal(input, [...live.values()]));
+          refuseIf(recordRefusal(mergeRecord(live.get(input.id), input), [...live.values()])?.message);
           const saved = withSave(entry, input);
           changed.set(input.id, saved);
           live.set(input.id, withChange(saved));
         }
         return [...changed.values()];
       });
+    },
+
+    /** Whether a record has this id, or had it until it was deleted. */
+    isRecordIdTaken(id: string) {
+      const record = withChange(entries.getRecord(id) ?? blankRecordEntry(id));
+      return record.deleted || record.kind !== "hidden";
     },
 
     deleteRecords: (ids: string[]) =>

@@ -1,5 +1,5 @@
 // How one record's entry changes. No I/O.
-import { choicesFor, mergeChoices, type RecordInput, type TaxRecord } from "@tax-receipts/core";
+import { joinSaves, mergeRecord, type RecordInput, type RecordSave, type TaxRecord } from "@tax-receipts/core";
 import type { RecordStamp } from "../api/documents";
 import type { RecordEntry, Run } from "./types";
 
@@ -12,21 +12,17 @@ export const blankRecordEntry = (id: string): RecordEntry => ({
   change: null,
 });
 
-/** A year's choices add to the earlier ones. Any other record replaces what was there. */
-const over = (earlier: RecordInput | TaxRecord, input: RecordInput): RecordInput =>
-  input.kind === "year" ? mergeChoices(choicesFor([earlier], input.fy), input) : input;
-
 /** The record as the user should see it. */
 export function withChange({ record, change }: RecordEntry): TaxRecord {
   if (!change) return record;
   if (change.kind === "delete") return { ...record, deleted: true };
   const { revision, updatedAt } = record;
-  return { ...over(record, change.input), revision, updatedAt, deleted: false };
+  return { ...mergeRecord(record, change.input), revision, updatedAt, deleted: false };
 }
 
-export const withSave = (entry: RecordEntry, input: RecordInput): RecordEntry => ({
+export const withSave = (entry: RecordEntry, input: RecordSave): RecordEntry => ({
   ...entry,
-  change: { kind: "save", input: entry.change?.kind === "save" ? over(entry.change.input, input) : input },
+  change: { kind: "save", input: entry.change?.kind === "save" ? joinSaves(entry.change.input, input) : input },
 });
 
 /** So that a record keeps its identity until it changes. */

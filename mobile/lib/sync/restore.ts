@@ -12,9 +12,9 @@ import {
   seenIn,
   type TaxRecord,
 } from "@tax-receipts/core";
-import { isDeleted, waitsTo } from "./entry";
+import { isDeleted, waitsTo } from "./document-entry";
 import { withChange } from "./record-entry";
-import type { Change, Entry, RecordChange, RecordEntry, Run } from "./types";
+import type { Change, DocumentEntry, RecordChange, RecordEntry, Run } from "./types";
 
 type Copy = { revision: number };
 
@@ -28,7 +28,7 @@ function isWoundBack(vouched: Run | null, mine: Copy, theirs: Copy | null, run: 
   return vouched.number !== run.number && (!theirs || theirs.revision < mine.revision);
 }
 
-export const mayBeForgotten = (entry: Entry, theirs: Document | null, run: Run) =>
+export const mayBeForgotten = (entry: DocumentEntry, theirs: Document | null, run: Run) =>
   !isDeleted(entry) && !theirs?.deleted && isWoundBack(entry.run, entry.document, theirs, run);
 
 /**
@@ -63,7 +63,7 @@ function editsLacking(mine: Document, theirs: Document | null, fileSurvives: boo
 }
 
 /** Joins an entry to the restored database. `theirs` is null when the backup does not have the document. */
-export function rejoin(entry: Entry, theirs: Document | null, run: Run, holdsFile: boolean): Entry {
+export function rejoin(entry: DocumentEntry, theirs: Document | null, run: Run, holdsFile: boolean): DocumentEntry {
   const serverHasFile = Boolean(theirs?.sha256);
   const changes = [...editsLacking(entry.document, theirs, serverHasFile || holdsFile), ...entry.changes];
   const wasUploaded = entry.document.sha256 !== null;

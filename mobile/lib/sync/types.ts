@@ -4,7 +4,7 @@ import type {
   DeductionInput,
   Document,
   DocumentEdit,
-  RecordInput,
+  RecordSave,
   Seen,
   TaxRecord,
 } from "@tax-receipts/core";
@@ -32,7 +32,7 @@ export interface Run {
 }
 
 /** All that the phone knows of one document. It is stored under one key, so it changes whole or not at all. */
-export interface Entry {
+export interface DocumentEntry {
   /** The server's copy, as far as the phone knows it. */
   document: Document;
   /** The run in which the server last vouched for that copy. Null until it has confirmed anything. */
@@ -41,16 +41,16 @@ export interface Entry {
   changes: Change[];
 }
 
-export type RecordChange = { kind: "save"; input: RecordInput } | { kind: "delete" };
+export type RecordChange = { kind: "save"; input: RecordSave } | { kind: "delete" };
 
-/** The same for one record. A record travels whole, so its latest change replaces any that waited. */
+/** The same for one record. Its latest change takes in any that waited. */
 export interface RecordEntry {
   record: TaxRecord;
   run: Run | null;
   change: RecordChange | null;
 }
 
-export type AnyEntry = Entry | RecordEntry;
+export type AnyEntry = DocumentEntry | RecordEntry;
 
 /** What a waiting change is about, as the user sees it. */
 export type Subject = { document: Document; record?: undefined } | { record: TaxRecord; document?: undefined };

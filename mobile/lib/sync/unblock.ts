@@ -1,7 +1,7 @@
 // How later changes get past one that keeps failing. Each rule leaves the document as the user last saw it. No I/O.
 import type { DocumentEdit } from "@tax-receipts/core";
-import { isEdit } from "./entry";
-import type { Change, Entry } from "./types";
+import { isEdit } from "./document-entry";
+import type { Change, DocumentEntry } from "./types";
 
 type Edit = Extract<Change, { kind: "edit" }>;
 type Decision = Extract<Change, { kind: "editDeduction" | "addDeduction" }>;
@@ -67,7 +67,7 @@ function past(head: Change, later: Change[]): Change[] | null {
 }
 
 /** For an entry whose first change is stuck. Gives the same entry unless a later change can pass or mend it. */
-export function unblock(entry: Entry): Entry {
+export function unblock(entry: DocumentEntry): DocumentEntry {
   const [head, ...later] = entry.changes;
   const changes = head && past(head, later);
   return changes ? { ...entry, changes } : entry;
@@ -79,7 +79,7 @@ const isDecision = (change: Change) => change.kind === "editDeduction" || change
 export const isDiscardable = ({ kind }: Change) => kind !== "upload" && kind !== "create" && kind !== "delete";
 
 /** Later decisions on a discarded claim go with it, since each would bring it back whole. */
-export function discardChange(entry: Entry, discarded: Change): Entry {
+export function discardChange(entry: DocumentEntry, discarded: Change): DocumentEntry {
   const isSameClaim = (change: Change) =>
     isDecision(change) && isDecision(discarded) && deductionOf(change).id === deductionOf(discarded).id;
   return { ...entry, changes: entry.changes.filter((change) => change !== discarded && !isSameClaim(change)) };

@@ -1,4 +1,4 @@
-import { isDeleted, waitsTo } from "./entry";
+import { isDeleted, waitsTo } from "./document-entry";
 import type { AnyEntry, Waiting } from "./types";
 
 /** `receipts` have a file that the server lacks. Edits, records and deletions are `changes`. */

@@ -1,4 +1,4 @@
-import { fySchema, lodgementSchema, recordFieldsSchema, taxRecordSchema, yearChoicesSchema } from "@tax-receipts/core";
+import { fySchema, lodgementSchema, recordBodySchema, taxRecordSchema, yearChoicesSchema } from "@tax-receipts/core";
 import type { Request } from "express";
 import { z } from "zod";
 import { deleteRecord, saveRecord } from "../services/records/record.service";
@@ -28,7 +28,7 @@ export const yearRoutes = [
     method: "put",
     path: "/records/:id",
     summary: "Save a record under the caller's own id. A year's choices are merged into its earlier ones.",
-    body: recordFieldsSchema,
+    body: recordBodySchema,
     reply: taxRecordSchema,
     handle: async ({ context, account, id, body }) =>
       showRecord(account, await saveRecord(context.db, account.user.id, id, body)),

@@ -2,6 +2,8 @@ import {
   choicesFor,
   deletionRefusal,
   mergeChoices,
+  mergeRecord,
+  type RecordBody,
   type RecordFields,
   recordFieldsSchema,
   recordRefusal,
@@ -35,14 +37,14 @@ export function saveChoices(db: Db, userId: string, fy: number, choices: YearCho
 }
 
 /** A repeat is harmless. A deleted record stays deleted. */
-export function saveRecord(db: Db, userId: string, id: string, fields: RecordFields): Promise<TaxRecord> {
-  if (fields.kind === "year") return saveChoices(db, userId, fields.fy, fields);
+export function saveRecord(db: Db, userId: string, id: string, body: RecordBody): Promise<TaxRecord> {
+  if (body.kind === "year") return saveChoices(db, userId, body.fy, body);
   return withLedger(db, userId, async (ledger) => {
-    if ((await findRecord(ledger.tx, userId, id))?.deleted) {
-      throw new ApiError(410, "record_deleted", "This record was deleted.");
-    }
+    const held = await findRecord(ledger.tx, userId, id);
+    if (held?.deleted) throw new ApiError(410, "record_deleted", "This record was deleted.");
+    const fields = recordFieldsSchema.parse(mergeRecord(held, { ...body, id }));
     const refusal = recordRefusal({ ...fields, id }, await neighboursOf(ledger, id, fields));
-    if (refusal) throw invalidValue(refusal);
+    if (refusal) throw invalidValue(refusal.message);
     return writeRecord(ledger, id, fields);
   });
 }

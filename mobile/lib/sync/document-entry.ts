@@ -1,7 +1,7 @@
 // How one document's entry changes. No I/O.
 import { blankDocument, type Document, mergeAddition, mergeDecision, mergeEdit } from "@tax-receipts/core";
 import type { Stamp } from "../api/documents";
-import type { Change, Entry, Run } from "./types";
+import type { Change, DocumentEntry, Run } from "./types";
 
 function apply(document: Document, change: Change): Document {
   switch (change.kind) {
@@ -21,38 +21,39 @@ function apply(document: Document, change: Change): Document {
   }
 }
 
-const shown = new WeakMap<Entry, Document>();
+const shown = new WeakMap<DocumentEntry, Document>();
 
 /** The document as the user should see it. Each change prices it afresh, so that is done once for an entry. */
-export function withChanges(entry: Entry): Document {
+export function withChanges(entry: DocumentEntry): Document {
   if (!entry.changes.length) return entry.document;
   const document = shown.get(entry) ?? entry.changes.reduce(apply, entry.document);
   shown.set(entry, document);
   return document;
 }
 
-export const waitsTo = (entry: Entry, kind: Change["kind"]) => entry.changes.some((change) => change.kind === kind);
+export const waitsTo = (entry: DocumentEntry, kind: Change["kind"]) =>
+  entry.changes.some((change) => change.kind === kind);
 
 /** Whether it changes what a report would say. */
 export const isEdit = ({ kind }: Change) => kind !== "upload" && kind !== "analyse";
 
-export const isDeleted = (entry: Entry) => entry.document.deleted || waitsTo(entry, "delete");
+export const isDeleted = (entry: DocumentEntry) => entry.document.deleted || waitsTo(entry, "delete");
 
-export const newEntry = (origin: Parameters<typeof blankDocument>[0]): Entry => ({
+export const newEntry = (origin: Parameters<typeof blankDocument>[0]): DocumentEntry => ({
   document: blankDocument(origin),
   run: null,
   changes: [{ kind: "upload" }],
 });
 
 /** Kept for good, so that neither a late reply nor a restored backup brings the document back. */
-export const tombstone = ({ id, source, mimeType, createdAt }: Document): Entry => ({
+export const tombstone = ({ id, source, mimeType, createdAt }: Document): DocumentEntry => ({
   document: { ...blankDocument({ id, source, mimeType, createdAt }), deleted: true },
   run: null,
   changes: [],
 });
 
 /** Takes in the server's copy of a document, from the database that the entry already follows. */
-export function receive(entry: Entry | undefined, document: Document, run: Run): Entry {
+export function receive(entry: DocumentEntry | undefined, document: Document, run: Run): DocumentEntry {
   if (document.deleted) return tombstone(document);
   if (!entry) return { document, run, changes: [] };
   if (isDeleted(entry)) return entry.changes.length ? entry : { ...entry, changes: [{ kind: "delete" }] };
@@ -66,11 +67,11 @@ export function receive(entry: Entry | undefined, document: Document, run: Run):
  * next sync, which alone can tell whether the database was restored meanwhile.
  */
 export function confirm(
-  entry: Entry,
+  entry: DocumentEntry,
   change: Change,
   { deleted, revision, updatedAt, sha256 }: Stamp,
   run: Run,
-): Entry {
+): DocumentEntry {
   const held = entry.document;
   if (deleted) return tombstone(held);
   const changes = entry.changes.filter((other) => other !== change);
