@@ -36,10 +36,11 @@ const isModelNumber = (word: string) =>
 export const modelOf = (description: string) =>
   productWords(description.split(/\b(?:for|suits?|fits|with)\b/i)[0] ?? "").find(isModelNumber);
 
+const isWord = (word: string) => /^[a-z]{3,}$/.test(word);
+const isAlike = (a: string, b: string) => a === b || (a.startsWith(b) && isWord(b)) || (b.startsWith(a) && isWord(a));
+
 /** From 0 to 1. A till may shorten a name, or its words, so the shorter of the two is the measure. */
 function overlap(first: string[], second: string[]): number {
-  const isShortFor = (short: string, long: string) => /^[a-z]{3,}$/.test(short) && long.startsWith(short);
-  const isAlike = (a: string, b: string) => a === b || isShortFor(a, b) || isShortFor(b, a);
   const fewer = Math.min(first.length, second.length);
   const shared = Math.min(fewer, first.filter((word) => second.some((other) => isAlike(word, other))).length);
   // The second term prefers the closer of two names that both hold all of it.
@@ -48,9 +49,12 @@ function overlap(first: string[], second: string[]): number {
 
 const REMARK = /\s[-–—]\s|[:(),]/;
 
-/** How well a refund's line names a purchase's. It may hold remarks too: "Part refund - Oak stool (scratched)". */
-export function likeness(returned: string, bought: string): number {
-  const isName = (words: string[]) => words.filter((word) => /^[a-z]{3,}$/.test(word)).length > 1;
-  const names = [productWords(returned), ...returned.split(REMARK).map(productWords).filter(isName)];
-  return Math.max(...names.map((name) => overlap(name, productWords(bought))));
+/** The ways in which a refund's line may name a product. It may hold remarks too: "Part refund - Oak stool (scratched)". */
+export function namesIn(description: string): string[][] {
+  const phrases = description.split(REMARK).map(productWords);
+  const isName = (words: string[]) => words.filter(isWord).length > 1;
+  return [productWords(description), ...(phrases.length > 1 ? phrases.filter(isName) : [])];
 }
+
+export const likeness = (names: string[][], description: string) =>
+  Math.max(...names.map((name) => overlap(name, productWords(description))));

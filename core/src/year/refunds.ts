@@ -7,7 +7,7 @@ import { effectiveDate } from "../financial-year";
 import { apportion, sumCents } from "../money";
 import type { Document, LineItem } from "../schemas/document";
 import { handedBack, isHandedBack } from "./exchanges";
-import { likeness } from "./names";
+import { likeness, namesIn } from "./names";
 import { byDate } from "./order";
 import { sameSellerAmong } from "./sellers";
 
@@ -24,14 +24,14 @@ export interface RefundMatch {
 }
 
 /** A refund's lines may be printed as negative or positive. */
-function returnedLines({ lineItems, totalCents }: Document): { description: string; cents: number }[] {
+function returnedLines({ lineItems, totalCents }: Document): { names: string[][]; cents: number }[] {
   const sign = sumCents(lineItems.map((line) => line.amountCents)) < 0 ? -1 : 1;
   const lines = lineItems.map((line) => ({ ...line, amountCents: line.amountCents * sign })).filter(isItem);
   const amounts = apportion(
     totalCents ?? 0,
     lines.map((line) => line.amountCents),
   );
-  return lines.map(({ description }, index) => ({ description, cents: amounts[index] ?? 0 }));
+  return lines.map(({ description }, index) => ({ names: namesIn(description), cents: amounts[index] ?? 0 }));
 }
 
 /** How well a refund fits a purchase. */
@@ -69,8 +69,8 @@ function fitOf(
 
   const items = purchase.lineItems.filter(isItem);
   let isAtTheirPrice = true;
-  for (const { description, cents } of returned) {
-    const scored = items.map((line) => ({ line, score: likeness(description, line.description) }));
+  for (const { names, cents } of returned) {
+    const scored = items.map((line) => ({ line, score: likeness(names, line.description) }));
     const alike = scored.filter(({ line, score }) => score >= SAME_PRODUCT && leftOn(line) > 0);
     const [best] = alike.sort((a, b) => b.score - a.score);
     if (!best) continue;

@@ -1,4 +1,4 @@
-import { awaitsDecision, canAccept, formatMoney } from "@tax-receipts/core";
+import { awaitsDecision, canAccept, formatMoney, fyName } from "@tax-receipts/core";
 import { useState } from "react";
 import { View } from "react-native";
 import { OfferForOthers } from "@/components/triage/OfferForOthers";
@@ -48,7 +48,7 @@ export function PrivateCard(props: DeductionProps) {
 }
 
 export function RejectedCard(props: DeductionProps) {
-  const { category, reimbursed } = props.deduction;
+  const { category, reimbursed, carried, fy } = props.deduction;
   const change = useDeductionChange(props);
   const name = t(`common.category.${category}`);
   return (
@@ -57,7 +57,7 @@ export function RejectedCard(props: DeductionProps) {
         <Text variant="strong" grow>
           {name}
         </Text>
-        <Badge label={t("deductions.rejected")} />
+        <Badge label={t(carried ? "deductions.rejectedFor" : "deductions.rejected", { year: fyName(fy) })} />
       </Inline>
       <Covered {...props} />
       <Inline>
