@@ -99,6 +99,11 @@ describe.each([
     expect(outcome(fields)).toEqual({ ...WANTED, items: [7000, 6000, -2000] });
   });
 
+  test.each(["Spend $100 save $20", "$20 off orders over $100"])("%j is the whole basket's", (name) => {
+    const fields = read({ items: `Work boots|$70.00\nRain jacket|$60.00\n${name}|-$20.00` });
+    expect(fields.lineItems.at(-1)).toMatchObject({ amountCents: -2000, wholeBasket: true });
+  });
+
   test("sums by kind are not items", () => {
     const items = "Steak|$60.00\nSalad|$30.00\nJuice|$10.00\nFood|$90.00\nBeverage|$10.00\nSurcharge|$10.00";
     expect(outcome(read({ items })).items).toEqual([6000, 3000, 1000, 1000]);

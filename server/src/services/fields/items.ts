@@ -25,6 +25,7 @@ const isColumnHeading = ({ text, cells }: Line) =>
   cells.filter((cell) => HEADING.test(cell.text) && !/\d/.test(cell.text)).length > 1;
 const isMeasure = madeOf(columns.measures);
 const STOCK_CODE = /^(?:[A-Z]{0,4}-?\d{4,}[A-Z]?|[A-Z]{2,4}-[A-Z\d-]*\d[A-Z\d-]*)(?: |$)/;
+const LEAST_SPEND = /\b(?:spend|over) \$/i;
 const DETAIL = /^\W*(?:s\/n|serial|sku|imei|item (?:no|code)|barcode|plu|date|cashier|renews|report a problem)\b/i;
 
 /** The words of these cells, without stock codes, tax marks, quantities and prices. */
@@ -87,7 +88,7 @@ export function describeItems(lines: Line[], { entries, charges }: Sums): Descri
       amountCents: charge.cents,
       quantity,
     };
-    const isOffBasket = charge.cents < 0 && charge.entry.at > basketEndAt;
+    const isOffBasket = charge.cents < 0 && (charge.entry.at > basketEndAt || LEAST_SPEND.test(charge.entry.line.text));
     return { item: isOffBasket ? { ...item, wholeBasket: true } : item, line: charge.entry.line };
   });
 }
