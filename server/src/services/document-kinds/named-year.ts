@@ -26,11 +26,16 @@ const ENDS = [
   pattern(`tax (?:statement|summary):? (?:for )?${FULL_YEAR}`),
 ];
 
+/** Enough alone, where a column beside it has broken the span in two. */
+const START = pattern(`${YEAR_WORD}:? (?:from )?${JULY_FIRST}${FULL_YEAR}`);
+
 export function namedYear(text: string): number | null {
   for (const span of SPANS) {
     const found = [...text.matchAll(span)].find(([, start, end]) => Number(end) === Number(start) + 1);
     if (found) return 2000 + Number(found[1]);
   }
   const [ending] = ENDS.flatMap((end) => [...text.matchAll(end)]);
-  return ending ? 2000 + Number(ending[1]) - 1 : null;
+  if (ending) return 2000 + Number(ending[1]) - 1;
+  const [start] = text.matchAll(START);
+  return start ? 2000 + Number(start[1]) : null;
 }
