@@ -42,6 +42,15 @@ const QUEUE_OPTIONS = {
   deleteAfterSeconds: 60,
 };
 
+/** pg-boss drops a job that has waited 14 days, as all have in an old backup, or on a server that was switched off. */
+const RETENTION_SECONDS = 50 * 365 * 86_400;
+
+/** Release 0.1 queued its jobs with that limit. */
+const keepEarlierJobs = (db: Db) =>
+  db.execute(sql`
+    update pgboss.job set keep_until = now() + make_interval(secs => ${RETENTION_SECONDS})
+    where state < 'completed' and name in ${JOB_NAMES} and keep_until < now() + interval '1 year'`);
+
 const TICK_MS = 2000;
 
 export async function unfinishedJobs(db: Db) {
@@ -52,7 +61,7 @@ export async function unfinishedJobs(db: Db) {
 
 export type Jobs = Awaited<ReturnType<typeof startJobs>>;
 
-export async function startJobs({ queueOptions }: Connection, log: Logger) {
+export async function startJobs({ db, queueOptions }: Connection, log: Logger) {
   const boss = new PgBoss({
     ...queueOptions,
     openTelemetry: { enabled: false },
@@ -62,6 +71,7 @@ export async function startJobs({ queueOptions }: Connection, log: Logger) {
   });
   boss.on("error", (error) => log.warn("job queue fault", { error }));
   await boss.start();
+  await keepEarlierJobs(db);
   for (const name of JOB_NAMES) await boss.createQueue(name, QUEUE_OPTIONS);
   // pg-boss looks a queue up on its own connection the first time, which inside a transaction would wait for ever.
   await Promise.all(JOB_NAMES.map((name) => boss.fetch(name, { maxPriority: -(2 ** 31) })));
@@ -81,7 +91,7 @@ export async function startJobs({ queueOptions }: Connection, log: Logger) {
       options: { priority?: number; startAfter?: number } = {},
     ) {
       const group = "userId" in data ? { id: data.userId } : undefined;
-      await boss.send(name, data, { ...options, group, db: fromDrizzle(tx, sql) });
+      await boss.send(name, data, { ...options, group, retentionSeconds: RETENTION_SECONDS, db: fromDrizzle(tx, sql) });
       await tx.execute(sql`select ${signal(`job ${name}`)}`);
     },
 
