@@ -114,13 +114,7 @@ test("a logbook gives a car its share, and refuses an odometer that runs backwar
   await fill(page, { "Odometer at the start": "84,900", "Odometer at the end": "84,300" });
   await tap(page, "Save");
   await see(page, /^The odometer cannot run backwards/);
-  await fill(page, { "Odometer at the start": "84,300", "Odometer at the end": "84,400" });
-  await save(page);
-  await tap(page, /Client visit.*100 km/);
-  await fill(page, { "Odometer at the end": "84,300" });
-  await tap(page, "Save");
-  await see(page, "A trip must be from 0.1 to 5,000 km.");
-  await fill(page, { "Odometer at the end": "84,900" });
+  await fill(page, { "Odometer at the start": "84,300", "Odometer at the end": "84,900" });
   await save(page);
   await tap(page, "Back");
 
@@ -139,6 +133,32 @@ test("a logbook gives a car its share, and refuses an odometer that runs backwar
   await fill(page, { [`Share for FY${thisFy + 1} only (%)`]: 45 });
   await save(page);
   await see(page, "Car · 45% for work");
+});
+
+test("a trip's kilometres follow its readings when they are corrected, or when it is repeated", async () => {
+  const { page, api } = await newUser(server);
+  await openRecords(page);
+  await tap(page, "Add a vehicle");
+  await tick(page, "Keep a 12-week logbook");
+  await fill(page, { Name: "Jazz", "Odometer on the first day": 1000 });
+  await save(page);
+  await tap(page, /^Trips/);
+  await tap(page, "Add a trip");
+  await fill(page, { Purpose: "Client visit", "Odometer at the start": 1000, "Odometer at the end": 1000 });
+  await tap(page, "Save");
+  await see(page, "A trip must be from 0.1 to 5,000 km.");
+  await fill(page, { "Odometer at the end": 1010 });
+  await save(page);
+
+  await tap(page, /Client visit.*10 km/);
+  await fill(page, { "Odometer at the end": 1040 });
+  await save(page);
+  await tap(page, "Back");
+  await tap(page, "Back");
+  await tap(page, /^Same trip as last time/);
+  await fill(page, { "Odometer at the start": 1100, "Odometer at the end": 1155 });
+  await save(page);
+  await expect.poll(() => recordsOn(api, "trip")).toMatchObject([{ km: 40 }, { km: 55 }]);
 });
 
 test("earlier equipment takes no purchase of this year, and an edit keeps another device's sale", async () => {
