@@ -10,7 +10,7 @@ import { startTestServer } from "../support/server";
 import { runCli } from "../support/server-process";
 
 const BACKUP = fileURLToPath(new URL("backup-0.1.0.tgz", import.meta.url));
-const PERSONAL_CODE = "2ebd-b155-bae7-66d6";
+const PERSONAL_CODE = "3ec1-2f6c-2784-46f4";
 
 test("a backup of release 0.1.0 opens whole, and its figures change only when their owner says so", async () => {
   const DATA_DIR = temporaryFolder();

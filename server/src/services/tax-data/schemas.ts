@@ -3,7 +3,6 @@ import { z } from "zod";
 
 const id = z.string().regex(/^[a-z][a-z0-9-]{0,59}$/);
 const ids = z.array(id).default([]);
-const cents = z.int().positive();
 export const byId = <Schema extends z.ZodType>(schema: Schema) => z.record(id, schema);
 
 /** Rows of comma-separated terms, as `expandTerms` reads them. */
@@ -101,4 +100,3 @@ export const occupationSchema = z.strictObject({
   /** A year's usual claim. These are our estimates: the tax office publishes none by occupation and label. */
   estimatedBenchmarkDollars: z.record(z.enum(CLAIM_CATEGORIES).exclude(["D15"]), z.int().positive()),
 });
-

@@ -74,9 +74,16 @@ function narrowed(purchases: Purchase[], keeps: (item: Item, document: Document)
 
 const wordsByItem = new WeakMap<Item, string>();
 
+/** Each word, and each pair run together, since people type "hifi" for "Hi-Fi". */
+function searchableWords(text: string): string {
+  const words = wordsOf(text);
+  const pairs = words.slice(1).map((word, at) => words[at] + word);
+  return ` ${[...words, ...pairs].join(" ")} `;
+}
+
 /** A search word may be the start of a longer one, as "office" is of "Officeworks". */
 function mentions(item: Item, { merchant }: Document, word: string): boolean {
-  const words = wordsByItem.get(item) ?? ` ${wordsOf(`${item.name} ${merchant ?? ""}`).join(" ")} `;
+  const words = wordsByItem.get(item) ?? searchableWords(`${item.name} ${merchant ?? ""}`);
   wordsByItem.set(item, words);
   return words.includes(word.length > 3 ? ` ${word}` : ` ${word} `);
 }

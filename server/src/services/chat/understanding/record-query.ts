@@ -42,7 +42,7 @@ const LABEL_NAMES: Record<ClaimCategory, RegExp> = {
 };
 
 const WAITING = anyOf(
-  "(?<!have (?:i )?(?:already )?)review\\w*|unreviewed|pending|waiting|(?:not|havent|to|yet) (?:been |yet |i )?accept\\w*|unaccepted|undecided|attention|approv\\w+|havent i (?:looked|checked)|(?:not|havent) (?:looked|checked)|outstanding",
+  "(?<!have (?:i )?(?:already )?)review\\w*|unreviewed|pending|waiting|(?:not|havent|to|yet) (?:been |yet |i )?accept\\w*|unaccepted|undecided|attention|(?:need|left|still) to (?:check|look at|decide)|approv\\w+|havent i (?:looked|checked)|(?:not|havent) (?:looked|checked)|outstanding",
 );
 
 /** Words that shape the question and name no purchase. */
@@ -57,7 +57,7 @@ const QUERY_WORDS = wordSet(`
   during until end related app here moment roughly exactly thanks ok okay then same only else other out off go going
   looking look see remind know check made make value whatd whered whend pls set back like whatve damage blow blew keep kept went gone standard near close past
   above below hour km kilometre driven done percentage percent share use time sum running whole combined together got
-  get being`);
+  get being approve still`);
 
 export interface RecordQuery {
   measure: Measure;
