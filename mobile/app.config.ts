@@ -28,7 +28,7 @@ const config: ExpoConfig = {
   // Shorter than the name in the app, which a launcher would cut off.
   name: "Tax Receipts",
   slug: "tax-receipts",
-  version: "0.1.0",
+  version: "0.2.0",
   scheme: "taxreceipts",
   orientation: "portrait",
   userInterfaceStyle: "automatic",

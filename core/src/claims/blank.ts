@@ -80,4 +80,3 @@ export function completeDeduction(input: DeductionInput): Deduction {
     ...input,
   };
 }
-

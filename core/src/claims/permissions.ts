@@ -15,7 +15,9 @@ export const canAccept = (document: Document) => document.locked || document.tot
 export function deductionRefusal(document: Document, { userDecision, sold }: DeductionEdit): string | null {
   if (sold && document.docDate && sold.date < document.docDate) return SOLD_BEFORE_BOUGHT;
   if (userDecision !== "accepted" || canAccept(document)) return null;
-  return document.foreign ? "Enter the amount charged in Australian dollars first." : "Enter the receipt's total first.";
+  return document.foreign
+    ? "Enter the amount charged in Australian dollars first."
+    : "Enter the receipt's total first.";
 }
 
 export const CORRECTION_DAYS = 30;

@@ -27,7 +27,11 @@ const acceptedSum = (claims: Claim[], centsOf: (claim: Claim) => number) =>
   sumCents(claims.filter((claim) => claim.isAccepted).map(centsOf));
 
 /** A vehicle's cost takes that vehicle's label and share. With no vehicle listed, it keeps its own. */
-export function withVehicle(claim: Claim, owner: Pick<Deduction, "vehicleId">, { fy, vehicles, shares }: Garage): Claim {
+export function withVehicle(
+  claim: Claim,
+  owner: Pick<Deduction, "vehicleId">,
+  { fy, vehicles, shares }: Garage,
+): Claim {
   if (!vehicles.length) return claim;
   const vehicle = vehicleFor(owner, vehicles);
   if (!vehicle) return setAside(claim, { code: "which-vehicle", text: "Choose its vehicle, and it will count." });
@@ -45,7 +49,10 @@ export function withVehicle(claim: Claim, owner: Pick<Deduction, "vehicleId">, {
     deductibleCents: percentOf(claim.baseCents, workUsePct),
     gainCents: percentOf(gainCents, workUsePct),
     confidence: claim.confidence === "low" ? "medium" : claim.confidence,
-    notes: [...claim.notes, { code: "vehicle-share", text: `It takes the ${workUsePct}% work share of ${vehicle.name}.` }],
+    notes: [
+      ...claim.notes,
+      { code: "vehicle-share", text: `It takes the ${workUsePct}% work share of ${vehicle.name}.` },
+    ],
   };
 }
 

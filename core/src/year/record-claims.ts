@@ -45,7 +45,11 @@ export function diaryClaims<Entry extends RecordOf<DiaryKind>>(
   const amounts = apportion(cents, weights);
   return sides.flatMap((side, index) => {
     const forBusiness = index === 1;
-    const own = { id: forBusiness ? `${known.id} business` : known.id, forBusiness, recordIds: side.map(({ id }) => id) };
+    const own = {
+      id: forBusiness ? `${known.id} business` : known.id,
+      forBusiness,
+      recordIds: side.map(({ id }) => id),
+    };
     return side.length ? recordClaim({ ...known, ...own }, amounts[index] ?? 0) : [];
   });
 }

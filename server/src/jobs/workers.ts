@@ -31,7 +31,9 @@ export async function startWorkers(context: Context): Promise<void> {
   jobs.work("rename-waiting", ONE_AT_A_TIME, ({ userId, abn }) =>
     unlessAccountDeleted(withLedger(db, userId, (ledger) => renameWaiting(jobs, ledger, abn))),
   );
-  jobs.work("upgrade-documents", ONE_AT_A_TIME, ({ userId }) => unlessAccountDeleted(upgradeDocuments(context, userId)));
+  jobs.work("upgrade-documents", ONE_AT_A_TIME, ({ userId }) =>
+    unlessAccountDeleted(upgradeDocuments(context, userId)),
+  );
   jobs.work("remove-files", ONE_AT_A_TIME, ({ folder }) => storage.removeFolder(folder));
   jobs.work("remove-spent-mail", ONE_AT_A_TIME, ({ userId, documentId }) =>
     removeSpentMail(context, userId, documentId),

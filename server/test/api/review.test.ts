@@ -9,6 +9,8 @@ const server = useServer();
 
 const audit = (user) => user.must("POST", "/audit", { fy: thisFy() });
 
+const scoredIn = ({ issues }) => issues.filter(({ points }) => points > 0);
+
 async function claimByHand(user, { totalCents, ...deduction }) {
   const origin = { source: "camera", mimeType: "image/jpeg", createdAt: new Date().toISOString() };
   const documentId = randomUUID();
@@ -23,7 +25,8 @@ test("each accepted copy after the first adds 5, in one issue that links them al
   const user = await server.newUser({ subscribed: true });
   const copies = [await claim(user), await claim(user), await claim(user)];
   await user.analyse(await invoice());
-  const { score, band, issues } = await audit(user);
+  const { score, band, ...report } = await audit(user);
+  const issues = scoredIn(report);
   expect([score, band, issues.length]).toEqual([10, "low", 1]);
   expect([issues[0].documentId, ...issues[0].relatedDocumentIds].toSorted()).toEqual(
     copies.map(({ id }) => id).toSorted(),
@@ -35,10 +38,9 @@ test("a category adds 10 only when it is over twice its benchmark", async () => 
   const largest = await claimByHand(user, { totalCents: 2 * benchmarkCents({ occupation: "nurse" }, "D3") });
   expect((await audit(user)).score).toBe(0);
   await claimByHand(user, { totalCents: 1 });
-  expect(await audit(user)).toMatchObject({
-    score: 10,
-    issues: [{ documentId: largest, message: expect.stringMatching(/twice our estimate/) }],
-  });
+  expect(scoredIn(await audit(user))).toMatchObject([
+    { points: 10, documentId: largest, message: expect.stringMatching(/twice our estimate/) },
+  ]);
 });
 
 test("each low-confidence claim adds 15, through the bands, up to 100", async () => {

@@ -31,7 +31,8 @@ async function rememberWork(ledger: Ledger, profile: Profile, currentFy: number)
 }
 
 export async function saveProfile({ db, jobs }: Context, account: Account, input: ProfileInput): Promise<Profile> {
-  if (![input.occupation, input.secondOccupation ?? input.occupation].every(isOccupation)) throw invalidValue("Choose an occupation from the list.");
+  if (![input.occupation, input.secondOccupation ?? input.occupation].every(isOccupation))
+    throw invalidValue("Choose an occupation from the list.");
   const years = selectableYears();
   if (!years.includes(input.currentFy)) {
     throw invalidValue(`The financial year must be ${years.map(fySpan).join(" or ")}.`);

@@ -35,7 +35,11 @@ async function inBatches(
 ) {
   for (let start = 0; start < ids.length; start += BATCH_SIZE) {
     await withLedger(db, userId, async (ledger) => {
-      const batch = await selectDocuments(ledger.tx, userId, inArray(documents.id, ids.slice(start, start + BATCH_SIZE)));
+      const batch = await selectDocuments(
+        ledger.tx,
+        userId,
+        inArray(documents.id, ids.slice(start, start + BATCH_SIZE)),
+      );
       for (const document of batch) if (!document.deleted) await step(ledger, document);
     });
   }
@@ -68,7 +72,9 @@ async function changedClaims(db: Db, userId: string) {
   const held = books.documents.filter(({ deductions }) => deductions.some(({ earlierFigure }) => earlierFigure));
   const years = new Set(held.flatMap(({ deductions }) => deductions.flatMap((one) => one.earlierFigure?.fy ?? [])));
   const issues = [...years].flatMap((fy) => priceYear(books, fy).issues);
-  const changedIds = new Set(issues.flatMap(({ code, deductionIds }) => (code === "rule-change" && deductionIds) || []));
+  const changedIds = new Set(
+    issues.flatMap(({ code, deductionIds }) => (code === "rule-change" && deductionIds) || []),
+  );
   const oldestFirst = held.sort((a, b) => a.createdAt.localeCompare(b.createdAt));
   return { documentIds: oldestFirst.map(({ id }) => id), changedIds };
 }
@@ -87,7 +93,9 @@ export async function upgradeDocuments({ db }: Context, userId: string): Promise
     for (const deduction of document.deductions) {
       if (deduction.earlierFigure) await learnHabits(ledger, document, deduction);
     }
-    const deductions = document.deductions.map((one) => (changedIds.has(one.id) ? one : { ...one, earlierFigure: null }));
+    const deductions = document.deductions.map((one) =>
+      changedIds.has(one.id) ? one : { ...one, earlierFigure: null },
+    );
     await ledger.save({ ...document, ...priceDocument({ ...document, deductions }) });
   });
 }
