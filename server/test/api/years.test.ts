@@ -182,3 +182,16 @@ test("a date that locks a receipt can be corrected for 30 days from then, and no
   expect(await redate(late, sydneyDate())).toMatchObject({ locked: true, totalCents: null, deductions: [] });
   expect(await labels(user)).toEqual({ D5: 12_000 });
 });
+
+test("the year follows each change and deletion", async () => {
+  const user = await server.newUser();
+  const [first, second] = [
+    await claim(user),
+    await claim(user, { merchant: "Wombat Medical", items: [["Fob watch", 3000]] }),
+  ];
+  expect(await labels(user)).toEqual({ D5: 15_000 });
+  await decide(user, second.deductions[0], { workUsePct: 50 });
+  expect(await labels(user)).toEqual({ D5: 13_500 });
+  await user.must("DELETE", `/documents/${first.id}`);
+  expect(await labels(user)).toEqual({ D5: 1500 });
+});

@@ -1,6 +1,6 @@
 // Loads what `priceYear` needs.
 import { type Books, priceYear, type Year } from "@tax-receipts/core";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, gt, type SQL } from "drizzle-orm";
 import { LRUCache } from "lru-cache";
 import { documents } from "../../db/schema/documents";
 import { users } from "../../db/schema/accounts";
@@ -17,9 +17,10 @@ export async function loadBooks(db: Db, userId: string, filter?: SQL): Promise<B
   return { documents: rows.map(fromRow), records: await liveRecords(db, userId) };
 }
 
-/** One user's books as they stood at `version`, and the years priced from them. Callers must not change either. */
+/** One user's books as they stood at `revision`, and the years priced from them. Callers must not change either. */
 interface Shelved {
-  version: string;
+  revision: number;
+  isSubscriber: boolean;
   books: Books;
   years: Map<number, Year>;
 }
@@ -36,15 +37,28 @@ const shelf = new LRUCache<string, Shelved>({
   ttlAutopurge: true,
 });
 
-async function shelvedFor(db: Db, { user, isSubscriber, freeFy }: Account): Promise<Shelved> {
+/** Reads only the documents that changed, so that the rest keep what was worked out about them. */
+async function caughtUp(db: Db, { user, isSubscriber }: Account, kept: Shelved | undefined): Promise<Books> {
+  const rows = await db
+    .select(SYNCED_COLUMNS)
+    .from(documents)
+    .where(and(eq(documents.userId, user.id), gt(documents.revision, kept?.revision ?? 0)));
+  const changedIds = new Set(rows.map(({ id }) => id));
+  const unchanged = kept?.books.documents.filter(({ id }) => !changedIds.has(id)) ?? [];
+  const changed = rows.filter(({ deleted, staysLocked }) => !deleted && (isSubscriber || !staysLocked));
+  return { documents: [...unchanged, ...changed.map(fromRow)], records: await liveRecords(db, user.id) };
+}
+
+async function shelvedFor(db: Db, account: Account): Promise<Shelved> {
+  const { user, isSubscriber } = account;
   // The account's own revision dates from before whatever this request has saved.
   const [latest] = await db.select({ revision: users.revision }).from(users).where(eq(users.id, user.id));
-  const version = [latest?.revision, isSubscriber, freeFy].join();
-  const kept = shelf.get(user.id);
-  if (kept?.version === version) return kept;
+  const revision = latest?.revision ?? 0;
+  const last = shelf.get(user.id);
+  const kept = last?.isSubscriber === isSubscriber && last.revision <= revision ? last : undefined;
+  if (kept?.revision === revision) return kept;
 
-  const books = await loadBooks(db, user.id, isSubscriber ? undefined : eq(documents.staysLocked, false));
-  const shelved = { version, books, years: new Map<number, Year>() };
+  const shelved = { revision, isSubscriber, books: await caughtUp(db, account, kept), years: new Map<number, Year>() };
   shelf.set(user.id, shelved);
   return shelved;
 }
