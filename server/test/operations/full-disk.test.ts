@@ -1,6 +1,6 @@
 // Mounts a small disk, so it runs only as root and with TEST_SMALL_DISK=1, as in `.ci/run`.
 import { execFileSync } from "node:child_process";
-import { rmSync, statfsSync, writeFileSync } from "node:fs";
+import { appendFileSync, rmSync, statfsSync } from "node:fs";
 import { join } from "node:path";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { until } from "../support/client";
@@ -11,8 +11,16 @@ import { runCli, spawnServer } from "../support/server-process";
 describe.runIf(process.env.TEST_SMALL_DISK)("on a small disk", { timeout: 300_000 }, () => {
   let disk, server, user, pdf;
   const freeBytes = () => statfsSync(disk).bavail * statfsSync(disk).bsize;
-  const fillUpTo = (bytesLeft) => writeFileSync(join(disk, "filler"), Buffer.alloc(freeBytes() - bytesLeft));
   const makeRoom = () => rmSync(join(disk, "filler"));
+
+  function fillUpTo(bytesLeft) {
+    try {
+      appendFileSync(join(disk, "filler"), Buffer.alloc(Math.max(0, freeBytes() - bytesLeft)));
+    } catch (error) {
+      // The server may have taken the last of it first.
+      if (error.code !== "ENOSPC") throw error;
+    }
+  }
 
   beforeAll(async () => {
     disk = temporaryFolder();
@@ -42,9 +50,12 @@ describe.runIf(process.env.TEST_SMALL_DISK)("on a small disk", { timeout: 300_00
   test("a database that another program leaves no room recovers by itself, with nothing lost", async () => {
     const ids = [];
     for (let count = 0; count < 3; count++) ids.push((await user.analyse(pdf)).id);
-    fillUpTo(0);
+    async function isRefusedWhenFull() {
+      fillUpTo(0);
+      return (await user.call("GET", "/documents")).status === 503;
+    }
     // Even a read counts against a rate limit, so in time the database must write what it cannot.
-    await until(async () => (await user.call("GET", "/documents")).status === 503, { seconds: 200, everyMs: 0 });
+    await until(isRefusedWhenFull, { seconds: 200, everyMs: 0 });
     makeRoom();
     await until(async () => (await user.call("GET", "/documents")).ok);
     for (const id of ids) expect(await user.download(id)).toEqual(pdf);
