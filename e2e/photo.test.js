@@ -59,7 +59,7 @@ test.each([
   [null, "dim", (photo) => photo.linear(0.35, 0)],
   ["dark", "nearly black", (photo) => photo.linear(0.05, 0)],
   ["blurred", "out of focus", (photo) => photo.blur(14)],
-  ["cutOff", "missing its prices", (photo) => photo.extract({ left: 0, top: 0, width: 900, height: 2000 })],
+  ["cutOff", "cut down the side", (photo) => photo.extract({ left: 0, top: 0, width: 600, height: 2000 })],
   ["runsOn", "missing its total", (photo) => photo.extract({ left: 0, top: 0, width: 1500, height: 1000 })],
 ])("the flaw is %s in a photo that is %s", async (flaw, _, spoil) => {
   expect((await inspect(spoil(sharp(await receiptPhoto())))).flaw).toBe(flaw);

@@ -10,16 +10,21 @@ async function withReceipt() {
   await importPdf(user.page, await receiptPdf(receipt()));
   const read = async () => (await user.api("GET", "/documents")).documents.find(({ status }) => status === "analysed");
   const { id } = await until(read);
-  await user.page.goto(`${server.url}/document/${id}/edit`);
-  await until(async () => (await field(user.page, "Total").inputValue()) !== "");
+  await see(user.page, /Analysed$/);
+  await tap(user.page, "Edit details");
   return { ...user, id };
+}
+
+async function save(page) {
+  await tap(page, "Save");
+  await page.waitForURL((url) => !url.pathname.endsWith("/edit"));
 }
 
 test("two devices' totals are both shown, and the user chooses", async () => {
   const { page, context, api, id } = await withReceipt();
   await context.setOffline(true);
   await field(page, "Total").fill("150");
-  await tap(page, "Save");
+  await save(page);
   await api("PATCH", `/documents/${id}`, { totalCents: 9000 });
   await context.setOffline(false);
 
@@ -41,7 +46,7 @@ test("a change that the server refuses can be discarded", async () => {
     route.request().method() === "PATCH" ? route.fulfill({ status: 422, json }) : route.continue(),
   );
   await field(page, "Merchant").fill("Refused Pty Ltd");
-  await Promise.all([page.waitForResponse((reply) => reply.status() === 422), tap(page, "Save")]);
+  await Promise.all([page.waitForResponse((reply) => reply.status() === 422), save(page)]);
 
   await page.goto(`${server.url}/waiting`);
   await see(page, /Not that name\./);

@@ -1,4 +1,5 @@
 // Invented receipts as PDFs and pictures, drawn with npm packages alone.
+import { createHash } from "node:crypto";
 import { createRequire } from "node:module";
 import { buffer } from "node:stream/consumers";
 import PDFDocument from "pdfkit";
@@ -77,6 +78,14 @@ export async function receiptScan(rows = receiptRows(), width = 800): Promise<Bu
     .toBuffer();
 }
 
+/** A camera's noise around mid grey, the same on every run. */
+const GRAIN = {
+  input: createHash("shake256", { outputLength: 256 * 256 * 3 })
+    .digest()
+    .map((byte) => 108 + (byte % 41)),
+  raw: { width: 256, height: 256, channels: 3 },
+} as const;
+
 /** A JPEG of the receipt lying tilted on a table, half in shadow. `fill` is its share of the frame. */
 export async function receiptPhoto(rows = receiptRows(), { width = 1500, height = 2000, tilt = 4, fill = 0.85 } = {}) {
   const table = "#6b5440";
@@ -87,10 +96,8 @@ export async function receiptPhoto(rows = receiptRows(), { width = 1500, height 
     .resize(Math.round(width * fill), Math.round(height * fill), { fit: "inside" })
     .toBuffer();
   const shadow = `<svg width="${width}" height="${height}"><path d="M0 0H${width}L0 ${height}Z" opacity="0.3"/></svg>`;
-  const noise = { type: "gaussian", mean: 128, sigma: 12 } as const;
-  const grain = { create: { width: 256, height: 256, channels: 3, background: table, noise } } as const;
   return sharp({ create: { width, height, channels: 3, background: table } })
-    .composite([{ input: paper }, { input: Buffer.from(shadow) }, { input: grain, tile: true, blend: "overlay" }])
+    .composite([{ input: paper }, { input: Buffer.from(shadow) }, { ...GRAIN, tile: true, blend: "overlay" }])
     .jpeg({ quality: 85 })
     .toBuffer();
 }
