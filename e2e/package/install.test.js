@@ -28,7 +28,9 @@ test.each([
   const server = await spawnServer({}, join(folder, "node_modules/.bin/tax-receipts"));
   onTestFinished(server.close);
   const page = await (await fetch(`${server.url}/documents`)).text();
-  const script = await fetch(new URL(/<script src="([^"]+)"/.exec(page)[1], server.url));
+  // The app's own script comes after its runtime's.
+  const [, appScript] = [...page.matchAll(/<script src="([^"]+)"/g)].at(-1);
+  const script = await fetch(new URL(appScript, server.url));
   expect(script.headers.get("content-type")).toContain("javascript");
   const font = await fetch(new URL(/"(\/assets\/[^"]+\.ttf)"/.exec(await script.text())[1], server.url));
   expect(font.headers.get("content-type")).toContain("font");

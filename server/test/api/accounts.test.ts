@@ -1,3 +1,4 @@
+import { text } from "node:stream/consumers";
 import { createHash, generateKeyPairSync, randomUUID } from "node:crypto";
 import { jwtDecrypt } from "jose";
 import { describe, expect, test } from "vitest";
@@ -12,6 +13,9 @@ import { runCli } from "../support/server-process";
 const agent = generateKeyPairSync("x25519");
 const server = useServer({ AGENT_PUBLIC_KEY: agent.publicKey.export({ type: "spki", format: "pem" }) });
 
+/** Standard output alone, since libraries may print warnings beside it. */
+const printedCode = async (email) => (await text(runCli(["sign-in-code", email], server.env).child.stdout)).trim();
+
 describe("local sign-in", () => {
   test("an address is one account however it is typed, with no profile at first", async () => {
     const first = await signIn(server.url, "casey@example.test");
@@ -20,7 +24,7 @@ describe("local sign-in", () => {
   });
 
   test("a personal code opens its own account only", async () => {
-    const code = (await runCli(["sign-in-code", "Robin@example.test"], server.env).exited).output.trim();
+    const code = await printedCode("Robin@example.test");
     await signIn(server.url, "robin@example.test", code.toUpperCase().replaceAll("-", " "));
     await expect(signIn(server.url, "casey@example.test", code)).rejects.toThrow("401");
   });
@@ -39,7 +43,7 @@ describe("local sign-in", () => {
     const oldCode = codeFor(email);
     const next = await signIn(server.url, email, SIGN_IN_CODE);
     await expect(signIn(server.url, email, oldCode)).rejects.toThrow("401");
-    const recovered = (await runCli(["sign-in-code", email], server.env).exited).output.trim();
+    const recovered = await printedCode(email);
     expect(await next.must("GET", "/auth/code")).toEqual({ code: recovered });
   });
 
